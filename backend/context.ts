@@ -1,0 +1,16 @@
+import type { Logger } from "pino";
+import type { ServerConfig } from "./config";
+import type { Db } from "./db/database";
+import type { Packs } from "./packs/packs";
+import type { ServerServices } from "./services";
+import type { Workers } from "./workers/workers";
+
+/** What each domain's router is built from. */
+export interface ServerContext {
+  config: ServerConfig;
+  services: ServerServices;
+  db: Db;
+  packs: Packs;
+  workers: Workers;
+  log: Logger;
+}

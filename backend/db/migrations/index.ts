@@ -1,0 +1,7 @@
+import type { Migration } from "kysely";
+import * as base from "./000-base";
+
+/** Run in the order of their names. A released migration is never changed or renamed. */
+export const migrations: Record<string, Migration> = {
+  "000-base": base,
+};

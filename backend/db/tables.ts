@@ -1,0 +1,3 @@
+import type { PackTables } from "../packs/pack-repository";
+
+export type Tables = PackTables;

@@ -1,0 +1,36 @@
+import { startTestServer } from "@gratweg/test/support/test-server";
+import { afterAll, expect, test } from "vitest";
+import { readSettings, serverSettings } from "../../config";
+
+const server = await startTestServer({ settings: { RATE_LIMIT_PER_MINUTE: "20" } });
+afterAll(() => server.close());
+
+test("the probes and the API description answer", async () => {
+  await server.http.get("/healthz").expect(200);
+  await server.http.get("/readyz").expect(200);
+  const { body } = await server.http.get("/openapi.json").expect(200);
+  expect(body.paths["/readyz"].get.responses).toHaveProperty("200");
+});
+
+test("an unknown address is a refusal with a code and a message", async () => {
+  const { body } = await server.http.get("/nowhere").expect(404);
+  expect(body).toEqual({ code: "not_found", message: "This address was not found." });
+});
+
+test("a worker thread starts, and names a task that is not listed", async () => {
+  await expect(server.workers.run({ name: "unlisted", run: () => 1 }, null)).rejects.toThrow(/unlisted is not listed/);
+});
+
+test("every missing or wrong setting is named at once", () => {
+  expect(() => readSettings(serverSettings, { DATA_DIR: "data", MAIL_FROM: " ", ENCRYPTION_KEY: "c2hvcnQ=" })).toThrow(
+    "Check these settings: DATABASE_URL is not set; PUBLIC_URL is not set; SMTP_URL is not set; MAIL_FROM is not set; " +
+      "ENCRYPTION_KEY: must be 32 bytes in base64.",
+  );
+});
+
+test("a caller past the rate limit is told to wait", async () => {
+  const answers = await Promise.all(Array.from({ length: 21 }, () => server.http.get("/healthz")));
+  const refused = answers.find(({ status }) => status === 429);
+  expect(refused.body.code).toBe("too_many_requests");
+  expect(Number(refused.headers["retry-after"])).toBeGreaterThan(0);
+});

@@ -1,0 +1,35 @@
+import { Refusal } from "@gratweg/core/contract/refusal";
+import type { ErrorRequestHandler } from "express";
+import type { Logger } from "pino";
+import { isDatabaseUnavailable } from "../db/database-faults";
+
+export function answerErrors(log: Logger): ErrorRequestHandler {
+  // Express knows an error handler by its four parameters.
+  return (error: unknown, _request, response, _next) => {
+    const refusal = toRefusal(error);
+    if (refusal.status >= 500 && refusal !== error) log.error({ err: error }, "A request failed");
+    if (response.headersSent) {
+      response.destroy();
+      return;
+    }
+    response.removeHeader("Content-Encoding");
+    response.removeHeader("Content-Disposition");
+    response.status(refusal.status).type("json").set("Cache-Control", "no-store");
+    response.json({ code: refusal.code, message: refusal.message, ...refusal.details });
+  };
+}
+
+function toRefusal(error: unknown): Refusal {
+  if (error instanceof Refusal) return error;
+  if (isDatabaseUnavailable(error)) {
+    return new Refusal(503, "database_unavailable", "The database is not available. Please try again in a moment.");
+  }
+  // Express and its body reader mark the caller's faults with a status.
+  const status = error instanceof Error && "status" in error ? Number(error.status) : 500;
+  if (status === 413) return new Refusal(413, "too_large", "The request is too large.");
+  if (status >= 400 && status < 500) {
+    const message = error instanceof SyntaxError ? "The request is not valid JSON." : "The request cannot be read.";
+    return new Refusal(status, "unreadable", message);
+  }
+  return new Refusal(500, "internal", "Something went wrong on the server.");
+}

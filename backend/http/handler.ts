@@ -1,0 +1,25 @@
+import type { Readable } from "node:stream";
+import type { AnswerOf, Endpoint, ParsedInputOf } from "@gratweg/core/contract/endpoint";
+import type { Request, Response } from "express";
+
+export interface Call<E extends Endpoint> {
+  input: ParsedInputOf<E>;
+  request: Request;
+  /** For headers only: the body is what the handler returns. */
+  response: Response;
+}
+
+type Reply<E extends Endpoint> = AnswerOf<E> extends Uint8Array ? Uint8Array | Readable : AnswerOf<E>;
+
+export interface Handler {
+  endpoint: Endpoint;
+  respond(call: Call<Endpoint>): unknown;
+}
+
+/** Answers an endpoint of the contract. To refuse, throw a `Refusal`. */
+export function handle<E extends Endpoint>(
+  endpoint: E,
+  respond: (call: Call<E>) => Reply<E> | Promise<Reply<E>>,
+): Handler {
+  return { endpoint, respond };
+}

@@ -1,0 +1,15 @@
+import { fileURLToPath } from "node:url";
+import { runCommand, stopOnSignal } from "./command";
+import { readSettings, serverSettings } from "./config";
+import { startServer } from "./server";
+import { createRealServices } from "./services";
+
+// Seen from backend/dist, where the build puts this file.
+const WEB_APP_DIRECTORY = fileURLToPath(new URL("../../app/dist", import.meta.url));
+
+await runCommand(async () => {
+  const config = readSettings(serverSettings, process.env);
+  const server = await startServer(config, createRealServices(), WEB_APP_DIRECTORY);
+  server.context.log.info(`Gratweg is listening on ${config.HOST}:${server.port}`);
+  stopOnSignal(() => server.close());
+});

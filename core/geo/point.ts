@@ -1,0 +1,12 @@
+export interface Point {
+  lat: number;
+  lon: number;
+}
+
+/** A point with its height above sea level in metres. */
+export interface Point3 extends Point {
+  ele: number;
+}
+
+export const EARTH_RADIUS_M = 6_371_008.8;
+export const RADIANS_PER_DEGREE = Math.PI / 180;

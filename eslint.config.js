@@ -1,0 +1,108 @@
+import expo from "eslint-config-expo/flat.js";
+import boundaries from "eslint-plugin-boundaries";
+import { defineConfig, globalIgnores } from "eslint/config";
+import typescript from "typescript-eslint";
+
+const TESTS = ["**/__tests__/**", "test/**", "app/src/test/**"];
+const CONFIGS = ["**/*.config.ts"];
+
+// Each layer of the app may import those after it.
+const APP_LAYERS = [
+  "navigation",
+  "components",
+  "hooks",
+  "atoms",
+  "services",
+  "api",
+  "utils",
+  "i18n",
+  "constants",
+  "assets",
+];
+
+const MAY_IMPORT = {
+  core: [],
+  backend: ["core"],
+  app: [...APP_LAYERS, "core"],
+  ...Object.fromEntries(APP_LAYERS.map((layer, index) => [layer, [...APP_LAYERS.slice(index + 1), "core"]])),
+};
+
+const ELEMENTS = [
+  ...APP_LAYERS.map((layer) => ({ type: layer, pattern: `app/src/${layer}` })),
+  ...["core", "backend", "app", "dev", "test", "bench"].map((folder) => ({ type: folder, pattern: folder })),
+];
+
+export default defineConfig([
+  globalIgnores(["**/dist", "**/.expo", "**/public", ".data", "test-results", "playwright-report"]),
+  {
+    files: ["{app,dev/app}/**/*.{js,mjs,ts,tsx}"],
+    extends: [expo],
+    // tsc checks imports, and these rules would parse every library again.
+    rules: Object.fromEntries(
+      [
+        "no-unresolved",
+        "namespace",
+        "named",
+        "default",
+        "export",
+        "no-named-as-default",
+        "no-named-as-default-member",
+      ].map((rule) => [`import/${rule}`, "off"]),
+    ),
+  },
+  {
+    files: ["**/*.{js,mjs,ts,tsx}"],
+    extends: [typescript.configs.recommended],
+    rules: {
+      eqeqeq: "error",
+      "@typescript-eslint/consistent-type-imports": "error",
+      "@typescript-eslint/no-unused-vars": ["error", { argsIgnorePattern: "^_", ignoreRestSiblings: true }],
+    },
+  },
+  {
+    files: ["**/*.{ts,tsx}"],
+    ignores: [...TESTS, ...CONFIGS],
+    languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname } },
+    rules: {
+      "@typescript-eslint/await-thenable": "error",
+      "@typescript-eslint/explicit-function-return-type": ["error", { allowExpressions: true }],
+      "@typescript-eslint/no-floating-promises": "error",
+      "@typescript-eslint/switch-exhaustiveness-check": ["error", { considerDefaultExhaustiveForUnions: true }],
+    },
+  },
+  {
+    files: ["{core,backend,app}/**/*.{ts,tsx}"],
+    ignores: TESTS,
+    plugins: { boundaries },
+    settings: {
+      "import/resolver": { typescript: { project: "app/tsconfig.json" } },
+      "boundaries/elements": ELEMENTS.map((element) => ({ ...element, partialMatch: false })),
+    },
+    rules: {
+      "boundaries/dependencies": [
+        "error",
+        {
+          default: "disallow",
+          policies: Object.entries(MAY_IMPORT).map(([type, types]) => ({
+            from: { element: { type } },
+            allow: { to: { element: { types: [type, ...types] } } },
+          })),
+        },
+      ],
+    },
+  },
+  {
+    files: ["core/**/*.ts"],
+    ignores: TESTS,
+    rules: {
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector:
+            "NewExpression[callee.name='Date'][arguments.length=0], MemberExpression[object.name='Date'][property.name='now']",
+          message: "Core has no clock: take the time as an argument.",
+        },
+      ],
+    },
+  },
+]);
