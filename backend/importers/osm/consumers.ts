@@ -1,0 +1,4 @@
+import type { CreateOsmConsumer } from "./osm-consumer";
+
+/** What is built from OpenStreetMap, in the order in which it is finished. */
+export const osmConsumers: CreateOsmConsumer[] = [];
