@@ -4,9 +4,12 @@ import { instantSchema, point3Schema, pointSchema, textSchema } from "./common";
 import { defineEndpoint } from "./endpoint";
 
 export const MAX_WAYPOINTS = 100;
+/** Summed as the crow flies from waypoint to waypoint. */
+export const MAX_ROUTE_KM = 2000;
 export const MAX_BREAKS_MIN = 720;
 export const FLAT_SPEED_KMH = { min: 1, max: 12, default: 4.5 } as const;
 export const CLIMB_RATE_MH = { min: 150, max: 1500, default: 350 } as const;
+export const RUN_FACTOR = { min: 0.2, max: 1, default: 0.6 } as const;
 
 export const profileSchema = z.enum(["hike", "run", "road", "gravel", "mtb", "ebike"]);
 export type Profile = z.infer<typeof profileSchema>;
@@ -17,6 +20,16 @@ export type BikeLevel = z.infer<typeof bikeLevelSchema>;
 export const gradeSchema = z.enum(GRADES);
 export const flatSpeedSchema = z.number().min(FLAT_SPEED_KMH.min).max(FLAT_SPEED_KMH.max);
 export const climbRateSchema = z.number().min(CLIMB_RATE_MH.min).max(CLIMB_RATE_MH.max);
+export const runFactorSchema = z.number().min(RUN_FACTOR.min).max(RUN_FACTOR.max);
+
+export const paceSchema = z.object({
+  flatSpeedKmh: flatSpeedSchema,
+  climbRateMh: climbRateSchema,
+  /** Running time as a share of walking time. */
+  runFactor: runFactorSchema,
+  bikeLevel: bikeLevelSchema,
+});
+export type Pace = z.infer<typeof paceSchema>;
 
 export const surfaceSchema = z.enum(["paved", "gravel", "ground", "rock", "ice", "unknown"]);
 export type Surface = z.infer<typeof surfaceSchema>;
@@ -46,6 +59,7 @@ export const planRequestSchema = routeOptionsSchema.extend({
   waypoints: waypointsSchema,
   flatSpeedKmh: flatSpeedSchema.optional(),
   climbRateMh: climbRateSchema.optional(),
+  runFactor: runFactorSchema.optional(),
 });
 export type PlanRequest = z.infer<typeof planRequestSchema>;
 
@@ -54,6 +68,18 @@ const indexSchema = z.number().int().min(0);
 /** A part of the route between two indexes of its geometry. */
 const spanSchema = z.object({ fromIdx: indexSchema, toIdx: indexSchema, lengthM: z.number().min(0) });
 
+/** `restricted` is a closure that the date alone does not settle, such as one by night or in snow. */
+export const warningKindSchema = z.enum([
+  "ferrata",
+  "glacier",
+  "steepUngraded",
+  "poorVisibility",
+  "pushing",
+  "restricted",
+]);
+export type WarningKind = z.infer<typeof warningKindSchema>;
+
+/** Stretches follow one another without a gap, and each waypoint starts a new one. */
 export const stretchSchema = spanSchema.extend({
   grade: gradeSchema.nullable(),
   surface: surfaceSchema,
@@ -62,12 +88,11 @@ export const stretchSchema = spanSchema.extend({
   marked: z.boolean(),
   /** The way's or signed route's name or number. */
   name: textSchema(255).nullable(),
+  warnings: z.array(warningKindSchema),
 });
 export type Stretch = z.infer<typeof stretchSchema>;
 
-export const routeWarningSchema = spanSchema.extend({
-  kind: z.enum(["ferrata", "glacier", "steepUngraded", "poorVisibility", "pushing"]),
-});
+export const routeWarningSchema = spanSchema.extend({ kind: warningKindSchema });
 export type RouteWarning = z.infer<typeof routeWarningSchema>;
 
 /** A waypoint that lies over 50 m from where it was asked for, with the place that was asked for if there is one. */
@@ -78,9 +103,24 @@ export const waypointGapSchema = z.object({
 });
 export type WaypointGap = z.infer<typeof waypointGapSchema>;
 
+/** What one tap changes in the request. It holds only the fields that differ. */
+export const routeFixSchema = z.object({
+  gradeLimit: gradeSchema.optional(),
+  allowFerrata: z.literal(true).optional(),
+  allowGlacier: z.literal(true).optional(),
+  profile: profileSchema.optional(),
+});
+export type RouteFix = z.infer<typeof routeFixSchema>;
+
+/** The user's limits make the leg that starts at waypoint `legIdx` over 1.5 times as long as it is with the fix. */
+export const shortcutSchema = z.object({ legIdx: indexSchema, savedM: z.number().min(0), fix: routeFixSchema });
+export type Shortcut = z.infer<typeof shortcutSchema>;
+
 export const routePlanSchema = z.object({
   profile: profileSchema,
   options: routeOptionsSchema,
+  /** What `durationMin` was worked out with. */
+  pace: paceSchema,
   /** Snapped to the ways. */
   waypoints: waypointsSchema,
   /** Each waypoint's index in the geometry. */
@@ -98,10 +138,46 @@ export const routePlanSchema = z.object({
   stretches: z.array(stretchSchema),
   warnings: z.array(routeWarningSchema),
   gaps: z.array(waypointGapSchema),
+  shortcuts: z.array(shortcutSchema),
 });
 export type RoutePlan = z.infer<typeof routePlanSchema>;
 
+export const NO_ROUTE_CODE = "no_route";
 export const NO_ROUTE_MESSAGE = "No route possible with this profile.";
+
+export const noRouteCauseSchema = z.enum([
+  /** A grade, ferrata or glacier beyond the user's limits: `fix` says which. */
+  "limit",
+  "unpaved",
+  "unrideable",
+  "bikeBan",
+  "footBan",
+  "private",
+  /** Closed on the tour's date. */
+  "closed",
+  "oneway",
+  "disconnected",
+  /** No usable way within 500 m. */
+  "noWay",
+  "outsideRegion",
+  "noTerrain",
+  "tooLong",
+]);
+export type NoRouteCause = z.infer<typeof noRouteCauseSchema>;
+
+/** The `details` of the 422 refusal. */
+export const noRouteSchema = z.object({
+  /** The facts below as an English sentence. */
+  reason: z.string(),
+  cause: noRouteCauseSchema,
+  /** Set when the fault lies at one waypoint. */
+  waypointIdx: indexSchema.nullable(),
+  /** Set when it lies between this waypoint and the next. */
+  legIdx: indexSchema.nullable(),
+  /** Offered only when the request is known to route with it. */
+  fix: routeFixSchema.nullable(),
+});
+export type NoRoute = z.infer<typeof noRouteSchema>;
 
 export const planRoute = defineEndpoint({
   method: "POST",
