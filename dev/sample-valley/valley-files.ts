@@ -1,0 +1,9 @@
+/** Writes sample files in a real format into the folder. */
+export type WriteValleyFiles = (folder: string, now: Date) => Promise<unknown>;
+
+const valleyFiles: WriteValleyFiles[] = [];
+
+/** Fills an existing folder with what `npm run import` takes. */
+export async function writeSampleValley(folder: string, now: Date): Promise<void> {
+  for (const write of valleyFiles) await write(folder, now);
+}
