@@ -1,0 +1,23 @@
+import type { ApiClient } from "@gratweg/core/contract/client";
+import type { AnswerOf, Endpoint, InputOf } from "@gratweg/core/contract/endpoint";
+import { skipToken, type UseQueryOptions } from "@tanstack/react-query";
+import { queryKeys } from "@/constants/query-keys";
+
+export interface KeepOption {
+  /** Stores the answer on the device, so that it still shows after a restart without a connection. */
+  keep?: boolean;
+}
+
+/** One call as React Query takes it, for `useQueries`, `fetchQuery` and the like. A null input asks nothing. */
+export function apiQuery<E extends Endpoint>(
+  api: ApiClient,
+  endpoint: E,
+  input: InputOf<E> | null,
+  { keep = false }: KeepOption = {},
+): Pick<UseQueryOptions<AnswerOf<E>>, "queryKey" | "queryFn" | "meta"> {
+  return {
+    queryKey: queryKeys.call(endpoint, input),
+    queryFn: input === null ? skipToken : ({ signal }) => api.call(endpoint, input, { signal }),
+    meta: { keep },
+  };
+}

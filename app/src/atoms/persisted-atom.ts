@@ -1,0 +1,42 @@
+import { atom, type SetStateAction, type WritableAtom } from "jotai";
+import type { z } from "zod";
+import { i18n } from "@/i18n/i18n";
+import { readValues, writeValue } from "@/services/storage/stored-values";
+import { servicesAtom } from "./services-atom";
+import { snackbarAtom } from "./snackbar-atom";
+
+const PREFIX = "state/";
+
+const loadedValuesAtom = atom(new Map<string, unknown>());
+
+/** Sets every persisted atom to what the device holds. */
+export const loadPersistedAtom = atom(null, async (get, set) => {
+  set(loadedValuesAtom, await readValues(get(servicesAtom).storage, PREFIX));
+});
+
+/** An atom that survives restarts. It is loaded before the first render, so it reads like any other. */
+export function persistedAtom<Value>(
+  name: string,
+  schema: z.ZodType<Value>,
+  initial: NoInfer<Value>,
+): WritableAtom<Value, [SetStateAction<Value>], void> {
+  const key = PREFIX + name;
+  const cellAtom = atom((get) => {
+    const loaded = get(loadedValuesAtom);
+    const stored = loaded.has(key) ? schema.safeParse(loaded.get(key)) : null;
+    return atom(stored?.success ? stored.data : initial);
+  });
+
+  return atom(
+    (get) => get(get(cellAtom)),
+    (get, set, update) => {
+      const cell = get(cellAtom);
+      const before = get(cell);
+      set(cell, update);
+      if (Object.is(get(cell), before)) return;
+      writeValue(get(servicesAtom).storage, key, get(cell)).catch(() => {
+        set(snackbarAtom, { text: i18n.t("errors.storage") });
+      });
+    },
+  );
+}

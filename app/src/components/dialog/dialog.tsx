@@ -1,0 +1,87 @@
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { RADIUS, SPACE } from "@/constants/layout";
+import { useTheme } from "@/hooks/useTheme";
+import { Button, type Props as ButtonProps } from "../buttons/button";
+import { Text } from "../display/text";
+import { Row } from "../layout/row";
+
+interface Props {
+  visible?: boolean;
+  title: string;
+  message?: string;
+  onDismiss: () => void;
+  /** "Cancel" beside a `confirm`, and "Close" without one. */
+  dismissLabel?: string;
+  confirm?: ButtonProps;
+  children?: ReactNode;
+}
+
+export function Dialog({
+  visible = true,
+  title,
+  message,
+  onDismiss,
+  dismissLabel,
+  confirm,
+  children,
+}: Props): ReactElement | null {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { top, bottom } = useSafeAreaInsets();
+  if (!visible) return null;
+  // A stray tap beside a form must not throw away what was typed.
+  const closesOnTap = !(confirm && children);
+  const look = {
+    backgroundColor: colors.surface,
+    borderColor: colors.outlineVariant,
+    marginTop: top + SPACE.lg,
+    marginBottom: bottom + SPACE.lg,
+  };
+
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onDismiss}>
+      <GestureHandlerRootView>
+        <View
+          onStartShouldSetResponder={() => closesOnTap}
+          onResponderRelease={onDismiss}
+          style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
+        />
+        <KeyboardAvoidingView behavior="padding" style={styles.centre}>
+          <View style={[styles.dialog, look]}>
+            <Text role="heading" variant="titleLarge" style={styles.title}>
+              {title}
+            </Text>
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {message ? <Text muted>{message}</Text> : null}
+              {children}
+            </ScrollView>
+            <Row wrap style={styles.actions}>
+              <Button kind="text" label={dismissLabel ?? t(confirm ? "cancel" : "close")} onPress={onDismiss} />
+              {confirm && <Button {...confirm} />}
+            </Row>
+          </View>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const PADDING = 20;
+
+const styles = StyleSheet.create({
+  centre: {
+    flex: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    paddingHorizontal: SPACE.lg,
+    pointerEvents: "box-none",
+  },
+  dialog: { flexShrink: 1, width: "100%", maxWidth: 440, borderWidth: 1, borderRadius: RADIUS },
+  title: { padding: PADDING, paddingBottom: SPACE.sm },
+  content: { gap: SPACE.lg, paddingHorizontal: PADDING, paddingVertical: SPACE.xs },
+  actions: { justifyContent: "flex-end", paddingHorizontal: PADDING, paddingVertical: SPACE.lg },
+});

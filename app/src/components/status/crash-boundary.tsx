@@ -1,0 +1,19 @@
+import { Component, type ReactNode } from "react";
+import { CrashView } from "./crash-view";
+
+interface State {
+  crashed: boolean;
+}
+
+/** A fault in one screen must not close the app on a mountain. Drafts and queued edits live above it. */
+export class CrashBoundary extends Component<{ children: ReactNode }, State> {
+  override state = { crashed: false };
+
+  static getDerivedStateFromError(): State {
+    return { crashed: true };
+  }
+
+  override render(): ReactNode {
+    return this.state.crashed ? <CrashView onRetry={() => this.setState({ crashed: false })} /> : this.props.children;
+  }
+}

@@ -1,0 +1,26 @@
+import { Unreachable } from "@gratweg/core/contract/client";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { describeError } from "@/utils/describe-error";
+import { EmptyState } from "./empty-state";
+import { Notice } from "./notice";
+
+interface Props {
+  error: unknown;
+  onRetry?: () => void;
+  /** A notice among other content, where it would fill the screen. */
+  compact?: boolean;
+}
+
+export function ErrorState({ error, onRetry, compact = false }: Props): ReactElement {
+  const { t } = useTranslation();
+  const offline = error instanceof Unreachable;
+  const content = {
+    icon: offline ? "cloud-off-outline" : "alert-circle-outline",
+    message: describeError(error),
+    action: onRetry && { label: t("retry"), onPress: onRetry },
+  } as const;
+
+  if (compact) return <Notice tone={offline ? "neutral" : "danger"} {...content} />;
+  return <EmptyState title={t(offline ? "offline.banner" : "errors.title")} {...content} />;
+}

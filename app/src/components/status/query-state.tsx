@@ -1,0 +1,17 @@
+import type { ReactNode } from "react";
+import { ErrorState } from "./error-state";
+import { Loading } from "./loading";
+
+interface Props<Data> {
+  query: { data: Data | undefined; error: unknown; isFetching: boolean; refetch: () => unknown };
+  skeleton?: ReactNode;
+  compact?: boolean;
+  children: (data: Data) => ReactNode;
+}
+
+/** Shows a query's data whenever there is any, even after a failed refresh; otherwise why there is none. */
+export function QueryState<Data>({ query, skeleton, compact, children }: Props<Data>): ReactNode {
+  if (query.data !== undefined) return children(query.data);
+  if (!query.error || query.isFetching) return <Loading skeleton={skeleton} />;
+  return <ErrorState error={query.error} compact={compact} onRetry={() => void query.refetch()} />;
+}

@@ -1,0 +1,20 @@
+import { useSetAtom } from "jotai";
+import { useMemo } from "react";
+import { snackbarAtom, type SnackbarMessage } from "@/atoms/snackbar-atom";
+import { describeError } from "@/utils/describe-error";
+
+interface Snackbar {
+  show: (text: string, action?: SnackbarMessage["action"]) => void;
+  showError: (error: unknown) => void;
+}
+
+export function useSnackbar(): Snackbar {
+  const setMessage = useSetAtom(snackbarAtom);
+  return useMemo(
+    () => ({
+      show: (text, action) => setMessage({ text, action }),
+      showError: (error) => setMessage({ text: describeError(error) }),
+    }),
+    [setMessage],
+  );
+}

@@ -1,0 +1,26 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { AppFrame } from "@/components/layout/app-frame";
+import { TabBar } from "@/components/layout/tab-bar";
+import { SCREENS, TABS } from "./screens";
+
+const Tabs = createBottomTabNavigator({
+  screens: TABS,
+  screenOptions: { headerShown: false },
+  tabBar: (props) => <TabBar {...props} />,
+});
+
+export const RootStack = createNativeStackNavigator({
+  initialRouteName: "Tabs",
+  screens: { Tabs, ...SCREENS },
+  screenOptions: { headerShown: false },
+  layout: ({ children }) => <AppFrame>{children}</AppFrame>,
+});
+
+type RootStackType = typeof RootStack;
+
+// This types `useNavigation()` everywhere, with no import of this layer.
+declare module "@react-navigation/core" {
+  // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+  interface RootNavigator extends RootStackType {}
+}

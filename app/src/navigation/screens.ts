@@ -1,0 +1,10 @@
+import { ProfileScreen } from "@/components/profile/profile-screen";
+import { tab } from "./tab";
+
+/** In the bar's order: Map, Feed, Discover, Weather, Profile. */
+export const TABS = {
+  Profile: tab(ProfileScreen, "profile", "account-outline", "account"),
+};
+
+/** What opens over the tabs. A screen's parameters are typed by its `StaticScreenProps`. */
+export const SCREENS = {};

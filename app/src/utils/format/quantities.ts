@@ -1,0 +1,53 @@
+import type { Language } from "@/i18n/i18n";
+import { type Unit, UNITS, type Units } from "./units";
+
+export interface QuantityFormat {
+  number(value: number, decimals?: number): string;
+  /** "850 m", "8.0 km", "124 km" */
+  distance(metres: number): string;
+  /** Heights, ascent and descent: "2,108 m" */
+  height(metres: number): string;
+  speed(kmh: number, decimals?: number): string;
+  climbRate(metresPerHour: number): string;
+  temperature(celsius: number): string;
+  /** "4 h 00 min", "45 min" */
+  duration(minutes: number): string;
+}
+
+const SHORT_UNIT_BELOW = 999.5;
+const DECIMAL_BELOW = 99.95;
+
+function duration(minutes: number): string {
+  const whole = Math.round(Math.abs(minutes));
+  const sign = minutes < 0 && whole > 0 ? "−" : "";
+  if (whole < 60) return `${sign}${whole} min`;
+  return `${sign}${Math.floor(whole / 60)} h ${String(whole % 60).padStart(2, "0")} min`;
+}
+
+export function quantityFormat(language: Language, units: Units): QuantityFormat {
+  const { short, long, speed, climbRate } = UNITS[units];
+  const byDecimals: Intl.NumberFormat[] = [];
+
+  function number(value: number, decimals = 0): string {
+    const digits = { minimumFractionDigits: decimals, maximumFractionDigits: decimals };
+    const format = (byDecimals[decimals] ??= new Intl.NumberFormat(language, digits));
+    const roundsToZero = Math.abs(value) < 0.5 / 10 ** decimals;
+    return format.format(roundsToZero ? 0 : value).replace("-", "−");
+  }
+
+  const inUnit = (value: number, unit: Unit, decimals = 0): string =>
+    `${number(value * unit.perMetric, decimals)} ${unit.symbol}`;
+
+  return {
+    number,
+    duration,
+    distance: (metres) =>
+      metres * short.perMetric < SHORT_UNIT_BELOW
+        ? inUnit(metres, short)
+        : inUnit(metres, long, metres * long.perMetric < DECIMAL_BELOW ? 1 : 0),
+    height: (metres) => inUnit(metres, short),
+    speed: (kmh, decimals = 1) => inUnit(kmh, speed, decimals),
+    climbRate: (metresPerHour) => inUnit(metresPerHour, climbRate),
+    temperature: (celsius) => (units === "metric" ? `${number(celsius)} °C` : `${number(celsius * 1.8 + 32)} °F`),
+  };
+}
