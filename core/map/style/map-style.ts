@@ -1,0 +1,99 @@
+import type { LayerSpecification, StyleSpecification } from "@maplibre/maplibre-gl-style-spec";
+import type { Endpoint } from "../../contract/endpoint";
+import {
+  getContourTile,
+  getFeatureTile,
+  getGlyphs,
+  getGoogleTile,
+  getOutside,
+  getReliefTile,
+  getSpriteIndex,
+  type GoogleLanguage,
+  type MapTheme,
+} from "../../contract/map";
+import { addressTemplate } from "../addresses";
+import { CONTOUR_ZOOMS, FEATURE_ZOOMS, GOOGLE_ZOOMS, RASTER_TILE_PIXELS, RELIEF_ZOOMS } from "../tile";
+import { builtLayers, liftLayers } from "./built-layers";
+import { byZoom } from "./expressions";
+import { groundLayers } from "./ground-layers";
+import { CONTOUR_SOURCE, FEATURE_SOURCE, GOOGLE_SOURCE, OUTSIDE_SOURCE, RELIEF_SOURCE } from "./layer-ids";
+import { minorNameLayers, settlementNameLayer, trailNameLayer } from "./name-layers";
+import { MAP_PALETTES, type MapPalette } from "./palette";
+import { placeLayers } from "./place-layers";
+import { trailLayers } from "./trail-layers";
+
+export interface MapStyleOptions {
+  baseUrl: string;
+  theme: MapTheme;
+  /** Puts Google's tiles, lettered in this language, in the place of our own base. */
+  googleLanguage?: GoogleLanguage;
+}
+
+export function buildMapStyle({ baseUrl, theme: wantedTheme, googleLanguage }: MapStyleOptions): StyleSpecification {
+  // Google's terrain map is always light, so what lies on it must be too.
+  const theme = googleLanguage ? "light" : wantedTheme;
+  const palette = MAP_PALETTES[theme];
+  const address = (endpoint: Endpoint): string =>
+    addressTemplate(baseUrl, endpoint, { theme, sheet: "icons", language: googleLanguage ?? "" });
+  const raster = { type: "raster", tileSize: RASTER_TILE_PIXELS } as const;
+  const baseSources: StyleSpecification["sources"] = googleLanguage
+    ? { [GOOGLE_SOURCE]: { ...raster, tiles: [address(getGoogleTile)], ...GOOGLE_ZOOMS } }
+    : {
+        [RELIEF_SOURCE]: { ...raster, tiles: [address(getReliefTile)], ...RELIEF_ZOOMS },
+        [CONTOUR_SOURCE]: { type: "vector", tiles: [address(getContourTile)], ...CONTOUR_ZOOMS },
+      };
+
+  return {
+    version: 8,
+    name: "Gratweg",
+    glyphs: address(getGlyphs),
+    // MapLibre adds the screen's density and the file's ending.
+    sprite: address(getSpriteIndex).replace(/\.json$/, ""),
+    sources: {
+      ...baseSources,
+      [FEATURE_SOURCE]: {
+        type: "vector",
+        tiles: [address(getFeatureTile)],
+        attribution: "© OpenStreetMap contributors",
+        ...FEATURE_ZOOMS,
+      },
+      [OUTSIDE_SOURCE]: { type: "geojson", data: address(getOutside) },
+    },
+    layers: [
+      { id: "paper", type: "background", paint: { "background-color": palette.paper } },
+      ...(googleLanguage ? layersOnGoogle(palette) : ownLayers(palette)),
+    ],
+  };
+}
+
+function ownLayers(palette: MapPalette): LayerSpecification[] {
+  return [
+    ...groundLayers(palette),
+    ...builtLayers(palette),
+    ...hikingLayers(palette),
+    ...minorNameLayers(palette),
+    ...placeLayers(palette),
+    settlementNameLayer(palette),
+  ];
+}
+
+function layersOnGoogle(palette: MapPalette): LayerSpecification[] {
+  return [{ id: "google", type: "raster", source: GOOGLE_SOURCE }, ...hikingLayers(palette), ...placeLayers(palette)];
+}
+
+/** What lies on either base: trails and lifts, and the edge of the region in which we know them. */
+function hikingLayers(palette: MapPalette): LayerSpecification[] {
+  return [
+    ...trailLayers(palette),
+    ...liftLayers(palette),
+    { id: "veil", type: "fill", source: OUTSIDE_SOURCE, paint: { "fill-color": palette.veil, "fill-opacity": 0.62 } },
+    {
+      id: "region-outline",
+      type: "line",
+      source: OUTSIDE_SOURCE,
+      layout: { "line-join": "round" },
+      paint: { "line-color": palette.outline, "line-width": byZoom({ 6: 1, 13: 2 }), "line-opacity": 0.55 },
+    },
+    trailNameLayer(palette),
+  ];
+}
