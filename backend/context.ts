@@ -1,6 +1,7 @@
 import type { Logger } from "pino";
 import type { ServerConfig } from "./config";
 import type { Db } from "./db/database";
+import type { Keyring } from "./encryption/keyring";
 import type { Packs } from "./packs/packs";
 import type { ServerServices } from "./services";
 import type { Workers } from "./workers/workers";
@@ -10,6 +11,7 @@ export interface ServerContext {
   config: ServerConfig;
   services: ServerServices;
   db: Db;
+  keys: Keyring;
   packs: Packs;
   workers: Workers;
   log: Logger;

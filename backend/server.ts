@@ -7,6 +7,7 @@ import type { ServerConfig } from "./config";
 import type { ServerContext } from "./context";
 import { createDb, createPool } from "./db/database";
 import { migrate } from "./db/migrate";
+import { Keyring } from "./encryption/keyring";
 import { createApp } from "./http/app";
 import { createLog } from "./log";
 import { PackLoader } from "./packs/pack-loader";
@@ -36,6 +37,7 @@ export async function startServer(
   const log = createLog(config.LOG_LEVEL);
   const db = createDb(createPool(config.DATABASE_URL));
   await migrate(db);
+  const keys = await Keyring.open(db, config.ENCRYPTION_KEY);
 
   const loader = new PackLoader(db, config.DATA_DIR, (problem) => log.error(problem));
   await loader.refresh();
@@ -43,7 +45,7 @@ export async function startServer(
   const following = loader.follow(stopFollowing.signal);
 
   const workers = new Workers(loader.packs);
-  const context: ServerContext = { config, services, db, log, workers, packs: loader.packs };
+  const context: ServerContext = { config, services, db, keys, log, workers, packs: loader.packs };
   const http = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, createApp(context, webAppDirectory));
 
   return {

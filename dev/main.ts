@@ -4,6 +4,7 @@ import { readSettings } from "@gratweg/backend/config";
 import { printProgress } from "@gratweg/backend/importers/progress";
 import { program } from "commander";
 import { writeAppForwarder } from "./server/app-forwarder";
+import { DEMO_EMAIL } from "./server/demo-account";
 import { startDevServer } from "./server/dev-server";
 import { devSettings } from "./server/dev-settings";
 import { openDevStorage } from "./server/dev-storage";
@@ -31,6 +32,7 @@ async function develop({ region, fresh = false, lan = false, app }: Options): Pr
     region,
     progress,
     port: PORT,
+    inbox: { print: console.log },
     settings: { ...settings, HOST: lan ? "0.0.0.0" : "127.0.0.1", PUBLIC_URL: apiUrl },
     webAppDirectory: app ? await writeAppForwarder(storage.DATA_DIR, appUrl) : undefined,
   });
@@ -46,6 +48,7 @@ async function develop({ region, fresh = false, lan = false, app }: Options): Pr
       `Gratweg is running on ${region ?? "the sample valley"}. Ctrl-C stops it.`,
       ...(app ? [`  Open:    ${appUrl}`] : []),
       `  API:     ${apiUrl}/openapi.json`,
+      `  Sign in: as ${DEMO_EMAIL} or any other address; the code shows here and at ${server.inbox.pageUrl}`,
       ...(app && !lan ? ["  Phone:   start with --lan to reach it from a development build"] : []),
       "",
     ].join("\n"),

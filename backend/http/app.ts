@@ -29,7 +29,7 @@ export function createApp(context: ServerContext, webAppDirectory?: string): Exp
   }
   if (config.RATE_LIMIT_PER_MINUTE > 0) app.use(limitRate(config.RATE_LIMIT_PER_MINUTE));
 
-  mountHandlers(app, handlers);
+  mountHandlers(app, context, handlers);
   let description: object | undefined;
   app.get("/openapi.json", (_request, response) => {
     const endpoints = handlers.map(({ endpoint }) => endpoint);

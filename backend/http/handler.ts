@@ -1,9 +1,17 @@
 import type { Readable } from "node:stream";
 import type { AnswerOf, Endpoint, ParsedInputOf } from "@gratweg/core/contract/endpoint";
 import type { Request, Response } from "express";
+import type { SignedInUser } from "../account/sessions";
+
+interface UserByAccess {
+  public: null;
+  optional: SignedInUser | null;
+  user: SignedInUser;
+}
 
 export interface Call<E extends Endpoint> {
   input: ParsedInputOf<E>;
+  user: UserByAccess[E["access"]];
   request: Request;
   /** For headers only: the body is what the handler returns. */
   response: Response;

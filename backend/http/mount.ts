@@ -1,24 +1,48 @@
 import { Readable } from "node:stream";
 import { pipeline } from "node:stream/promises";
+import { promisify } from "node:util";
 import { hasBody, type Endpoint } from "@gratweg/core/contract/endpoint";
-import { parseInput } from "@gratweg/core/contract/refusal";
-import express, { type Express, type Response } from "express";
+import { parseInput, signInNeeded } from "@gratweg/core/contract/refusal";
+import express, { type Express, type Request, type Response } from "express";
+import { resumeSession, type SignedInUser } from "../account/sessions";
+import type { ServerContext } from "../context";
 import type { Handler } from "./handler";
 
-const readJson = express.json({ limit: "10mb" });
+const readJson = promisify(express.json({ limit: "10mb" }));
+const BEARER = /^Bearer +(\S+)$/i;
 
-export function mountHandlers(app: Express, handlers: Handler[]): void {
+export function mountHandlers(app: Express, context: ServerContext, handlers: Handler[]): void {
   // Express takes the first match, so /stops/nearby must come before /stops/:id.
   const parameterCount = ({ endpoint }: Handler): number => endpoint.path.split(":").length;
   for (const handler of handlers.toSorted((a, b) => parameterCount(a) - parameterCount(b))) {
     const { endpoint } = handler;
     const method = endpoint.method.toLowerCase() as Lowercase<Endpoint["method"]>;
-    app[method](endpoint.path, readJson, async (request, response) => {
+    app[method](endpoint.path, async (request, response) => {
+      const user = await identify(context, endpoint, request);
+      await readJson(request, response);
       const fields = (hasBody(endpoint) ? request.body : request.query) as object;
       const input = parseInput(endpoint, { ...fields, ...request.params });
-      await send(response, endpoint, await handler.respond({ input, request, response }));
+      try {
+        await send(response, endpoint, await handler.respond({ input, user, request, response }));
+      } catch (error) {
+        throw isOwnerGone(error) ? signInNeeded() : error;
+      }
     });
   }
+}
+
+/** A dead token is refused even where visitors are served: the user would otherwise get a stranger's pace unawares. */
+async function identify(context: ServerContext, { access }: Endpoint, request: Request): Promise<SignedInUser | null> {
+  if (access === "public") return null;
+  const token = request.headers.authorization?.match(BEARER)?.[1];
+  if (token) return resumeSession(context, token);
+  if (access === "user") throw signInNeeded();
+  return null;
+}
+
+/** The account was deleted while the call was being answered. */
+function isOwnerGone(error: unknown): boolean {
+  return error instanceof Error && "constraint" in error && String(error.constraint).endsWith("_owner_id_fkey");
 }
 
 async function send(response: Response, endpoint: Endpoint, answer: unknown): Promise<void> {

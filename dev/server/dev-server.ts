@@ -7,7 +7,9 @@ import type { ImportOptions } from "@gratweg/backend/importers/import-run";
 import { startServer, type RunningServer } from "@gratweg/backend/server";
 import { createRealServices } from "@gratweg/backend/services";
 import getPort from "get-port";
+import { seedDemoAccount } from "./demo-account";
 import { readDevNotes, saveDevNotes, withDb } from "./dev-notes";
+import { startInbox, type Inbox, type InboxOptions } from "./inbox/inbox";
 import { loadRegion } from "./load-region";
 import { localSettings } from "./local-settings";
 import { withScratchFolder } from "./scratch-folder";
@@ -25,11 +27,13 @@ export interface DevServerOptions {
   /** Served at /app. */
   webAppDirectory?: string;
   progress?: ImportOptions["progress"];
+  inbox?: InboxOptions;
 }
 
 export interface DevServer extends RunningServer {
   url: string;
   clock: SettableClock;
+  inbox: Inbox;
 }
 
 /** The real server with stand-ins handed in, a region loaded, and today's samples for it. */
@@ -45,10 +49,12 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     return keepFirstKey(db, local.ENCRYPTION_KEY);
   });
 
-  const config = readSettings(serverSettings, { ...local, ENCRYPTION_KEY, ...settings });
-  const server = await startServer(config, { ...createRealServices(), clock }, webAppDirectory);
+  const inbox = await startInbox(options.inbox);
+  const config = readSettings(serverSettings, { ...local, ENCRYPTION_KEY, SMTP_URL: inbox.smtpUrl, ...settings });
+  const server = await startServer(config, { ...createRealServices(config), clock }, webAppDirectory);
   await importTodaysFiles(server, importOptions);
-  return { ...server, url: config.PUBLIC_URL, clock };
+  await seedDemoAccount(server.context);
+  return { ...server, url: config.PUBLIC_URL, clock, inbox, close: () => server.close().then(inbox.close) };
 }
 
 async function keepFirstKey(db: Db, newKey: string | undefined): Promise<string | undefined> {

@@ -1,0 +1,4 @@
+import { exportAccount, type ExportPart } from "./data-export";
+
+/** Every domain that stores user data has a part here. */
+export const exportParts: ExportPart[] = [exportAccount];
