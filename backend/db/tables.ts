@@ -1,4 +1,5 @@
 import type { AccountTables } from "../account/account-tables";
 import type { PackTables } from "../packs/pack-repository";
+import type { PlaceTables } from "../places/place-repository";
 
-export type Tables = PackTables & AccountTables;
+export type Tables = PackTables & PlaceTables & AccountTables;

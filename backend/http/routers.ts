@@ -1,6 +1,7 @@
 import { accountRouter } from "../account/account-router";
 import type { ServerContext } from "../context";
+import { placesRouter } from "../places/places-router";
 import type { Handler } from "./handler";
 import { healthRouter } from "./health-router";
 
-export const routers: ((context: ServerContext) => Handler[])[] = [healthRouter, accountRouter];
+export const routers: ((context: ServerContext) => Handler[])[] = [healthRouter, accountRouter, placesRouter];

@@ -99,14 +99,15 @@ export const placeSchema = placeSummarySchema.extend({
   website: z.string().nullable(),
   openingHours: z.string().nullable(),
   statusOverride: statusOverrideSchema.nullable(),
-  /** Null for a kind of place that neither opens nor closes. */
-  opening: openingSchema.nullable(),
   isSample: z.boolean(),
 });
 export type Place = z.infer<typeof placeSchema>;
 
-/** The day from which opening intervals are wanted. Absent means today. */
-const atSchema = instantSchema.optional();
+export const placeDetailSchema = placeSchema.extend({
+  /** Null for a kind of place that neither opens nor closes. */
+  opening: openingSchema.nullable(),
+});
+export type PlaceDetail = z.infer<typeof placeDetailSchema>;
 
 export const listPlaces = defineEndpoint({
   method: "GET",
@@ -125,7 +126,6 @@ export const listPlaces = defineEndpoint({
         .string()
         .regex(/^\d{1,7}$/, "Expected the nextCursor of an earlier answer")
         .optional(),
-      at: atSchema,
     })
     .refine(({ lat, lon }) => (lat === undefined) === (lon === undefined), "Give both lat and lon, or neither")
     .refine(({ lat, radiusM }) => radiusM === undefined || lat !== undefined, "radiusM needs lat and lon"),
@@ -135,10 +135,10 @@ export const listPlaces = defineEndpoint({
 export const getPlace = defineEndpoint({
   method: "GET",
   path: "/places/:id",
-  summary: "One place",
+  summary: "One place, with its opening intervals from today or from the day of `at`",
   access: "public",
-  input: z.object({ id: placeIdSchema, at: atSchema }),
-  answer: placeSchema,
+  input: z.object({ id: placeIdSchema, at: instantSchema.optional() }),
+  answer: placeDetailSchema,
 });
 
 export const listPlaceMarkers = defineEndpoint({
@@ -166,7 +166,7 @@ export type Travel = z.infer<typeof travelSchema>;
 const accessSchema = z.object({ durationMin: z.number(), distanceM: z.number() });
 
 export const radarEntrySchema = z.object({
-  place: placeSchema,
+  place: placeDetailSchema,
   /** Null where no route within the limits leads there. */
   access: accessSchema.nullable(),
   verdict: verdictSchema,
@@ -183,7 +183,7 @@ export const scanRadar = defineEndpoint({
 });
 
 export const placeAlongSchema = z.object({
-  place: placeSchema,
+  place: placeDetailSchema,
   /** The distance along the line at each time that it passes the place. */
   passesM: z.array(z.number()),
   offLineM: z.number(),

@@ -1,4 +1,5 @@
+import { placesConsumer } from "../../places/import/places-consumer";
 import type { CreateOsmConsumer } from "./osm-consumer";
 
 /** What is built from OpenStreetMap, in the order in which it is finished. */
-export const osmConsumers: CreateOsmConsumer[] = [];
+export const osmConsumers: CreateOsmConsumer[] = [placesConsumer];

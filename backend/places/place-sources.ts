@@ -1,0 +1,4 @@
+import { mappedPlaces } from "./mapped-places";
+import type { PlaceSource } from "./place-source";
+
+export const placeSources: PlaceSource[] = [mappedPlaces];

@@ -1,0 +1,77 @@
+import type { DryStretch, PlaceType } from "../contract/places";
+import { boundsOf, growBounds } from "../geo/bounds";
+import { nearestOnLine } from "../geo/line";
+import { planeDistanceM } from "../geo/plane";
+import type { Point } from "../geo/point";
+import { lerp } from "../math/interpolate";
+import type { PlaceIndex } from "./place-index";
+
+export const WATER_WITHIN_M = 100;
+export const INN_WITHIN_M = 150;
+export const HUT_WITHIN_M = 750;
+
+export interface Passing {
+  /** In the place index. */
+  index: number;
+  /** The distance along the line at each time that it passes. */
+  passesM: number[];
+  offLineM: number;
+  /** Where the line comes nearest. */
+  nearest: Point;
+}
+
+interface Pass {
+  alongM: number;
+  offLineM: number;
+  nearest: Point;
+}
+
+/** The places beside a line, in the order in which it first passes them. A new pass begins once the line has left. */
+export function placesAlongLine(
+  places: PlaceIndex,
+  line: readonly Point[],
+  distances: ArrayLike<number>,
+  type: PlaceType,
+  withinM: number,
+): Passing[] {
+  const passesByPlace = new Map<number, Pass[]>();
+  for (let segment = 0; segment < line.length - 1; segment++) {
+    const from = line[segment]!;
+    const to = line[segment + 1]!;
+    for (const index of places.indexesWithin(growBounds(boundsOf([from, to]), withinM), [type])) {
+      const point = places.pointAt(index);
+      const { fraction, offLineM } = nearestOnLine(line, point, segment, segment + 1);
+      if (offLineM > withinM) continue;
+      const passes = passesByPlace.get(index) ?? [];
+      passesByPlace.set(index, passes);
+      const ongoing = planeDistanceM(from, point) <= withinM ? passes.pop() : undefined;
+      const best =
+        ongoing && ongoing.offLineM <= offLineM
+          ? ongoing
+          : {
+              alongM: lerp(distances[segment]!, distances[segment + 1]!, fraction),
+              offLineM,
+              nearest: { lat: lerp(from.lat, to.lat, fraction), lon: lerp(from.lon, to.lon, fraction) },
+            };
+      passes.push(best);
+    }
+  }
+  return [...passesByPlace]
+    .map(([index, passes]) => {
+      const { offLineM, nearest } = passes.reduce((a, b) => (b.offLineM < a.offLineM ? b : a));
+      return { index, passesM: passes.map(({ alongM }) => alongM), offLineM, nearest };
+    })
+    .sort(byFirstPass);
+}
+
+export function byFirstPass(a: { passesM: number[] }, b: { passesM: number[] }): number {
+  return a.passesM[0]! - b.passesM[0]!;
+}
+
+export function longestDryStretch(waterAtM: readonly number[], lengthM: number): DryStretch {
+  const stops = [0, ...waterAtM, lengthM].sort((a, b) => a - b);
+  return stops
+    .slice(1)
+    .map((toM, index) => ({ fromM: stops[index]!, toM }))
+    .reduce((a, b) => (b.toM - b.fromM > a.toM - a.fromM ? b : a));
+}
