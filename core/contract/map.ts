@@ -140,17 +140,24 @@ export const getGoogleTile = defineEndpoint({
   produces: "image/jpeg",
 });
 
+/** Google refuses the poles and the date line. */
+export const CREDIT_LIMITS = { lat: 89, lon: 179 };
+const viewportLat = queryNumber(z.number().min(-CREDIT_LIMITS.lat).max(CREDIT_LIMITS.lat));
+const viewportLon = queryNumber(z.number().min(-CREDIT_LIMITS.lon).max(CREDIT_LIMITS.lon));
+
 export const getGoogleCredit = defineEndpoint({
   ...read,
   path: "/map/google/:language/credit",
   summary: "The copyright text that must stand on this view of Google's tiles",
-  input: z.object({
-    language: googleLanguageSchema,
-    zoom: zoomSchema(GOOGLE_ZOOMS),
-    west: queryNumber(lonSchema),
-    south: queryNumber(latSchema),
-    east: queryNumber(lonSchema),
-    north: queryNumber(latSchema),
-  }),
+  input: z
+    .object({
+      language: googleLanguageSchema,
+      zoom: zoomSchema(GOOGLE_ZOOMS),
+      west: viewportLon,
+      south: viewportLat,
+      east: viewportLon,
+      north: viewportLat,
+    })
+    .refine(({ west, south, east, north }) => west < east && south < north, "The view has no area"),
   answer: z.object({ copyright: z.string() }),
 });

@@ -22,7 +22,6 @@ export interface TileProperties {
   grade?: number;
   marked?: true;
   tunnel?: true;
-  bridge?: true;
   placeId?: string;
   ele?: number;
   /** Where labels compete for room, the lower rank wins. */
@@ -31,3 +30,10 @@ export interface TileProperties {
 
 /** The one layer of a contour tile. Its lines have `ele`, and `isIndex` on the bolder ones that carry labels. */
 export const CONTOUR_LAYER = "contour";
+
+/** The height between contours, and between the bolder ones. */
+export function contourIntervalAt(zoom: number): { stepM: number; indexM: number } {
+  if (zoom >= 13) return { stepM: 20, indexM: 100 };
+  if (zoom >= 12) return { stepM: 50, indexM: 200 };
+  return zoom >= 11 ? { stepM: 100, indexM: 500 } : { stepM: 200, indexM: 1000 };
+}

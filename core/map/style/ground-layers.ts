@@ -6,13 +6,13 @@ import { fill, line, type Stroke } from "./layer-makers";
 import type { MapPalette } from "./palette";
 
 const LAND_FROM_BELOW = ["builtUp", "orchard", "scrub", "forest", "scree", "rock", "glacier"] as const;
-export const PATTERNED_LAND = ["scree", "rock", "wetland"] as const;
+const PATTERNED_LAND = ["scree", "rock", "wetland"] as const;
 
 export function contours(isIndex: boolean): FeatureChoice {
   return { source: CONTOUR_SOURCE, "source-layer": CONTOUR_LAYER, filter: ["==", ["get", "isIndex"], isIndex] };
 }
 
-type GroundLine = "contour" | "indexContour" | "shore" | "stream" | "river";
+type GroundLine = "contour" | "indexContour" | "shore" | "stream" | "river" | "border";
 
 export function groundStrokes(palette: MapPalette): Record<GroundLine, Stroke> {
   return {
@@ -21,6 +21,7 @@ export function groundStrokes(palette: MapPalette): Record<GroundLine, Stroke> {
     shore: { color: palette.waterLine, width: { 8: 0.2, 13: 0.6, 16: 1 } },
     stream: { color: palette.waterLine, width: { 11: 0.4, 13: 0.8, 15: 1.2, 18: 2.5 } },
     river: { color: palette.waterLine, width: { 6: 0.5, 11: 1.1, 14: 2, 18: 5 } },
+    border: { color: palette.border, width: { 5: 1.5, 14: 7 }, opacity: 0.28 },
   };
 }
 
@@ -63,6 +64,6 @@ export function groundLayers(palette: MapPalette): LayerSpecification[] {
     line("river", features("waterway", ["river"]), strokes.river),
     fill("water", features("water", ["water"]), { "fill-color": palette.water }),
     line("shore", features("water", ["water"]), strokes.shore),
-    line("border", features("edge", ["border"]), { color: palette.border, width: { 5: 1.5, 14: 7 }, opacity: 0.28 }),
+    line("border", features("edge", ["border"]), strokes.border),
   ];
 }

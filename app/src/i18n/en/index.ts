@@ -1,2 +1,3 @@
 export { default as common } from "./common.json";
 export { default as profile } from "./profile.json";
+export { default as legend } from "./legend.json";

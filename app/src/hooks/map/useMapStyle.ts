@@ -1,0 +1,13 @@
+import { buildMapStyle } from "@gratweg/core/map/style/map-style";
+import type { StyleSpecification } from "@maplibre/maplibre-gl-style-spec";
+import { useMemo } from "react";
+import { useServices } from "../useServices";
+import { useTheme } from "../useTheme";
+import { useGoogleBase } from "./useGoogleBase";
+
+export function useMapStyle(): StyleSpecification {
+  const { baseUrl } = useServices().api;
+  const theme = useTheme().dark ? "dark" : "light";
+  const googleLanguage = useGoogleBase().language;
+  return useMemo(() => buildMapStyle({ baseUrl, theme, googleLanguage }), [baseUrl, theme, googleLanguage]);
+}
