@@ -1,8 +1,10 @@
+import { MapScreen } from "@/components/map/home/map-screen";
 import { ProfileScreen } from "@/components/profile/profile-screen";
 import { tab } from "./tab";
 
 /** In the bar's order: Map, Feed, Discover, Weather, Profile. */
 export const TABS = {
+  Map: tab(MapScreen, "", "map-outline", "map"),
   Profile: tab(ProfileScreen, "profile", "account-outline", "account"),
 };
 

@@ -1,0 +1,70 @@
+import type { Point } from "@gratweg/core/geo/point";
+import { useLayoutEffect, useState, type ReactElement } from "react";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
+import { scheduleOnRN } from "react-native-worklets";
+import { useServices } from "@/hooks/useServices";
+import { useMap } from "./map-context";
+
+const DRAG_START_DISTANCE = 4;
+const LIFTED_SCALE = 1.3;
+const AT_REST = { x: 0, y: 0, scale: 1 };
+
+export interface MarkerHandlers {
+  onPress?: () => void;
+  /** Makes the marker draggable. */
+  onDrop?: (point: Point) => void;
+}
+
+interface Props extends MarkerHandlers {
+  point: Point;
+  children: ReactElement;
+}
+
+export function MarkerGestures({ point, onPress, onDrop, children }: Props): ReactElement {
+  const { engine, setHeld } = useMap();
+  const { haptics } = useServices();
+  const [drops, setDrops] = useState(0);
+  const shift = useSharedValue(AT_REST);
+  const shifted = useAnimatedStyle(() => {
+    const { x, y, scale } = shift.get();
+    return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
+  });
+
+  // In the same render as the new point, or the marker would flash at its old place.
+  useLayoutEffect(() => shift.set(AT_REST), [shift, drops]);
+
+  function lift(): void {
+    haptics.play("pick");
+  }
+
+  async function drop(dx: number, dy: number): Promise<void> {
+    if (engine) {
+      const [x, y] = await engine.project(point);
+      onDrop?.(await engine.unproject([x + dx, y + dy]));
+      haptics.play("drop");
+    }
+    setDrops((count) => count + 1);
+  }
+
+  const drag = Gesture.Pan()
+    .enabled(onDrop !== undefined)
+    .minDistance(DRAG_START_DISTANCE)
+    .onBegin(() => scheduleOnRN(setHeld, true))
+    .onStart(() => scheduleOnRN(lift))
+    .onUpdate(({ translationX, translationY }) => shift.set({ x: translationX, y: translationY, scale: LIFTED_SCALE }))
+    .onEnd(({ translationX, translationY }, finished) => {
+      if (finished) scheduleOnRN(drop, translationX, translationY);
+      else shift.set(AT_REST);
+    })
+    .onFinalize(() => scheduleOnRN(setHeld, false));
+  const tap = Gesture.Tap()
+    .runOnJS(true)
+    .onStart(() => onPress?.());
+
+  return (
+    <GestureDetector gesture={Gesture.Race(drag, tap)}>
+      <Animated.View style={shifted}>{children}</Animated.View>
+    </GestureDetector>
+  );
+}

@@ -1,0 +1,6 @@
+import type { ComponentType } from "react";
+import { StartHint } from "@/components/routes/planner/start-hint";
+import { WaypointCard } from "@/components/routes/planner/waypoint-card";
+
+/** At the foot of the Map tab, above the planner's sheet. Each is a `FloatingCard`, or nothing. */
+export const MAP_CARDS: ComponentType[] = [StartHint, WaypointCard];

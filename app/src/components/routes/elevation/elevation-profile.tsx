@@ -1,0 +1,94 @@
+import { distancesAlong } from "@gratweg/core/geo/line";
+import type { Point3 } from "@gratweg/core/geo/point";
+import { useMemo, useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Text } from "@/components/display/text";
+import { Row } from "@/components/layout/row";
+import { SPACE } from "@/constants/layout";
+import { FONT } from "@/constants/typography";
+import { useFormat } from "@/hooks/useFormat";
+import { profileShape } from "@/utils/routes/profile-shape";
+import { ProfileCursor } from "./profile-cursor";
+import { ProfileDrawing, STRIP_HEIGHT } from "./profile-drawing";
+import { ProfileMarks } from "./profile-marks";
+import type { ProfileMark, ProfileSpan, ProfileTint } from "./profile-parts";
+import { ProfileScrubber } from "./profile-scrubber";
+
+const AXIS_WIDTH = 52;
+const LABEL_HEIGHT = 16;
+
+interface Props {
+  line: readonly Point3[];
+  height?: number;
+  marks?: readonly ProfileMark[];
+  strip?: readonly ProfileSpan[];
+  tints?: readonly ProfileTint[];
+  /** Where the cursor stands: under the finger, or at the user's position. */
+  cursorM?: number | null;
+  /** Makes it scrubbable. */
+  onScrub?: (distanceM: number | null) => void;
+  /** What to say at the cursor after distance, height and slope. */
+  describe?: (distanceM: number) => string[];
+}
+
+export function ElevationProfile(props: Props): ReactElement {
+  const { line, height = 72, marks, strip, tints, cursorM = null, onScrub, describe } = props;
+  const { t } = useTranslation("planner");
+  const format = useFormat();
+  const [width, setWidth] = useState(0);
+  const shape = useMemo(() => {
+    const heightsM = line.map(({ ele }) => ele);
+    return profileShape(distancesAlong(line), heightsM, width, height);
+  }, [line, width, height]);
+
+  const { lowestM, highestM, lengthM, y } = shape;
+  const levelsM = y(lowestM) - y(highestM) < LABEL_HEIGHT ? [highestM] : [highestM, lowestM];
+  const atM = cursorM ?? 0;
+  const reading = [
+    format.distance(atM),
+    format.height(shape.heightAt(atM)),
+    `${format.number(shape.slopeAt(atM) * 100)} %`,
+    ...(describe?.(atM) ?? []),
+  ].join(" · ");
+
+  return (
+    <View role="group" aria-label={t("elevation.title")} style={styles.profile}>
+      <View
+        style={[styles.besideAxis, { height: height + STRIP_HEIGHT }]}
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      >
+        {width > 0 && <ProfileDrawing shape={shape} tints={tints} strip={strip} />}
+        {levelsM.map((levelM) => (
+          <Text key={levelM} muted allowFontScaling={false} style={[styles.label, styles.level, { top: y(levelM) }]}>
+            {format.height(levelM)}
+          </Text>
+        ))}
+        {width > 0 && marks && <ProfileMarks shape={shape} marks={marks} />}
+        {cursorM !== null && <ProfileCursor shape={shape} atM={cursorM} />}
+        {onScrub && <ProfileScrubber shape={shape} atM={cursorM} reading={reading} onScrub={onScrub} />}
+      </View>
+      {onScrub && cursorM !== null ? (
+        <Text variant="labelMedium" numberOfLines={1} style={styles.reading}>
+          {reading}
+        </Text>
+      ) : (
+        <Row aria-hidden spread style={styles.besideAxis}>
+          {["0", format.distance(lengthM / 2), format.distance(lengthM)].map((text, index) => (
+            <Text key={index} muted style={styles.label}>
+              {text}
+            </Text>
+          ))}
+        </Row>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  profile: { gap: SPACE.xs },
+  besideAxis: { marginRight: AXIS_WIDTH },
+  label: { fontFamily: FONT.medium, fontSize: 11, lineHeight: LABEL_HEIGHT },
+  level: { position: "absolute", right: -AXIS_WIDTH, marginTop: -LABEL_HEIGHT / 2 },
+  reading: { textAlign: "center", fontVariant: ["tabular-nums"] },
+});

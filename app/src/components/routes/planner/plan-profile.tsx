@@ -1,0 +1,40 @@
+import type { Stretch } from "@gratweg/core/contract/planning";
+import { isOnFoot } from "@gratweg/core/pace/pace";
+import { timeAtDistance } from "@gratweg/core/pace/timeline";
+import { useAtom } from "jotai";
+import { useMemo, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { scrubbedMAtom } from "@/atoms/draft-atom";
+import { useFormat } from "@/hooks/useFormat";
+import { ElevationProfile } from "../elevation/elevation-profile";
+import { routeStrip } from "../elevation/route-strip";
+import type { PlanProps } from "./plan-props";
+import { useProfileMarks } from "./wiring/useProfileMarks";
+
+export function PlanProfile({ plan, timeline }: PlanProps): ReactElement {
+  const { t } = useTranslation(["planner", "common"]);
+  const format = useFormat();
+  const [scrubbedM, setScrubbedM] = useAtom(scrubbedMAtom);
+  const marks = useProfileMarks({ plan, timeline });
+  const strip = useMemo(() => routeStrip(plan, timeline.distancesM), [plan, timeline]);
+
+  function wayOf({ grade, surface }: Stretch): string {
+    return isOnFoot(plan.profile) ? (grade ?? t("common:grade.ungraded")) : t(`surface.${surface}`);
+  }
+
+  function describe(atM: number): string[] {
+    const stretch = plan.stretches.find(({ toIdx }) => timeline.distancesM[toIdx]! >= atM);
+    return [...(stretch ? [wayOf(stretch)] : []), format.clock(timeAtDistance(timeline, atM))];
+  }
+
+  return (
+    <ElevationProfile
+      line={plan.geometry}
+      marks={marks}
+      strip={strip}
+      cursorM={scrubbedM}
+      onScrub={setScrubbedM}
+      describe={describe}
+    />
+  );
+}

@@ -1,0 +1,43 @@
+import { warningKindSchema } from "@gratweg/core/contract/planning";
+import { useAtomValue } from "jotai";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { draftAtom } from "@/atoms/draft-atom";
+import { Text } from "@/components/display/text";
+import { Notice } from "@/components/status/notice";
+import { useFormat } from "@/hooks/useFormat";
+import { useTheme } from "@/hooks/useTheme";
+import { sharesOf } from "@/utils/routes/shares";
+import { roleOf } from "@/utils/routes/waypoints";
+import type { PlanProps } from "./plan-props";
+
+/** One notice for all: a line for each kind of warning, and one for each waypoint that the route falls short of. */
+export function PlanWarnings({ plan }: PlanProps): ReactElement | null {
+  const { t } = useTranslation("planner");
+  const { tones } = useTheme();
+  const format = useFormat();
+  const { waypoints } = useAtomValue(draftAtom);
+
+  const lines = [
+    ...sharesOf(plan.warnings, warningKindSchema.options, ({ kind }) => kind).map(({ key, lengthM }) =>
+      t(`warning.${key}`, { length: format.distance(lengthM) }),
+    ),
+    ...plan.gaps.map(({ waypointIdx, gapM, placeName }) =>
+      t(`gap.${roleOf(waypointIdx, plan.waypoints.length)}`, {
+        length: format.distance(gapM),
+        place: placeName ?? waypoints[waypointIdx]?.name ?? t("gap.chosenPoint"),
+      }),
+    ),
+  ];
+  if (lines.length === 0) return null;
+
+  return (
+    <Notice tone="caution">
+      {lines.map((line, index) => (
+        <Text key={index} color={tones.caution.text}>
+          {line}
+        </Text>
+      ))}
+    </Notice>
+  );
+}

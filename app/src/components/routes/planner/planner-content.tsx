@@ -1,0 +1,54 @@
+import { memo, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Row } from "@/components/layout/row";
+import { SPACE } from "@/constants/layout";
+import { useCurrentPlan } from "@/hooks/routes/useCurrentPlan";
+import { LevelPicker } from "./level-picker";
+import { LimitsSection } from "./limits-section";
+import { PlanParts } from "./plan-parts";
+import { PlanProfile } from "./plan-profile";
+import { PlannerHead } from "./planner-head";
+import { TimingSection } from "./timing-section";
+import { WaypointsSection } from "./waypoints-section";
+import { PLAN_ACTIONS } from "./wiring/plan-actions";
+import { PLAN_NOTICES } from "./wiring/plan-notices";
+import { PLAN_SECTIONS } from "./wiring/plan-sections";
+
+const OVERVIEW = [LevelPicker, ...PLAN_NOTICES, PlanProfile];
+
+interface Props {
+  /** The heights of the two blocks after which the sheet can rest. */
+  onHeadHeight?: (height: number) => void;
+  onOverviewHeight?: (height: number) => void;
+}
+
+export const PlannerContent = memo(function PlannerContent({ onHeadHeight, onOverviewHeight }: Props): ReactElement {
+  const { t } = useTranslation("planner");
+  const current = useCurrentPlan();
+  const { plan } = current;
+
+  return (
+    <View role="region" aria-label={t("title")}>
+      <View style={styles.block} onLayout={({ nativeEvent }) => onHeadHeight?.(nativeEvent.layout.height)}>
+        <PlannerHead current={current} />
+      </View>
+      <View style={plan && styles.block} onLayout={({ nativeEvent }) => onOverviewHeight?.(nativeEvent.layout.height)}>
+        {plan && (
+          <>
+            <PlanParts parts={OVERVIEW} plan={plan} />
+            <Row wrap gap={6}>
+              <PlanParts parts={PLAN_ACTIONS} plan={plan} />
+            </Row>
+          </>
+        )}
+      </View>
+      {plan && <PlanParts parts={PLAN_SECTIONS} plan={plan} />}
+      <WaypointsSection current={current} />
+      <TimingSection current={current} />
+      <LimitsSection current={current} />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({ block: { gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.md } });

@@ -1,0 +1,63 @@
+import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import { useEffect, useMemo, useState, type ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { FloatingCard } from "@/components/map/floating-card";
+import { SPACE } from "@/constants/layout";
+import { PlannerContent } from "./planner-content";
+import { HANDLE_HEIGHT, SheetHandle } from "./sheet-handle";
+
+const USUAL_HEAD_HEIGHT = 160;
+/** On a lower screen the sheet opens with the figures alone, to leave room for the map. */
+const OVERVIEW_FROM_HEIGHT = 680;
+
+interface Props {
+  screenHeight: number;
+  maxRestingHeight: number;
+  onRest: (height: number | null) => void;
+}
+
+/** Rests under the figures, under the elevation profile and the actions, or at full height. */
+export function PlannerSheet({ screenHeight, maxRestingHeight, onRest }: Props): ReactElement {
+  const fullHeight = screenHeight - useSafeAreaInsets().top - SPACE.sm;
+  const [headHeight, setHeadHeight] = useState(USUAL_HEAD_HEIGHT);
+  const [overviewHeight, setOverviewHeight] = useState(0);
+  const [openingStop] = useState(screenHeight < OVERVIEW_FROM_HEIGHT ? 0 : 1);
+  const [stop, setStop] = useState(openingStop);
+
+  const stops = useMemo(() => {
+    const low = Math.min(HANDLE_HEIGHT + headHeight, fullHeight - 2);
+    // Stops must differ, even while there is no overview to show.
+    return [low, Math.max(low + 1, Math.min(low + overviewHeight, maxRestingHeight)), fullHeight];
+  }, [headHeight, overviewHeight, maxRestingHeight, fullHeight]);
+
+  const height = stops[stop] ?? null;
+  useEffect(() => {
+    onRest(height);
+    return () => onRest(null);
+  }, [height, onRest]);
+
+  return (
+    <BottomSheet
+      index={openingStop}
+      snapPoints={stops}
+      enableDynamicSizing={false}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      handleComponent={SheetHandle}
+      backgroundComponent={SheetBackground}
+      onChange={setStop}
+    >
+      <BottomSheetScrollView>
+        <PlannerContent onHeadHeight={setHeadHeight} onOverviewHeight={setOverviewHeight} />
+      </BottomSheetScrollView>
+    </BottomSheet>
+  );
+}
+
+function SheetBackground(): ReactElement {
+  return <FloatingCard style={[StyleSheet.absoluteFill, styles.background]} />;
+}
+
+const styles = StyleSheet.create({ background: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 } });

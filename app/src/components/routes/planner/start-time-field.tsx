@@ -1,0 +1,49 @@
+import { addDays } from "date-fns/addDays";
+import { setHours } from "date-fns/setHours";
+import { startOfDay } from "date-fns/startOfDay";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { DateTimeField } from "@/components/form/date-time-field";
+import { SegmentedChoice } from "@/components/form/segmented-choice";
+import { useNow } from "@/hooks/useNow";
+import { IN_THE_ALPS } from "@/utils/format/times";
+
+const MORNING_HOUR = 8;
+
+function nextMorning(now: Date): string {
+  const today = setHours(startOfDay(now, IN_THE_ALPS), MORNING_HOUR);
+  return new Date(today > now ? today : addDays(today, 1)).toISOString();
+}
+
+interface Props {
+  /** Left out, the tour starts now. */
+  value: string | undefined;
+  onChange: (startAt: string | undefined) => void;
+}
+
+export function StartTimeField({ value, onChange }: Props): ReactElement {
+  const { t } = useTranslation("planner");
+  const now = useNow();
+  return (
+    <>
+      <SegmentedChoice
+        label={t("waypoints.start")}
+        choices={[
+          { value: false, label: t("timing.now") },
+          { value: true, label: t("timing.later") },
+        ]}
+        value={value !== undefined}
+        onChange={(isLater) => onChange(isLater ? (value ?? nextMorning(now)) : undefined)}
+      />
+      {value !== undefined && (
+        <DateTimeField
+          label={t("timing.start")}
+          mode="datetime"
+          value={new Date(value)}
+          hint={new Date(value) < now ? t("timing.past") : undefined}
+          onChange={(time) => onChange(time.toISOString())}
+        />
+      )}
+    </>
+  );
+}

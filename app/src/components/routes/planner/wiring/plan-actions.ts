@@ -1,0 +1,7 @@
+import type { ComponentType } from "react";
+import type { PlanProps } from "../plan-props";
+import { ReverseAction } from "../reverse-action";
+import { ReturnAction } from "../return-action";
+
+/** The row of `PlanAction` buttons under the elevation profile. Five fit a small phone. */
+export const PLAN_ACTIONS: ComponentType<PlanProps>[] = [ReverseAction, ReturnAction];

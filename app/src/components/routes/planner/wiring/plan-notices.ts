@@ -1,0 +1,7 @@
+import type { ComponentType } from "react";
+import type { PlanProps } from "../plan-props";
+import { PlanWarnings } from "../plan-warnings";
+import { ShortcutOffer } from "../shortcut-offer";
+
+/** Right under the figures, worst first. Only for what could change the user's mind: each costs map. */
+export const PLAN_NOTICES: ComponentType<PlanProps>[] = [PlanWarnings, ShortcutOffer];

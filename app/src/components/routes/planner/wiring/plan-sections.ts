@@ -1,0 +1,6 @@
+import type { ComponentType } from "react";
+import type { PlanProps } from "../plan-props";
+import { MakeupSection } from "../makeup-section";
+
+/** The rows above the route's settings, one line each: a `SheetSection` that unfolds, or a `SheetRow` that leads on. */
+export const PLAN_SECTIONS: ComponentType<PlanProps>[] = [MakeupSection];

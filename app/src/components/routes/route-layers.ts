@@ -1,0 +1,39 @@
+import { MAP_FONTS } from "@gratweg/core/map/fonts";
+import type { ExpressionSpecification } from "@maplibre/maplibre-gl-style-spec";
+import type { OverlayLayer } from "@/components/map/map-props";
+
+export const ROUND_LINE = { "line-cap": "round", "line-join": "round" } as const;
+
+/** The route's width at each zoom, plus so many points. */
+export function routeWidth(extra = 0): ExpressionSpecification {
+  return ["interpolate", ["linear"], ["zoom"], 9, 3.5 + extra, 13, 5.5 + extra, 16, 8 + extra];
+}
+
+/** A cased line, far wider than any trail, with arrows for its direction. */
+export function routeLayers(id: string, color: string, casing: string): OverlayLayer[] {
+  return [
+    {
+      id: `${id}-casing`,
+      type: "line",
+      layout: ROUND_LINE,
+      paint: { "line-color": casing, "line-width": routeWidth(4) },
+    },
+    { id: `${id}-line`, type: "line", layout: ROUND_LINE, paint: { "line-color": color, "line-width": routeWidth() } },
+    {
+      id: `${id}-arrows`,
+      type: "symbol",
+      minzoom: 11,
+      layout: {
+        "symbol-placement": "line",
+        "symbol-spacing": 60,
+        "text-field": "›",
+        "text-font": [MAP_FONTS.bold],
+        "text-size": ["interpolate", ["linear"], ["zoom"], 11, 11, 16, 17],
+        "text-keep-upright": false,
+        "text-allow-overlap": true,
+        "text-ignore-placement": true,
+      },
+      paint: { "text-color": casing },
+    },
+  ];
+}
