@@ -1,3 +1,4 @@
+import { planTask } from "../routing/plan-task";
 import type { Task } from "./task";
 
-export const tasks: Task<unknown, unknown>[] = [];
+export const tasks: Task<unknown, unknown>[] = [planTask];

@@ -34,7 +34,18 @@ export type Pace = z.infer<typeof paceSchema>;
 export const surfaceSchema = z.enum(["paved", "gravel", "ground", "rock", "ice", "unknown"]);
 export type Surface = z.infer<typeof surfaceSchema>;
 
-export const wayTypeSchema = z.enum(["road", "street", "cycleway", "track", "footway", "path", "steps", "ferrata"]);
+/** `unknown` is for a line that came from a file. */
+export const wayTypeSchema = z.enum([
+  "road",
+  "street",
+  "cycleway",
+  "track",
+  "footway",
+  "path",
+  "steps",
+  "ferrata",
+  "unknown",
+]);
 export type WayType = z.infer<typeof wayTypeSchema>;
 
 const waypointsSchema = z
@@ -57,6 +68,8 @@ export type RouteOptions = z.infer<typeof routeOptionsSchema>;
 export const planRequestSchema = routeOptionsSchema.extend({
   profile: profileSchema,
   waypoints: waypointsSchema,
+  // What a request leaves open of limit and pace comes from the user's settings, or else from the defaults.
+  gradeLimit: gradeSchema.optional(),
   flatSpeedKmh: flatSpeedSchema.optional(),
   climbRateMh: climbRateSchema.optional(),
   runFactor: runFactorSchema.optional(),

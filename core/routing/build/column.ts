@@ -1,0 +1,30 @@
+type NumberArray = Int32Array | Uint32Array | Uint16Array | Uint8Array | Float64Array;
+
+const FIRST_CAPACITY = 1024;
+const GROWTH = 1.5;
+
+/** A typed array that grows at its end. */
+export class Column<Values extends NumberArray> {
+  length = 0;
+  private buffer: Values;
+
+  constructor(private readonly ArrayType: new (length: number) => Values) {
+    this.buffer = new ArrayType(FIRST_CAPACITY);
+  }
+
+  /** Returns the value's index. */
+  push(value: number): number {
+    if (this.length === this.buffer.length) {
+      const larger = new this.ArrayType(Math.ceil(this.length * GROWTH));
+      larger.set(this.buffer);
+      this.buffer = larger;
+    }
+    this.buffer[this.length] = value;
+    return this.length++;
+  }
+
+  /** A view, not a copy. */
+  values(): Values {
+    return this.buffer.subarray(0, this.length) as Values;
+  }
+}
