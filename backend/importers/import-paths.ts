@@ -9,6 +9,7 @@ export async function importPaths(config: StorageConfig, paths: string[], option
   return withImportRun(config, options, async (run) => {
     const summary: string[] = [];
     for (const [importer, files] of byImporter) summary.push(...(await importer.run(files, run)));
+    for (const importer of byImporter.keys()) summary.push(...(importer.closingRemarks?.(run) ?? []));
     if (passedOver.length > 0) {
       summary.push(`Passed over, as no supported kind: ${passedOver.map(({ name }) => name).join(", ")}`);
     }

@@ -18,6 +18,8 @@ export interface Importer {
   recognises(file: InputFile): boolean | Promise<boolean>;
   /** Takes all of the command's files of its kind, and returns the lines of the summary. */
   run(files: InputFile[], run: ImportRun): Promise<string[]>;
+  /** Further lines, asked for once all of the command's importers have run. */
+  closingRemarks?(run: ImportRun): string[];
 }
 
 /** One run of the import command. Nothing that it writes is seen by servers until all of it has succeeded. */

@@ -23,12 +23,16 @@ export interface OsmWay {
   routes: readonly Tags[];
 }
 
+export type WayRun = Omit<OsmWay, "tags" | "routes">;
+
 /** A multipolygon relation with its rings assembled. A closed way comes as a way only. */
 export interface OsmMultipolygon {
   id: number;
   tags: Tags;
   /** Each an outer ring and then its holes. */
   polygons: Coordinates[][];
+  /** The ways that its rings are made of. */
+  members: WayRun[];
 }
 
 /** Takes what it needs from the extracts: all tagged nodes, then all tagged ways, then all multipolygons, each once. */
