@@ -50,7 +50,7 @@ export function useCurrentPlan(): CurrentPlan {
 
   return {
     draft,
-    gradeLimit: request.gradeLimit,
+    gradeLimit: draft.options.gradeLimit ?? usualLimit,
     plan,
     isPending,
     noRoute,

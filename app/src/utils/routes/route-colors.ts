@@ -31,4 +31,5 @@ export const WAY_COLORS: Record<WayType, string> = {
   path: SURFACE_COLORS.ground,
   steps: SURFACE_COLORS.rock,
   ferrata: "#8A56B0",
+  unknown: SURFACE_COLORS.unknown,
 };

@@ -1,11 +1,13 @@
 import type { NoRoute } from "@gratweg/core/contract/planning";
 import type { Grade } from "@gratweg/core/routing/grade";
+import { MAX_SNAP_M } from "@gratweg/core/routing/plan/snap";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Notice } from "@/components/status/notice";
 import { useDraftEdits } from "@/hooks/routes/useDraftEdits";
 import { useFixWords } from "@/hooks/routes/useFixWords";
 import { useWaypointTitle } from "@/hooks/routes/useWaypointTitle";
+import { useFormat } from "@/hooks/useFormat";
 
 interface Props {
   noRoute: NoRoute;
@@ -15,6 +17,7 @@ interface Props {
 
 export function NoRouteNotice({ noRoute, gradeLimit, waypointCount }: Props): ReactElement {
   const { t } = useTranslation("planner");
+  const format = useFormat();
   const titleOf = useWaypointTitle(waypointCount);
   const wordsOf = useFixWords(gradeLimit);
   const { applyFix, undo } = useDraftEdits();
@@ -24,7 +27,7 @@ export function NoRouteNotice({ noRoute, gradeLimit, waypointCount }: Props): Re
     waypointIdx !== null ? [waypointIdx] : legIdx !== null && waypointCount > 2 ? [legIdx, legIdx + 1] : [];
   const where = indexes.length > 0 && `${indexes.map(titleOf).join(" – ")}:`;
   const needs = fix && wordsOf(fix).needs;
-  const why = cause === "limit" && needs ? null : t(`noRoute.${cause}`);
+  const why = cause === "limit" && needs ? null : t(`noRoute.${cause}`, { reach: format.distance(MAX_SNAP_M) });
 
   return (
     <Notice
