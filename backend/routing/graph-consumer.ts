@@ -15,7 +15,9 @@ export async function graphConsumer({ run, terrain, nodeCount }: OsmImport): Pro
       if (way.tags.highway) store.addWay(way);
       else if (way.tags.natural === "glacier") glaciers.push([way.coordinates]);
     },
-    multipolygon: ({ tags, polygons }) => {
+    multipolygon: ({ tags, polygons, members }) => {
+      // A square connects the ways that end on its outline.
+      if (tags.highway) for (const member of members) store.addWay({ ...member, tags, routes: [] });
       if (tags.natural === "glacier") glaciers.push(...polygons);
     },
     finish: async () => {
