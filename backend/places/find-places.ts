@@ -1,7 +1,10 @@
 import type { List } from "@gratweg/core/contract/common";
 import type { ParsedInputOf } from "@gratweg/core/contract/endpoint";
-import type { listPlaces, Place } from "@gratweg/core/contract/places";
+import type { listPlaces, Place, PlaceDetail } from "@gratweg/core/contract/places";
+import { notFound } from "@gratweg/core/contract/refusal";
 import type { ServerContext } from "../context";
+import { loadPlaceDetails } from "./load-places";
+import { resolvePlaceIds } from "./place-repository";
 import { placeSources } from "./place-sources";
 
 const SEARCH_PAGE = 20;
@@ -41,4 +44,15 @@ export async function findPlaces(
     items: page.flatMap(({ id }) => byId.get(id) ?? []),
     nextCursor: hits.length > end ? String(end) : undefined,
   };
+}
+
+export async function findPlace(context: ServerContext, id: string, at: Date): Promise<PlaceDetail> {
+  const placeIds = await resolvePlaceIds(context.db, [id]);
+  const [mapped] = await loadPlaceDetails(context.db, [...placeIds.values()], at);
+  if (mapped) return mapped;
+  for (const source of placeSources) {
+    const [place] = await source.load(context, [id]);
+    if (place) return { ...place, opening: null };
+  }
+  throw notFound("place");
 }

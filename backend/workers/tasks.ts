@@ -1,4 +1,5 @@
+import { hutsNearTask, placesAlongTask } from "../places/radar-tasks";
 import { planTask } from "../routing/plan-task";
 import type { Task } from "./task";
 
-export const tasks: Task<unknown, unknown>[] = [planTask];
+export const tasks: Task<unknown, unknown>[] = [planTask, hutsNearTask, placesAlongTask];

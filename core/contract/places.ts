@@ -164,6 +164,7 @@ const travelSchema = planRequestSchema.omit({ waypoints: true });
 export type Travel = z.infer<typeof travelSchema>;
 
 const accessSchema = z.object({ durationMin: z.number(), distanceM: z.number() });
+export type Access = z.infer<typeof accessSchema>;
 
 export const radarEntrySchema = z.object({
   place: placeDetailSchema,

@@ -7,8 +7,6 @@ import { lerp } from "../math/interpolate";
 import type { PlaceIndex } from "./place-index";
 
 export const WATER_WITHIN_M = 100;
-export const INN_WITHIN_M = 150;
-export const HUT_WITHIN_M = 750;
 
 export interface Passing {
   /** In the place index. */

@@ -5,6 +5,7 @@ import { placeTypeOf } from "@gratweg/core/places/place-tags";
 import { matchHutEntries } from "../../importers/hut-list/match-huts";
 import type { OsmConsumer, OsmImport } from "../../importers/osm/osm-consumer";
 import { measureOutline } from "../../importers/osm/outline";
+import { graphPack } from "../../routing/graph-pack";
 import { mergeTwins } from "./merge-twins";
 import { readPlace, type MappedPlace } from "./read-place";
 import { storePlaces } from "./store-places";
@@ -41,7 +42,7 @@ export function placesConsumer(osm: OsmImport): OsmConsumer {
       run.progress("Indexing places");
       const merged = mergeTwins([...mapped.values()]);
       const { addSurroundings } = await import("./surroundings");
-      addSurroundings(merged.places, terrain);
+      addSurroundings(merged.places, terrain, run.packs.require(graphPack));
       await storePlaces(run, merged);
       const matches = await matchHutEntries(run);
       const matched = matches.filter(({ placeId }) => placeId).length;
