@@ -54,5 +54,6 @@ async function send(response: Response, endpoint: Endpoint, answer: unknown): Pr
   response.setHeader("Content-Type", endpoint.produces ?? "application/json; charset=utf-8");
   if (!response.hasHeader("Cache-Control")) response.setHeader("Cache-Control", "no-store");
   if (answer instanceof Readable) await pipeline(answer, response);
+  else if (response.hasHeader("ETag") && response.req.fresh) response.status(304).end();
   else response.end(endpoint.produces ? answer : JSON.stringify(answer));
 }

@@ -1,5 +1,7 @@
 import { accountRouter } from "../account/account-router";
 import type { ServerContext } from "../context";
+import { googleRouter } from "../map/google/google-router";
+import { mapRouter } from "../map/map-router";
 import { placesRouter } from "../places/places-router";
 import { routingRouter } from "../routing/routing-router";
 import type { Handler } from "./handler";
@@ -10,4 +12,6 @@ export const routers: ((context: ServerContext) => Handler[])[] = [
   accountRouter,
   placesRouter,
   routingRouter,
+  mapRouter,
+  googleRouter,
 ];

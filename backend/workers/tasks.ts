@@ -1,5 +1,13 @@
+import { contourTileTask } from "../map/tiles/contour-tile";
+import { reliefTileTask } from "../map/tiles/relief-tile";
 import { hutsNearTask, placesAlongTask } from "../places/radar-tasks";
 import { planTask } from "../routing/plan-task";
 import type { Task } from "./task";
 
-export const tasks: Task<unknown, unknown>[] = [planTask, hutsNearTask, placesAlongTask];
+export const tasks: Task<unknown, unknown>[] = [
+  planTask,
+  hutsNearTask,
+  placesAlongTask,
+  reliefTileTask,
+  contourTileTask,
+];

@@ -1,6 +1,7 @@
+import { mapConsumer } from "../../map/import/map-consumer";
 import { placesConsumer } from "../../places/import/places-consumer";
 import { graphConsumer } from "../../routing/graph-consumer";
 import type { CreateOsmConsumer } from "./osm-consumer";
 
 /** What is built from OpenStreetMap, in the order in which it is finished. */
-export const osmConsumers: CreateOsmConsumer[] = [graphConsumer, placesConsumer];
+export const osmConsumers: CreateOsmConsumer[] = [graphConsumer, placesConsumer, mapConsumer];

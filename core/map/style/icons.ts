@@ -20,7 +20,7 @@ export function fillShape(path: string, color: string): string {
   return `<path d="${path}" fill="${color}"/>`;
 }
 
-export type MapIcon = TileLayers["place"] | TileLayers["landmark"];
+export type MapIcon = TileLayers["place"] | TileLayers["landmark"] | "water";
 
 const DISC = "M2 9a7 7 0 1 0 14 0A7 7 0 1 0 2 9Z";
 const PLATE =
@@ -35,6 +35,7 @@ export function mapIcons({ halo, text, softText, hut, inn, waterText }: MapPalet
     pass: mapImage(16, drawn("M3 4.2q5 4 10 0M3 11.8q5-4 10 0", text)),
     hut: mapImage(22, solid("M11 2.5 20 11h-2.5v7.5h-13V11H2Z", hut) + fillShape("M9.2 12.5h3.6v6H9.2Z", halo)),
     inn: mapImage(18, solid(DISC, inn) + strokePath(cutlery, halo, 1)),
+    water: mapImage(18, solid("M9 2c2.6 3.4 4.8 6.3 4.8 9a4.8 4.8 0 0 1-9.6 0C4.2 8.3 6.4 5.4 9 2Z", waterText)),
     station: mapImage(
       16,
       solid(PLATE, softText) + strokePath("M5.5 4.7h5v5.2h-5ZM5.5 7.5h5M6.5 10l-1 1.7M9.5 10l1 1.7", halo, 1),
