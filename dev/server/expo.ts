@@ -1,5 +1,6 @@
 import { createRequire } from "node:module";
 import { fileURLToPath } from "node:url";
+import { writePublicFiles } from "../../app/scripts/public-files";
 import { startListeningProcess, type ListeningProcess } from "./listening-process";
 
 const DEV_APP_DIRECTORY = fileURLToPath(new URL("../app/", import.meta.url));
@@ -12,6 +13,7 @@ interface ExpoOptions {
 
 /** One Metro serves the browser and development builds. */
 export function startExpo({ port, apiUrl, lan }: ExpoOptions): ListeningProcess {
+  writePublicFiles(DEV_APP_DIRECTORY);
   const cli = createRequire(DEV_APP_DIRECTORY).resolve("expo/bin/cli");
   const expo = startListeningProcess({
     title: "Expo",

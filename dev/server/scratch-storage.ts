@@ -1,5 +1,5 @@
 import { randomBytes } from "node:crypto";
-import { mkdtemp, rm } from "node:fs/promises";
+import { cp, mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import type { StorageConfig } from "@gratweg/backend/config";
@@ -10,10 +10,15 @@ export interface ScratchStorage {
   remove(): Promise<void>;
 }
 
-/** An empty database and data folder for one test file or benchmark. */
-export async function createScratchStorage(): Promise<ScratchStorage> {
+/** A database and data folder for one test file or benchmark: empty, or a copy of some that are not in use. */
+export async function createScratchStorage(original?: StorageConfig): Promise<ScratchStorage> {
   const name = `gratweg_scratch_${randomBytes(6).toString("hex")}`;
-  const config = { DATABASE_URL: await ensureDatabase(name), DATA_DIR: await mkdtemp(join(tmpdir(), "gratweg-")) };
+  const template = original && new URL(original.DATABASE_URL).pathname.slice(1);
+  const config = {
+    DATABASE_URL: await ensureDatabase(name, template),
+    DATA_DIR: await mkdtemp(join(tmpdir(), "gratweg-")),
+  };
+  if (original) await cp(original.DATA_DIR, config.DATA_DIR, { recursive: true });
   return {
     config,
     remove: async () => {

@@ -1,15 +1,10 @@
 import type { Grade } from "@gratweg/core/routing/grade";
 import { MD3DarkTheme, MD3LightTheme, type MD3Theme } from "react-native-paper";
+import brand from "@/assets/brand.json";
 import { RADIUS } from "./layout";
 import { TYPE_SCALE } from "./typography";
 
-export const BRAND = {
-  spruce: "#1F4D3A",
-  red: "#D2232A",
-  yellow: "#F5C518",
-  stone: "#F4F1EA",
-  ink: "#1B2420",
-} as const;
+export const BRAND = brand;
 
 /** `neutral` is for what is unknown, which must never look like `good`. */
 export type Tone = "good" | "caution" | "danger" | "info" | "neutral";
@@ -33,21 +28,21 @@ export const GRADE_COLORS: Record<Grade | "ungraded", ColorPair> = {
 };
 
 const LIGHT = {
-  primary: BRAND.spruce as string,
+  primary: BRAND.spruce,
   onPrimary: "#FFFFFF",
   primaryContainer: "#DEEBE1",
   onPrimaryContainer: "#143626",
-  background: BRAND.stone as string,
+  background: BRAND.stone,
   surface: "#FFFFFF",
   surfaceVariant: "#ECE8DE",
-  onSurface: BRAND.ink as string,
+  onSurface: BRAND.ink,
   onSurfaceVariant: "#56615A",
   outline: "#828B84",
   outlineVariant: "#E1DCD1",
   inverseSurface: "#232D28",
   inverseOnSurface: "#F4F1EA",
-  inversePrimary: BRAND.yellow as string,
-  route: BRAND.red as string,
+  inversePrimary: BRAND.yellow,
+  route: BRAND.red,
 };
 
 const DARK: typeof LIGHT = {

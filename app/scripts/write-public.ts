@@ -1,0 +1,3 @@
+import { writePublicFiles } from "./public-files";
+
+writePublicFiles(process.cwd());

@@ -1,0 +1,22 @@
+import { defineConfig } from "@playwright/test";
+import { findChromium, PHONE } from "./browser/support/chromium";
+
+export default defineConfig({
+  testDir: "browser",
+  outputDir: "../test-results",
+  globalSetup: "./browser/support/global-setup.ts",
+  forbidOnly: Boolean(process.env.CI),
+  reporter: "list",
+  // A worker is a server and a browser that draws the map without a graphics card: it fills about four cores.
+  workers: "25%",
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  use: {
+    ...PHONE,
+    launchOptions: { executablePath: findChromium() },
+    actionTimeout: 30_000,
+    screenshot: "only-on-failure",
+    // Tests of restarting without a connection allow it.
+    serviceWorkers: "block",
+  },
+});
