@@ -3,6 +3,7 @@ import { changeSettings, DEFAULT_SETTINGS } from "@gratweg/core/account/settings
 import type { User, UserSettings } from "@gratweg/core/contract/account";
 import { signInNeeded } from "@gratweg/core/contract/refusal";
 import type { ServerContext } from "../context";
+import type { Db } from "../db/database";
 import type { Keyring } from "../encryption/keyring";
 import type { Sealed, Vault } from "../encryption/vault";
 
@@ -60,11 +61,21 @@ export function findOrCreateAccount({ db, keys, services }: ServerContext, email
   });
 }
 
-/** Reads the settings again under a lock, so that changes from two devices both stay. */
-export function saveSettings({ db, keys }: ServerContext, id: string, changes: Partial<UserSettings>): Promise<User> {
+/** A transaction during which the user's other such transactions wait, so that none works from a stale reading. */
+export function withAccountLock<Result>(
+  db: Db,
+  id: string,
+  body: (transaction: Db, row: UserRow) => Promise<Result>,
+): Promise<Result> {
   return db.transaction().execute(async (transaction) => {
     const locked = transaction.selectFrom("users").selectAll().where("id", "=", id).forNoKeyUpdate();
-    const { settings, vault } = toAccount(keys, await locked.executeTakeFirstOrThrow(() => signInNeeded()));
+    return body(transaction, await locked.executeTakeFirstOrThrow(() => signInNeeded()));
+  });
+}
+
+export function saveSettings({ db, keys }: ServerContext, id: string, changes: Partial<UserSettings>): Promise<User> {
+  return withAccountLock(db, id, async (transaction, row) => {
+    const { settings, vault } = toAccount(keys, row);
     const changed = changeSettings(settings, changes);
     const sealedProfile = vault.seal(PROFILE_LABEL, changed);
     await transaction.updateTable("users").set({ sealedProfile }).where("id", "=", id).execute();

@@ -4,6 +4,7 @@ import { googleRouter } from "../map/google/google-router";
 import { mapRouter } from "../map/map-router";
 import { placesRouter } from "../places/places-router";
 import { routingRouter } from "../routing/routing-router";
+import { savedRoutesRouter } from "../saved-routes/saved-routes-router";
 import type { Handler } from "./handler";
 import { healthRouter } from "./health-router";
 
@@ -14,4 +15,5 @@ export const routers: ((context: ServerContext) => Handler[])[] = [
   routingRouter,
   mapRouter,
   googleRouter,
+  savedRoutesRouter,
 ];

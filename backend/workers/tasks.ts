@@ -2,6 +2,7 @@ import { contourTileTask } from "../map/tiles/contour-tile";
 import { reliefTileTask } from "../map/tiles/relief-tile";
 import { hutsNearTask, placesAlongTask } from "../places/radar-tasks";
 import { planTask } from "../routing/plan-task";
+import { heightsTask } from "../saved-routes/heights-task";
 import type { Task } from "./task";
 
 export const tasks: Task<unknown, unknown>[] = [
@@ -10,4 +11,5 @@ export const tasks: Task<unknown, unknown>[] = [
   placesAlongTask,
   reliefTileTask,
   contourTileTask,
+  heightsTask,
 ];

@@ -2,6 +2,7 @@ import type { Migration } from "kysely";
 import * as base from "./000-base";
 import * as map from "./100-map";
 import * as account from "./200-account";
+import * as routes from "./300-routes";
 import * as places from "./400-places";
 
 /** Run in the order of their names. A released migration is never changed or renamed. */
@@ -9,5 +10,6 @@ export const migrations: Record<string, Migration> = {
   "000-base": base,
   "100-map": map,
   "200-account": account,
+  "300-routes": routes,
   "400-places": places,
 };

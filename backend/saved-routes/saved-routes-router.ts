@@ -1,0 +1,54 @@
+import {
+  changeRoute,
+  deleteRoute,
+  findHeights,
+  getRoute,
+  getRouteGpx,
+  getRouteRevisions,
+  getSharedRoute,
+  listRoutes,
+  saveRoute,
+} from "@gratweg/core/contract/saved-routes";
+import type { AnswerOf } from "@gratweg/core/contract/endpoint";
+import { writeGpx } from "@gratweg/core/gpx/write-gpx";
+import { paceOf } from "@gratweg/core/pace/pace";
+import { completeContent } from "@gratweg/core/saved-routes/complete-content";
+import { sharedViewOf, summaryOf } from "@gratweg/core/saved-routes/views";
+import { fileNameFor } from "@gratweg/core/text/file-name";
+import type { Account } from "../account/user-repository";
+import type { ServerContext } from "../context";
+import { hashToken } from "../encryption/tokens";
+import { handle, type Handler } from "../http/handler";
+import { heightsTask } from "./heights-task";
+import { editRoute, removeRoute } from "./route-edits";
+import { findOwnRoute, listRevisions, listSummaries, requirePublicRoute } from "./route-repository";
+
+export function savedRoutesRouter(context: ServerContext): Handler[] {
+  const { db, workers } = context;
+
+  async function routeAsSeenBy(user: Account | null, id: string): Promise<AnswerOf<typeof getRoute>> {
+    const own = user && (await findOwnRoute(db, user, id));
+    return own ?? { id, visibility: "public", ...sharedViewOf(await requirePublicRoute(context, { id })) };
+  }
+
+  return [
+    handle(saveRoute, ({ input, user }) =>
+      editRoute(context, user, input, completeContent(input, paceOf(user.settings))),
+    ),
+    handle(changeRoute, async ({ input, user }) => summaryOf(await editRoute(context, user, input))),
+    handle(deleteRoute, ({ input, user }) => removeRoute(db, user, input.id)),
+    handle(listRoutes, ({ input, user }) => listSummaries(db, user, input)),
+    handle(getRouteRevisions, ({ user }) => listRevisions(db, user)),
+    handle(getRoute, ({ input, user }) => routeAsSeenBy(user, input.id)),
+    handle(getRouteGpx, async ({ input, user, response }) => {
+      const route = await routeAsSeenBy(user, input.id);
+      response.attachment(fileNameFor(route.name, "gpx"));
+      return Buffer.from(writeGpx(route));
+    }),
+    handle(getSharedRoute, async ({ input, response }) => {
+      response.set("X-Robots-Tag", "noindex");
+      return sharedViewOf(await requirePublicRoute(context, { shareTokenHash: hashToken(input.token) }));
+    }),
+    handle(findHeights, async ({ input }) => ({ heights: await workers.run(heightsTask, input.points) })),
+  ];
+}

@@ -1,0 +1,78 @@
+import { routeOptionsSchema, type Pace, type RoutePlan } from "../contract/planning";
+import { Refusal } from "../contract/refusal";
+import { distancesAlong } from "../geo/line";
+import type { Point, Point3 } from "../geo/point";
+import { interpolate } from "../math/interpolate";
+import { HEIGHT_SLACK_M, pullTaut } from "../routing/build/taut-string";
+import { planAlong } from "../saved-routes/plan-along";
+import { coursesOf } from "./gpx-courses";
+import { createGpxReader, type GpxPoint } from "./read-gpx";
+import { GPX_CREATOR } from "./write-gpx";
+
+export const MAX_GPX_MB = 25;
+// Over a longer way without heights, a whole climb could go uncounted.
+const MAX_BRIDGED_M = 200;
+// Devices write values such as -32768 for "unknown".
+const HEIGHTS_ON_EARTH_M = { min: -500, max: 9_000 };
+
+export type TerrainHeights = (points: Point[]) => Promise<(number | null)[]>;
+
+export interface TextFile {
+  name: string;
+  size: number;
+  text(): Promise<string>;
+}
+
+/** Each line of a GPX file as a route. The terrain is asked only where the file lacks heights. */
+export async function readGpxRoutes(
+  file: TextFile,
+  pace: Pace,
+  terrainHeights: TerrainHeights,
+): Promise<{ name: string; plan: RoutePlan }[]> {
+  if (file.size > MAX_GPX_MB * 1e6) {
+    throw new Refusal(413, "gpx_too_large", `A GPX file may be up to ${MAX_GPX_MB} MB.`, { limit: MAX_GPX_MB });
+  }
+  const gpx = createGpxReader()
+    .write(await file.text())
+    .close();
+  const routes = [];
+  for (const { name, profile, points } of coursesOf(gpx, file.name)) {
+    const distances = Array.from(distancesAlong(points));
+    const heights = await fillHeights(points, distances, terrainHeights);
+    // Our own files hold filtered heights.
+    if (gpx.creator !== GPX_CREATOR) pullTaut(distances, heights, HEIGHT_SLACK_M);
+    const geometry = points.map(({ lat, lon }, at): Point3 => ({ lat, lon, ele: Math.round(heights[at]! * 10) / 10 }));
+    routes.push({ name, plan: planAlong(geometry, { profile, pace, options: routeOptionsSchema.parse({}) }) });
+  }
+  return routes;
+}
+
+async function fillHeights(points: GpxPoint[], distances: number[], terrainHeights: TerrainHeights): Promise<number[]> {
+  // Planners without a terrain model write 0.
+  const recorded = points.map(({ ele }) =>
+    ele && ele > HEIGHTS_ON_EARTH_M.min && ele < HEIGHTS_ON_EARTH_M.max ? ele : null,
+  );
+  const fromFile = bridgeGaps(recorded, distances);
+  if (fromFile) return fromFile;
+
+  const ground = await terrainHeights(points.map(({ lat, lon }) => ({ lat, lon })));
+  const filled = bridgeGaps(
+    recorded.map((height, at) => ground[at] ?? height),
+    distances,
+  );
+  if (filled) return filled;
+  throw new Refusal(
+    422,
+    "gpx_no_heights",
+    "This GPX file lacks heights, and lies outside the map that could supply them.",
+  );
+}
+
+/** Null when a gap is too long to bridge. */
+function bridgeGaps(heights: (number | null)[], distances: number[]): number[] | null {
+  const knownAtM = distances.filter((_, at) => heights[at] !== null);
+  const known = heights.filter((height) => height !== null);
+  const hasLongGap = [...knownAtM, distances.at(-1)!].some((atM, at) => atM - (knownAtM[at - 1] ?? 0) > MAX_BRIDGED_M);
+  if (known.length < heights.length && (known.length === 0 || hasLongGap)) return null;
+  return distances.map((atM) => interpolate(knownAtM, known, atM));
+}

@@ -1,0 +1,49 @@
+import escapeXml from "escape-html";
+import type { Profile, Stretch } from "../contract/planning";
+import type { Point3 } from "../geo/point";
+import { hasUnknownWays } from "../saved-routes/unknown-ways";
+
+export const GPX_CREATOR = "Gratweg";
+const MAP_CREDIT =
+  '<copyright author="OpenStreetMap contributors"><license>https://www.openstreetmap.org/copyright</license></copyright>';
+const SCHEMA = "http://www.topografix.com/GPX/1/1";
+const NOT_IN_XML = /[^\t\n\r -\uD7FF\uE000-\uFFFD\u{10000}-\u{10FFFF}]/gu;
+
+/** GPX leaves a track's type open; these are the words that Garmin Connect writes there. */
+export const GPX_TYPES: Record<Profile, string> = {
+  hike: "hiking",
+  run: "trail_running",
+  road: "road_biking",
+  gravel: "gravel_cycling",
+  mtb: "mountain_biking",
+  ebike: "e_bike_fitness",
+};
+
+export interface GpxSource {
+  name: string;
+  profile: Profile;
+  geometry: readonly Point3[];
+  /** They tell whether the line was taken from the map. */
+  stretches?: Stretch[];
+}
+
+/** A track and not a GPX route, which devices would calculate anew on their own maps. Without times, it is no outing. */
+export function writeGpx({ name, profile, geometry, stretches }: GpxSource): string {
+  const nameElement = `<name>${escapeXml(name.replace(NOT_IN_XML, ""))}</name>`;
+  const points = geometry.map(
+    ({ lat, lon, ele }) =>
+      `<trkpt lat="${lat.toFixed(7)}" lon="${lon.toFixed(7)}"><ele>${ele.toFixed(1)}</ele></trkpt>`,
+  );
+  return `<?xml version="1.0" encoding="UTF-8"?>
+<gpx version="1.1" creator="${GPX_CREATOR}" xmlns="${SCHEMA}" xmlns:xsi="http://www.w3.org/2001/XMLSchema-instance" xsi:schemaLocation="${SCHEMA} ${SCHEMA}/gpx.xsd">
+  <metadata>${nameElement}${stretches && !hasUnknownWays({ stretches }) ? MAP_CREDIT : ""}</metadata>
+  <trk>
+    ${nameElement}
+    <type>${GPX_TYPES[profile]}</type>
+    <trkseg>
+      ${points.join("\n      ")}
+    </trkseg>
+  </trk>
+</gpx>
+`;
+}

@@ -1,0 +1,25 @@
+import type { RoutePlan, Stretch } from "../contract/planning";
+
+/** One stretch per leg of a line that did not come from the router, so that nothing about its ways is claimed. */
+export function unknownStretches(waypointIdx: readonly number[], distances: ArrayLike<number>): Stretch[] {
+  return waypointIdx.slice(1).flatMap((toIdx, leg) => {
+    const fromIdx = waypointIdx[leg]!;
+    if (fromIdx === toIdx) return [];
+    const lengthM = Number((distances[toIdx]! - distances[fromIdx]!).toFixed(2));
+    return {
+      fromIdx,
+      toIdx,
+      lengthM,
+      grade: null,
+      surface: "unknown",
+      wayType: "unknown",
+      marked: false,
+      name: null,
+      warnings: [],
+    };
+  });
+}
+
+export function hasUnknownWays({ stretches }: Pick<RoutePlan, "stretches">): boolean {
+  return stretches.some(({ wayType }) => wayType === "unknown");
+}

@@ -1,0 +1,49 @@
+import type { z } from "zod";
+import {
+  editBaseSchema,
+  routeContentSchema,
+  routeSummarySchema,
+  sharedRouteSchema,
+  type EditBase,
+  type Route,
+  type RouteContent,
+  type RouteSummary,
+  type SharedRoute,
+} from "../contract/saved-routes";
+import { distancesAlong, pointAlong } from "../geo/line";
+import type { Point3 } from "../geo/point";
+
+const THUMBNAIL_POINTS = 48;
+
+/** The schema's fields in its order. Unlike parsing, this does not walk the geometry. */
+function fieldsOf<Schema extends z.ZodObject>(schema: Schema, source: z.infer<Schema>): z.infer<Schema> {
+  return Object.fromEntries(Object.keys(schema.shape).map((key) => [key, source[key]])) as z.infer<Schema>;
+}
+
+export function contentOf(route: RouteContent): RouteContent {
+  return fieldsOf(routeContentSchema, route);
+}
+
+export function baseOf(route: EditBase): EditBase {
+  return fieldsOf(editBaseSchema, route);
+}
+
+export function summaryOf(route: Route): RouteSummary {
+  return fieldsOf(routeSummarySchema, { ...route, geometry: thin(route.geometry) });
+}
+
+/** Holds no id, which would outlive a revoked link, and does not say who will be on the route or when. */
+export function sharedViewOf(route: Route): SharedRoute {
+  const { startAt, ...options } = route.options;
+  return fieldsOf(sharedRouteSchema, { ...route, options });
+}
+
+function thin(line: Point3[]): Point3[] {
+  if (line.length <= THUMBNAIL_POINTS) return line;
+  const distances = distancesAlong(line);
+  const stepM = distances[line.length - 1]! / (THUMBNAIL_POINTS - 1);
+  return Array.from({ length: THUMBNAIL_POINTS }, (_, step) => {
+    const { lat, lon, ele } = pointAlong(line, distances, step * stepM);
+    return { lat: Number(lat.toFixed(5)), lon: Number(lon.toFixed(5)), ele: Math.round(ele) };
+  });
+}

@@ -1,0 +1,35 @@
+import { madeRoute } from "./made-routes";
+
+/**
+ * Each kind of private record, made through the API by a signed-in user. The privacy tests fail until every user table
+ * gets a row here, and every private call that names a record gets an input.
+ *
+ * `secrets` must be in the user's export and nowhere else. `calls` must be refused to everyone but the user.
+ */
+export const userRecords = {
+  async account({ http, user }) {
+    await http.patch("/me").send({ flatSpeedKmh: 3.718281 }).expect(200);
+    await http.post("/auth/request").send({ email: user.email }).expect(204);
+    return { secrets: [user.email, "3.718281"], calls: {} };
+  },
+
+  async routes({ http }) {
+    const [route, deleted] = [madeRoute({ name: "Chanterelle patch" }), madeRoute()];
+    for (const each of [route, deleted]) await http.put("/routes").send(each).expect(200);
+    await http.delete(`/routes/${deleted.id}`).expect(204);
+    const { id } = route;
+    return {
+      secrets: [route.name, ...Object.values(route.waypoints[0]).map(String)],
+      calls: {
+        "PUT /routes": { ...route, visibility: "public" },
+        "PATCH /routes/:id": { id, visibility: "public" },
+        "GET /routes/:id": { id },
+        "GET /routes/:id/gpx": { id },
+        "DELETE /routes/:id": { id },
+      },
+    };
+  },
+};
+
+/** Calls that know the user, and whose ids name only what everyone may see, such as a place or a stop. */
+export const callsOnPublicData: string[] = [];
