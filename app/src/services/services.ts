@@ -1,14 +1,18 @@
 import type { ApiClient } from "@gratweg/core/contract/client";
 import type { Clock } from "@gratweg/core/time/clock";
+import type { Files } from "./files";
 import type { Haptics } from "./haptics";
 import type { LocationService } from "./location";
+import type { Sharing } from "./sharing";
 import type { Storage } from "./storage/storage";
 
 /** The app's whole outside world. Each entry point builds one and hands it in. */
 export interface Services {
   api: ApiClient;
   clock: Clock;
+  files: Files;
   haptics: Haptics;
   location: LocationService;
+  sharing: Sharing;
   storage: Storage;
 }

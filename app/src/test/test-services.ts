@@ -30,6 +30,7 @@ export function testServices(overrides = {}) {
   return {
     api: answering(),
     clock: { now: () => TEST_NOW },
+    files: { pick: jest.fn(async () => []), clearCopies: jest.fn() },
     haptics: { play: jest.fn() },
     location: {
       isPermitted: async () => false,
@@ -37,6 +38,7 @@ export function testServices(overrides = {}) {
       watch: () => () => {},
       watchHeading: () => () => {},
     },
+    sharing: { shareFile: jest.fn(async () => {}), shareLink: jest.fn(async () => "offered") },
     storage: memoryStorage(),
     ...overrides,
   };
