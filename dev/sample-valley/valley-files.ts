@@ -1,7 +1,9 @@
+import { writeRegionFiles } from "./region-files";
+
 /** Writes sample files in a real format into the folder. */
 export type WriteValleyFiles = (folder: string, now: Date) => Promise<unknown>;
 
-const valleyFiles: WriteValleyFiles[] = [];
+const valleyFiles: WriteValleyFiles[] = [writeRegionFiles];
 
 /** Fills an existing folder with what `npm run import` takes. */
 export async function writeSampleValley(folder: string, now: Date): Promise<void> {
