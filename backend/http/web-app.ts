@@ -3,7 +3,6 @@ import compression from "compression";
 import express, { Router } from "express";
 import { contentSecurityPolicy } from "helmet";
 
-const GOOGLE_TILES = "https://tile.googleapis.com";
 // Expo puts a hash of the content in these files' names.
 const HASHED_FILE = /[.-][0-9a-f]{32}(@\dx)?\.\w+$/;
 
@@ -13,8 +12,8 @@ export function serveWebApp(directory: string): Router {
     .use(
       contentSecurityPolicy({
         directives: {
-          connectSrc: ["'self'", "blob:", "data:", GOOGLE_TILES],
-          imgSrc: ["'self'", "blob:", "data:", GOOGLE_TILES],
+          connectSrc: ["'self'", "blob:", "data:"],
+          imgSrc: ["'self'", "blob:", "data:"],
           workerSrc: ["'self'", "blob:"],
           // TLS ends at the proxy, and a trial on a home network has none.
           upgradeInsecureRequests: null,

@@ -8,7 +8,7 @@ export interface TileLayers {
   road: "motorway" | "main" | "secondary" | "street" | "service" | "track" | "footway";
   transport: "rail" | "cabin" | "chair" | "drag";
   /** `road` is a marked route where it follows a road or track. */
-  trail: "path" | "road" | "ferrata";
+  trail: "path" | "road" | "ferrata" | "closed";
   place: "summit" | "pass" | "hut" | "inn";
   landmark: "station" | "castle" | "church" | "viewpoint" | "shelter" | "campsite" | "parking";
   label: "city" | "town" | "village" | "hamlet" | "locality" | "lake" | "glacier";

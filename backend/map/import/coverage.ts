@@ -9,7 +9,7 @@ const FINEST_ZOOM = 17;
 const MAX_CELLS = 20_000;
 const ROW_LENGTH = 2 ** FINEST_ZOOM;
 /** Pathless land between ways up to twice this many cells apart still belongs to the region. */
-const BRIDGED_CELLS = 12;
+const BRIDGED_CELLS = 8;
 /** Extracts hold stray pieces from far away. A part under this share of the largest is taken for one. */
 const MIN_PART_SHARE = 0.02;
 

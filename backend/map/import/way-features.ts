@@ -1,8 +1,9 @@
 import type { Tags } from "@gratweg/core/map/tags";
 import type { TileLayers } from "@gratweg/core/map/tile-layers";
 import { gradeRank } from "@gratweg/core/routing/grade";
-import { isFerrata, readGrade } from "@gratweg/core/routing/tags/grade";
-import { isSet, valuesOf } from "@gratweg/core/routing/tags/values";
+import { signedRoutes } from "@gratweg/core/routing/tags/signed-routes";
+import { isSet } from "@gratweg/core/routing/tags/values";
+import { readWayFacts } from "@gratweg/core/routing/tags/way-facts";
 import { byTag, mapFeature, type MapFeature } from "./map-feature";
 
 type KindFromZoom<Layer extends keyof TileLayers> = [kind: TileLayers[Layer], minZoom: number];
@@ -51,15 +52,12 @@ const liftClass = byTag<KindFromZoom<"transport">>({
 
 const railZoom = byTag({ rail: 8, narrow_gauge: 9, light_rail: 11, funicular: 11 });
 
-const TRAIL_ZOOMS = { longDistance: 9, marked: 10, unmarked: 12 };
+const TRAIL_ZOOMS = { longDistance: 9, marked: 10, markedRoad: 11, path: 12, footway: 13 };
 const NAMED_STREAM_ZOOM = 11;
 const CLIFF_ZOOM = 12;
 const BORDER_ZOOM = 4;
 
-const PATHS = new Set(["path", "bridleway"]);
-const FOOTWAYS = new Set(["footway", "steps"]);
 const PAVEMENTS = new Set(["sidewalk", "crossing"]);
-const HIKING_ROUTES = new Set(["hiking", "foot"]);
 const LONG_DISTANCE_NETWORKS = new Set(["iwn", "nwn"]);
 
 /** All that a way shows as a line. A marked route along a track is both a road and a trail. */
@@ -70,22 +68,25 @@ export function wayFeatures(tags: Tags, routes: readonly Tags[]): MapFeature[] {
   return [trail, road, waterwayOf(tags), transportOf(tags), edgeOf(tags)].filter((feature) => feature !== undefined);
 }
 
+/** Reads the way as the router does, so that the map never shows another grade than a route along it. */
 function trailOf(tags: Tags, routes: readonly Tags[]): MapFeature | undefined {
-  const { highway = "", name } = tags;
-  if (highway && isFerrata(tags)) return mapFeature("trail", "ferrata", TRAIL_ZOOMS.unmarked, { name });
-  if (!PATHS.has(highway) && !roadClass(highway)) return undefined;
-
-  const hikes = routes.filter(({ route }) => valuesOf(route).some((kind) => HIKING_ROUTES.has(kind)));
-  const grade = readGrade(tags);
-  const isPath = PATHS.has(highway) || (FOOTWAYS.has(highway) && grade !== null);
-  if (hikes.length === 0) {
-    return isPath ? mapFeature("trail", "path", TRAIL_ZOOMS.unmarked, { grade: gradeRank(grade), name }) : undefined;
+  const facts = readWayFacts(tags, routes, () => false);
+  if (!facts) return undefined;
+  const { way, grade, foot, hikingRoute } = facts;
+  const isRoughFootway = (way === "footway" || way === "steps") && (grade !== "T1" || tags.sac_scale !== undefined);
+  const isPath = way === "path" || way === "ferrata" || isRoughFootway;
+  if (foot.ban && !foot.conditions?.some(({ opens }) => opens)) {
+    return isPath ? mapFeature("trail", "closed", TRAIL_ZOOMS.footway) : undefined;
   }
-  const isLong = hikes.some(({ network = "" }) => LONG_DISTANCE_NETWORKS.has(network));
-  const minZoom = isLong ? TRAIL_ZOOMS.longDistance : TRAIL_ZOOMS.marked;
-  return isPath
-    ? mapFeature("trail", "path", minZoom, { grade: gradeRank(grade), marked: true, name })
-    : mapFeature("trail", "road", minZoom, { grade: gradeRank(grade ?? "T1"), marked: true });
+  const properties = { grade: gradeRank(grade), name: isPath ? tags.name : undefined };
+  if (way === "ferrata") return mapFeature("trail", way, TRAIL_ZOOMS[hikingRoute ? "marked" : "path"], properties);
+  if (!hikingRoute) {
+    const minZoom = TRAIL_ZOOMS[way === "path" ? way : "footway"];
+    return isPath || grade !== "T1" ? mapFeature("trail", isPath ? "path" : "road", minZoom, properties) : undefined;
+  }
+  const isLong = signedRoutes(routes, "foot").some(({ network = "" }) => LONG_DISTANCE_NETWORKS.has(network));
+  const minZoom = TRAIL_ZOOMS[isLong ? "longDistance" : isPath || way === "track" ? "marked" : "markedRoad"];
+  return mapFeature("trail", isPath ? "path" : "road", minZoom, { ...properties, marked: true });
 }
 
 function roadOf(tags: Tags): MapFeature | undefined {

@@ -6,8 +6,7 @@ import { tileSizeAt } from "../feature-tables";
 import { terrainPack } from "../terrain-pack";
 
 /** As a share of the terrain model's spacing: enough to round off its facets, and too little to move a ridge. */
-const SMOOTHING = 0.55;
-const MIN_SMOOTHING_CELLS = 0.5;
+const SMOOTHING = 0.5;
 const MAX_BLUR_RADIUS = 8;
 /** d3 blurs in three passes, each reaching one radius. */
 const BLUR_PASSES = 3;
@@ -24,7 +23,7 @@ export function sampleHeights(packs: Packs, { z, x, y }: Tile, cells: number, of
   const terrain = packs.find(terrainPack);
   if (!terrain) return undefined;
   const cellM = (tileSizeAt(z) / cells) * Math.cos(latOfMercator((y + 0.5) / 2 ** z) * RADIANS_PER_DEGREE);
-  const deviation = Math.max(MIN_SMOOTHING_CELLS, (SMOOTHING * terrain.finestSpacingM) / cellM);
+  const deviation = (SMOOTHING * terrain.finestSpacingM) / cellM;
   const radius = Math.min(MAX_BLUR_RADIUS, Math.hypot(deviation, 0.5) - 0.5);
   const margin = BLUR_PASSES * Math.ceil(radius) + 2;
   const width = cells + 2 * margin;

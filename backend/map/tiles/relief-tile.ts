@@ -6,13 +6,16 @@ import { sampleHeights, type HeightGrid } from "./height-grid";
 
 // After the Swiss manner: warm light from the north-west, cool shade, and more contrast towards the summits.
 const SUN_ALTITUDE = 42 * RADIANS_PER_DEGREE;
-const LIGHT = { color: [255, 252, 226], strength: 1.25, maxOpacity: 0.5 };
-const SHADE = { color: [38, 48, 82], strength: 0.46, maxOpacity: 0.6 };
-/** Darkens all steep ground a little, or slopes that the light only grazes would look level. */
+const LIGHT = { color: [255, 249, 205], strength: 2.2, maxOpacity: 0.4 };
+const SHADE = { color: [30, 48, 84], strength: 0.37, maxOpacity: 0.58 };
+/** Level ground lies in a little shade, which leaves room for sunlit slopes to be brighter. */
+const LEVEL_SHADE = 0.22;
+/** Darkens all steep ground, or slopes that the light only grazes would look level. */
 const STEEPNESS_SHADE = 0.3;
-const VALLEY_CONTRAST = 0.75;
+const VALLEY_CONTRAST = 0.7;
 const FULL_CONTRAST_M = 2400;
-/** Coarser samples flatten slopes, so beyond this spacing heights are exaggerated to keep the mountains' look. */
+const EXAGGERATION = 1.25;
+/** Coarser samples flatten slopes, so beyond this spacing heights are exaggerated further. */
 const TRUE_SLOPE_SPACING_M = 30;
 const EXAGGERATION_POWER = 0.3;
 
@@ -30,7 +33,7 @@ export const reliefTileTask: Task<Tile, Uint8Array> = {
 };
 
 function shade({ at, cellM }: HeightGrid, pixels: Uint8ClampedArray): void {
-  const slopeScale = Math.max(1, cellM / TRUE_SLOPE_SPACING_M) ** EXAGGERATION_POWER / (2 * cellM);
+  const slopeScale = (EXAGGERATION * Math.max(1, cellM / TRUE_SLOPE_SPACING_M) ** EXAGGERATION_POWER) / (2 * cellM);
   const sunLean = Math.SQRT1_2 / Math.tan(SUN_ALTITUDE);
   for (let row = 0; row < SIZE; row++) {
     for (let column = 0; column < SIZE; column++) {
@@ -38,13 +41,13 @@ function shade({ at, cellM }: HeightGrid, pixels: Uint8ClampedArray): void {
       const riseSouth = (at(column, row + 1) - at(column, row - 1)) * slopeScale;
       const levelness = 1 / Math.sqrt(1 + riseEast * riseEast + riseSouth * riseSouth);
       if (Number.isNaN(levelness)) continue;
-      const overLevelGround =
-        (1 + (riseEast + riseSouth) * sunLean) * levelness - 1 - STEEPNESS_SHADE * (1 - levelness);
+      const sunlight = (1 + (riseEast + riseSouth) * sunLean) * levelness;
+      const tone = sunlight - 1 - LEVEL_SHADE - STEEPNESS_SHADE * (1 - levelness);
       const contrast = lerp(VALLEY_CONTRAST, 1, clamp(at(column, row) / FULL_CONTRAST_M, 0, 1));
-      const { color, strength, maxOpacity } = overLevelGround > 0 ? LIGHT : SHADE;
+      const { color, strength, maxOpacity } = tone > 0 ? LIGHT : SHADE;
       const start = (row * SIZE + column) * 4;
       for (let channel = 0; channel < 3; channel++) pixels[start + channel] = color[channel]!;
-      pixels[start + 3] = 255 * Math.min(maxOpacity, Math.abs(overLevelGround) * strength * contrast);
+      pixels[start + 3] = 255 * Math.min(maxOpacity, Math.abs(tone) * strength * contrast);
     }
   }
 }

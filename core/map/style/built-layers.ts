@@ -1,4 +1,4 @@
-import type { ExpressionSpecification, LayerSpecification } from "@maplibre/maplibre-gl-style-spec";
+import type { LayerSpecification } from "@maplibre/maplibre-gl-style-spec";
 import { byZoom, features, has, lacks, mapStops, type ZoomStops } from "./expressions";
 import { fill, line, type Stroke } from "./layer-makers";
 import type { MapPalette } from "./palette";
@@ -17,7 +17,7 @@ const ROAD_WIDTHS: Record<Road, ZoomStops> = {
 /** A road's dark edges, then its surface. */
 export function roadStrokes(palette: MapPalette, road: Road): [Stroke, Stroke] {
   const width = ROAD_WIDTHS[road];
-  const edgesAt = (zoom: number): number => (zoom < 11 ? 0.2 : zoom < 13 ? 0.7 : zoom < 15 ? 1.1 : 1.5);
+  const edgesAt = (zoom: number): number => (zoom < 11 ? 0.4 : zoom < 13 ? 0.9 : zoom < 15 ? 1.1 : 1.5);
   return [
     { color: palette.roadEdge, width: mapStops(width, (surface, zoom) => surface + edgesAt(zoom)) },
     { color: palette[road === "service" ? "street" : road], width },
@@ -53,17 +53,17 @@ export function builtLayers(palette: MapPalette): LayerSpecification[] {
     }),
     line("footway", features("road", ["footway"]), strokes.footway),
     line("track", features("road", ["track"], lacks("tunnel")), strokes.track),
-    ...roadLayers(palette, "road", lacks("tunnel")),
+    ...roadLayers(palette),
     line("rail", openRail, strokes.rail),
     line("rail-ties", openRail, strokes.railTies),
   ];
 }
 
 /** All edges lie beneath all surfaces, so that roads flow into each other at junctions. */
-function roadLayers(palette: MapPalette, prefix: string, condition: ExpressionSpecification): LayerSpecification[] {
+function roadLayers(palette: MapPalette): LayerSpecification[] {
   return (["edge", "surface"] as const).flatMap((part, index) =>
     ROADS_FROM_BELOW.map((road) =>
-      line(`${prefix}-${road}-${part}`, features("road", [road], condition), roadStrokes(palette, road)[index]!),
+      line(`road-${road}-${part}`, features("road", [road], lacks("tunnel")), roadStrokes(palette, road)[index]!),
     ),
   );
 }

@@ -21,7 +21,7 @@ export function groundStrokes(palette: MapPalette): Record<GroundLine, Stroke> {
     shore: { color: palette.waterLine, width: { 8: 0.2, 13: 0.6, 16: 1 } },
     stream: { color: palette.waterLine, width: { 11: 0.4, 13: 0.8, 15: 1.2, 18: 2.5 } },
     river: { color: palette.waterLine, width: { 6: 0.5, 11: 1.1, 14: 2, 18: 5 } },
-    border: { color: palette.border, width: { 5: 1.5, 14: 7 }, opacity: 0.28 },
+    border: { color: palette.border, width: { 5: 1.5, 10: 3, 14: 7 }, opacity: 0.22 },
   };
 }
 
@@ -36,9 +36,10 @@ export function groundLayers(palette: MapPalette): LayerSpecification[] {
       source: RELIEF_SOURCE,
       paint: {
         // Close up, the terrain model is coarser than the ways, and contours tell more than shade.
-        "raster-opacity": byZoom({ 12: 1, 15: 0.7, 17: 0.45 }),
+        "raster-opacity": byZoom({ 12: 1, 15: 0.85, 17: 0.5 }),
         "raster-brightness-max": palette.reliefBrightness,
         "raster-contrast": palette.reliefContrast,
+        "raster-saturation": palette.reliefSaturation,
         // A fade would lay two translucent tiles over each other, and darken the map for a moment.
         "raster-fade-duration": 0,
       },

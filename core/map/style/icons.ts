@@ -31,7 +31,7 @@ export function mapIcons({ halo, text, softText, hut, inn, waterText }: MapPalet
   const drawn = (path: string, color: string): string => strokePath(path, halo, 3.6) + strokePath(path, color, 1.4);
   const cutlery = "M5.6 5.4v2a1.4 1.4 0 0 0 2.8 0v-2M7 5.4v7.4M11.8 12.8V5.4q-1.7 1.4-1.4 4.2h1.4";
   return {
-    summit: mapImage(14, solid("M7 2.5 12 11H2Z", text)),
+    summit: mapImage(14, solid("M7 2.8 11.4 10.4H2.6Z", text)),
     pass: mapImage(16, drawn("M3 4.2q5 4 10 0M3 11.8q5-4 10 0", text)),
     hut: mapImage(22, solid("M11 2.5 20 11h-2.5v7.5h-13V11H2Z", hut) + fillShape("M9.2 12.5h3.6v6H9.2Z", halo)),
     inn: mapImage(18, solid(DISC, inn) + strokePath(cutlery, halo, 1)),

@@ -5,7 +5,7 @@ import { mapIcons, type MapIcon, type MapImage } from "./icons";
 import type { Stroke } from "./layer-makers";
 import type { MapPalette } from "./palette";
 import { mapPatterns } from "./patterns";
-import { ferrataStrokes, markedGlow, trailStroke } from "./trail-layers";
+import { closedStroke, ferrataStrokes, markedGlow, trailStroke } from "./trail-layers";
 
 /** A small piece of map, made of the style's own colours, strokes and images, so that the two cannot drift apart. */
 export interface Sample {
@@ -19,7 +19,7 @@ export interface Sample {
 
 export interface Legend {
   grades: Record<Grade, Sample>;
-  trails: Record<"ungraded" | "marked" | "unmarked" | "ferrata", Sample>;
+  trails: Record<"ungraded" | "marked" | "unmarked" | "ferrata" | "closed", Sample>;
   places: Record<MapIcon, Sample>;
   transport: Record<"cabin" | "chair" | "drag" | "rail" | "main" | "street" | "track" | "tunnel", Sample>;
   ground: Record<
@@ -43,6 +43,7 @@ export function mapLegend(palette: MapPalette): Legend {
       marked: inForest(markedGlow(palette), trailStroke(palette, "T2", true)),
       unmarked: inForest(trailStroke(palette, "T2", false)),
       ferrata: lines(...ferrataStrokes(palette)),
+      closed: lines(closedStroke(palette)),
     },
     places: Object.fromEntries(places) as Legend["places"],
     transport: {

@@ -20,7 +20,7 @@ import { CONTOUR_SOURCE, FEATURE_SOURCE, GOOGLE_SOURCE, OUTSIDE_SOURCE, RELIEF_S
 import { minorNameLayers, settlementNameLayer, trailNameLayer } from "./name-layers";
 import { MAP_PALETTES, type MapPalette } from "./palette";
 import { placeLayers } from "./place-layers";
-import { trailLayers } from "./trail-layers";
+import { markedGlowLayer, trailLayers } from "./trail-layers";
 
 export interface MapStyleOptions {
   baseUrl: string;
@@ -69,6 +69,7 @@ export function buildMapStyle({ baseUrl, theme: wantedTheme, googleLanguage }: M
 function ownLayers(palette: MapPalette): LayerSpecification[] {
   return [
     ...groundLayers(palette),
+    markedGlowLayer(palette),
     ...builtLayers(palette),
     ...hikingLayers(palette),
     ...minorNameLayers(palette),
@@ -78,7 +79,12 @@ function ownLayers(palette: MapPalette): LayerSpecification[] {
 }
 
 function layersOnGoogle(palette: MapPalette): LayerSpecification[] {
-  return [{ id: "google", type: "raster", source: GOOGLE_SOURCE }, ...hikingLayers(palette), ...placeLayers(palette)];
+  return [
+    { id: "google", type: "raster", source: GOOGLE_SOURCE },
+    markedGlowLayer(palette),
+    ...hikingLayers(palette),
+    ...placeLayers(palette),
+  ];
 }
 
 /** What lies on either base: trails and lifts, and the edge of the region in which we know them. */
@@ -86,7 +92,7 @@ function hikingLayers(palette: MapPalette): LayerSpecification[] {
   return [
     ...trailLayers(palette),
     ...liftLayers(palette),
-    { id: "veil", type: "fill", source: OUTSIDE_SOURCE, paint: { "fill-color": palette.veil, "fill-opacity": 0.62 } },
+    { id: "veil", type: "fill", source: OUTSIDE_SOURCE, paint: { "fill-color": palette.veil, "fill-opacity": 0.55 } },
     {
       id: "region-outline",
       type: "line",

@@ -35,11 +35,11 @@ export function placeLayers(palette: MapPalette): LayerSpecification[] {
     label(`place-${kind}`, features("place", [kind as TileLayers["place"]]), palette, {
       font,
       color: palette[color],
-      size: { 9: 10.5, 13: 11.5, 16: kind === "inn" ? 11.5 : 13.5 },
+      size: { 10: 10, 13: 11.5, 16: kind === "inn" ? 11.5 : 13.5 },
       layout: {
         "symbol-sort-key": ["get", "rank"],
         "icon-image": kind,
-        "icon-size": byZoom({ 9: 0.7, 14: 1 }),
+        "icon-size": byZoom({ 9: 0.6, 14: 0.95 }),
         "icon-padding": 1,
         "text-field": ["step", ["zoom"], ["format", "", {}], namedFromZoom, NAME_OVER_HEIGHT],
         "text-variable-anchor": ["bottom", "top", "left", "right"],

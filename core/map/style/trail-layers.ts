@@ -12,10 +12,10 @@ const GRADE_LOOKS = {
   T4: { color: "alpine", dash: [4.5, 1.1, 1, 1.1] },
   T5: { color: "alpine", dash: [3, 1.1, 1, 1.1, 1, 1.1] },
   T6: { color: "alpine", dash: [1, 1.4] },
-  ungraded: { color: "ungraded", dash: [3.5, 2.8] },
+  ungraded: { color: "ungraded", dash: [4, 2.2] },
 } satisfies Record<Grade | "ungraded", { color: keyof MapPalette; dash: number[] | undefined }>;
 
-const MARKED_WIDTH: ZoomStops = { 9: 0.5, 11: 1.1, 13: 1.8, 15: 2.4, 18: 3.6 };
+const MARKED_WIDTH: ZoomStops = { 9: 0.5, 10: 0.7, 11: 1.1, 13: 1.8, 15: 2.4, 18: 3.6 };
 const UNMARKED_WIDTH: ZoomStops = { 11: 0.6, 13: 1, 15: 1.4, 18: 2.2 };
 
 export function trailStroke(palette: MapPalette, grade: Grade | null, isMarked: boolean): Stroke {
@@ -28,12 +28,22 @@ export function markedGlow(palette: MapPalette): Stroke {
   return { color: palette.trailGlow, width: mapStops(MARKED_WIDTH, (width) => width * 2.1), opacity: 0.8 };
 }
 
+export function closedStroke(palette: MapPalette): Stroke {
+  return { color: palette.ungraded, width: UNMARKED_WIDTH, dash: [0.8, 2.4], opacity: 0.55 };
+}
+
 /** A ladder: its rail, then its rungs. */
 export function ferrataStrokes(palette: MapPalette): Stroke[] {
   return [
     { color: palette.text, width: UNMARKED_WIDTH },
     { color: palette.text, width: mapStops(UNMARKED_WIDTH, (width) => width * 5), dash: [0.2, 0.55] },
   ];
+}
+
+/** Goes beneath the roads, whose edges it would hide. */
+export function markedGlowLayer(palette: MapPalette): LayerSpecification {
+  const marked = features("trail", ["path", "road", "ferrata"], has("marked"));
+  return { ...line("marked-glow", marked, markedGlow(palette)), minzoom: 11.5 };
 }
 
 export function trailLayers(palette: MapPalette): LayerSpecification[] {
@@ -50,9 +60,8 @@ export function trailLayers(palette: MapPalette): LayerSpecification[] {
       ),
     );
   return [
+    line("path-closed", features("trail", ["closed"]), closedStroke(palette)),
     ...byGrade(false),
-    // On a road, the glow would hide the road's own edges.
-    line("marked-glow", features("trail", ["path"], has("marked")), markedGlow(palette)),
     ...byGrade(true),
     ...ferrataStrokes(palette).map((stroke, index) => line(`ferrata-${index}`, features("trail", ["ferrata"]), stroke)),
   ];
