@@ -13,7 +13,7 @@ export const HUT_TOUR = [
 
 /** Both have paved streets, and only gravel joins them. */
 export const GRAVEL_ONLY = { from: VILLAGES.valdrun, to: VILLAGES.gafrein };
-/** A single trail of `mtb:scale` 2 is the short way down, and a forest road the long one. */
+/** A single trail is the short way, and a forest road the long one. */
 export const MTB_TRAIL = { from: LIFT_STATIONS.chairBottom, to: INNS.gafreinalm };
 /** The only track is closed to bikes. */
 export const BIKE_BAN = { from: VILLAGES.hintervaldrun, to: INNS.sulzeinalm };

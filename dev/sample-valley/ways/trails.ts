@@ -15,10 +15,11 @@ const KINDS = {
   ungraded: { gradient: 0.3, tags: {} },
   footway: { gradient: 0.2, tags: { highway: "footway", surface: "paving_stones" } },
   ferrata: { gradient: 1.1, tags: { highway: "via_ferrata", via_ferrata_scale: "3", name: "Dohlen-Klettersteig" } },
-  mtb: { gradient: 0.12, tags: { "mtb:scale": "2", bicycle: "designated", surface: "dirt" } },
+  mtb: { gradient: 0.12, tags: { "mtb:scale": "1", bicycle: "designated", surface: "dirt" } },
 };
 
 const HIGH_TRAIL = { route: "hiking", network: "rwn", name: "Valdruner Höhenweg", ref: "700" };
+const SUNNY_TRAIL = marked(740, "Sarner Sonnenweg");
 
 function trail(kind: keyof typeof KINDS, course: Course, route?: Tags): WayPlan {
   const { gradient, tags } = KINDS[kind];
@@ -64,6 +65,10 @@ export const TRAILS: WayPlan[] = [
   trail("T2", [sarnbruck, [9_300, 15_700], [10_500, 15_150], SUMMITS.sarnbruckerHorn], marked(732, "Hornsteig")),
   trail("T3", [SUMMITS.sarnbruckerHorn, [11_300, 13_850], SUMMITS.zirmwarte, PASSES.zirmwartsattel], marked(733)),
   trail("T2", [[8_000, 17_900], [7_300, 18_200], VIEWPOINTS.sarnblick, INNS.sonnalm], marked(741)),
+  trail("T2", [INNS.sonnalm, [6_000, 19_600], [4_000, 19_650], [2_700, 19_700], [1_500, 19_600], [100, 19_700]], SUNNY_TRAIL),
+  trail("T2", [INNS.sonnalm, [8_400, 19_750], [10_000, 19_650], [12_200, 19_650], [14_900, 19_700]], SUNNY_TRAIL),
+  trail("T2", [RAILWAY_STATIONS.obersarn, [2_200, 19_650]], marked(742)),
+  trail("T2", [RAILWAY_STATIONS.untersarn, [12_650, 19_650]], marked(743)),
 
   trail("T3", [HUTS.gafreinerHuette, PASSES.gafreinscharte, SUMMITS.steinhuhnkopf], marked(751)),
   trail("T4", [PASSES.gafreinscharte, [11_900, 9_150], SUMMITS.gafreinspitze], marked(752)),
@@ -82,15 +87,20 @@ export const TRAILS: WayPlan[] = [
   trail("T3", [PASSES.zirmwartsattel, [13_100, 12_400], SUMMITS.raunkogel], marked(734)),
   trail("T5", [HUTS.fernerhaus, [7_650, 3_900], [7_300, 2_700], [6_800, 1_500], SUMMITS.hoherValdruner]),
   trail("T5", [HUTS.fernerhaus, [8_400, 4_050], SUMMITS.firnhorn]),
+  trail("T4", [PASSES.murtaunjoch, [3_400, 1_600], [1_800, 700], [100, 300]], marked(761)),
+  trail("T4", [SUMMITS.seewand, [11_100, 2_000], [12_400, 950], [14_900, 300]], marked(762)),
+  trail("T3", [PASSES.gafreinscharte, [12_300, 7_900], [13_600, 7_600], [14_900, 7_500]], marked(763)),
+  trail("T3", [PASSES.murmeltoerl, [100, 6_400]], marked(764)),
+  trail("T3", [SUMMITS.raunkogel, [14_000, 11_700], [14_900, 12_100]], marked(765)),
   trail("ferrata", [[3_750, 7_500], SUMMITS.spiegelhorn]),
 
   trail("ungraded", [HUTS.sulzeinerHuette, [3_100, 5_400], { x: 2_900, y: 4_650 }]),
-  trail("ungraded", [SUMMITS.tschirlkopf, [2_000, 11_000], [1_200, 10_750], SUMMITS.lavunerSchafkopf]),
+  trail("ungraded", [SUMMITS.tschirlkopf, [2_000, 11_000], [1_200, 10_750], SUMMITS.lavunerSchafkopf, [300, 12_400]]),
   trail("ungraded", [SUMMITS.hochtschirl, [1_300, 14_600], SUMMITS.lavunerHirt]),
   trail("ungraded", [SUMMITS.sarnbruckerHorn, [11_400, 14_950], SUMMITS.untersarnerKopf, [12_900, 15_600]]),
   trail("ungraded", [[4_500, 15_900], [4_100, 15_000], PASSES.obersarnerSattel]),
   trail("ungraded", [LIFT_STATIONS.chairBottom, INNS.sonnwartstube]),
-  trail("mtb", [LIFT_STATIONS.chairBottom, [10_800, 11_900], INNS.gafreinalm], MTB_ROUTE),
+  trail("mtb", [LIFT_STATIONS.chairBottom, [10_800, 12_100], INNS.gafreinalm], MTB_ROUTE),
 
   trail("footway", [BUS_STOPS.sarnbruckStation, RAILWAY_STATIONS.sarnbruck]),
   ...[INNS.sarnbruckerHof, INNS.steinhuhn, INNS.seewirt, INNS.fernerwirt].map((inn) => trail("footway", [[inn.x, inn.y], inn])),
