@@ -10,6 +10,8 @@ const UNCOMPILED = [
   "@gorhom",
   "@hookform",
   "@formatjs",
+  "@noble",
+  "uuid",
   "geolib",
   "flatbush",
   "flatqueue",

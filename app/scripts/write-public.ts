@@ -1,3 +1,3 @@
 import { writePublicFiles } from "./public-files";
 
-writePublicFiles(process.cwd());
+writePublicFiles("public");

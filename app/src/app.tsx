@@ -15,7 +15,7 @@ interface Props {
 
 export function App({ services }: Props): ReactElement | null {
   const [fontsLoaded, fontFault] = useFonts(FONT_FILES);
-  const { store, status, retry } = useStartup(services);
+  const { store, status, restart } = useStartup(services);
   const settled = status !== "starting" && (fontsLoaded || fontFault !== null);
 
   useEffect(() => {
@@ -25,7 +25,7 @@ export function App({ services }: Props): ReactElement | null {
   if (!settled) return null;
   return (
     <Providers store={store}>
-      <CrashBoundary>{status === "ready" ? <Navigation /> : <CrashView onRetry={retry} />}</CrashBoundary>
+      <CrashBoundary>{status === "ready" ? <Navigation /> : <CrashView onRetry={restart} />}</CrashBoundary>
     </Providers>
   );
 }

@@ -1,4 +1,5 @@
 import { createRequire } from "node:module";
+import { join } from "node:path";
 import { fileURLToPath } from "node:url";
 import { writePublicFiles } from "../../app/scripts/public-files";
 import { startListeningProcess, type ListeningProcess } from "./listening-process";
@@ -13,7 +14,8 @@ interface ExpoOptions {
 
 /** One Metro serves the browser and development builds. */
 export function startExpo({ port, apiUrl, lan }: ExpoOptions): ListeningProcess {
-  writePublicFiles(DEV_APP_DIRECTORY);
+  // Unlike an export, Metro serves public/ at the root and not under the app's base path.
+  writePublicFiles(join(DEV_APP_DIRECTORY, "public/app"));
   const cli = createRequire(DEV_APP_DIRECTORY).resolve("expo/bin/cli");
   const expo = startListeningProcess({
     title: "Expo",

@@ -8,6 +8,10 @@ export interface KeepOption {
   keep?: boolean;
 }
 
+export function queryMeta({ access }: Endpoint, keep: boolean): { keep: boolean; isPersonal: boolean } {
+  return { keep, isPersonal: access !== "public" };
+}
+
 /** One call as React Query takes it, for `useQueries`, `fetchQuery` and the like. A null input asks nothing. */
 export function apiQuery<E extends Endpoint>(
   api: ApiClient,
@@ -18,6 +22,6 @@ export function apiQuery<E extends Endpoint>(
   return {
     queryKey: queryKeys.call(endpoint, input),
     queryFn: input === null ? skipToken : ({ signal }) => api.call(endpoint, input, { signal }),
-    meta: { keep },
+    meta: queryMeta(endpoint, keep),
   };
 }

@@ -1,6 +1,7 @@
 import { atom, type SetStateAction, type WritableAtom } from "jotai";
 import type { z } from "zod";
 import { i18n } from "@/i18n/i18n";
+import { removeAll } from "@/services/storage/storage";
 import { readValues, writeValue } from "@/services/storage/stored-values";
 import { servicesAtom } from "./services-atom";
 import { snackbarAtom } from "./snackbar-atom";
@@ -14,16 +15,30 @@ export const loadPersistedAtom = atom(null, async (get, set) => {
   set(loadedValuesAtom, await readValues(get(servicesAtom).storage, PREFIX));
 });
 
-/** An atom that survives restarts. It is loaded before the first render, so it reads like any other. */
+const forgottenPrefixesAtom = atom<string[]>([]);
+
+/** Puts the persisted atoms whose names start with a prefix back to their initial values. */
+export const forgetPersistedAtom = atom(null, async (get, set, prefix: string) => {
+  set(forgottenPrefixesAtom, (prefixes) => [...prefixes, prefix]);
+  await removeAll(get(servicesAtom).storage, PREFIX + prefix);
+});
+
+/**
+ * An atom that survives restarts. It is loaded before the first render, so it reads like any other.
+ * One whose name starts with `ACCOUNT_PREFIX` is forgotten when its user signs out.
+ */
 export function persistedAtom<Value>(
   name: string,
   schema: z.ZodType<Value>,
   initial: NoInfer<Value>,
 ): WritableAtom<Value, [SetStateAction<Value>], void> {
   const key = PREFIX + name;
+  const timesForgottenAtom = atom(
+    (get) => get(forgottenPrefixesAtom).filter((prefix) => name.startsWith(prefix)).length,
+  );
   const cellAtom = atom((get) => {
     const loaded = get(loadedValuesAtom);
-    const stored = loaded.has(key) ? schema.safeParse(loaded.get(key)) : null;
+    const stored = get(timesForgottenAtom) === 0 && loaded.has(key) ? schema.safeParse(loaded.get(key)) : null;
     return atom(stored?.success ? stored.data : initial);
   });
 

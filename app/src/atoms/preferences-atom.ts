@@ -1,47 +1,38 @@
-import {
-  bikeLevelSchema,
-  CLIMB_RATE_MH,
-  climbRateSchema,
-  FLAT_SPEED_KMH,
-  flatSpeedSchema,
-  gradeSchema,
-} from "@gratweg/core/contract/planning";
-import { DEFAULT_GRADE_LIMIT } from "@gratweg/core/routing/grade";
+import { DEFAULT_SETTINGS } from "@gratweg/core/account/settings";
+import { type Language, languageSchema, unitsSchema, userSettingsSchema } from "@gratweg/core/contract/account";
 import { getLocales } from "expo-localization";
 import { atom } from "jotai";
 import { z } from "zod";
-import { type Language, LANGUAGES } from "@/i18n/i18n";
+import { i18n } from "@/i18n/i18n";
 import { createFormat } from "@/utils/format/format";
 import { persistedAtom } from "./persisted-atom";
+import type { Store } from "./store";
 
-const preferencesSchema = z.object({
-  units: z.enum(["metric", "imperial"]).default("metric"),
-  language: z.enum(["system", ...LANGUAGES]).default("system"),
-  theme: z.enum(["system", "light", "dark"]).default("system"),
-  flatSpeedKmh: flatSpeedSchema.default(FLAT_SPEED_KMH.default),
-  climbRateMh: climbRateSchema.default(CLIMB_RATE_MH.default),
-  climbSource: z.enum(["auto", "manual"]).default("auto"),
-  bikeLevel: bikeLevelSchema.default("hobby"),
-  gradeLimit: gradeSchema.default(DEFAULT_GRADE_LIMIT),
-});
+/** The account's settings as this device has them, visitors included. A null language follows the system's. */
+const preferencesSchema = userSettingsSchema.extend({ units: unitsSchema, theme: z.enum(["system", "light", "dark"]) });
 export type Preferences = z.infer<typeof preferencesSchema>;
 
-export const preferencesAtom = persistedAtom("preferences", preferencesSchema, preferencesSchema.parse({}));
+export const DEFAULT_PREFERENCES: Preferences = { ...DEFAULT_SETTINGS, units: "metric", theme: "system" };
 
-export const changePreferencesAtom = atom(null, (_get, set, change: Partial<Preferences>) => {
-  set(preferencesAtom, (preferences) => ({ ...preferences, ...change }));
-});
+export const preferencesAtom = persistedAtom(
+  "preferences",
+  z.preprocess((stored: object) => ({ ...DEFAULT_PREFERENCES, ...stored }), preferencesSchema),
+  DEFAULT_PREFERENCES,
+);
 
 function deviceLanguage(): Language {
-  const spoken = getLocales().flatMap(({ languageCode }) => LANGUAGES.filter((language) => language === languageCode));
+  const spoken = getLocales().flatMap(({ languageCode }) => languageSchema.safeParse(languageCode).data ?? []);
   return spoken[0] ?? "en";
 }
 
-export const languageAtom = atom((get) => {
-  const { language } = get(preferencesAtom);
-  return language === "system" ? deviceLanguage() : language;
-});
+export const languageAtom = atom((get) => get(preferencesAtom).language ?? deviceLanguage());
 
 const unitsAtom = atom((get) => get(preferencesAtom).units);
 
 export const formatAtom = atom((get) => createFormat(get(languageAtom), get(unitsAtom)));
+
+export function followLanguage(store: Store): () => void {
+  const apply = (): void => void i18n.changeLanguage(store.get(languageAtom));
+  apply();
+  return store.sub(languageAtom, apply);
+}

@@ -1,5 +1,6 @@
 import { useAtomValue, useSetAtom } from "jotai";
-import { changePreferencesAtom, type Preferences, preferencesAtom } from "@/atoms/preferences-atom";
+import { changePreferencesAtom } from "@/atoms/account/settings-sync";
+import { type Preferences, preferencesAtom } from "@/atoms/preferences-atom";
 
 export function usePreferences(): Preferences {
   return useAtomValue(preferencesAtom);

@@ -1,5 +1,6 @@
 import { createStore } from "jotai";
-import { useEffect, useState } from "react";
+import { useCallback, useEffect, useState } from "react";
+import { isSpentAtom } from "@/atoms/account/erase";
 import { startStore } from "@/atoms/start-store";
 import type { Store } from "@/atoms/store";
 import type { Services } from "@/services/services";
@@ -7,7 +8,7 @@ import type { Services } from "@/services/services";
 interface Startup {
   store: Store;
   status: "starting" | "ready" | "failed";
-  retry: () => void;
+  restart: () => void;
 }
 
 /** When the device's storage cannot be read, the app does not start empty: it would write over what is there. */
@@ -15,11 +16,21 @@ export function useStartup(services: Services): Startup {
   const [store, setStore] = useState(createStore);
   const [status, setStatus] = useState<Startup["status"]>("starting");
 
+  const restart = useCallback(() => {
+    setStatus("starting");
+    setStore(createStore());
+  }, []);
+
+  useEffect(() => store.sub(isSpentAtom, restart), [store, restart]);
+
   useEffect(() => {
     const starting = startStore(store, services);
     starting.then(
       () => setStatus("ready"),
-      () => setStatus("failed"),
+      (error: unknown) => {
+        console.error(error);
+        setStatus("failed");
+      },
     );
     return () =>
       void starting.then(
@@ -28,10 +39,5 @@ export function useStartup(services: Services): Startup {
       );
   }, [store, services]);
 
-  function retry(): void {
-    setStatus("starting");
-    setStore(createStore());
-  }
-
-  return { store, status, retry };
+  return { store, status, restart };
 }

@@ -3,9 +3,6 @@ import { initReactI18next } from "react-i18next";
 import * as de from "./de";
 import * as en from "./en";
 
-export const LANGUAGES = ["en", "de"] as const;
-export type Language = (typeof LANGUAGES)[number];
-
 export const NAMESPACES = Object.keys(en) as (keyof typeof en)[];
 
 declare module "i18next" {

@@ -1,3 +1,4 @@
+import { SignInScreen } from "@/components/account/sign-in-screen";
 import { MapScreen } from "@/components/map/home/map-screen";
 import { ProfileScreen } from "@/components/profile/profile-screen";
 import { tab } from "./tab";
@@ -9,4 +10,6 @@ export const TABS = {
 };
 
 /** What opens over the tabs. A screen's parameters are typed by its `StaticScreenProps`. */
-export const SCREENS = {};
+export const SCREENS = {
+  SignIn: { screen: SignInScreen, linking: "sign-in" },
+};

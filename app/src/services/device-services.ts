@@ -2,18 +2,25 @@ import { createHttpClient } from "@/api/http-client";
 import { deviceFiles } from "./files";
 import { deviceHaptics } from "./haptics";
 import { deviceLocation } from "./location";
+import { deviceNetwork } from "./network";
+import { createOfflineMap } from "./offline-map/offline-map";
 import type { Services } from "./services";
 import { deviceSharing } from "./sharing";
 import { createDeviceStorage } from "./storage/device-storage";
+import { createSecrets } from "./storage/secrets";
 
 export function createDeviceServices(serverUrl: string): Services {
+  const secrets = createSecrets();
   return {
     api: createHttpClient(serverUrl),
     clock: { now: () => new Date() },
     files: deviceFiles,
     haptics: deviceHaptics,
     location: deviceLocation,
+    network: deviceNetwork,
+    offlineMap: createOfflineMap(serverUrl),
+    secrets,
     sharing: deviceSharing,
-    storage: createDeviceStorage(),
+    storage: createDeviceStorage(secrets),
   };
 }

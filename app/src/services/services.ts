@@ -4,6 +4,9 @@ import type { Files } from "./files";
 import type { Haptics } from "./haptics";
 import type { LocationService } from "./location";
 import type { Sharing } from "./sharing";
+import type { Network } from "./network";
+import type { OfflineMap } from "./offline-map/offline-map";
+import type { Secrets } from "./storage/secrets";
 import type { Storage } from "./storage/storage";
 
 /** The app's whole outside world. Each entry point builds one and hands it in. */
@@ -13,6 +16,9 @@ export interface Services {
   files: Files;
   haptics: Haptics;
   location: LocationService;
+  network: Network;
+  offlineMap: OfflineMap;
+  secrets: Secrets;
   sharing: Sharing;
   storage: Storage;
 }

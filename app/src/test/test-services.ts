@@ -1,10 +1,11 @@
 import { Unreachable } from "@gratweg/core/contract/client";
+import { getHealth } from "@gratweg/core/contract/health";
 
 export const TEST_NOW = new Date("2027-07-31T08:00:00+02:00");
 
 /** Answers the listed `[endpoint, (input, options) => answer]` pairs; any other call finds no server. */
 export function answering(answers = []) {
-  const byEndpoint = new Map(answers);
+  const byEndpoint = new Map([[getHealth, () => ({ ok: true })], ...answers]);
   let sessionToken = null;
   return {
     baseUrl: "https://gratweg.test",
@@ -21,6 +22,9 @@ export function memoryStorage() {
   return {
     read: async (key) => texts.get(key) ?? null,
     write: async (key, text) => void texts.set(key, text),
+    append: async (key, entry) => void texts.set(key, [...(texts.get(key) ?? []), entry]),
+    readLog: async (key) => texts.get(key) ?? [],
+    clear: async () => texts.clear(),
     remove: async (key) => void texts.delete(key),
     keys: async (prefix) => [...texts.keys()].filter((key) => key.startsWith(prefix)),
   };
@@ -39,6 +43,11 @@ export function testServices(overrides = {}) {
       watchHeading: () => () => {},
     },
     sharing: { shareFile: jest.fn(async () => {}), shareLink: jest.fn(async () => "offered") },
+    network: { onChange: () => () => {} },
+    offlineMap: Object.fromEntries(
+      ["start", "download", "removeAllBut", "clear"].map((name) => [name, jest.fn(async () => {})]),
+    ),
+    secrets: memoryStorage(),
     storage: memoryStorage(),
     ...overrides,
   };

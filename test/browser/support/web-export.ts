@@ -29,7 +29,7 @@ export async function exportWebApp() {
   if (sources === (await readFile(STAMP, "utf8").catch(() => null))) return OUTPUT;
 
   console.log("Exporting the web app");
-  writePublicFiles(PROJECT);
+  writePublicFiles(join(PROJECT, "public"));
   await promisify(execFile)(
     process.execPath,
     [createRequire(PROJECT).resolve("expo/bin/cli"), "export", "--platform", "web"],

@@ -1,6 +1,10 @@
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 import { Portal } from "react-native-paper";
+import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
+import { useSignInRequests } from "@/hooks/account/useSignInRequests";
+import { useIsOnline } from "@/hooks/offline/useIsOnline";
+import { OfflineBanner } from "../status/offline-banner";
 import { SnackbarHost } from "../status/snackbar-host";
 
 interface Props {
@@ -9,9 +13,18 @@ interface Props {
 
 /** What surrounds every screen. Its portal host lies inside the navigator, so that menus can navigate. */
 export function AppFrame({ children }: Props): ReactElement {
+  useSignInRequests();
+  const isOnline = useIsOnline();
+  const insets = useSafeAreaInsets();
+  // The banner takes the status bar's room, so the screens beneath it must not leave that room again.
+  const screenInsets = useMemo(() => (isOnline ? insets : { ...insets, top: 0 }), [insets, isOnline]);
+
   return (
     <View role="main" style={styles.fill}>
-      <Portal.Host>{children}</Portal.Host>
+      {!isOnline && <OfflineBanner />}
+      <SafeAreaInsetsContext value={screenInsets}>
+        <Portal.Host>{children}</Portal.Host>
+      </SafeAreaInsetsContext>
       <SnackbarHost />
     </View>
   );

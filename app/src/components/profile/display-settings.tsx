@@ -8,7 +8,7 @@ import { Section } from "../layout/section";
 
 const SETTINGS = [
   { name: "units", values: ["metric", "imperial"] },
-  { name: "language", values: ["system", "en", "de"] },
+  { name: "language", values: [null, "en", "de"] },
   { name: "theme", values: ["system", "light", "dark"] },
 ] as const;
 
@@ -24,7 +24,7 @@ export function DisplaySettings(): ReactElement {
           <Field key={name} label={t(`display.${name}`)}>
             <SegmentedChoice
               label={t(`display.${name}`)}
-              choices={values.map((value) => ({ value, label: t(`display.${value}`) }))}
+              choices={values.map((value) => ({ value, label: t(`display.${value ?? "system"}`) }))}
               value={preferences[name]}
               onChange={(value) => change({ [name]: value })}
             />

@@ -1,7 +1,7 @@
 import type { List } from "@gratweg/core/contract/common";
 import type { AnswerOf, Endpoint, InputOf } from "@gratweg/core/contract/endpoint";
 import { type InfiniteData, skipToken, useInfiniteQuery, type UseInfiniteQueryResult } from "@tanstack/react-query";
-import type { KeepOption } from "@/api/api-query";
+import { type KeepOption, queryMeta } from "@/api/api-query";
 import { queryKeys } from "@/constants/query-keys";
 import { useServices } from "../useServices";
 
@@ -28,6 +28,6 @@ export function useApiPages<E extends Endpoint>(
     initialPageParam: null as string | null,
     getNextPageParam: (page: List<ItemOf<E>>) => page.nextCursor,
     select: joinPages<ItemOf<E>>,
-    meta: { keep },
+    meta: queryMeta(endpoint, keep),
   });
 }

@@ -1,3 +1,4 @@
+export { default as account } from "./account.json";
 export { default as common } from "./common.json";
 export { default as planner } from "./planner.json";
 export { default as profile } from "./profile.json";

@@ -3,13 +3,19 @@ import type { Storage } from "./storage";
 /** Raise it when a stored shape changes, and convert older values in `readValue`. */
 const FORMAT_VERSION = 1;
 
-export function writeValue(storage: Storage, key: string, value: unknown): Promise<void> {
-  return storage.write(key, JSON.stringify({ version: FORMAT_VERSION, value }));
+/** The storage or the secrets. */
+interface Texts<Key> {
+  read(key: Key): Promise<string | null>;
+  write(key: Key, text: string): Promise<void>;
+}
+
+export function writeValue<Key>(texts: Texts<Key>, key: NoInfer<Key>, value: unknown): Promise<void> {
+  return texts.write(key, JSON.stringify({ version: FORMAT_VERSION, value }));
 }
 
 /** Undefined when nothing is stored. */
-export async function readValue<Value>(storage: Storage, key: string): Promise<Value | undefined> {
-  const text = await storage.read(key);
+export async function readValue<Value>(texts: Texts<string>, key: string): Promise<Value | undefined> {
+  const text = await texts.read(key);
   return text === null ? undefined : (JSON.parse(text) as { value: Value }).value;
 }
 

@@ -1,7 +1,6 @@
-import type { Language } from "@/i18n/i18n";
+import type { Language, Units } from "@gratweg/core/contract/account";
 import { quantityFormat, type QuantityFormat } from "./quantities";
 import { timeFormat, type TimeFormat } from "./times";
-import type { Units } from "./units";
 
 export type Format = QuantityFormat & TimeFormat;
 

@@ -1,5 +1,5 @@
-import type { Language } from "@/i18n/i18n";
-import { type Unit, UNITS, type Units } from "./units";
+import type { Language, Units } from "@gratweg/core/contract/account";
+import { type Unit, UNITS } from "./units";
 
 export interface QuantityFormat {
   number(value: number, decimals?: number): string;

@@ -3,7 +3,7 @@ import { ALPINE_TIME_ZONE } from "@gratweg/core/time/clock";
 import { format } from "date-fns/format";
 import { de } from "date-fns/locale/de";
 import { enGB } from "date-fns/locale/en-GB";
-import type { Language } from "@/i18n/i18n";
+import type { Language } from "@gratweg/core/contract/account";
 
 /** A date, epoch milliseconds, an ISO instant, or an ISO day such as "2027-07-31". */
 export type Moment = Date | number | string;

@@ -1,4 +1,4 @@
-export type Units = "metric" | "imperial";
+import type { Units } from "@gratweg/core/contract/account";
 
 export interface Unit {
   symbol: string;

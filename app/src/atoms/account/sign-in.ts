@@ -1,0 +1,48 @@
+import { DEFAULT_SETTINGS } from "@gratweg/core/account/settings";
+import { signOut, type User } from "@gratweg/core/contract/account";
+import type { QueryFilters } from "@tanstack/react-query";
+import { ACCOUNT_PREFIX, removeAll } from "@/services/storage/storage";
+import { forgetPersistedAtom } from "../persisted-atom";
+import { preferencesAtom } from "../preferences-atom";
+import { queryClientAtom, servicesAtom } from "../services-atom";
+import type { Store } from "../store";
+import { farewellsAtom } from "./farewells";
+import { accountAtom, saveCredentialAtom, tokenAtom } from "./session-atom";
+import { offerPreferences } from "./settings-sync";
+
+const PERSONAL: QueryFilters = { predicate: ({ meta }) => meta?.isPersonal === true };
+
+/** Unsent edits stay, out of sight, until their account signs in again. */
+async function forgetAccount({ get, set }: Store): Promise<void> {
+  const queryClient = get(queryClientAtom);
+  await set(saveCredentialAtom, null);
+  await queryClient.cancelQueries(PERSONAL);
+  await set(forgetPersistedAtom, ACCOUNT_PREFIX);
+  await removeAll(get(servicesAtom).storage, ACCOUNT_PREFIX);
+  set(preferencesAtom, ({ units, language, theme }) => ({ ...DEFAULT_SETTINGS, units, language, theme }));
+  set(accountAtom, null);
+  void queryClient.resetQueries(PERSONAL);
+}
+
+export async function beginSession(store: Store, { token, user }: { token: string; user: User }): Promise<void> {
+  const before = store.get(accountAtom);
+  if (before && before.userId !== user.id) await forgetAccount(store);
+  // Both at once, or screens would take the moment between for an expired session.
+  const saving = store.set(saveCredentialAtom, { userId: user.id, token });
+  store.set(accountAtom, { userId: user.id, email: user.email });
+  await Promise.all([saving, offerPreferences(store, user)]);
+  void store.get(queryClientAtom).invalidateQueries(PERSONAL);
+}
+
+/** Works without a connection: the server is told later. */
+export async function endSession(store: Store): Promise<void> {
+  const token = store.get(tokenAtom);
+  await forgetAccount(store);
+  if (token) await store.set(farewellsAtom, (farewells) => [...farewells, { call: "signOut", token }]);
+}
+
+/** Rejects without a connection: someone who has lost a phone must know whether it worked. */
+export async function endAllSessions(store: Store): Promise<void> {
+  await store.get(servicesAtom).api.call(signOut, { everywhere: true });
+  await forgetAccount(store);
+}

@@ -1,0 +1,17 @@
+import { farewellsAtom, sendFarewells } from "./account/farewells";
+import { followSettings } from "./account/settings-sync";
+import { workOnChange } from "./background-work";
+import { isOnlineAtom } from "./offline/connection-atom";
+import { storeOfflineMaps } from "./offline/offline-maps-atom";
+import { sendOutbox } from "./offline/send-outbox";
+import { followLanguage } from "./preferences-atom";
+import type { Store } from "./store";
+
+/** Work that needs no screen. Each starts once the device's data is loaded, and returns the function that stops it. */
+export const BACKGROUND_TASKS: ((store: Store) => () => void)[] = [
+  followLanguage,
+  followSettings,
+  sendOutbox,
+  (store) => workOnChange(store, [farewellsAtom, isOnlineAtom], () => sendFarewells(store)),
+  storeOfflineMaps,
+];

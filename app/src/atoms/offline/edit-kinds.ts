@@ -1,0 +1,5 @@
+import { settingsEdit } from "../account/settings-sync";
+import type { EditKind } from "./edit-kind";
+
+/** Every kind of edit, so that the outbox can send those that it finds after a restart. */
+export const EDIT_KINDS: EditKind<unknown>[] = [settingsEdit];

@@ -1,0 +1,14 @@
+import type { ReactElement } from "react";
+import { ErrorState } from "./error-state";
+import { SlowCall } from "./slow-call";
+
+interface Props {
+  call: { isPending: boolean; error: unknown };
+  onRetry: () => void;
+}
+
+/** Stands beside a form's button: why its call failed, or a retry when it is slow. */
+export function CallStatus({ call, onRetry }: Props): ReactElement | null {
+  if (call.isPending) return <SlowCall onRetry={onRetry} />;
+  return call.error ? <ErrorState compact error={call.error} /> : null;
+}

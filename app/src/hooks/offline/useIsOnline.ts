@@ -1,0 +1,6 @@
+import { useAtomValue } from "jotai";
+import { isOnlineAtom } from "@/atoms/offline/connection-atom";
+
+export function useIsOnline(): boolean {
+  return useAtomValue(isOnlineAtom);
+}
