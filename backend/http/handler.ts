@@ -17,7 +17,12 @@ export interface Call<E extends Endpoint> {
   response: Response;
 }
 
-type Reply<E extends Endpoint> = AnswerOf<E> extends Uint8Array ? Uint8Array | Readable : AnswerOf<E>;
+/** An answer that a worker thread has already written out. */
+export class WrittenJson {
+  constructor(readonly text: string) {}
+}
+
+type Reply<E extends Endpoint> = AnswerOf<E> extends Uint8Array ? Uint8Array | Readable : AnswerOf<E> | WrittenJson;
 
 export interface Handler {
   endpoint: Endpoint;

@@ -6,7 +6,7 @@ import { parseInput, signInNeeded } from "@gratweg/core/contract/refusal";
 import express, { type Express, type Request, type Response } from "express";
 import { resumeSession, type SignedInUser } from "../account/sessions";
 import type { ServerContext } from "../context";
-import type { Handler } from "./handler";
+import { WrittenJson, type Handler } from "./handler";
 
 const readJson = promisify(express.json({ limit: "10mb" }));
 const BEARER = /^Bearer +(\S+)$/i;
@@ -55,5 +55,6 @@ async function send(response: Response, endpoint: Endpoint, answer: unknown): Pr
   if (!response.hasHeader("Cache-Control")) response.setHeader("Cache-Control", "no-store");
   if (answer instanceof Readable) await pipeline(answer, response);
   else if (response.hasHeader("ETag") && response.req.fresh) response.status(304).end();
+  else if (answer instanceof WrittenJson) response.end(answer.text);
   else response.end(endpoint.produces ? answer : JSON.stringify(answer));
 }

@@ -20,4 +20,8 @@ export function planWithPacks({ request, now, allowance }: PlanOrder, packs: Pac
   });
 }
 
-export const planTask: Task<PlanOrder, RoutePlan> = { name: "plan", run: planWithPacks };
+/** Gives JSON, since copying and writing a long route's points would hold up the request thread as a search does. */
+export const planTask: Task<PlanOrder, string> = {
+  name: "plan",
+  run: (order, packs) => JSON.stringify(planWithPacks(order, packs)),
+};

@@ -1,8 +1,23 @@
 import { planRoute } from "@gratweg/core/contract/planning";
+import { AllowanceSpent } from "@gratweg/core/routing/search/allowance";
 import type { ServerContext } from "../context";
-import { handle, type Handler } from "../http/handler";
-import { plan, withSettingsOf } from "./routing-service";
+import { handle, WrittenJson, type Handler } from "../http/handler";
+import { planTask, planWithPacks } from "./plan-task";
+import { withSettingsOf } from "./routing-service";
 
-export function routingRouter(context: ServerContext): Handler[] {
-  return [handle(planRoute, ({ input, user }) => plan(context, withSettingsOf(user, input)))];
+/** A few milliseconds of work: enough for a day's tour, which a hand-over to a worker would only slow down. */
+const REQUEST_THREAD_STEPS = 20_000;
+
+export function routingRouter({ packs, workers, services }: ServerContext): Handler[] {
+  return [
+    handle(planRoute, async ({ input, user }) => {
+      const order = { request: withSettingsOf(user, input), now: services.clock.now() };
+      try {
+        return planWithPacks({ ...order, allowance: { steps: REQUEST_THREAD_STEPS } }, packs);
+      } catch (error) {
+        if (error instanceof AllowanceSpent) return new WrittenJson(await workers.run(planTask, order));
+        throw error;
+      }
+    }),
+  ];
 }

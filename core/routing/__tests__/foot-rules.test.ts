@@ -124,6 +124,7 @@ describe("conditional closures", () => {
   it.each([
     { "access:conditional": "no @ (22:00-06:00)" },
     { "foot:conditional": "no @ snow" },
+    { access: "discouraged" },
     { "access:conditional": "no @ (Jul)", foot: "designated" },
   ])("warns of %o, on a way or a gate", (tags) => {
     expect(warningsOf(linkedBy([way(LINK, tags)]).plan(ACROSS))).toEqual(["restricted"]);

@@ -182,10 +182,10 @@ describe("a plan", () => {
 describe("the work of a search", () => {
   const summit = [way("0,0 -300,0", { sac_scale: "T5" }), way("-300,0 -900,0")];
   const { graph: twoValleys, plan } = network([...grid([{}]), ...grid([{}], 9000), ...summit]);
-  const within = (junctions, from, to) => {
+  const within = (steps, from, to) => {
     const traveller = travellerOf({ profile: "hike" }, NOW);
     const [start, end] = [from, to].map((tap) => snapPoint(twoValleys, at(tap), traveller).position);
-    return findPath(twoValleys, costsFor(twoValleys, traveller), start, end, { junctions });
+    return findPath(twoValleys, costsFor(twoValleys, traveller), start, end, { steps });
   };
 
   it("is none between networks that do not join", () => expect(within(0, [0, 0], [9000, 0])).toBeNull());
@@ -196,6 +196,6 @@ describe("the work of a search", () => {
   });
 
   it("stops at the caller's allowance", () => {
-    expect(() => plan("0,0 3000,3000", {}, { allowance: { junctions: 10 } })).toThrow(AllowanceSpent);
+    expect(() => plan("0,0 3000,3000", {}, { allowance: { steps: 10 } })).toThrow(AllowanceSpent);
   });
 });

@@ -5,7 +5,7 @@ import { cutEdges } from "./cut-edges";
 import type { Draft } from "./draft";
 import { Glaciers, type Outline } from "./glaciers";
 import { addHeights } from "./heights";
-import { indexEdges, indexNetwork, listArcs } from "./index-network";
+import { indexEdges, indexNetwork } from "./index-network";
 import { addNetworkFacts } from "./network-facts";
 import { selectEdges } from "./select-edges";
 import { addSlopeFacts } from "./slope-facts";
@@ -33,7 +33,6 @@ function buildNetwork(store: WayStore, { terrain, glaciers }: Landscape): Networ
     stepsCm: store.stepsCm.values(),
   };
   const draft: Draft = {
-    ...listArcs(edges, junctionIds.length),
     points,
     edges,
     edgeCount: edges.kinds.length,

@@ -1,9 +1,9 @@
 import type { EdgeFacts } from "../edge-facts";
-import type { Edge, Edges, GraphData, Points } from "../graph/graph-data";
+import type { Edge, Edges, Points } from "../graph/graph-data";
 import type { Flag } from "./catalogue";
 
 /** A network that is cut into edges, while its heights and remaining facts are worked out. */
-export interface Draft extends Pick<GraphData, "firstArcs" | "arcs"> {
+export interface Draft {
   points: Points;
   edges: Edges;
   edgeCount: number;

@@ -12,7 +12,7 @@ export function addHeights(draft: Draft, terrain: Terrain): void {
     const fits = toStored(height - HEIGHT_SLACK_M) >= 0 && toStored(height + HEIGHT_SLACK_M) <= MAX_STORED_HEIGHT;
     return fits ? height : NaN;
   });
-  const junctionHeights = findJunctionHeights(draft, ground, HEIGHT_SLACK_M);
+  const junctionHeights = findJunctionHeights(draft, ground);
 
   for (let edge = 0; edge < draft.edgeCount; edge++) {
     const first = edges.points[2 * edge]!;

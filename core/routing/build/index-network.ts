@@ -1,6 +1,6 @@
 import Flatbush from "flatbush";
 import { Graph } from "../graph/graph";
-import type { Edges, GraphData, Network } from "../graph/graph-data";
+import type { GraphData, Network } from "../graph/graph-data";
 import { NO_LIMITS } from "../profiles/exclusion";
 import { LANDMARK_SETS } from "../profiles/profiles";
 import { costsFor, landmarkKey } from "../profiles/traveller-costs";
@@ -10,7 +10,7 @@ import { measureLandmarks } from "../search/landmarks";
 export function indexNetwork(network: Network, progress?: (fraction: number) => void): GraphData {
   const data: GraphData = {
     ...network,
-    ...listArcs(network.edges, network.junctionIds.length),
+    ...listArcs(network.edges.junctions, network.junctionIds.length),
     tree: new Uint8Array(indexEdges(network)?.data ?? new ArrayBuffer(0)),
     landmarks: [],
   };
@@ -24,7 +24,7 @@ export function indexNetwork(network: Network, progress?: (fraction: number) => 
 }
 
 /** Sorts the arcs by the junction at which they start. */
-export function listArcs({ junctions }: Edges, junctionCount: number): Pick<GraphData, "firstArcs" | "arcs"> {
+export function listArcs(junctions: Uint32Array, junctionCount: number): Pick<GraphData, "firstArcs" | "arcs"> {
   const firstArcs = new Uint32Array(junctionCount + 1);
   for (const junction of junctions) firstArcs[junction]!++;
   for (let junction = 1; junction <= junctionCount; junction++) firstArcs[junction]! += firstArcs[junction - 1]!;

@@ -1,87 +1,99 @@
 import { clamp } from "../../math/interpolate";
-import { findComponents } from "../graph/components";
-import type { Arc, Junction } from "../graph/graph-data";
-import { leavesGround, type Draft } from "./draft";
+import type { Junction } from "../graph/graph-data";
+import type { Draft } from "./draft";
+import { findNeighbourhood, type Neighbourhood } from "./neighbourhood";
+import { HEIGHT_SLACK_M } from "./taut-string";
 
-/** How far along each of its ways a junction looks to tell noise from a slope. */
-const REACH_CM = 100_00;
 const SMOOTHING_ROUNDS = 12;
-const SETTLED_M = 1e-5;
+const RESTORING_ROUNDS = 4;
+const LEVEL_WITHIN_M = 1e-5;
 const MAX_LEVELLING_ROUNDS = 100_000;
 
-/**
- * One height for each junction, shared by all its edges. Each moves towards the line between its neighbours: on the
- * ground by at most `slackM`, and inside a tunnel or on a bridge all the way.
- */
-export function findJunctionHeights(draft: Draft, ground: Float32Array, slackM: number): Float64Array {
-  const { edges, firstArcs, arcs, junctionCount } = draft;
-  const groundAt = (junction: Junction): number => ground[edges.points[arcs[firstArcs[junction]!]!]!]!;
-  const heights = new Float64Array(junctionCount).map((_, junction) => groundAt(junction));
-  const isAloft = (arc: Arc): boolean => leavesGround(draft.factsOf(arc >> 1));
+/** One height for each junction, shared by all its edges, so that noise between short edges is filtered too. */
+export function findJunctionHeights(draft: Draft, ground: Float32Array): Float64Array {
+  const around = findNeighbourhood(draft);
+  const { places, firsts } = around;
+  const terrain = new Float32Array(draft.junctionCount);
+  draft.edges.junctions.forEach((junction, arc) => (terrain[junction] = ground[draft.edges.points[arc]!]!));
+  const net = new HeightNet(around, ground, Float64Array.from(terrain));
 
-  const betweenNeighbours = (junction: Junction): number => {
-    let sum = 0;
-    let weights = 0;
-    for (let index = firstArcs[junction]!; index < firstArcs[junction + 1]!; index++) {
-      let arc = arcs[index]!;
-      // The copies of a barrier's point are one place, so look past them.
-      for (let passed = 0; passed < 2 && edges.lengthsCm[arc >> 1] === 0; passed++) arc = onwardArc(draft, arc);
-      const end = edges.points[arc ^ 1]!;
-      let point = isAloft(arc) ? end : edges.points[arc]!;
-      let distanceCm = isAloft(arc) ? edges.lengthsCm[arc >> 1]! : 0;
-      while (point !== end && distanceCm < REACH_CM) distanceCm += draft.points.stepsCm[arc & 1 ? point-- : ++point]!;
-      const height = point === end ? heights[edges.junctions[arc ^ 1]!]! : ground[point]!;
-      if (Number.isNaN(height) || distanceCm === 0) continue;
-      sum += height / distanceCm;
-      weights += 1 / distanceCm;
-    }
-    return weights > 0 ? sum / weights : heights[junction]!;
-  };
+  const known = places.filter((place, junction) => place === junction && !Number.isNaN(terrain[place]));
+  const aloft = new Set(known.filter(around.isAloft));
+  // A dead end has neighbours on one side only, and is often a summit.
+  const grounded = known.filter((place) => !aloft.has(place) && firsts[place + 1]! - firsts[place]! > 1);
 
-  const grounded: Junction[] = [];
-  let aloft: Junction[] = [];
-  for (let junction = 0; junction < junctionCount; junction++) {
-    if (Number.isNaN(heights[junction])) continue;
-    const own = arcs.subarray(firstArcs[junction], firstArcs[junction + 1]);
-    if (own.every(isAloft)) aloft.push(junction);
-    // A dead end has neighbours on one side only, and is often a summit.
-    else if (own.length > 1) grounded.push(junction);
-  }
-
-  const isFree = new Set(aloft);
-  const level = (): void => {
-    aloft = [...isFree];
-    for (let round = 0; aloft.length > 0 && round < MAX_LEVELLING_ROUNDS; round++) {
-      const unsettled = new Set<Junction>();
-      for (const junction of aloft) {
-        const before = heights[junction]!;
-        heights[junction] = betweenNeighbours(junction);
-        if (Math.abs(heights[junction] - before) < SETTLED_M) continue;
-        for (let index = firstArcs[junction]!; index < firstArcs[junction + 1]!; index++) {
-          const neighbour = edges.junctions[arcs[index]! ^ 1]!;
-          if (isFree.has(neighbour)) unsettled.add(neighbour);
-        }
-      }
-      aloft = [...unsettled];
-    }
-  };
-
-  level();
+  net.level(aloft);
   for (let round = 0; round < SMOOTHING_ROUNDS; round++) {
-    for (const junction of grounded) {
-      heights[junction] = clamp(betweenNeighbours(junction), groundAt(junction) - slackM, groundAt(junction) + slackM);
+    for (const place of grounded) {
+      net.heights[place] = clamp(
+        net.between(place),
+        terrain[place]! - HEIGHT_SLACK_M,
+        terrain[place]! + HEIGHT_SLACK_M,
+      );
     }
   }
-  level();
-
-  const places = findComponents(edges, junctionCount, (edge) => edges.lengthsCm[edge] === 0);
-  return heights.map((_, junction) => heights[places[junction]!]!);
+  for (let round = 0; round < RESTORING_ROUNDS; round++) {
+    for (const place of grounded) net.heights[place] = net.backTowards(place, terrain[place]!);
+  }
+  net.level(aloft);
+  return net.heights.map((_, junction) => net.heights[places[junction]!]!);
 }
 
-/** The arc that carries on where only two edges meet, or else the same arc. */
-function onwardArc({ edges, firstArcs, arcs }: Draft, arc: Arc): Arc {
-  const junction = edges.junctions[arc ^ 1]!;
-  const first = firstArcs[junction]!;
-  if (firstArcs[junction + 1]! - first !== 2) return arc;
-  return arcs[first] === (arc ^ 1) ? arcs[first + 1]! : arcs[first]!;
+class HeightNet {
+  constructor(
+    private readonly around: Neighbourhood,
+    private readonly ground: Float32Array,
+    readonly heights: Float64Array,
+  ) {}
+
+  /** The height at which the slopes to all neighbours balance. */
+  between(place: Junction): number {
+    const { firsts, distancesCm } = this.around;
+    let sum = 0;
+    let weights = 0;
+    for (let index = firsts[place]!; index < firsts[place + 1]!; index++) {
+      const height = this.neighbourHeight(index);
+      if (Number.isNaN(height)) continue;
+      sum += height / distancesCm[index]!;
+      weights += 1 / distancesCm[index]!;
+    }
+    return weights > 0 ? sum / weights : this.heights[place]!;
+  }
+
+  /** Smoothing also rounds off the foot of a slope. This undoes as much of it as adds no ascent to the place's ways. */
+  backTowards(place: Junction, terrain: number): number {
+    const { firsts } = this.around;
+    const own = this.heights[place]!;
+    const others: number[] = [];
+    for (let index = firsts[place]!; index < firsts[place + 1]!; index++) others.push(this.neighbourHeight(index));
+    const sorted = others.filter((height) => !Number.isNaN(height)).sort((a, b) => a - b);
+    const lowMedian = sorted[(sorted.length - 1) >> 1] ?? own;
+    const highMedian = sorted[sorted.length >> 1] ?? own;
+    return clamp(terrain, Math.min(own, lowMedian), Math.max(own, highMedian));
+  }
+
+  /** Moves the places inside tunnels and on bridges until each lies between its neighbours. */
+  level(aloft: ReadonlySet<Junction>): void {
+    const { firsts, neighbours } = this.around;
+    let unsettled = aloft;
+    for (let round = 0; unsettled.size > 0 && round < MAX_LEVELLING_ROUNDS; round++) {
+      const next = new Set<Junction>();
+      for (const place of unsettled) {
+        const before = this.heights[place]!;
+        this.heights[place] = this.between(place);
+        if (Math.abs(this.heights[place] - before) < LEVEL_WITHIN_M) continue;
+        for (let index = firsts[place]!; index < firsts[place + 1]!; index++) {
+          if (aloft.has(neighbours[index]!)) next.add(neighbours[index]!);
+        }
+      }
+      unsettled = next;
+    }
+  }
+
+  /** NaN where it tells nothing. */
+  private neighbourHeight(index: number): number {
+    const neighbour = this.around.neighbours[index]!;
+    if (this.around.distancesCm[index] === 0) return NaN;
+    return neighbour < 0 ? this.ground[~neighbour]! : this.heights[neighbour]!;
+  }
 }

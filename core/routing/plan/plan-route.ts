@@ -41,8 +41,5 @@ export function planOnGraph(
   });
   const paths = found.legs.map(({ path }) => path);
   const options = { gradeLimit, allowFerrata, allowGlacier, startAt, breaksMin, bikeLevel };
-  return summarise(
-    { profile, options, pace: paceOf(request) },
-    { ...tracePaths(graph, paths, traveller), gaps, shortcuts },
-  );
+  return summarise({ profile, options, pace: paceOf(request) }, { ...tracePaths(query, paths), gaps, shortcuts });
 }

@@ -1,17 +1,16 @@
 import type { Stretch } from "../../contract/planning";
 import { textAt } from "../../places/text-column";
-import type { Graph } from "../graph/graph";
 import { measureStep, type Path } from "../graph/position";
-import type { Traveller } from "../profiles/exclusion";
 import { COST_TABLES } from "../profiles/profiles";
+import { spend } from "../search/allowance";
 import { describerFor, type Description } from "./describe";
+import type { Query } from "./find-legs";
 import type { PlanLegs } from "./summarise";
 
 /** The points and stretches of paths that follow one another. */
 export function tracePaths(
-  graph: Graph,
+  { graph, traveller, allowance }: Omit<Query, "waypoints">,
   paths: readonly Path[],
-  traveller: Traveller,
 ): Pick<PlanLegs, "waypointIdx" | "geometry" | "stretches"> {
   const { edges, names } = graph.data;
   const describe = describerFor(graph, traveller);
@@ -41,6 +40,7 @@ export function tracePaths(
 
       const start = step === 0 ? from.order : edges.points[arc]!;
       const end = isLast ? to.order : edges.points[arc ^ 1]!;
+      spend(allowance, Math.ceil(Math.abs(end - start)));
       if (arc & 1) for (let index = Math.ceil(start) - 1; index >= end; index--) geometry.push(graph.pointAt(index));
       else for (let index = Math.floor(start) + 1; index <= end; index++) geometry.push(graph.pointAt(index));
       if (!Number.isInteger(end)) geometry.push(to.point);

@@ -1,6 +1,6 @@
 import type { Graph } from "../graph/graph";
 import { measureArc, type Path, type Position } from "../graph/position";
-import { AllowanceSpent, type Allowance } from "./allowance";
+import { spend, type Allowance } from "./allowance";
 import type { ArcCosts } from "./arc-costs";
 import { frontiersOf } from "./frontier";
 import { LandmarkPotential } from "./landmarks";
@@ -14,7 +14,7 @@ export function findPath(
   costs: ArcCosts,
   from: Position,
   to: Position,
-  allowance: Allowance = { junctions: Infinity },
+  allowance?: Allowance,
 ): Path | null {
   const { landmarks } = costs;
   const components = landmarks?.components;
@@ -28,9 +28,8 @@ export function findPath(
   const direct = pathWithinEdge(graph, costs, from, to);
   let cost = direct?.cost ?? Infinity;
   let meeting = -1;
-  let steps = 0;
-  for (; outward.nextKey + inward.nextKey < cost; steps++) {
-    if (steps >= allowance.junctions) throw new AllowanceSpent();
+  for (let steps = 0; outward.nextKey + inward.nextKey < cost; steps++) {
+    spend(allowance, 1);
     const own = steps & 1 ? inward : outward;
     const other = steps & 1 ? outward : inward;
     const label = own.settleNext();
@@ -40,7 +39,6 @@ export function findPath(
     cost = through;
     meeting = junction;
   }
-  allowance.junctions -= steps;
   return meeting < 0 ? direct : { from, to, arcs: outward.arcsTo(meeting).concat(inward.arcsTo(meeting)), cost };
 }
 

@@ -32,6 +32,7 @@ export function readAccess(tags: Tags, mode: Mode, banByDefault?: Access["ban"])
       // Mappers often mean a general closure to hold in spite of such a tag, so it is kept as a warning.
       conditions = conditions.filter(({ opens }) => !opens).map((closure) => ({ ...closure, unsure: true }));
     }
+    if (tags[key] === "discouraged") conditions.push({ opens: false, dates: [], weekdays: [], unsure: true });
     const conditional = tags[`${key}:conditional`];
     if (conditional) conditions.push(...readConditions(conditional, mode).filter(({ opens }) => mayOpen || !opens));
   }
