@@ -13,7 +13,7 @@ const UTM_SYSTEMS = [
   { firstCode: 6707, firstZone: 32, zones: 3 },
   { firstCode: 7791, firstZone: 32, zones: 3 },
 ];
-const HOW_TO_CONVERT = "Convert it with: gdalwarp -t_srs EPSG:4326 in.tif out.tif";
+const HOW_TO_CONVERT = "Convert it with: gdalwarp -t_srs EPSG:4326 -r bilinear in.tif out.tif";
 
 /** Where on the earth the centres of a GeoTIFF's pixels lie. */
 export async function placementOf(image: GeoTIFFImage): Promise<Lattice & { projection?: Projection }> {

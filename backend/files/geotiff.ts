@@ -75,14 +75,16 @@ async function rasterOf(image: GeoTIFFImage, fileSize: number): Promise<Raster> 
 
 /** What is missing from a file would otherwise be read as zeros. */
 async function assertWhole(image: GeoTIFFImage, fileSize: number): Promise<void> {
-  const { fileDirectory, isTiled } = image;
-  const offsets = (await fileDirectory.loadValue(isTiled ? "TileOffsets" : "StripOffsets")) ?? [];
-  const lengths = (await fileDirectory.loadValue(isTiled ? "TileByteCounts" : "StripByteCounts")) ?? [];
+  const kind = image.isTiled ? "Tile" : "Strip";
+  // One by one, since the library misreads these lists as a whole in a big-endian file.
+  const valueOf = async (tag: string, block: number): Promise<number> =>
+    Number(await image.fileDirectory.loadValueIndexed(tag, block));
   const across = Math.ceil(image.getWidth() / image.getTileWidth());
   const blocks = across * Math.ceil(image.getHeight() / image.getTileHeight());
-  if (!(blocks > 0 && offsets.length >= blocks)) throw new Error("its size does not match its contents");
+  if (!(blocks > 0)) throw new Error("it has no pixels");
   for (let block = 0; block < blocks; block++) {
-    if (!(Number(offsets[block]) + Number(lengths[block]) <= fileSize)) throw new Error("it ends too early");
+    const end = (await valueOf(`${kind}Offsets`, block)) + (await valueOf(`${kind}ByteCounts`, block));
+    if (!(end <= fileSize)) throw new Error("it ends too early");
   }
 }
 

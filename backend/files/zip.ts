@@ -1,6 +1,5 @@
 import { posix } from "node:path";
-import type { Readable } from "node:stream";
-import { PassThrough, pipeline } from "node:stream";
+import { PassThrough, pipeline, type Readable } from "node:stream";
 import { buffer } from "node:stream/consumers";
 import { crc32 } from "node:zlib";
 import yauzl from "yauzl";
@@ -24,9 +23,11 @@ export async function withZip<Result>(
   source: string | Buffer,
   use: (members: ZipMember[]) => Result | Promise<Result>,
 ): Promise<Result> {
-  const zip = await (typeof source === "string"
-    ? yauzl.openPromise(source, { autoClose: false })
-    : yauzl.fromBufferPromise(source));
+  const opening =
+    typeof source === "string" ? yauzl.openPromise(source, { autoClose: false }) : yauzl.fromBufferPromise(source);
+  const zip = await opening.catch((cause: Error) => {
+    throw "syscall" in cause ? cause : new Error("is cut off, or is not a zip archive.", { cause });
+  });
   try {
     const members: ZipMember[] = [];
     for await (const entry of zip.eachEntry()) {

@@ -1,13 +1,11 @@
-import { randomBytes } from "node:crypto";
-import { mkdir, readdir, rm } from "node:fs/promises";
-import { join } from "node:path";
 import type pg from "pg";
 import type { StorageConfig } from "../config";
 import { createDb, createPool, type Db } from "../db/database";
 import { migrate } from "../db/migrate";
-import { packDirectory, packsDirectory, writePackFiles } from "../packs/pack-files";
+import { writePackFiles } from "../packs/pack-files";
+import { PackFolder } from "../packs/pack-folder";
 import { PackLoader } from "../packs/pack-loader";
-import { listPackRecords, savePackRecord, type PackRecord } from "../packs/pack-repository";
+import { listPackRecords, savePackRecord } from "../packs/pack-repository";
 import { copyRows } from "./copy-rows";
 import type { ImportRun } from "./importer";
 
@@ -31,8 +29,14 @@ export async function withImportRun<Result>(
     client = await pool.connect();
     await waitForOtherImports(client, options);
     await client.query("begin");
-    const run = await startRun(client, config.DATA_DIR, options);
-    const result = await body(run).finally(() => rm(run.scratchDirectory, { recursive: true, force: true }));
+    const folder = new PackFolder(config.DATA_DIR, await databaseName(client));
+    const result = await body(await startRun(client, folder, options))
+      .catch(async (error: unknown) => {
+        // Not after a failed commit, which may have gone through.
+        await folder.removeMadePacks();
+        throw error;
+      })
+      .finally(() => folder.removeScratch());
     await client.query("commit");
     return result;
   } finally {
@@ -49,26 +53,26 @@ async function waitForOtherImports(client: pg.PoolClient, { progress }: ImportOp
   await client.query(`select pg_advisory_lock(${IMPORT_LOCK})`);
 }
 
-async function startRun(client: pg.PoolClient, dataDir: string, options: ImportOptions): Promise<ImportRun> {
+async function databaseName(client: pg.PoolClient): Promise<string> {
+  return (await client.query<{ name: string }>("select current_database() as name")).rows[0]!.name;
+}
+
+async function startRun(client: pg.PoolClient, folder: PackFolder, options: ImportOptions): Promise<ImportRun> {
   const { now, progress = () => undefined } = options;
   const db = dbOnConnection(client);
-  await removeUnusedPacks(dataDir, await listPackRecords(db));
-  const loader = new PackLoader(db, dataDir, progress);
+  await folder.prepare(await listPackRecords(db));
+  const loader = new PackLoader(db, folder.dataDir, progress);
   await loader.refresh();
-  const scratchDirectory = join(packsDirectory(dataDir), "scratch");
-  await mkdir(scratchDirectory);
 
   return {
     db,
     now,
     progress,
-    scratchDirectory,
+    scratchDirectory: folder.scratchDirectory,
     packs: loader.packs,
     copy: (table, columns, rows) => copyRows(client, table, columns, rows),
     writePack: async ({ name, format }, build) => {
-      const record = { name, version: randomBytes(6).toString("hex"), importedAt: now };
-      const directory = packDirectory(dataDir, record);
-      await mkdir(directory);
+      const { record, directory } = await folder.makePack(name, now);
       const data = await build(directory);
       await writePackFiles(directory, format, data);
       await savePackRecord(db, record);
@@ -81,13 +85,4 @@ async function startRun(client: pg.PoolClient, dataDir: string, options: ImportO
 function dbOnConnection(client: pg.PoolClient): Db {
   const connection = { query: client.query.bind(client), release: () => undefined };
   return createDb({ connect: () => Promise.resolve(connection), end: () => Promise.resolve() });
-}
-
-/** Runs before an import and not after it, since servers read a replaced pack until they have loaded the new one. */
-async function removeUnusedPacks(dataDir: string, inForce: PackRecord[]): Promise<void> {
-  const root = packsDirectory(dataDir);
-  await mkdir(root, { recursive: true });
-  const kept = new Set(inForce.map((record) => packDirectory(dataDir, record)));
-  const unused = (await readdir(root)).map((name) => join(root, name)).filter((path) => !kept.has(path));
-  await Promise.all(unused.map((path) => rm(path, { recursive: true, force: true })));
 }

@@ -46,7 +46,10 @@ export class BadFile extends OperatorError {
 }
 
 /** Blames the file for whatever goes wrong while it is read. */
-export async function reading<Result>(file: InputFile, read: () => Result | Promise<Result>): Promise<Result> {
+export async function reading<Result>(
+  file: Pick<InputFile, "name">,
+  read: () => Result | Promise<Result>,
+): Promise<Result> {
   try {
     return await read();
   } catch (error) {

@@ -42,7 +42,7 @@ async function pathsBelow(folder: string): Promise<string[]> {
 async function listFiles(paths: string[]): Promise<InputFile[]> {
   const files: InputFile[] = [];
   for (const path of paths.toSorted()) {
-    const stats = await stat(path);
+    const stats = await reading({ name: basename(path) }, () => stat(path));
     if (stats.isFile()) files.push({ path, name: basename(path), bytes: stats.size });
   }
   return files;

@@ -14,6 +14,7 @@ const ARRAY_TYPES = {
   Float64Array,
 };
 const MANIFEST_FILE = "pack.json";
+const MANIFEST_CHECKSUM_FILE = "pack.crc32";
 // One read or write takes under 2 GiB.
 const CHUNK_BYTES = 1 << 26;
 
@@ -50,12 +51,13 @@ export async function writePackFiles(directory: string, format: number, data: un
   });
   for (const [file, chunks] of files) await writeFile(join(directory, file), chunks, { flush: true });
   await writeFile(join(directory, MANIFEST_FILE), manifest, { flush: true });
+  await writeFile(join(directory, MANIFEST_CHECKSUM_FILE), String(crc32(manifest)), { flush: true });
 }
 
 /** Reads the arrays into shared memory, so that worker threads use them without a copy. */
 export async function readPackFiles(directory: string): Promise<Manifest> {
   const arrays = new Map<ArrayEntry, ArrayBufferView>();
-  const manifest = JSON.parse(await readFile(join(directory, MANIFEST_FILE), "utf8"), (_, value: unknown) => {
+  const manifest = JSON.parse(await readManifestText(directory), (_, value: unknown) => {
     if (!isArrayEntry(value)) return value;
     const ArrayType: new (buffer: SharedArrayBuffer) => ArrayBufferView = ARRAY_TYPES[value.$array];
     const array = new ArrayType(new SharedArrayBuffer(value.bytes));
@@ -64,6 +66,14 @@ export async function readPackFiles(directory: string): Promise<Manifest> {
   }) as Manifest;
   for (const [entry, array] of arrays) await fillArray(join(directory, entry.file), array, entry.checksum);
   return manifest;
+}
+
+async function readManifestText(directory: string): Promise<string> {
+  const path = join(directory, MANIFEST_FILE);
+  const text = await readFile(path, "utf8");
+  const checksum = await readFile(join(directory, MANIFEST_CHECKSUM_FILE), "utf8");
+  if (String(crc32(text)) !== checksum) throw new Error(`${path} is damaged`);
+  return text;
 }
 
 async function fillArray(path: string, array: ArrayBufferView, expectedChecksum: number): Promise<void> {

@@ -72,10 +72,17 @@ export function readTile(path: string): HeightTile {
   return { baseM: file.readFloatLE(BASE_AT), unitM: file.readFloatLE(UNIT_AT), codes: codesOf(file) };
 }
 
-export function heightsOf({ baseM, unitM, codes }: HeightTile): Float32Array {
-  const heights = new Float32Array(codes.length);
-  for (let index = 0; index < codes.length; index++) {
-    heights[index] = codes[index] === VOID_CODE ? NaN : baseM + codes[index]! * unitM;
+/** The window is counted from the tile's own corner. */
+export function heightsOf(
+  { baseM, unitM, codes }: HeightTile,
+  { left, top, width, height }: PixelWindow,
+): Float32Array {
+  const heights = new Float32Array(width * height);
+  for (let row = 0; row < height; row++) {
+    for (let column = 0; column < width; column++) {
+      const code = codes[(top + row) * TILE_POINTS + left + column]!;
+      heights[row * width + column] = code === VOID_CODE ? NaN : baseM + code * unitM;
+    }
   }
   return heights;
 }

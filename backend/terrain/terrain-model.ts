@@ -35,11 +35,8 @@ export class TerrainModel implements Terrain {
   }
 
   heightAt(lat: number, lon: number): number {
-    let height = firstHeight(this.fullDetail, lat, lon);
-    for (let index = 0; Number.isNaN(height) && index < this.fullDetail.length; index++) {
-      height = this.fullDetail[index]!.nearestHeightAt(lat, lon);
-    }
-    return height;
+    const height = firstHeight(this.fullDetail, lat, lon);
+    return Number.isNaN(height) ? firstHeight(this.fullDetail, lat, lon, true) : height;
   }
 
   /** Smoothed to suit samples this far apart, which reads far fewer tiles. It covers what `heightAt` covers. */
@@ -69,9 +66,9 @@ export class TerrainModel implements Terrain {
   }
 }
 
-function firstHeight(grids: HeightGrid[], lat: number, lon: number): number {
+function firstHeight(grids: HeightGrid[], lat: number, lon: number, toTheEdge = false): number {
   for (let index = 0; index < grids.length; index++) {
-    const height = grids[index]!.heightAt(lat, lon);
+    const height = grids[index]!.heightAt(lat, lon, toTheEdge);
     if (!Number.isNaN(height)) return height;
   }
   return NaN;

@@ -1,4 +1,4 @@
-import { mkdtempSync, rmSync } from "node:fs";
+import { mkdtempSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 
@@ -17,4 +17,10 @@ export function scratchFolder() {
     });
   }
   return mkdtempSync(join(root, "folder-"));
+}
+
+export function scratchFile(name: string, contents: string | Uint8Array = "") {
+  const path = join(scratchFolder(), name);
+  writeFileSync(path, contents);
+  return path;
 }

@@ -25,11 +25,11 @@ export async function assertComplete(extract: SurveyedExtract, nodes: IdTable): 
   if (extract.blocks.length === 0) throw new BadFile(file, "holds no map data: it is cut off, or its region is empty.");
   if (nodeBlocks.length === 0) throw new BadFile(file, "holds no nodes, so nothing in it has a position.");
 
-  const hasWays = wayBlocks.length > 0;
-  const isPublishedWithoutRelations = header.dataAt !== undefined && relationBlocks.length === 0;
-  if (hasWays && !endsOnFullBlock && !isPublishedWithoutRelations) return;
+  const [hasWays, hasRelations] = [wayBlocks.length > 0, relationBlocks.length > 0];
+  if (hasRelations && !endsOnFullBlock) return;
 
-  if (relationBlocks.length === 0) {
+  // A home-made file may have nodes to spare. A published one, which has a date, does not.
+  if (!hasRelations && (!hasWays || endsOnFullBlock || header.dataAt)) {
     const { all, unused } = await countUntaggedNodes(extract, nodes);
     if (unused > (hasWays ? Math.max(MAX_STRAYS, all * MAX_STRAY_NODE_SHARE) : 0)) {
       throw cutOff(file, `the ways of ${counted(unused, "node")} are missing`);

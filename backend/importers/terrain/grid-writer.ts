@@ -1,7 +1,7 @@
 import { rmSync, writeFileSync } from "node:fs";
 import { copyFile, link, open } from "node:fs/promises";
 import { join } from "node:path";
-import { emptyPixels, paintPixels, type Pixels, type PixelWindow } from "../../files/raster";
+import { emptyPixels, overlapOf, paintPixels, type Pixels, type PixelWindow } from "../../files/raster";
 import { encodeTile, heightsOf, readTile, tilesOver, windowOfTile } from "../../terrain/height-tile";
 import { tileFileName, type GridData } from "../../terrain/terrain-data";
 
@@ -27,14 +27,19 @@ export class GridWriter {
     return this.grid.tileKeys.length - this.keys.size;
   }
 
-  readTile(key: number): Pixels | undefined {
-    return this.keys.has(key) ? { ...windowOfTile(key), values: heightsOf(readTile(this.pathOf(key))) } : undefined;
+  /** The tile's heights, or those of them within a window. */
+  readTile(key: number, within?: PixelWindow): Pixels | undefined {
+    const whole = windowOfTile(key);
+    const part = overlapOf(whole, within ?? whole);
+    if (!part || !this.keys.has(key)) return undefined;
+    const inTile = { ...part, left: part.left - whole.left, top: part.top - whole.top };
+    return { ...part, values: heightsOf(readTile(this.pathOf(key)), inTile) };
   }
 
   readWindow(window: PixelWindow): Pixels {
     const pixels = emptyPixels(window);
     for (const key of tilesOver(window)) {
-      const tile = this.readTile(key);
+      const tile = this.readTile(key, window);
       if (tile) paintPixels(tile, pixels);
     }
     return pixels;

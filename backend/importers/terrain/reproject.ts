@@ -21,7 +21,8 @@ type Position = [column: number, row: number];
 
 /** A projected raster, resampled to a lattice in degrees that all files of its pixel size share. */
 export function inDegrees(source: Raster): Raster {
-  const step = source.stepY / (source.stepY > OVERSAMPLE_ABOVE_M ? 2 : 1) / METRES_PER_DEGREE;
+  const pixelM = Math.max(source.stepX, source.stepY);
+  const step = pixelM / (pixelM > OVERSAMPLE_ABOVE_M ? 2 : 1) / METRES_PER_DEGREE;
   const [west, south, east, north] = boundsOfRaster(source);
   const [firstColumn, firstRow] = [Math.floor(west / step), Math.ceil(north / step)];
   const target: Raster = {

@@ -49,7 +49,7 @@ function forEachZipped(file: InputFile, take: (raster: Raster) => Promise<void>)
     const tiles = members.filter(({ name }) => HGT.test(name));
     if (tiles.length === 0) throw new Error("holds no .hgt file.");
     for (const tile of tiles) {
-      await reading({ ...file, name: `${file.name}: ${tile.name}` }, async () => {
+      await reading({ name: `${file.name}: ${tile.name}` }, async () => {
         hgtPointsPerSide(tile.bytes);
         await take(hgtRaster(tile.name, await tile.read().catch(cannotUnpack)));
       });

@@ -20,9 +20,25 @@ export function updatePatches(measured: GridWriter, patches: GridWriter): void {
     patches.removeTile(key);
     const tile = measured.readTile(key);
     if (!tile?.values.includes(NaN)) continue;
-    const fills = interpolateVoids(measured.readWindow(growWindow(tile, maxSteps)), maxSteps);
-    if (paintPixels(fills, tile) > 0) patches.writeTile(key, tile.values);
+    const around = measured.readWindow(growWindow(tile, maxSteps));
+    if (isOneRectangle(around)) continue;
+    if (paintPixels(interpolateVoids(around, maxSteps), tile) > 0) patches.writeTile(key, tile.values);
   }
+}
+
+/** Most tiles that lack heights merely lie on a file's edge. */
+function isOneRectangle({ values, width }: Pixels): boolean {
+  let [count, first, last] = [0, -1, -1];
+  for (let index = 0; index < values.length; index++) {
+    if (Number.isNaN(values[index])) continue;
+    if (count++ === 0) first = index;
+    last = index;
+  }
+  const columns = (last % width) - (first % width) + 1;
+  for (let start = first; start <= last; start += width, count -= columns) {
+    if (values.subarray(start, start + columns).includes(NaN)) return false;
+  }
+  return count === 0;
 }
 
 /**
