@@ -29,7 +29,10 @@ export async function withGeoTiff<Result>(
   try {
     const { size } = await handle.stat();
     const file = await decoding(async (): Promise<GeoTiffFile> => {
-      const image = await (await GeoTIFF.fromSource(sourceOf(handle, size))).getImage();
+      const tiff = await GeoTIFF.fromSource(sourceOf(handle, size));
+      // The library takes every list that it loads lazily for little-endian.
+      tiff.parser.eager = !tiff.littleEndian;
+      const image = await tiff.getImage();
       return {
         bands: image.getSamplesPerPixel(),
         sampleType: `${SAMPLE_FORMATS[image.getSampleFormat()]}${image.getBitsPerSample()}`,
@@ -76,7 +79,6 @@ async function rasterOf(image: GeoTIFFImage, fileSize: number): Promise<Raster> 
 /** What is missing from a file would otherwise be read as zeros. */
 async function assertWhole(image: GeoTIFFImage, fileSize: number): Promise<void> {
   const kind = image.isTiled ? "Tile" : "Strip";
-  // One by one, since the library misreads these lists as a whole in a big-endian file.
   const valueOf = async (tag: string, block: number): Promise<number> =>
     Number(await image.fileDirectory.loadValueIndexed(tag, block));
   const across = Math.ceil(image.getWidth() / image.getTileWidth());
