@@ -2,7 +2,7 @@ import { type ApiClient, type CallOptions, Unreachable } from "@gratweg/core/con
 import { type AnswerOf, type Endpoint, fillPath, hasBody, type InputOf } from "@gratweg/core/contract/endpoint";
 import { Refusal, refusalSchema } from "@gratweg/core/contract/refusal";
 import { type AxiosRequestConfig, type AxiosResponse, create, isCancel } from "axios";
-import { CALL_TIMEOUT_MS } from "@/constants/timing";
+import { CALL_TIMEOUT_MS, FILE_TIMEOUT_MS } from "@/constants/timing";
 import { uploadBody } from "./upload-body";
 
 function readJson({ data }: AxiosResponse<string | ArrayBuffer>): unknown {
@@ -25,7 +25,6 @@ function readAnswer(endpoint: Endpoint, response: AxiosResponse<string | ArrayBu
 export function createHttpClient(baseUrl: string): ApiClient {
   const http = create({
     baseURL: baseUrl,
-    timeout: CALL_TIMEOUT_MS,
     validateStatus: null,
     paramsSerializer: { indexes: null },
   });
@@ -43,10 +42,11 @@ export function createHttpClient(baseUrl: string): ApiClient {
         method: endpoint.method,
         url: path,
         signal: options.signal,
+        timeout: options.file || endpoint.produces ? FILE_TIMEOUT_MS : CALL_TIMEOUT_MS,
         headers: token ? { Authorization: `Bearer ${token}` } : {},
         responseType: endpoint.produces ? "arraybuffer" : "text",
         ...(hasBody(endpoint) ? { data: fields } : { params: fields }),
-        ...(options.file && { data: await uploadBody(options.file, fields), timeout: 0 }),
+        ...(options.file && { data: await uploadBody(options.file, fields) }),
       };
       const response = await http.request(request).catch((error: unknown) => {
         throw isCancel(error) ? error : new Unreachable(error);

@@ -28,6 +28,7 @@ function untilSpent(store: Store, storage: Storage): Storage {
 export async function startStore(store: Store, services: Services): Promise<() => void> {
   const storage = untilSpent(store, services.storage);
   store.set(servicesAtom, { ...services, storage });
+  services.files.clearCopies();
   const erased = await eraseIfWished(services);
   await store.set(loadPersistedAtom);
   const [stopKeeping] = await Promise.all([

@@ -1,6 +1,8 @@
 import { SignInScreen } from "@/components/account/sign-in-screen";
 import { MapScreen } from "@/components/map/home/map-screen";
 import { ProfileScreen } from "@/components/profile/profile-screen";
+import { AboutScreen } from "@/components/profile/about/about-screen";
+import { SettingsScreen } from "@/components/profile/settings/settings-screen";
 import { tab } from "./tab";
 
 /** In the bar's order: Map, Feed, Discover, Weather, Profile. */
@@ -12,4 +14,6 @@ export const TABS = {
 /** What opens over the tabs. A screen's parameters are typed by its `StaticScreenProps`. */
 export const SCREENS = {
   SignIn: { screen: SignInScreen, linking: "sign-in" },
+  Settings: { screen: SettingsScreen, linking: "settings" },
+  About: { screen: AboutScreen, linking: "about" },
 };

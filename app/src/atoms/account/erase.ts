@@ -4,7 +4,7 @@ import { writeValue } from "@/services/storage/stored-values";
 import { servicesAtom } from "../services-atom";
 import type { Store } from "../store";
 import { farewellsAtom } from "./farewells";
-import { tokenAtom } from "./session-atom";
+import { accountAtom, tokenAtom } from "./session-atom";
 
 /** Set when the store is to be thrown away with all that it holds in memory, and the app started afresh. */
 export const isSpentAtom = atom(false);
@@ -13,7 +13,7 @@ export const isSpentAtom = atom(false);
 export async function eraseEverything({ get, set }: Store): Promise<void> {
   const { secrets } = get(servicesAtom);
   const token = get(tokenAtom);
-  if (token) await writeValue(secrets, "farewells", [...get(farewellsAtom), { call: "deleteMe", token }]);
+  if (get(accountAtom)) await writeValue(secrets, "farewells", [...get(farewellsAtom), { call: "deleteMe", token }]);
   await writeValue(secrets, "erase", true);
   set(isSpentAtom, true);
 }

@@ -19,6 +19,7 @@ async function forgetAccount({ get, set }: Store): Promise<void> {
   await queryClient.cancelQueries(PERSONAL);
   await set(forgetPersistedAtom, ACCOUNT_PREFIX);
   await removeAll(get(servicesAtom).storage, ACCOUNT_PREFIX);
+  get(servicesAtom).files.clearCopies();
   set(preferencesAtom, ({ units, language, theme }) => ({ ...DEFAULT_SETTINGS, units, language, theme }));
   set(accountAtom, null);
   void queryClient.resetQueries(PERSONAL);

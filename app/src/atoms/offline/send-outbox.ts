@@ -1,6 +1,7 @@
 import { type ApiClient, Unreachable } from "@gratweg/core/contract/client";
 import { Refusal, signInNeeded } from "@gratweg/core/contract/refusal";
 import { queryKeys } from "@/constants/query-keys";
+import { i18n } from "@/i18n/i18n";
 import { describeError } from "@/utils/describe-error";
 import { tokenAtom } from "../account/session-atom";
 import { workOnChange } from "../background-work";
@@ -8,6 +9,7 @@ import { queryClientAtom, servicesAtom } from "../services-atom";
 import { snackbarAtom } from "../snackbar-atom";
 import type { Store } from "../store";
 import { isOnlineAtom } from "./connection-atom";
+import type { EditKind } from "./edit-kind";
 import { EDIT_KINDS } from "./edit-kinds";
 import { type Edit, markEditAtom, outboxAtom, removeEditAtom } from "./outbox-atom";
 
@@ -16,11 +18,15 @@ const PASSING_STATUSES = [401, 408, 429, 502, 503, 504];
 /** An edit that keeps breaking the server or the app is set aside, so that those behind it get through. */
 const MAX_FAULTS = 5;
 
+export function kindOf(edit: Edit): EditKind<unknown> | undefined {
+  return EDIT_KINDS.find(({ name }) => name === edit.kind);
+}
+
 async function send(store: Store, edit: Edit, token: string): Promise<void> {
   const { api, storage } = store.get(servicesAtom);
   // Another browser tab may have sent it, and later edits after it.
   if ((await storage.keys(edit.key)).length === 0) return;
-  const kind = EDIT_KINDS.find(({ name }) => name === edit.kind);
+  const kind = kindOf(edit);
   if (!kind) throw new Error(`${edit.kind} is missing from EDIT_KINDS.`);
 
   const call: ApiClient["call"] = async (endpoint, input, options) => {
@@ -53,7 +59,7 @@ export function sendOutbox(store: Store): () => void {
       if (error instanceof Unreachable || PASSING_STATUSES.includes(status)) throw error;
       if (status >= 500 && ++faults < MAX_FAULTS) throw error;
       await store.set(markEditAtom, edit, describeError(error));
-      store.set(snackbarAtom, { text: describeError(error) });
+      store.set(snackbarAtom, { text: i18n.t("profile:refused.snackbar", { reason: describeError(error) }) });
     }
     faults = 0;
   });

@@ -11,7 +11,7 @@ const MIN_HEIGHT_FOR_SCENE = 700;
 interface Props {
   title: string;
   message: string;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 export function SceneCard({ title, message, children }: Props): ReactElement {

@@ -1,4 +1,4 @@
-import { getHealth } from "@gratweg/core/contract/health";
+import { getReadiness } from "@gratweg/core/contract/health";
 import { Refusal } from "@gratweg/core/contract/refusal";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { Text } from "@/components/display/text";
@@ -8,7 +8,7 @@ import { answering } from "@/test/test-services";
 import { QueryState } from "../query-state";
 
 function Probe() {
-  return <QueryState query={useApiQuery(getHealth, {})}>{() => <Text>Arrived</Text>}</QueryState>;
+  return <QueryState query={useApiQuery(getReadiness, {})}>{() => <Text>Arrived</Text>}</QueryState>;
 }
 
 jest.useFakeTimers();
@@ -18,7 +18,7 @@ test("a slow call shows a spinner, and after 10 s a retry that makes the call ag
     .fn()
     .mockReturnValueOnce(new Promise(() => {}))
     .mockReturnValue({ ok: true });
-  await renderScreen(<Probe />, { api: answering([[getHealth, answer]]) });
+  await renderScreen(<Probe />, { api: answering([[getReadiness, answer]]) });
 
   await act(() => jest.advanceTimersByTimeAsync(9_900));
   expect(screen.getByLabelText("Loading")).toBeOnTheScreen();
@@ -31,6 +31,6 @@ test("a slow call shows a spinner, and after 10 s a retry that makes the call ag
 
 test("a refusal shows the server's message", async () => {
   const refuse = () => Promise.reject(new Refusal(422, "some_code", "That lies outside the map."));
-  await renderScreen(<Probe />, { api: answering([[getHealth, refuse]]) });
+  await renderScreen(<Probe />, { api: answering([[getReadiness, refuse]]) });
   expect(await screen.findByText("That lies outside the map.")).toBeOnTheScreen();
 });

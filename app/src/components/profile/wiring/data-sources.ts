@@ -1,0 +1,5 @@
+import type { ComponentType } from "react";
+import { MapSources } from "../about/map-sources";
+
+/** Each renders a `DataSource` for every kind of data of its domain. */
+export const DATA_SOURCES: ComponentType[] = [MapSources];

@@ -1,0 +1,6 @@
+import type { ComponentType } from "react";
+import { AboutRow } from "../about/about-row";
+import { SettingsRow } from "../settings/settings-row";
+
+/** Each renders one `ListRow`, for visitors too. The user's own things come first. */
+export const PROFILE_ROWS: ComponentType[] = [SettingsRow, AboutRow];

@@ -1,0 +1,6 @@
+import type { ComponentType } from "react";
+import { DisplaySettings } from "../settings/display-settings";
+import { PaceSettings } from "../settings/pace-settings";
+import { PlanningSettings } from "../settings/planning-settings";
+
+export const SETTINGS_SECTIONS: ComponentType[] = [PaceSettings, PlanningSettings, DisplaySettings];
