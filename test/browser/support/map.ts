@@ -1,6 +1,6 @@
 import type { Point } from "@gratweg/core/geo/point";
 import { mercatorX, mercatorY, VECTOR_TILE_PIXELS } from "@gratweg/core/map/tile";
-import { expect, type Locator, type Page } from "@playwright/test";
+import type { Locator, Page } from "@playwright/test";
 
 export function mapOf(page: Page) {
   return page.getByRole("group", { name: /^(Trail map|Wanderkarte)$/ });
@@ -8,7 +8,7 @@ export function mapOf(page: Page) {
 
 /** Waits until the map rests, with all its tiles and overlays drawn. */
 export async function mapIsIdle(page: Page) {
-  await expect(mapOf(page)).toHaveAttribute("aria-busy", "false");
+  await mapOf(page).and(page.locator("[aria-busy=false]")).waitFor();
 }
 
 /** For `app.open`. */
@@ -33,7 +33,6 @@ export async function centreOfElement(element: Locator) {
 }
 
 export async function tapMap(page: Page, point: Point) {
-  await mapIsIdle(page);
   const { x, y } = await pixelOf(page, point);
   await page.mouse.click(x, y);
 }

@@ -1,5 +1,5 @@
 import type { Point } from "@gratweg/core/geo/point";
-import { expect, type Page } from "@playwright/test";
+import type { Page } from "@playwright/test";
 import { mapOf, tapMap } from "./map";
 
 export function plannerOf(page: Page) {
@@ -24,5 +24,5 @@ export async function planThrough(page: Page, points: Point[]) {
     await tapMap(page, point);
     await markers.nth(before).waitFor();
   }
-  await expect(plannerOf(page).locator("[aria-busy=true]")).toHaveCount(0);
+  await plannerOf(page).locator("[aria-live][aria-busy=false]").waitFor();
 }

@@ -25,6 +25,8 @@ export function MarkerGestures({ point, onPress, onDrop, children }: Props): Rea
   const { engine, setHeld } = useMap();
   const { haptics } = useServices();
   const [drops, setDrops] = useState(0);
+  // The gesture's own translation leaves out the way before it was recognised, which is long in a quick drag.
+  const grip = useSharedValue({ x: 0, y: 0 });
   const shift = useSharedValue(AT_REST);
   const shifted = useAnimatedStyle(() => {
     const { x, y, scale } = shift.get();
@@ -50,11 +52,16 @@ export function MarkerGestures({ point, onPress, onDrop, children }: Props): Rea
   const drag = Gesture.Pan()
     .enabled(onDrop !== undefined)
     .minDistance(DRAG_START_DISTANCE)
-    .onBegin(() => scheduleOnRN(setHeld, true))
+    .onBegin(({ absoluteX, absoluteY }) => {
+      grip.set({ x: absoluteX, y: absoluteY });
+      scheduleOnRN(setHeld, true);
+    })
     .onStart(() => scheduleOnRN(lift))
-    .onUpdate(({ translationX, translationY }) => shift.set({ x: translationX, y: translationY, scale: LIFTED_SCALE }))
-    .onEnd(({ translationX, translationY }, finished) => {
-      if (finished) scheduleOnRN(drop, translationX, translationY);
+    .onUpdate(({ absoluteX, absoluteY }) => {
+      shift.set({ x: absoluteX - grip.get().x, y: absoluteY - grip.get().y, scale: LIFTED_SCALE });
+    })
+    .onEnd(({ absoluteX, absoluteY }, finished) => {
+      if (finished) scheduleOnRN(drop, absoluteX - grip.get().x, absoluteY - grip.get().y);
       else shift.set(AT_REST);
     })
     .onFinalize(() => scheduleOnRN(setHeld, false));

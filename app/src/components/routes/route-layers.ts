@@ -1,6 +1,7 @@
 import { MAP_FONTS } from "@gratweg/core/map/fonts";
 import type { ExpressionSpecification } from "@maplibre/maplibre-gl-style-spec";
 import type { OverlayLayer } from "@/components/map/map-props";
+import { BRAND } from "@/constants/theme";
 
 export const ROUND_LINE = { "line-cap": "round", "line-join": "round" } as const;
 
@@ -12,6 +13,12 @@ export function routeWidth(extra = 0): ExpressionSpecification {
 /** A cased line, far wider than any trail, with arrows for its direction. */
 export function routeLayers(id: string, color: string, casing: string): OverlayLayer[] {
   return [
+    {
+      id: `${id}-edge`,
+      type: "line",
+      layout: ROUND_LINE,
+      paint: { "line-color": BRAND.ink, "line-opacity": 0.45, "line-width": routeWidth(6) },
+    },
     {
       id: `${id}-casing`,
       type: "line",
@@ -29,6 +36,7 @@ export function routeLayers(id: string, color: string, casing: string): OverlayL
         "text-field": "›",
         "text-font": [MAP_FONTS.bold],
         "text-size": ["interpolate", ["linear"], ["zoom"], 11, 11, 16, 17],
+        "text-max-angle": 180,
         "text-keep-upright": false,
         "text-allow-overlap": true,
         "text-ignore-placement": true,
