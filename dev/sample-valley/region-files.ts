@@ -4,7 +4,13 @@ import { writeTerrainGeoTiff } from "../formats/geotiff";
 import { writeOsmPbf } from "../formats/osm-pbf";
 import { toOsmElements } from "./map/osm-elements";
 import { sheetBounds, spotOf, TERRAIN_MARGIN_M } from "./sheet";
+import { heightAround, SURROUNDINGS_M } from "./terrain/surroundings";
 import { generateValley } from "./valley";
+
+const TERRAIN_FILES = {
+  "sample-valley.tif": { bounds: sheetBounds(TERRAIN_MARGIN_M), arcSeconds: 1 },
+  "sample-surroundings.tif": { bounds: sheetBounds(SURROUNDINGS_M), arcSeconds: 3 },
+};
 
 /** The valley's map and terrain. */
 export async function writeRegionFiles(folder: string): Promise<void> {
@@ -13,9 +19,7 @@ export async function writeRegionFiles(folder: string): Promise<void> {
     header: { bounds: sheetBounds(), source: SAMPLE_SOURCE },
     ...toOsmElements(map),
   });
-  const raster = { bounds: sheetBounds(TERRAIN_MARGIN_M - 4 * heights.cellM), arcSeconds: 1 };
-  await writeTerrainGeoTiff(join(folder, "sample-valley.tif"), raster, (lat, lon) => {
-    const { x, y } = spotOf({ lat, lon });
-    return heights.at(x, y);
-  });
+  for (const [name, raster] of Object.entries(TERRAIN_FILES)) {
+    await writeTerrainGeoTiff(join(folder, name), raster, (lat, lon) => heightAround(heights, spotOf({ lat, lon })));
+  }
 }

@@ -7,6 +7,7 @@ import { coverLand, type Clearing } from "./map/cover";
 import { addBridges, joinAtCrossings } from "./map/crossings";
 import type { ValleyMap } from "./map/osm-elements";
 import { placePoints } from "./map/points";
+import { Segments } from "./map/segments";
 import { riverbanks, traceStreams } from "./map/streams";
 import type { Grid } from "./terrain/grid";
 import { shapeLand } from "./terrain/land";
@@ -28,26 +29,27 @@ export interface Valley {
 export function generateValley(): Valley {
   const land = shapeLand();
   const streams = traceStreams(land);
+  const waters = [...streams, ...riverbanks(streams)];
+  const rivers = new Segments(streams.filter(({ tags }) => tags.name));
 
   const network = new Network(land);
   for (const plan of ROADS) network.add(plan);
-  for (const village of Object.values(VILLAGES)) growStreets(village, network, land);
+  for (const village of Object.values(VILLAGES)) growStreets(village, network, land, rivers);
   for (const plan of TRACKS) network.add(plan);
   const farms = growFarmLanes(network, land);
   for (const plan of TRAILS) network.add(plan);
   const pistes = PISTES.map(({ course, build, tags }) => ({ line: network.trace(course, build), tags }));
   network.gradeTerrain();
 
-  const namedWaters = streams.filter(({ tags }) => tags.name);
-  const ways = addBridges(joinAtCrossings([...network.ways, ...RAILWAY]), namedWaters);
-  const buildings = placeBuildings(land, ways, streams, farms);
+  const ways = addBridges(joinAtCrossings([...network.ways, ...RAILWAY]), rivers);
+  const buildings = placeBuildings(land, ways, waters, farms);
   const houses = buildings.filter(({ tags }) => tags.building === "house").map(({ centre }) => centre);
 
   return {
     heights: land.heights,
     map: {
       points: placePoints(land, ways, streams),
-      ways: [...ways, ...LIFTS, ...pistes, ...streams, ...riverbanks(streams), ...buildings],
+      ways: [...ways, ...LIFTS, ...pistes, ...waters, ...buildings],
       areas: coverLand(land, houses, clearings(pistes)),
     },
   };

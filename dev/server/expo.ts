@@ -22,7 +22,7 @@ export function startExpo({ port, apiUrl, lan }: ExpoOptions): ListeningProcess 
     args: [cli, "start", "--dev-client", "--port", String(port), lan ? "--lan" : "--localhost"],
     readyUrl: `http://localhost:${port}/status`,
     cwd: DEV_APP_DIRECTORY,
-    env: { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", EXPO_PUBLIC_API_URL: apiUrl },
+    env: { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", EXPO_NO_QR_CODE: String(!lan), EXPO_PUBLIC_API_URL: apiUrl },
   });
   // In a terminal Expo reads the keys itself, so Ctrl-C reaches this process only as Expo's exit.
   void expo.exited.then(() => process.emit("SIGINT"));

@@ -17,7 +17,8 @@ export async function loadRegion(
   options: ImportOptions,
 ): Promise<void> {
   const imported = await importFingerprint(region, options.now);
-  if ((await readDevNotes(db))?.imported === imported && (await hasEveryPack(db, storage.DATA_DIR))) return;
+  await forgetMissingPacks(db, storage.DATA_DIR);
+  if ((await readDevNotes(db))?.imported === imported) return;
 
   await withScratchFolder(async (folder) => {
     if (!region) {
@@ -31,6 +32,10 @@ export async function loadRegion(
 }
 
 /** The database outlives a deleted data folder, and another checkout may have imported into its own. */
-async function hasEveryPack(db: Db, dataDir: string): Promise<boolean> {
-  return (await listPackRecords(db)).every((record) => existsSync(packDirectory(dataDir, record)));
+async function forgetMissingPacks(db: Db, dataDir: string): Promise<void> {
+  for (const record of await listPackRecords(db)) {
+    if (existsSync(packDirectory(dataDir, record))) continue;
+    await saveDevNotes(db, { imported: undefined });
+    await db.deleteFrom("packs").where("name", "=", record.name).execute();
+  }
 }

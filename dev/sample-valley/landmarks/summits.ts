@@ -50,6 +50,8 @@ export const SUMMITS = {
   valdrunerKoepfl: summit("Valdruner Köpfl", 6_275, 14_600, CROSS),
   sarnbruckerHorn: summit("Sarnbrucker Horn", 11_050, 14_450, CROSS),
   zirmwarte: summit("Zirmwarte", 12_050, 13_650),
+  zirmkogel: summit("Hinterer Zirmstein", 14_700, 13_450),
+  lavunerRoete: summit("Lavuner Röte", 200, 9_200),
   untersarnerKopf: summit("Untersarner Kopf", 12_150, 15_150),
 };
 

@@ -6,7 +6,7 @@ import { VILLAGES } from "../landmarks/villages";
 import { densify, pairs, stepAtAngle, stepFrom } from "../lines";
 import { distance, SHEET_HEIGHT_M, SHEET_WIDTH_M, type Spot } from "../sheet";
 import type { Land } from "../terrain/land";
-import { isDry, radiusOf } from "../ways/streets";
+import { hasFrontage, isDry, radiusOf } from "../ways/streets";
 import type { Way } from "../ways/way";
 import { Segments } from "./segments";
 
@@ -20,9 +20,9 @@ export interface Building extends Way {
 }
 
 /** Huts, stations and farms, a church and houses along the streets of each village, and hay barns on the valley floors. */
-export function placeBuildings(land: Land, ways: Way[], streams: Way[], farms: Spot[]): Building[] {
+export function placeBuildings(land: Land, ways: Way[], waters: Way[], farms: Spot[]): Building[] {
   const random = randomFor("buildings");
-  const obstacles = new Segments([...ways, ...streams]);
+  const obstacles = new Segments([...ways, ...waters]);
   const buildings: Building[] = [];
 
   function build(centre: Spot, facing: Spot, lengthM: number, tags: Tags): boolean {
@@ -54,9 +54,7 @@ export function placeBuildings(land: Land, ways: Way[], streams: Way[], farms: S
     buildBeside(farm, 14, { building: "barn" });
   }
 
-  const frontages = ways
-    .filter(({ tags }) => tags.surface === "asphalt" && tags.highway !== "cycleway")
-    .flatMap(({ line }) => pairs(densify(line, 12)));
+  const frontages = ways.filter(({ tags }) => hasFrontage(tags)).flatMap(({ line }) => pairs(densify(line, 12)));
   for (const village of Object.values(VILLAGES)) {
     buildBeside(village, village.tags.place === "hamlet" ? 11 : 30, {
       building: "church",

@@ -11,10 +11,9 @@ export function joinAtCrossings(ways: Way[]): Way[] {
   }));
 }
 
-export function addBridges(ways: Way[], waters: Way[]): Way[] {
-  const water = new Segments(waters);
+export function addBridges(ways: Way[], rivers: Segments): Way[] {
   return ways.flatMap((way) =>
-    splitLine(way.line, (from, to) => water.crossings(from, to).length > 0).map(({ kind: isBridge, line }) => ({
+    splitLine(way.line, (from, to) => rivers.crossings(from, to).length > 0).map(({ kind: isBridge, line }) => ({
       ...way,
       line,
       tags: isBridge ? { ...way.tags, bridge: "yes", layer: "1" } : way.tags,

@@ -1,6 +1,8 @@
+import type { Tags } from "@gratweg/core/map/tags";
 import { randomFor } from "../chance";
 import type { Landmark } from "../landmarks/landmark";
 import { densify, stepAtAngle } from "../lines";
+import type { Segments } from "../map/segments";
 import { distance, nearest, type Spot } from "../sheet";
 import type { Land } from "../terrain/land";
 import type { Network } from "./network";
@@ -9,6 +11,7 @@ import { STREET } from "./way";
 const STREET_TRIES = 260;
 const STREET_SPACING_M = 65;
 const LONGEST_STREET_M = 230;
+const RIVER_CLEARANCE_M = 35;
 const STEEPEST_PLOT = 0.36;
 const NAME_STARTS = "Kirch Mühl Lärchen Anger Schmied Brunnen Zirben Enzian Sennerei Moos Säge Kapellen".split(" ");
 const NAME_ENDS = ["weg", "gasse", "straße", "feld", "rain"];
@@ -18,14 +21,16 @@ export function radiusOf(village: Landmark): number {
 }
 
 /** Grows streets outwards from the village's roads, over gentle ground. Where it can, each comes back to another. */
-export function growStreets(village: Landmark, network: Network, land: Land): void {
+export function growStreets(village: Landmark, network: Network, land: Land, rivers: Segments): void {
   const random = randomFor(village.name);
   const radiusM = radiusOf(village);
   const paved = network.ways
-    .filter(({ tags }) => tags.surface === "asphalt")
+    .filter(({ tags }) => hasFrontage(tags))
     .flatMap(({ line }) => line.filter((spot) => distance(spot, village) < radiusM + LONGEST_STREET_M));
   const canJoin = (from: Spot, to: Spot): boolean =>
-    distance(from, to) < LONGEST_STREET_M && isBuildable(land, [from, to]);
+    distance(from, to) < LONGEST_STREET_M &&
+    isBuildable(land, [from, to]) &&
+    !densify([from, to], RIVER_CLEARANCE_M).some((spot) => rivers.anyWithin(RIVER_CLEARANCE_M, spot));
 
   for (let attempt = 0, count = 0; attempt < STREET_TRIES; attempt++) {
     const [angle, reachM] = [random(0, 2 * Math.PI), radiusM * Math.sqrt(attempt / STREET_TRIES)];
@@ -45,6 +50,10 @@ export function growStreets(village: Landmark, network: Network, land: Land): vo
     });
     paved.push(...line);
   }
+}
+
+export function hasFrontage({ surface, highway }: Tags): boolean {
+  return surface === "asphalt" && highway !== "cycleway";
 }
 
 export function isBuildable(land: Land, line: Spot[]): boolean {

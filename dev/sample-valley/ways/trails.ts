@@ -77,7 +77,7 @@ export const TRAILS: WayPlan[] = [
   trail("T4", [HUTS.malfinerHuette, [11_500, 3_700], SUMMITS.seewand]),
   trail("T3", [HUTS.sulzeinerHuette, [2_400, 6_650], PASSES.murmeltoerl, SUMMITS.murmelkopf], marked(755)),
   trail("T4", [PASSES.murmeltoerl, SUMMITS.sulzeinkogel], marked(756)),
-  trail("T5", [SUMMITS.sulzeinkogel, SUMMITS.lavunspitze]),
+  trail("T5", [SUMMITS.sulzeinkogel, SUMMITS.lavunspitze, [100, 4_000]]),
   trail("T3", [[6_050, 5_400], [5_200, 4_600], HUTS.murtaunbiwak], marked(757)),
   trail("T4", [HUTS.murtaunbiwak, PASSES.murtaunjoch]),
   trail("T3", [PASSES.spiegelscharte, SUMMITS.spiegelkopf, SUMMITS.abendwarte, [5_550, 11_200]], marked(758)),
@@ -92,6 +92,7 @@ export const TRAILS: WayPlan[] = [
   trail("T3", [PASSES.gafreinscharte, [12_300, 7_900], [13_600, 7_600], [14_900, 7_500]], marked(763)),
   trail("T3", [PASSES.murmeltoerl, [100, 6_400]], marked(764)),
   trail("T3", [SUMMITS.raunkogel, [14_000, 11_700], [14_900, 12_100]], marked(765)),
+  trail("T4", [SUMMITS.malfinspitze, [14_900, 4_200]]),
   trail("ferrata", [[3_750, 7_500], SUMMITS.spiegelhorn]),
 
   trail("ungraded", [HUTS.sulzeinerHuette, [3_100, 5_400], { x: 2_900, y: 4_650 }]),
