@@ -6,8 +6,11 @@ import { byTag, mapFeature, zoomToSpan, type MapFeature } from "./map-feature";
 type Cover = TileLayers["land"] | "water";
 
 /** An area shows, or is named, once a square of its size would be this wide. */
-const VISIBLE_PIXELS = 2.2;
+const VISIBLE_PIXELS = 2.6;
 const NAMED_PIXELS = 16;
+
+/** An overview shows only forest, rock, ice and water. */
+const FIRST_ZOOM: Partial<Record<Cover, number>> = { builtUp: 9, scree: 10, scrub: 10, orchard: 11, wetland: 11 };
 
 const naturalCover = byTag<Cover>({
   water: "water",
@@ -44,7 +47,7 @@ export function coverOf(tags: Tags): Cover | undefined {
 }
 
 export function areaFeature(cover: Cover, areaM2: number, lat: number): MapFeature {
-  const minZoom = zoomToSpan(Math.sqrt(areaM2), VISIBLE_PIXELS, lat);
+  const minZoom = Math.max(FIRST_ZOOM[cover] ?? 0, zoomToSpan(Math.sqrt(areaM2), VISIBLE_PIXELS, lat));
   return cover === "water" ? mapFeature("water", cover, minZoom) : mapFeature("land", cover, minZoom);
 }
 

@@ -6,7 +6,8 @@ import { FULL_DETAIL_LEVEL, pixelSizeAt, tileSizeAt, type FeatureTable } from ".
 export const RAW_TABLE = "map_features_raw";
 export const RAW_COLUMNS = ["min_zoom", "layer", "properties", "geom"];
 
-const TOLERANCE_PIXELS = 0.45;
+/** Land cover has no outline, so its edges can be coarser unseen. */
+const TOLERANCE_PIXELS = sql`case when layer = 'land' then 0.9 else 0.45 end`;
 /** Lines are joined within cells of half a tile: long enough to carry a name, and short enough to clip quickly. */
 const CELLS_PER_TILE = 2;
 
@@ -52,7 +53,7 @@ function simplified(table: RawBuilder<unknown>, level: number): RawBuilder<unkno
   return sql`(
     select min_zoom, layer,
       case when layer in ('road', 'trail') then properties - 'name' else properties end as properties,
-      ST_Simplify(geom, ${sql.lit(pixelSizeAt(level) * TOLERANCE_PIXELS)}, ST_Dimension(geom) = 1) as geom
+      ST_Simplify(geom, ${sql.lit(pixelSizeAt(level))}::float * ${TOLERANCE_PIXELS}, ST_Dimension(geom) = 1) as geom
     from ${table}
     where level = ${sql.lit(level + 1)} and min_zoom <= ${sql.lit(level)}
     offset 0

@@ -18,6 +18,8 @@ const EXAGGERATION = 1.25;
 /** Coarser samples flatten slopes, so beyond this spacing heights are exaggerated further. */
 const TRUE_SLOPE_SPACING_M = 30;
 const EXAGGERATION_POWER = 0.3;
+/** Fewer steps than 255 look the same, and make a tile a third smaller. */
+const OPACITY_STEPS = 85;
 
 export const reliefTileTask: Task<Tile, Uint8Array> = {
   name: "relief-tile",
@@ -45,9 +47,10 @@ function shade({ at, cellM }: HeightGrid, pixels: Uint8ClampedArray): void {
       const tone = sunlight - 1 - LEVEL_SHADE - STEEPNESS_SHADE * (1 - levelness);
       const contrast = lerp(VALLEY_CONTRAST, 1, clamp(at(column, row) / FULL_CONTRAST_M, 0, 1));
       const { color, strength, maxOpacity } = tone > 0 ? LIGHT : SHADE;
+      const opacity = Math.min(maxOpacity, Math.abs(tone) * strength * contrast);
       const start = (row * SIZE + column) * 4;
       for (let channel = 0; channel < 3; channel++) pixels[start + channel] = color[channel]!;
-      pixels[start + 3] = 255 * Math.min(maxOpacity, Math.abs(tone) * strength * contrast);
+      pixels[start + 3] = (255 * Math.round(opacity * OPACITY_STEPS)) / OPACITY_STEPS;
     }
   }
 }

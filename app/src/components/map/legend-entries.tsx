@@ -32,7 +32,7 @@ export function LegendEntries(): ReactElement[] {
   );
 
   return (isOnGoogle ? SECTIONS_ON_GOOGLE : SECTIONS).map((section) => (
-    <View key={section} style={styles.section}>
+    <View key={section} tabIndex={0} style={styles.section}>
       <CapsLabel role="heading">{t(`sections.${section}`)}</CapsLabel>
       {section === "trails" &&
         GRADES.map((grade) => entry(`${grade} ${t(`common:grade.${grade}`)}`, legend.grades[grade]))}

@@ -13,12 +13,13 @@ interface Props {
 }
 
 /** Must stand uncovered on every map. The legend has the link to the licence. */
-export function MapAttribution({ viewport }: Props): ReactElement {
+export function MapAttribution({ viewport }: Props): ReactElement | null {
   const { t } = useTranslation("legend");
   const { colors } = useTheme();
   const isSample = useMapInfo().data?.region?.isSample;
   const { language } = useGoogleBase();
   const googleCredit = useGoogleCredit(language, viewport);
+  if (isSample && !language) return null;
 
   return (
     <View style={[styles.plate, { backgroundColor: colors.surface }]}>
@@ -27,7 +28,7 @@ export function MapAttribution({ viewport }: Props): ReactElement {
           <Text variant="labelMedium">Google Maps</Text> {googleCredit}
         </Text>
       )}
-      <Text style={styles.credit}>{t(isSample ? "credit.sample" : "credit.osm")}</Text>
+      {!isSample && <Text style={styles.credit}>{t("credit")}</Text>}
     </View>
   );
 }
