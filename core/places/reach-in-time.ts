@@ -13,9 +13,13 @@ export interface Reach {
   marginMin: number | null;
 }
 
+/** To the minute that is shown, so that "16:30" at a hut that closes at 17:00 is always green. */
+export function arrivalAfter(start: Date, durationMin: number): Date {
+  return new Date(Math.round(start.getTime() / millisecondsInMinute + durationMin) * millisecondsInMinute);
+}
+
 export function judgeArrival(opening: Opening, exactArrival: Date): Reach {
-  // Judged on the minute that is shown, so that "16:30" for a hut that closes at 17:00 is always green.
-  const arrival = new Date(Math.round(exactArrival.getTime() / millisecondsInMinute) * millisecondsInMinute);
+  const arrival = arrivalAfter(exactArrival, 0);
   const status = statusAt(opening, arrival);
   if (status.state !== "open") {
     return { verdict: status.state === "closed" ? "red" : "unknown", arrival, status, marginMin: null };
@@ -27,5 +31,5 @@ export function judgeArrival(opening: Opening, exactArrival: Date): Reach {
 }
 
 export function reachInTime(opening: Opening, start: Date, durationMin: number): Reach {
-  return judgeArrival(opening, new Date(start.getTime() + durationMin * millisecondsInMinute));
+  return judgeArrival(opening, arrivalAfter(start, durationMin));
 }

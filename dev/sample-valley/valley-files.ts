@@ -1,9 +1,10 @@
+import { writeHutList } from "./hut-list";
 import { writeRegionFiles } from "./region-files";
 
 /** Writes sample files in a real format into the folder. */
 export type WriteValleyFiles = (folder: string, now: Date) => Promise<unknown>;
 
-const valleyFiles: WriteValleyFiles[] = [writeRegionFiles];
+const valleyFiles: WriteValleyFiles[] = [writeRegionFiles, writeHutList];
 
 /** Fills an existing folder with what `npm run import` takes. */
 export async function writeSampleValley(folder: string, now: Date): Promise<void> {

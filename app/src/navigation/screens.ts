@@ -1,5 +1,7 @@
 import { SignInScreen } from "@/components/account/sign-in-screen";
 import { MapScreen } from "@/components/map/home/map-screen";
+import { PlaceScreen } from "@/components/places/detail/place-screen";
+import { RadarScreen } from "@/components/places/radar/radar-screen";
 import { ProfileScreen } from "@/components/profile/profile-screen";
 import { AboutScreen } from "@/components/profile/about/about-screen";
 import { SettingsScreen } from "@/components/profile/settings/settings-screen";
@@ -16,4 +18,6 @@ export const SCREENS = {
   SignIn: { screen: SignInScreen, linking: "sign-in" },
   Settings: { screen: SettingsScreen, linking: "settings" },
   About: { screen: AboutScreen, linking: "about" },
+  Place: { screen: PlaceScreen, linking: "places/:id" },
+  Radar: { screen: RadarScreen, linking: "radar" },
 };

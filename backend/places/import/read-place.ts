@@ -6,6 +6,8 @@ import { readEmail, readPhone, readWebsite } from "@gratweg/core/places/contact"
 import { fameOf, isUnstaffedHut, isUntestedWater, namesOf } from "@gratweg/core/places/place-tags";
 import type { PlaceRow } from "../place-repository";
 
+const MAPPED_DECIMALS = 7;
+
 export interface MappedPlace {
   row: PlaceRow;
   /** See `NamedEntry`. */
@@ -25,8 +27,8 @@ export function readPlace(id: string, type: PlaceType, point: Point, tags: Tags,
       type,
       name,
       otherNames: otherNames.join("\n") || null,
-      lat: point.lat,
-      lon: point.lon,
+      lat: Number(point.lat.toFixed(MAPPED_DECIMALS)),
+      lon: Number(point.lon.toFixed(MAPPED_DECIMALS)),
       ele: readMappedHeight(tags),
       grade: null,
       gradeIsMinimum: false,

@@ -24,7 +24,7 @@ export interface CurrentPlan {
   retry: () => void;
 }
 
-function noRouteOf(error: unknown): NoRoute | null {
+export function noRouteOf(error: unknown): NoRoute | null {
   if (!(error instanceof Refusal) || error.code !== NO_ROUTE_CODE) return null;
   return noRouteSchema.safeParse(error.details).data ?? null;
 }

@@ -1,5 +1,6 @@
 import type { ComponentType } from "react";
+import { MapSearch } from "@/components/places/search/map-search";
 import { PlannerToolbar } from "@/components/routes/planner/planner-toolbar";
 
 /** Stacked at the top of the Map tab, to the left of the controls. */
-export const MAP_TOP: ComponentType[] = [PlannerToolbar];
+export const MAP_TOP: ComponentType[] = [MapSearch, PlannerToolbar];

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { draftHistoryAtom } from "@/atoms/draft-atom";
+import { selectedSpotAtom } from "@/atoms/places-atom";
 import { Icon } from "@/components/display/icon";
 import { Text } from "@/components/display/text";
 import { FloatingCard } from "@/components/map/floating-card";
@@ -16,7 +17,8 @@ export function StartHint(): ReactElement | null {
   const { colors } = useTheme();
   const hasPlanned = useAtomValue(draftHistoryAtom).past.length > 0;
   const hasNoMap = useMapInfo().data?.region === null;
-  if (hasPlanned && !hasNoMap) return null;
+  const showsPlace = useAtomValue(selectedSpotAtom) !== null;
+  if ((hasPlanned || showsPlace) && !hasNoMap) return null;
 
   return (
     <FloatingCard style={[styles.hint, { backgroundColor: colors.primary }]}>

@@ -1,8 +1,9 @@
+import { usePlaceMarks } from "@/components/places/along/usePlaceMarks";
 import type { ProfileMark } from "../../elevation/profile-parts";
 import { warningMarks, waypointMarks } from "../plan-marks";
 import type { PlanProps } from "../plan-props";
 
 /** The marks on the planner's elevation profile, the most important first. */
 export function useProfileMarks(props: PlanProps): ProfileMark[] {
-  return [...warningMarks(props), ...waypointMarks(props)];
+  return [...warningMarks(props), ...waypointMarks(props), ...usePlaceMarks(props)];
 }

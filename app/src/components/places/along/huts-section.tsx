@@ -1,0 +1,59 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Text } from "@/components/display/text";
+import { Card } from "@/components/layout/card";
+import type { PlanProps } from "@/components/routes/planner/plan-props";
+import { SheetSection } from "@/components/routes/planner/sheet-section";
+import { OfflineLabel } from "@/components/status/offline-label";
+import { QueryState } from "@/components/status/query-state";
+import { SkeletonRows } from "@/components/status/skeleton-rows";
+import { useHutVisits } from "@/hooks/places/useHutVisits";
+import { usePlacesAlong } from "@/hooks/places/usePlacesAlong";
+import { HutRow } from "../hut-row";
+
+const STATES = ["open", "unknown", "closed"] as const;
+
+interface Props extends PlanProps {
+  startsOpen?: boolean;
+}
+
+export function HutsSection({ plan, timeline, startsOpen }: Props): ReactElement {
+  const { t } = useTranslation("places");
+  const query = usePlacesAlong(plan);
+  const visits = useHutVisits(query.data, timeline);
+
+  // A place that is passed twice counts once, at its best.
+  const bestStates = (query.data?.huts ?? []).map((hut) =>
+    STATES.find((state) =>
+      visits.some(({ place, reach }) => place === hut.place && (reach?.status.state ?? "unknown") === state),
+    ),
+  );
+  const counts = STATES.flatMap((state) => {
+    const total = bestStates.filter((best) => best === state).length;
+    return total > 0 ? t(`along.${state}`, { total }) : [];
+  });
+
+  return (
+    <SheetSection
+      icon="home-outline"
+      title={t("along.huts")}
+      summary={query.data ? counts.join(" · ") || t("along.none") : query.error ? t("along.notKnown") : undefined}
+      startsOpen={startsOpen}
+    >
+      <OfflineLabel query={query} />
+      <QueryState query={query} compact skeleton={<SkeletonRows count={2} />}>
+        {() =>
+          visits.length === 0 ? (
+            <Text muted>{t("radar.emptyAlong")}</Text>
+          ) : (
+            <Card rows>
+              {visits.map(({ place, way, reach }, index) => (
+                <HutRow key={index} place={place} way={way} reach={reach} />
+              ))}
+            </Card>
+          )
+        }
+      </QueryState>
+    </SheetSection>
+  );
+}

@@ -1,0 +1,58 @@
+import type { PlacesAlong } from "@gratweg/core/contract/places";
+import { timeAtDistance, type Timeline } from "@gratweg/core/pace/timeline";
+import { differenceInMinutes } from "date-fns/differenceInMinutes";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Badge } from "@/components/display/badge";
+import { Figure } from "@/components/display/figure";
+import { Card } from "@/components/layout/card";
+import { useClockOrDay } from "@/hooks/routes/useClockOrDay";
+import { useFormat } from "@/hooks/useFormat";
+import { PlaceRow } from "../place-row";
+
+/** Nearer than this, a fountain is in plain sight. */
+const ON_THE_ROUTE_M = 20;
+
+interface Props {
+  along: PlacesAlong;
+  timeline: Timeline;
+}
+
+export function WaterList({ along: { water, longestDry }, timeline }: Props): ReactElement {
+  const { t } = useTranslation("places");
+  const format = useFormat();
+  const clockOrDay = useClockOrDay();
+  const { fromM, toM } = longestDry;
+  const dryMin = differenceInMinutes(timeAtDistance(timeline, toM), timeAtDistance(timeline, fromM), {
+    roundingMethod: "round",
+  });
+  const passes = water.flatMap((source) => source.passesM.map((atM) => ({ ...source, atM })));
+
+  return (
+    <>
+      <Figure
+        label={t("along.dry")}
+        value={`${format.distance(toM - fromM)} · ${format.duration(dryMin)}`}
+        note={t("along.drySpan", { from: format.distance(fromM), to: format.distance(toM) })}
+      />
+      {passes.length > 0 && (
+        <Card rows>
+          {passes
+            .sort((a, b) => a.atM - b.atM)
+            .map(({ place, atM, offLineM }, index) => (
+              <PlaceRow
+                key={index}
+                place={place}
+                subtitle={[
+                  clockOrDay(timeAtDistance(timeline, atM)),
+                  t("along.at", { distance: format.distance(atM) }),
+                  ...(offLineM > ON_THE_ROUTE_M ? [t("along.aside", { amount: format.distance(offLineM) })] : []),
+                ].join(" · ")}
+                value={place.untested && <Badge label={t("untested")} tone="caution" />}
+              />
+            ))}
+        </Card>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,38 @@
+import { dialAddress } from "@gratweg/core/places/contact";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Linking } from "react-native";
+import { ListRow } from "@/components/display/list-row";
+import { Card } from "@/components/layout/card";
+import { Section } from "@/components/layout/section";
+import { useSnackbar } from "@/hooks/useSnackbar";
+import type { PlaceProps } from "./place-props";
+
+export function ContactSection({ place: { phone, email, website } }: PlaceProps): ReactElement | null {
+  const { t } = useTranslation("places");
+  const snackbar = useSnackbar();
+  if (!phone && !email && !website) return null;
+
+  const open = (address: string) => () => void Linking.openURL(address).catch(() => snackbar.show(t("detail.noApp")));
+
+  return (
+    <Section title={t("detail.contact")}>
+      <Card rows>
+        {phone && (
+          <ListRow icon="phone-outline" title={phone} subtitle={t("detail.phone")} onPress={open(dialAddress(phone))} />
+        )}
+        {website && (
+          <ListRow
+            icon="web"
+            title={website.split(/[/?#]/)[2]!}
+            subtitle={t("detail.website")}
+            onPress={open(website)}
+          />
+        )}
+        {email && (
+          <ListRow icon="email-outline" title={email} subtitle={t("detail.email")} onPress={open(`mailto:${email}`)} />
+        )}
+      </Card>
+    </Section>
+  );
+}

@@ -1,0 +1,5 @@
+import type { PlaceDetail } from "@gratweg/core/contract/places";
+
+export interface PlaceProps {
+  place: PlaceDetail;
+}

@@ -1,0 +1,14 @@
+import type { ComponentType } from "react";
+import { ContactSection } from "./contact-section";
+import { OpeningSection } from "./opening-section";
+import { PlaceOverview } from "./place-overview";
+import type { PlaceProps } from "./place-props";
+import { ReachSection } from "./reach-section";
+
+/** Place Detail from top to bottom. A section renders null when it has nothing to say. */
+export const PLACE_SECTIONS: ComponentType<PlaceProps>[] = [
+  PlaceOverview,
+  ReachSection,
+  OpeningSection,
+  ContactSection,
+];

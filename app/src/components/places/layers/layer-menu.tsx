@@ -1,0 +1,67 @@
+import { useAtom } from "jotai";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Modal, Pressable, ScrollView, StyleSheet } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { shownLayersAtom } from "@/atoms/map-layers-atom";
+import { IconButton } from "@/components/buttons/icon-button";
+import { MapButton } from "@/components/buttons/map-button";
+import { Text } from "@/components/display/text";
+import { SwitchRow } from "@/components/form/switch-row";
+import { Row } from "@/components/layout/row";
+import { FloatingCard } from "@/components/map/floating-card";
+import { MAP_LAYERS } from "@/components/map/wiring/map-layers";
+import { SPACE } from "@/constants/layout";
+
+/** It opens over a corner and dims nothing, so that each switch shows its effect at once. */
+export function LayerMenu(): ReactElement {
+  const { t } = useTranslation(["places", "common"]);
+  const { top, right, bottom } = useSafeAreaInsets();
+  const [shown, setShown] = useAtom(shownLayersAtom);
+  const [isOpen, setOpen] = useState(false);
+  const close = (): void => setOpen(false);
+  const count = MAP_LAYERS.filter(({ id }) => shown.includes(id)).length;
+  const margins = { marginTop: top + SPACE.sm, marginRight: right + SPACE.sm, marginBottom: bottom + SPACE.sm };
+
+  return (
+    <>
+      <MapButton icon="layers-outline" label={t("layers.title")} count={count} onPress={() => setOpen(true)} />
+      {isOpen && (
+        <Modal
+          transparent
+          statusBarTranslucent
+          navigationBarTranslucent
+          aria-label={t("layers.title")}
+          onRequestClose={close}
+        >
+          <Pressable aria-hidden tabIndex={-1} onPress={close} style={StyleSheet.absoluteFill} />
+          <FloatingCard style={[styles.menu, margins]}>
+            <Row spread style={styles.head}>
+              <Text role="heading" variant="titleMedium">
+                {t("layers.title")}
+              </Text>
+              <IconButton icon="close" label={t("common:close")} onPress={close} />
+            </Row>
+            <ScrollView contentContainerStyle={styles.switches}>
+              {MAP_LAYERS.map(({ id, icon, label }) => (
+                <SwitchRow
+                  key={id}
+                  icon={icon}
+                  label={label()}
+                  value={shown.includes(id)}
+                  onChange={(isOn) => setShown(isOn ? [...shown, id] : shown.filter((other) => other !== id))}
+                />
+              ))}
+            </ScrollView>
+          </FloatingCard>
+        </Modal>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  menu: { flexShrink: 1, alignSelf: "flex-end", width: 264 },
+  head: { paddingLeft: SPACE.lg },
+  switches: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.sm },
+});

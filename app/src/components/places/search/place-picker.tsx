@@ -1,0 +1,80 @@
+import type { PlaceType } from "@gratweg/core/contract/places";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { IconButton } from "@/components/buttons/icon-button";
+import { SearchField } from "@/components/form/search-field";
+import { Row } from "@/components/layout/row";
+import { screenContent } from "@/components/layout/screen";
+import { CONTENT_MAX_WIDTH, SPACE } from "@/constants/layout";
+import { usePlaceSearch } from "@/hooks/places/usePlaceSearch";
+import { useTheme } from "@/hooks/useTheme";
+import type { Spot } from "@/utils/places/spot";
+import { SearchResults } from "./search-results";
+import { SearchSuggestions } from "./search-suggestions";
+
+interface Props {
+  /** What is being chosen. It is also the field's placeholder. */
+  label: string;
+  /** Finds only places of this type. */
+  type?: PlaceType;
+  offersPosition?: boolean;
+  onPick: (spot: Spot) => void;
+  /** Also called after a pick. */
+  onClose: () => void;
+}
+
+/** The search, over the whole screen. Render it while it is open. */
+export function PlacePicker({ label, type, offersPosition = false, onPick, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const [text, setText] = useState("");
+  const search = usePlaceSearch(text, type, (spot) => {
+    onClose();
+    onPick(spot);
+  });
+  const ground = { backgroundColor: colors.background, paddingTop: top, paddingLeft: left, paddingRight: right };
+
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={label} onRequestClose={onClose}>
+      <KeyboardAvoidingView behavior="padding" style={[styles.fill, ground]}>
+        <Row gap={SPACE.xs} style={styles.head}>
+          <IconButton icon="arrow-left" label={t("back")} onPress={onClose} />
+          <View style={styles.fill}>
+            <SearchField
+              autoFocus
+              label={label}
+              value={text}
+              onChangeText={setText}
+              onSubmitEditing={search.pickBest}
+            />
+          </View>
+        </Row>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[screenContent, { paddingBottom: SPACE.lg + bottom }]}
+        >
+          {text.trim() ? (
+            <SearchResults text={text.trim()} search={search} />
+          ) : (
+            <SearchSuggestions search={search} offersPosition={offersPosition} />
+          )}
+        </ScrollView>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  head: {
+    alignSelf: "center",
+    width: "100%",
+    maxWidth: CONTENT_MAX_WIDTH,
+    paddingVertical: SPACE.sm,
+    paddingLeft: SPACE.xs,
+    paddingRight: SPACE.lg,
+  },
+});
