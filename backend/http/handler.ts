@@ -17,9 +17,9 @@ export interface Call<E extends Endpoint> {
   response: Response;
 }
 
-/** An answer that a worker thread has already written out. */
+/** An answer that is already written out, such as by a worker thread. */
 export class WrittenJson {
-  constructor(readonly text: string) {}
+  constructor(readonly text: string | Uint8Array) {}
 }
 
 type Reply<E extends Endpoint> = AnswerOf<E> extends Uint8Array ? Uint8Array | Readable : AnswerOf<E> | WrittenJson;

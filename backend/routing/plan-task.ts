@@ -1,10 +1,11 @@
-import type { PlanRequest, RoutePlan } from "@gratweg/core/contract/planning";
-import { planOnGraph } from "@gratweg/core/routing/plan/plan-route";
+import type { PlanRequest } from "@gratweg/core/contract/planning";
+import { planOnGraph, type PlanContext } from "@gratweg/core/routing/plan/plan-route";
 import type { Allowance } from "@gratweg/core/routing/search/allowance";
 import type { Packs } from "../packs/packs";
 import { placeNameAt } from "../places/place-name";
 import type { Task } from "../workers/task";
 import { graphPack } from "./graph-pack";
+import { writePlanJson } from "./plan-json";
 
 export interface PlanOrder {
   request: PlanRequest;
@@ -12,16 +13,10 @@ export interface PlanOrder {
   allowance?: Allowance;
 }
 
-export function planWithPacks({ request, now, allowance }: PlanOrder, packs: Packs): RoutePlan {
-  return planOnGraph(packs.require(graphPack), request, {
-    now,
-    allowance,
-    placeNameAt: (point) => placeNameAt(packs, point),
-  });
+/** Gives JSON, since copying a long route's points between threads would hold up requests as much as its search. */
+export function planAsJson({ request, now, allowance }: PlanOrder, packs: Packs): Uint8Array {
+  const context: PlanContext = { now, allowance, placeNameAt: (point) => placeNameAt(packs, point) };
+  return writePlanJson(planOnGraph(packs.require(graphPack), request, context));
 }
 
-/** Gives JSON, since copying and writing a long route's points would hold up the request thread as a search does. */
-export const planTask: Task<PlanOrder, string> = {
-  name: "plan",
-  run: (order, packs) => JSON.stringify(planWithPacks(order, packs)),
-};
+export const planTask: Task<PlanOrder, Uint8Array> = { name: "plan", run: planAsJson };

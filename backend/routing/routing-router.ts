@@ -2,7 +2,7 @@ import { planRoute } from "@gratweg/core/contract/planning";
 import { AllowanceSpent } from "@gratweg/core/routing/search/allowance";
 import type { ServerContext } from "../context";
 import { handle, WrittenJson, type Handler } from "../http/handler";
-import { planTask, planWithPacks } from "./plan-task";
+import { planAsJson, planTask } from "./plan-task";
 import { withSettingsOf } from "./routing-service";
 
 /** A few milliseconds of work: enough for a day's tour, which a hand-over to a worker would only slow down. */
@@ -13,7 +13,7 @@ export function routingRouter({ packs, workers, services }: ServerContext): Hand
     handle(planRoute, async ({ input, user }) => {
       const order = { request: withSettingsOf(user, input), now: services.clock.now() };
       try {
-        return planWithPacks({ ...order, allowance: { steps: REQUEST_THREAD_STEPS } }, packs);
+        return new WrittenJson(planAsJson({ ...order, allowance: { steps: REQUEST_THREAD_STEPS } }, packs));
       } catch (error) {
         if (error instanceof AllowanceSpent) return new WrittenJson(await workers.run(planTask, order));
         throw error;

@@ -17,5 +17,6 @@ export function packTexts(texts: readonly string[]): TextColumn {
 }
 
 export function textAt({ units, starts }: TextColumn, index: number): string {
-  return String.fromCharCode(...units.subarray(starts[index], starts[index + 1]! - 1));
+  // Spreading a typed array would step through its iterator, at several times the cost.
+  return Reflect.apply(String.fromCharCode, null, units.subarray(starts[index], starts[index + 1]! - 1)) as string;
 }

@@ -1,10 +1,13 @@
 import { NO_ROUTE_MESSAGE, noRouteSchema, routePlanSchema } from "@gratweg/core/contract/planning";
+import { fromStored } from "@gratweg/core/routing/graph/graph";
 import { planOnGraph } from "@gratweg/core/routing/plan/plan-route";
 import { signIn } from "@gratweg/test/support/sign-in";
 import { startTestServer } from "@gratweg/test/support/test-server";
 import { at, writeTinyRegion } from "@gratweg/test/support/tiny-region";
+import fc from "fast-check";
 import { afterAll, beforeAll, describe, expect, it, vi } from "vitest";
 import { graphPack } from "../graph-pack";
+import { writePlanJson } from "../plan-json";
 
 const CLIMB = [at(0, 0), at(8000, 0)];
 const street = (...nodes) => ({ nodes, tags: { highway: "residential" } });
@@ -49,6 +52,16 @@ let server;
 beforeAll(async () => (server = await startTestServer()).close);
 const ask = (body, http = server.http) =>
   http.post("/routes/route").send({ profile: "hike", waypoints: CLIMB, ...body });
+
+it("writes every point that a graph can hold as JSON that reads back the same", () => {
+  const degrees = (most) => fc.integer({ min: -most * 1e7, max: most * 1e7 });
+  const point = fc.tuple(degrees(90), degrees(180), fc.nat(0xffff)).map((stored) => fromStored(...stored));
+  const property = fc.property(fc.array(point, { minLength: 1 }), fc.string({ unit: "binary" }), (geometry, name) => {
+    const plan = { stretches: [{ name }], geometry };
+    expect(JSON.parse(writePlanJson(plan).toString())).toEqual(plan);
+  });
+  fc.assert(property, { seed: 1 });
+});
 
 it("says so when no map has been imported", async () => {
   expect((await ask({}).expect(409)).body.message).toBe("No map has been imported yet.");

@@ -9,8 +9,10 @@ const TRACK = { highway: "track" };
 const PAVED = { surface: "asphalt" };
 const LANE = { highway: "unclassified" };
 
-const riders = (tags, options = {}) =>
-  BIKES.filter((profile) => outcome(tags, { profile }, options) === "passes").join(" ");
+function riders(tags, { routes = [], points = ACROSS, ...landscape } = {}) {
+  const { refusal } = linkedBy([way(LINK, tags, routes)], landscape);
+  return BIKES.filter((profile) => !refusal(points, { profile })).join(" ");
+}
 
 describe("which bikes a way carries", () => {
   it.each([
@@ -30,6 +32,7 @@ describe("which bikes a way carries", () => {
     [PAVED, ALL],
     [{ surface: "fine_gravel" }, "mtb"],
     [{ surface: "ground" }, ""],
+    [{ surface: "unpaved" }, ""],
     [{ bicycle: "yes" }, "mtb"],
     [{ bicycle: "designated", surface: "compacted" }, OFF_ROAD],
     [{ bicycle: "yes", sac_scale: "hiking" }, "mtb"],

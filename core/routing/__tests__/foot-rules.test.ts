@@ -51,6 +51,7 @@ describe("access on foot", () => {
     [{ access: "private", foot: "unknown" }, "disconnected"],
     [{ vehicle: "no" }, "passes"],
     [{ ford: "yes" }, "passes"],
+    [{ name: "Zustieg Klettersteig" }, "passes"],
   ])("%o: %s", (tags, expected) => expect(outcome(tags)).toBe(expected));
 
   it("judges a road tunnel whole, however it is split", () => {
@@ -90,6 +91,7 @@ describe("conditional closures", () => {
   it.each([
     ["no @ (Nov 15-Apr 30)", "2027-04-30", "2027-05-01"],
     ["no @ (Nov 15 - Apr 30)", "2027-11-15", "2027-11-14"],
+    ["no @ (June-Sept)", "2027-09-30", "2027-10-01"],
     ["no @ Dec-Mar", "2027-03-31", "2027-04-01"],
     ["no @ (15 Dec-15 Apr)", "2027-04-15", "2027-04-16"],
     ["no @ (15.12.-15.04.)", "2027-12-15", "2027-12-14"],
@@ -124,6 +126,7 @@ describe("conditional closures", () => {
   it.each([
     { "access:conditional": "no @ (22:00-06:00)" },
     { "foot:conditional": "no @ snow" },
+    { "foot:conditional": "no @ market" },
     { access: "discouraged" },
     { "access:conditional": "no @ (Jul)", foot: "designated" },
   ])("warns of %o, on a way or a gate", (tags) => {
@@ -184,7 +187,13 @@ describe("grades", () => {
     expect(withDetour(260).shortcuts).toEqual([{ legIdx: 0, savedM: 520, fix: { gradeLimit: "T4" } }]);
   });
 
-  it.each([{ highway: "via_ferrata" }, { via_ferrata_scale: "0" }])("needs the ferrata opt-in for %o", (tags) => {
+  it.each([
+    { highway: "via_ferrata" },
+    { via_ferrata_scale: "0" },
+    { sport: "via_ferrata" },
+    { highway: "steps", name: "Via Ferrata Bony" },
+    { name: "Kanzel-Klettersteig" },
+  ])("needs the ferrata opt-in for %o", (tags) => {
     const { plan, refusal } = linkedBy([way(LINK, tags)]);
     expect(refusal(ACROSS, { gradeLimit: "T6" }).fix).toEqual({ allowFerrata: true });
     expect(warningsOf(plan(ACROSS, { allowFerrata: true }))).toEqual(["ferrata"]);

@@ -45,6 +45,19 @@ it("passes over a stray fragment", () => {
   expect(snapped(network([TRAIL, way("900,200 1100,200")]).plan("0,0 1000,200"))[1]).toEqual([1000, 0]);
 });
 
+it("takes a stray fragment where no other way is in reach", () => {
+  const { plan, refusal } = network([TRAIL, way("900,800 1100,800")]);
+  expect(plan("900,800 1100,800").distanceM).toBeCloseTo(200, 1);
+  expect(refusal("0,0 1000,800").reason).toBe("No open way connects waypoints 1 and 2.");
+});
+
+it("refuses a tour of over 2,000 km before it searches", () => {
+  const { plan } = network([way("0,0 30000,0")]);
+  expect(() => plan(Array(40).fill("0,0 30000,0").join(" "), {}, { allowance: { steps: 0 } })).toThrow(
+    expect.objectContaining({ details: expect.objectContaining({ cause: "tooLong" }) }),
+  );
+});
+
 it("does not take a way for stray because one profile cannot reach it", () => {
   const street = { highway: "residential" };
   const { refusal } = network([

@@ -7,7 +7,7 @@ import type { Draft } from "./draft";
 
 const LONG_TUNNEL_M = 200;
 /** A fragment is stray when it is shorter than this, and also small beside the region's main network. */
-const STRAY_M = 5000;
+const STRAY_M = 2000;
 const STRAY_SHARE = 0.25;
 
 /** Facts of whole runs of edges, however the mappers split them into ways. */

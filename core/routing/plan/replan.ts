@@ -35,8 +35,10 @@ export async function replan(
   const last = earlier.plan.waypoints.length - 1;
   const parts = [sliceLegs(earlier.plan, 0, before), changed, sliceLegs(earlier.plan, last - after, last)];
   const legs = joinLegs(parts);
-  // The parts fail to meet only when the map was replaced between the two answers.
-  return legs ? summarise(changed, legs) : ask(request);
+  // Between the two answers the map may have been replaced, or the limit in the user's settings changed.
+  return legs && changed.options.gradeLimit === earlier.plan.options.gradeLimit
+    ? summarise(changed, legs)
+    : ask(request);
 }
 
 /** How many legs at the start and at the end stay as they are. At least one is left to ask for. */

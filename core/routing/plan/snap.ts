@@ -26,15 +26,20 @@ export interface Snap {
 
 /** The nearest point on a way that the traveller may use, or why there is none. It depends on no other waypoint. */
 export function snapPoint(graph: Graph, point: Point, traveller: Traveller): Snap | NoRouteCause {
+  // With nothing else in reach a stray fragment is taken after all, rather than deny a way that the map shows.
+  const snap = snapAmong(graph, point, traveller, false) ?? snapAmong(graph, point, traveller, true);
+  return snap ?? (graph.hasEdgesWithin(around(point, REGION_MARGIN_M)) ? "noWay" : "outsideRegion");
+}
+
+function snapAmong(graph: Graph, point: Point, traveller: Traveller, strays: boolean): Snap | NoRouteCause | null {
   const costs = costsFor(graph, traveller);
   const scale = metresPerDegree(point.lat);
-  const spot: Bounds = [point.lon, point.lat, point.lon, point.lat];
   let usable: Nearest | undefined;
   let excluded: Nearest | undefined;
   for (const radiusM of [ON_WAY_M, MAX_JUMP_M, MAX_SNAP_M]) {
-    for (const edge of graph.edgesWithin(growBounds(spot, radiusM))) {
+    for (const edge of graph.edgesWithin(around(point, radiusM))) {
       const { tunnel, stray } = graph.factsOf(edge);
-      if (tunnel || stray || graph.data.edges.lengthsCm[edge] === 0) continue;
+      if (tunnel || (stray && !strays) || graph.data.edges.lengthsCm[edge] === 0) continue;
       const nearest = nearestOnEdge(graph, edge, point, scale);
       if (costs.allows(2 * edge) || costs.allows(2 * edge + 1)) usable = nearer(usable, nearest);
       else excluded = nearer(excluded, nearest);
@@ -46,8 +51,11 @@ export function snapPoint(graph: Graph, point: Point, traveller: Traveller): Sna
       return whyExcluded(graph, excluded.edge, traveller);
     }
   }
-  if (excluded && graph.factsOf(excluded.edge).offTerrain) return "noTerrain";
-  return graph.hasEdgesWithin(growBounds(spot, REGION_MARGIN_M)) ? "noWay" : "outsideRegion";
+  return excluded && graph.factsOf(excluded.edge).offTerrain ? "noTerrain" : null;
+}
+
+function around({ lat, lon }: Point, radiusM: number): Bounds {
+  return growBounds([lon, lat, lon, lat], radiusM);
 }
 
 function nearer(best: Nearest | undefined, next: Nearest): Nearest {

@@ -5,6 +5,8 @@ import { measureArc, type Position } from "../graph/position";
 import type { ArcCosts } from "./arc-costs";
 
 const FIRST_CAPACITY = 1024;
+/** What a thread keeps between searches, so that one route across the Alps does not hold its memory for good. */
+const KEPT_CAPACITY = 1 << 19;
 
 /** Numbers the junctions of one search in the order in which it met them. */
 export type Label = number;
@@ -46,6 +48,7 @@ export class Frontier {
     this.potential = potential;
     this.count = 0;
     this.queue.clear();
+    if (this.junctions.length > KEPT_CAPACITY) this.resize(KEPT_CAPACITY);
   }
 
   startAt(position: Position, arcCosts: ArcCosts, potential?: Potential): void {
@@ -59,7 +62,7 @@ export class Frontier {
     if (cost === Infinity) return;
     let label = this.labelOf(junction);
     if (label < 0) {
-      if (this.count === this.junctions.length) this.grow();
+      if (this.count === this.junctions.length) this.resize(2 * this.count);
       label = this.labels[junction] = this.count++;
       this.junctions[label] = junction;
       const potential = this.potential ? this.potential.at(junction) : 0;
@@ -125,16 +128,15 @@ export class Frontier {
     return this.sense === OUTWARD ? arcs.reverse() : arcs;
   }
 
-  private grow(): void {
-    const doubled = <Values extends Int32Array | Float64Array>(values: Values, larger: Values): Values => {
-      larger.set(values);
-      return larger;
+  private resize(capacity: number): void {
+    const moved = <Values extends Int32Array | Float64Array>(values: Values, resized: Values): Values => {
+      resized.set(values.subarray(0, this.count));
+      return resized;
     };
-    const capacity = 2 * this.count;
-    this.junctions = doubled(this.junctions, new Int32Array(capacity));
-    this.arrivals = doubled(this.arrivals, new Int32Array(capacity));
-    this.costs = doubled(this.costs, new Float64Array(capacity));
-    this.potentials = doubled(this.potentials, new Float64Array(capacity));
+    this.junctions = moved(this.junctions, new Int32Array(capacity));
+    this.arrivals = moved(this.arrivals, new Int32Array(capacity));
+    this.costs = moved(this.costs, new Float64Array(capacity));
+    this.potentials = moved(this.potentials, new Float64Array(capacity));
   }
 }
 

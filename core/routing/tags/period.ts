@@ -1,8 +1,9 @@
 import { YEAR, type Condition, type DateRange } from "../conditions";
 
-const MONTHS = ["jan", "feb", "mar", "apr", "may", "jun", "jul", "aug", "sep", "oct", "nov", "dec"];
+const MONTH_NAMES = "january february march april may june july august september october november december".split(" ");
+const MONTHS = MONTH_NAMES.map((name) => name.slice(0, 3));
 const WEEKDAYS = ["su", "mo", "tu", "we", "th", "fr", "sa"];
-const MONTH = `(${MONTHS.join("|")})[a-z]*`;
+const MONTH = `(${MONTHS.join("|")})(?![a-z])`;
 const DAY = String.raw`(?: ?(\d{1,2})(?!\d|:\d))`;
 const DATE_RANGE = new RegExp(
   String.raw`(?:(\d{4}) )?\b${MONTH}${DAY}?(?: ?- ?(?:(\d{4}) )?(?:${MONTH})?${DAY}?)?(\+)?`,
@@ -39,6 +40,7 @@ function inStandardSpelling(text: string): string {
     .trim()
     .replace(/\s+/g, " ")
     .replace(/[–—]/g, "-")
+    .replace(/[a-z]{4,}/g, (word) => MONTH_NAMES.find((name) => name.startsWith(word))?.slice(0, 3) ?? word)
     .replace("winter", "nov-apr")
     .replace("summer", "may-oct")
     .replace(/(\d{4})-(\d\d)-(\d\d)/g, (_, year: string, month: string, day: string) => date(year, month, day))

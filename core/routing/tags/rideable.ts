@@ -43,7 +43,8 @@ export function readRideable(tags: Tags, { way, surface, grade, bikeRoute }: Kno
 /** The worst of `surface`, `tracktype` and `smoothness`. */
 function byGround(tags: Tags, surface: Surface): Rideable | undefined {
   return worstOf(BEST_FIRST, [
-    BY_SURFACE.get(surface),
+    // "unpaved" may be anything from fine gravel to scree.
+    tags.surface === "unpaved" ? undefined : BY_SURFACE.get(surface),
     ...valuesOf(tags.tracktype).map((value) => BY_TRACKTYPE.get(value)),
     ...valuesOf(tags.smoothness).map((value) => BY_SMOOTHNESS.get(value)),
   ]);
