@@ -3,6 +3,10 @@ import type { ConfigContext, ExpoConfig } from "expo/config";
 import brand from "./src/assets/brand.json";
 
 const LOCATION_REASON = "Gratweg shows where you are on the map, and finds huts and stops near you.";
+const GERMAN_REASONS = {
+  NSLocationWhenInUseUsageDescription:
+    "Gratweg zeigt deinen Standort auf der Karte und findet Hütten und Haltestellen in deiner Nähe.",
+};
 
 export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
   // Other entry points share this config from a folder of their own.
@@ -15,6 +19,7 @@ export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
     version: "1.0.0",
     description: "A free outdoor planner for the Alps",
     icon: image("icon.png"),
+    locales: { de: { ios: GERMAN_REASONS } },
     primaryColor: brand.spruce,
     userInterfaceStyle: "automatic",
     ios: { bundleIdentifier: "app.gratweg", supportsTablet: true },

@@ -29,13 +29,13 @@ export async function startStore(store: Store, services: Services): Promise<() =
   const storage = untilSpent(store, services.storage);
   store.set(servicesAtom, { ...services, storage });
   services.files.clearCopies();
-  const erased = await eraseIfWished(services);
+  await loadFarewells(store);
+  const erased = await eraseIfWished(store);
   await store.set(loadPersistedAtom);
   const [stopKeeping] = await Promise.all([
     keepAnswers(store.get(queryClientAtom), storage),
     store.set(loadCredentialAtom),
     loadOutbox(store),
-    loadFarewells(store),
     // The app also works where no map can be stored.
     services.offlineMap.start().catch(() => {}),
   ]);

@@ -22,6 +22,7 @@ export function driveApp(page, server) {
       server.clock.set(now);
       await setStandIns({ now });
     },
+    setOffline: (isOffline) => page.context().setOffline(isOffline),
     /** Null refuses the location permission. */
     setPosition: (position) => setStandIns({ position }),
     setHeading: (headingDeg) => setStandIns({ headingDeg }),

@@ -8,7 +8,7 @@ import type { Store } from "../store";
 const CALLS = { signOut, deleteMe };
 
 /** The last call of an account that has left the device. It lies among the secrets, which outlast an erased storage. */
-interface Farewell {
+export interface Farewell {
   call: keyof typeof CALLS;
   /** Null once the server has refused it: a deletion is then unconfirmed, which its user has to be told. */
   token: string | null;

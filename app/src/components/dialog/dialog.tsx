@@ -1,8 +1,10 @@
+import { useAtomValue } from "jotai";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { signInRequestAtom } from "@/atoms/account/session-atom";
 import { RADIUS, SPACE } from "@/constants/layout";
 import { useTheme } from "@/hooks/useTheme";
 import { Button, type Props as ButtonProps } from "../buttons/button";
@@ -32,7 +34,9 @@ export function Dialog({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { top, bottom } = useSafeAreaInsets();
-  if (!visible) return null;
+  // A dialog lies over every screen, and would hide the one for signing in.
+  const isSigningIn = useAtomValue(signInRequestAtom) !== null;
+  if (!visible || isSigningIn) return null;
   // A stray tap beside a form must not throw away what was typed.
   const closesOnTap = !(confirm && children);
   const look = {

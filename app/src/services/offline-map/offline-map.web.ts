@@ -22,6 +22,8 @@ export function createOfflineMap(serverUrl: string): OfflineMap {
     async download(areaId, boxes) {
       if (!navigator.serviceWorker?.controller)
         throw new Error("Without a service worker, no stored map can be shown.");
+      // Asks the browser not to clear this site when the disk runs low.
+      void navigator.storage.persist();
       const cache = await caches.open(AREA_CACHE_PREFIX + areaId);
       const addresses = offlineAddresses(serverUrl, boxes).values();
       const fetchRest = async (): Promise<void> => {

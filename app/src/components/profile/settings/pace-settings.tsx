@@ -24,7 +24,6 @@ export function PaceSettings(): ReactElement {
   const example = t("pace.example", {
     distance: format.distance(EXAMPLE.distanceM),
     ascent: format.height(EXAMPLE.ascentM),
-    time: format.duration(walkingMinutes(EXAMPLE, preferences)),
   });
 
   return (
@@ -55,7 +54,12 @@ export function PaceSettings(): ReactElement {
         <Text variant="bodySmall" muted>
           {t(`pace.${preferences.climbSource}Hint`)}
         </Text>
-        <Notice tone="neutral" icon="timer-outline" message={example} />
+        <Notice
+          tone="neutral"
+          icon="timer-outline"
+          title={format.duration(walkingMinutes(EXAMPLE, preferences))}
+          message={example}
+        />
       </Card>
     </Section>
   );
