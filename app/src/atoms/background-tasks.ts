@@ -6,6 +6,7 @@ import { storeOfflineMaps } from "./offline/offline-maps-atom";
 import { sendOutbox } from "./offline/send-outbox";
 import { followLanguage } from "./preferences-atom";
 import type { Store } from "./store";
+import { keepRoutes } from "./saved-routes/keep-routes";
 
 /** Work that needs no screen. Each starts once the device's data is loaded, and returns the function that stops it. */
 export const BACKGROUND_TASKS: ((store: Store) => () => void)[] = [
@@ -14,4 +15,5 @@ export const BACKGROUND_TASKS: ((store: Store) => () => void)[] = [
   sendOutbox,
   (store) => workOnChange(store, [farewellsAtom, isOnlineAtom], () => sendFarewells(store)),
   storeOfflineMaps,
+  keepRoutes,
 ];

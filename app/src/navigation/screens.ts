@@ -6,6 +6,11 @@ import { ProfileScreen } from "@/components/profile/profile-screen";
 import { AboutScreen } from "@/components/profile/about/about-screen";
 import { SettingsScreen } from "@/components/profile/settings/settings-screen";
 import { tab } from "./tab";
+import { SavedRoutesScreen } from "@/components/saved-routes/list/saved-routes-screen";
+import { SavedRouteScreen } from "@/components/saved-routes/route/saved-route-screen";
+import { ShareRouteScreen } from "@/components/saved-routes/share/share-route-screen";
+import { SharedRouteScreen } from "@/components/saved-routes/share/shared-route-screen";
+import { SHARED_ROUTE_PATH } from "@/utils/saved-routes/share-link";
 
 /** In the bar's order: Map, Feed, Discover, Weather, Profile. */
 export const TABS = {
@@ -20,4 +25,8 @@ export const SCREENS = {
   About: { screen: AboutScreen, linking: "about" },
   Place: { screen: PlaceScreen, linking: "places/:id" },
   Radar: { screen: RadarScreen, linking: "radar" },
+  SavedRoutes: { screen: SavedRoutesScreen, linking: "routes" },
+  SavedRoute: { screen: SavedRouteScreen, linking: "routes/:id" },
+  ShareRoute: { screen: ShareRouteScreen, linking: "routes/:id/share" },
+  SharedRoute: { screen: SharedRouteScreen, linking: SHARED_ROUTE_PATH },
 };

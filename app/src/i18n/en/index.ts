@@ -4,3 +4,4 @@ export { default as legend } from "./legend.json";
 export { default as places } from "./places.json";
 export { default as planner } from "./planner.json";
 export { default as profile } from "./profile.json";
+export { default as routes } from "./routes.json";

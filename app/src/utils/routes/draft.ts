@@ -20,7 +20,14 @@ export const draftSchema = z.object({
   /** Grade limit and rider level are the user's usual ones until they are chosen for this route. */
   options: routeOptionsSchema.extend({ gradeLimit: gradeSchema.optional() }),
   /** The saved route or the file that is being edited. A track has a line that the router would not find again. */
-  source: z.object({ name: z.string(), routeId: z.string().optional(), isTrack: z.boolean().optional() }).optional(),
+  source: z
+    .object({
+      name: z.string(),
+      routeId: z.string().optional(),
+      contentVersion: z.string().optional(),
+      isTrack: z.boolean().optional(),
+    })
+    .optional(),
 });
 export type Draft = z.infer<typeof draftSchema>;
 

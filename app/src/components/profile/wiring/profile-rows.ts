@@ -1,6 +1,7 @@
 import type { ComponentType } from "react";
 import { AboutRow } from "../about/about-row";
 import { SettingsRow } from "../settings/settings-row";
+import { SavedRoutesRow } from "@/components/saved-routes/list/saved-routes-row";
 
 /** Each renders one `ListRow`, for visitors too. The user's own things come first. */
-export const PROFILE_ROWS: ComponentType[] = [SettingsRow, AboutRow];
+export const PROFILE_ROWS: ComponentType[] = [SavedRoutesRow, SettingsRow, AboutRow];

@@ -1,0 +1,49 @@
+import { fillPath } from "@gratweg/core/contract/endpoint";
+import { getReliefTile } from "@gratweg/core/contract/map";
+import type { Point } from "@gratweg/core/geo/point";
+import { Image } from "expo-image";
+import { memo, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import Svg, { Circle, Polyline } from "react-native-svg";
+import { RADIUS } from "@/constants/layout";
+import { useServices } from "@/hooks/useServices";
+import { useTheme } from "@/hooks/useTheme";
+import { thumbnailOf } from "@/utils/saved-routes/thumbnail";
+
+interface Props {
+  line: readonly Point[];
+  size: number;
+}
+
+/** A line on relief; without a connection, on plain ground. */
+export const RouteThumbnail = memo(function RouteThumbnail({ line, size }: Props): ReactElement {
+  const { colors } = useTheme();
+  const { baseUrl } = useServices().api;
+  const { pixels, tiles } = thumbnailOf(line, size);
+  const stroke = { points: pixels.join(" "), fill: "none", strokeLinecap: "round", strokeLinejoin: "round" } as const;
+  const [startX, startY] = pixels[0]!;
+
+  return (
+    <View aria-hidden style={[styles.frame, { width: size, height: size, backgroundColor: colors.primaryContainer }]}>
+      {tiles.map(({ tile, place }) => (
+        <Image
+          key={`${tile.x} ${tile.y}`}
+          source={baseUrl + fillPath(getReliefTile, tile).path}
+          // On disk, the tiles would tell where the user walks even after "Delete all data".
+          cachePolicy="memory"
+          style={[styles.layer, place]}
+        />
+      ))}
+      <Svg width={size} height={size} style={styles.layer}>
+        <Polyline {...stroke} stroke={colors.surface} strokeWidth={5} />
+        <Polyline {...stroke} stroke={colors.route} strokeWidth={2.5} />
+        <Circle cx={startX} cy={startY} r={3.5} fill={colors.primary} stroke={colors.surface} strokeWidth={1.5} />
+      </Svg>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  frame: { borderRadius: RADIUS - 2, overflow: "hidden" },
+  layer: { position: "absolute" },
+});

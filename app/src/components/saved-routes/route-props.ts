@@ -1,0 +1,5 @@
+import type { Route } from "@gratweg/core/contract/saved-routes";
+
+export interface RouteProps {
+  route: Route;
+}

@@ -1,0 +1,6 @@
+import type { ComponentType } from "react";
+import type { RouteProps } from "../route-props";
+import { GpxRow } from "./gpx-row";
+
+/** The ways to get a route into another app or device. Each is a `ListRow`. */
+export const SHARE_ROWS: ComponentType<RouteProps>[] = [GpxRow];
