@@ -48,12 +48,29 @@ export function matchKeys({ units, keyStarts }: NameIndex, term: string, maxTypo
     return least;
   }
 
+  /** Once every typo is spent, only these letters can follow, and the other branches are skipped unseen. */
+  function lettersThatKeepUp(depth: number): number[] | undefined {
+    const row = rows[depth]!;
+    const letters: number[] = [];
+    for (let column = 0; column < length; column++) {
+      if (row[column]! < maxTypos) return undefined;
+      if (row[column] === maxTypos) letters.push(term.charCodeAt(column));
+    }
+    return letters;
+  }
+
   /** `typosSoFar` is the best match of the whole term against any shorter beginning of these keys. */
   function walk(from: number, end: number, depth: number, unitBefore: number, typosSoFar: number): void {
     const typosHere = rows[depth]![length]!;
     const typos = Math.min(typosSoFar, typosHere);
+    const wanted = typos > maxTypos ? lettersThatKeepUp(depth) : undefined;
     while (from < end) {
       const unit = unitAt(from, depth);
+      if (wanted && !wanted.includes(unit)) {
+        const next = Math.min(...wanted.filter((letter) => letter > unit));
+        from = next === Infinity ? end : endOfBranch(from, end, depth, next - 1);
+        continue;
+      }
       const to = endOfBranch(from, end, depth, unit);
       if (unit !== 0 && fillRow(depth + 1, unit, unitBefore) <= Math.min(typos, maxTypos)) {
         walk(from, to, depth + 1, unit, typos);

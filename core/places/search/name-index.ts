@@ -24,13 +24,15 @@ export interface NameIndex {
   keyEntries: Uint32Array;
   /** 1 where the key is a whole name. */
   keyIsName: Uint8Array;
-  /** Of each entry: lat, lon, lat, lon, … */
-  positions: Float32Array;
-  fames: Uint8Array;
+  // Repeated for each key, so that ranking a long run of keys reads memory in order.
+  keyLats: Float32Array;
+  keyLons: Float32Array;
+  keyFames: Uint8Array;
+  entryCount: number;
 }
 
-export function fameAt({ fames }: NameIndex, entry: number): number {
-  return fames[entry]! / FAME_STEPS;
+export function fameAt({ keyFames }: NameIndex, key: number): number {
+  return keyFames[key]! / FAME_STEPS;
 }
 
 export function buildNameIndex(entries: readonly NamedEntry[]): NameIndex {
@@ -57,15 +59,20 @@ export function buildNameIndex(entries: readonly NamedEntry[]): NameIndex {
   const { units } = packTexts(texts);
   const order = starts.map((_, key) => key).sort((a, b) => compareKeys(units, starts[a]!, starts[b]!));
   const keyStarts = new Uint32Array(order.map((key) => starts[key]!));
-  const positions = new Float32Array(entries.length * 2);
-  entries.forEach(({ lat, lon }, entry) => positions.set([lat, lon], entry * 2));
+  const keyEntries = order.map((key) => owners[key]!);
+  const byKey = (read: (entry: NamedEntry) => number): number[] => {
+    const values = entries.map(read);
+    return keyEntries.map((entry) => values[entry]!);
+  };
   return {
     units,
     keyStarts,
-    keyEntries: new Uint32Array(order.map((key) => owners[key]!)),
+    keyEntries: new Uint32Array(keyEntries),
     keyIsName: new Uint8Array(keyStarts.map((start) => (start === 0 || units[start - 1] === 0 ? 1 : 0))),
-    positions,
-    fames: new Uint8Array(entries.map(({ fame }) => fame * FAME_STEPS)),
+    keyLats: new Float32Array(byKey(({ lat }) => lat)),
+    keyLons: new Float32Array(byKey(({ lon }) => lon)),
+    keyFames: new Uint8Array(byKey(({ fame }) => fame * FAME_STEPS)),
+    entryCount: entries.length,
   };
 }
 

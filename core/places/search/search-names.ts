@@ -1,12 +1,13 @@
 import FlatQueue from "flatqueue";
 import { metresPerDegree } from "../../geo/plane";
 import type { Point } from "../../geo/point";
+import { lastIndexAtMost } from "../../math/interpolate";
 import { foldWords } from "./fold";
 import { matchKeys, type KeyRange } from "./match-keys";
 import { fameAt, type NameIndex } from "./name-index";
 
-const ONE_TYPO_FROM_LETTERS = 4;
-const TWO_TYPOS_FROM_LETTERS = 9;
+/** How long a term must be to be allowed no, one and two typos. */
+const LETTERS_FOR_TYPOS = [0, 4, 9];
 const MAX_WORDS_APART = 6;
 
 // A hit's score is the sum of these penalties, and 1 for each doubling of its distance beyond NEAR_M.
@@ -30,67 +31,84 @@ export interface NameHit {
   score: number;
 }
 
-type Offer = (entry: number, penalty: number) => void;
+interface Ranking {
+  offer(key: number, penalty: number): void;
+  /** Whether a hit with this penalty could still be listed. */
+  hasRoomFor(penalty: number): boolean;
+  hits(): NameHit[];
+}
 
 /** Best first. */
 export function searchNames(index: NameIndex, query: NameQuery): NameHit[] {
   const words = foldWords(query.text);
-  if (words.length === 0) return [];
-  const { offer, hits } = collectBest(index, query);
-  for (const { from, to, typos, isWhole } of matchTerm(index, words.join(""))) {
-    const penalty = typos * TYPO_PENALTY + (isWhole ? 0 : UNFINISHED_PENALTY);
-    for (let key = from; key < to; key++) {
-      offer(index.keyEntries[key]!, index.keyIsName[key] ? penalty : penalty + INNER_WORD_PENALTY);
+  const joined = words.join("");
+  if (!joined) return [];
+  const ranking = startRanking(index, query);
+  for (let maxTypos = 0; maxTypos <= typosAllowedIn(joined); maxTypos++) {
+    // A typo is supposed only where that could give the best hit. Behind a good one, it would be clutter.
+    if ((ranking.hits()[0]?.score ?? Infinity) < maxTypos * TYPO_PENALTY) break;
+    offerRanges(index, matchKeys(index, joined, maxTypos), ranking);
+    if (words.length > 1 && words.length <= MAX_WORDS_APART && ranking.hasRoomFor(WORDS_APART_PENALTY)) {
+      const matches = words.map((word) => matchKeys(index, word, Math.min(maxTypos, typosAllowedIn(word))));
+      offerWordsApart(index, matches, ranking);
     }
   }
-  if (words.length > 1 && words.length <= MAX_WORDS_APART) offerWordsApart(index, words, offer);
-  return hits();
+  return ranking.hits();
 }
 
-/** Fewest typos first. */
-function matchTerm(index: NameIndex, term: string): KeyRange[] {
-  const maxTypos = term.length >= TWO_TYPOS_FROM_LETTERS ? 2 : term.length >= ONE_TYPO_FROM_LETTERS ? 1 : 0;
-  return matchKeys(index, term, maxTypos).sort((a, b) => a.typos - b.typos);
+function typosAllowedIn(term: string): number {
+  return lastIndexAtMost(LETTERS_FOR_TYPOS, term.length);
+}
+
+function offerRanges({ keyIsName }: NameIndex, ranges: KeyRange[], { offer }: Ranking): void {
+  for (const { from, to, typos, isWhole } of ranges) {
+    const penalty = typos * TYPO_PENALTY + (isWhole ? 0 : UNFINISHED_PENALTY);
+    for (let key = from; key < to; key++) offer(key, keyIsName[key] ? penalty : penalty + INNER_WORD_PENALTY);
+  }
 }
 
 /** Entries that hold every word, in any order: "refugi juclar" for Refugi de Juclar. */
-function offerWordsApart(index: NameIndex, words: string[], offer: Offer): void {
-  const wordsFound = new Uint8Array(index.fames.length);
-  const typosFound = new Uint8Array(index.fames.length);
-  words.forEach((word, wordsBefore) => {
-    for (const { from, to, typos } of matchTerm(index, word)) {
+function offerWordsApart({ keyEntries, entryCount }: NameIndex, matches: KeyRange[][], { offer }: Ranking): void {
+  const wordsFound = new Uint8Array(entryCount);
+  const typosFound = new Uint8Array(entryCount);
+  matches.forEach((ranges, wordsBefore) => {
+    for (const { from, to, typos } of ranges.sort((a, b) => a.typos - b.typos)) {
       for (let key = from; key < to; key++) {
-        const entry = index.keyEntries[key]!;
+        const entry = keyEntries[key]!;
         if (wordsFound[entry] !== wordsBefore) continue;
         wordsFound[entry] = wordsBefore + 1;
         if (typos > 0) typosFound[entry]! += typos;
-        if (wordsBefore === words.length - 1) offer(entry, WORDS_APART_PENALTY + typosFound[entry]! * TYPO_PENALTY);
+        if (wordsBefore === matches.length - 1) offer(key, WORDS_APART_PENALTY + typosFound[entry]! * TYPO_PENALTY);
       }
     }
   });
 }
 
-function collectBest(index: NameIndex, { near, limit, accept }: NameQuery): { offer: Offer; hits(): NameHit[] } {
+function startRanking(index: NameIndex, { near, limit, accept }: NameQuery): Ranking {
+  const { keyLats, keyLons, keyEntries } = index;
+  const { lat, lon } = near ?? { lat: 0, lon: 0 };
+  const scale = near ? metresPerDegree(lat) : { lat: 0, lon: 0 };
   const scores = new Map<number, number>();
   const worstFirst = new FlatQueue<number>();
-  const scale = metresPerDegree(near?.lat ?? 0);
   let toBeat = Infinity;
+  let reachM = Infinity;
 
-  function distancePenalty(entry: number): number {
-    if (!near) return 0;
-    const northM = (index.positions[entry * 2]! - near.lat) * scale.lat;
-    const eastM = (index.positions[entry * 2 + 1]! - near.lon) * scale.lon;
-    return Math.log2(1 + Math.sqrt(northM * northM + eastM * eastM) / NEAR_M);
+  function offer(key: number, penalty: number): void {
+    const northM = (keyLats[key]! - lat) * scale.lat;
+    const eastM = (keyLons[key]! - lon) * scale.lon;
+    const distanceM = Math.sqrt(northM * northM + eastM * eastM);
+    if (distanceM > reachM) return;
+    const score = penalty + OBSCURITY_PENALTY * (1 - fameAt(index, key)) + Math.log2(1 + distanceM / NEAR_M);
+    if (score < toBeat) list(keyEntries[key]!, score);
   }
 
-  function offer(entry: number, penalty: number): void {
-    if (penalty >= toBeat) return;
-    const score = penalty + OBSCURITY_PENALTY * (1 - fameAt(index, entry)) + distancePenalty(entry);
-    if (score >= toBeat || score >= (scores.get(entry) ?? Infinity) || accept?.(entry) === false) return;
+  function list(entry: number, score: number): void {
+    if (score >= (scores.get(entry) ?? Infinity) || accept?.(entry) === false) return;
     scores.set(entry, score);
     worstFirst.push(entry, -score);
     while (scores.size > limit) {
       toBeat = -worstFirst.peekValue()!;
+      reachM = NEAR_M * (2 ** toBeat - 1);
       const worst = worstFirst.pop()!;
       // An entry whose score has improved is in the queue twice.
       if (scores.get(worst) === toBeat) scores.delete(worst);
@@ -99,5 +117,5 @@ function collectBest(index: NameIndex, { near, limit, accept }: NameQuery): { of
 
   const hits = (): NameHit[] =>
     [...scores].map(([entry, score]) => ({ entry, score })).sort((a, b) => a.score - b.score || a.entry - b.entry);
-  return { offer, hits };
+  return { offer, hits, hasRoomFor: (penalty) => penalty < toBeat };
 }
