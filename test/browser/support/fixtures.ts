@@ -6,13 +6,16 @@ import { driveApp } from "./app-driver";
 export { expect };
 
 export const test = base.extend({
+  /** A folder to load in place of the sample valley. */
+  region: [undefined, { scope: "worker" }],
+
   /** The real server, on this worker's own copy of the sample valley. */
   server: [
-    async ({}, use) => {
+    async ({ region }, use) => {
       const { webAppDirectory, valley } = JSON.parse(process.env.BROWSER_TEST_SETUP);
-      const storage = await createScratchStorage(valley);
+      const storage = await createScratchStorage(region ? undefined : valley);
       try {
-        const server = await startDevServer({ storage: storage.config, webAppDirectory });
+        const server = await startDevServer({ storage: storage.config, region, webAppDirectory });
         await use(server);
         await server.close();
       } finally {

@@ -33,6 +33,7 @@ export async function centreOfElement(element: Locator) {
 }
 
 export async function tapMap(page: Page, point: Point) {
+  await page.waitForURL(/zoom=/);
   const { x, y } = await pixelOf(page, point);
   await page.mouse.click(x, y);
 }

@@ -1,5 +1,6 @@
 import type { Point } from "@gratweg/core/geo/point";
 import { useLayoutEffect, useState, type ReactElement } from "react";
+import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
@@ -71,7 +72,10 @@ export function MarkerGestures({ point, onPress, onDrop, children }: Props): Rea
 
   return (
     <GestureDetector gesture={Gesture.Race(drag, tap)}>
-      <Animated.View style={shifted}>{children}</Animated.View>
+      {/* This view stays put: on the web, a move that crosses its edge is not reported. */}
+      <View collapsable={false}>
+        <Animated.View style={shifted}>{children}</Animated.View>
+      </View>
     </GestureDetector>
   );
 }

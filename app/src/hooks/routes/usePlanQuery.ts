@@ -20,7 +20,8 @@ export function usePlanQuery(request: PlanRequest, source: Draft["source"]): Use
   const { api } = useServices();
   const [last, setLast] = useAtom(lastAnswerAtom);
   const known = last && hasSameCourse(last.request, request) ? last : null;
-  const keepsItsLine = known && source && (source.isTrack || known.request.startAt === request.startAt);
+  const hasNewDate = known !== null && known.request.startAt !== request.startAt;
+  const keepsItsLine = source && (source.isTrack || !hasNewDate);
 
   const query = useQuery({
     queryKey: queryKeys.call(planRoute, request),
