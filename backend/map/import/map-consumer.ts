@@ -17,6 +17,9 @@ import { rankSummits, type Summit } from "./summit-ranks";
 import { wayFeatures } from "./way-features";
 import { lineWkb, pointWkb, polygonWkb } from "./wkb";
 
+/** An area this small cannot reach far beyond an extract's edge, so it shows where the data is. */
+const MAX_LOCAL_AREA_M2 = 30_000;
+
 /** Builds the features that the tiles are cut from, and the region's outline. */
 export async function mapConsumer({ run, terrain, dataAt, isSample }: OsmImport): Promise<OsmConsumer> {
   await createRawTable(run);
@@ -38,7 +41,10 @@ export async function mapConsumer({ run, terrain, dataAt, isSample }: OsmImport)
     const cover = coverOf(tags);
     if (!cover) return;
     const parts = polygons.map((rings) => ({ rings, ...measureOutline(rings[0]!) }));
-    for (const part of parts) rows.add(areaFeature(cover, part.areaM2, part.centre.lat), polygonWkb(part.rings));
+    for (const { rings, areaM2, centre } of parts) {
+      rows.add(areaFeature(cover, areaM2, centre.lat), polygonWkb(rings));
+      if (areaM2 < MAX_LOCAL_AREA_M2) coverage.add(centre);
+    }
     const { areaM2, centre } = parts.reduce((largest, part) => (part.areaM2 > largest.areaM2 ? part : largest));
     const name = areaName(cover, tags, areaM2, centre.lat);
     if (name) addPoint(name, centre);
@@ -56,10 +62,7 @@ export async function mapConsumer({ run, terrain, dataAt, isSample }: OsmImport)
       const feature = !tags.highway && pointFeature("w", id, tags);
       if (feature) addPoint(feature, measureOutline(coordinates).centre);
       // Rivers, forests and motorways reach far beyond an extract's edge.
-      if (!tags.highway || tags.highway === "motorway") return;
-      for (let index = 0; index < coordinates.length; index += 2) {
-        coverage.add({ lon: coordinates[index]!, lat: coordinates[index + 1]! });
-      }
+      if (tags.highway && tags.highway !== "motorway") coverage.addLine(coordinates);
     },
     multipolygon: ({ id, tags, polygons }) => {
       addArea(tags, polygons);

@@ -52,7 +52,7 @@ const liftClass = byTag<KindFromZoom<"transport">>({
 
 const railZoom = byTag({ rail: 8, narrow_gauge: 9, light_rail: 11, funicular: 11 });
 
-const TRAIL_ZOOMS = { longDistance: 9, marked: 10, markedRoad: 11, path: 12, footway: 13 };
+const TRAIL_ZOOMS = { marked: 9, markedRoad: 11, path: 12, footway: 13 };
 const NAMED_STREAM_ZOOM = 11;
 const CLIFF_ZOOM = 12;
 const BORDER_ZOOM = 4;
@@ -85,7 +85,7 @@ function trailOf(tags: Tags, routes: readonly Tags[]): MapFeature | undefined {
     return isPath || grade !== "T1" ? mapFeature("trail", isPath ? "path" : "road", minZoom, properties) : undefined;
   }
   const isLong = signedRoutes(routes, "foot").some(({ network = "" }) => LONG_DISTANCE_NETWORKS.has(network));
-  const minZoom = TRAIL_ZOOMS[isLong ? "longDistance" : isPath || way === "track" ? "marked" : "markedRoad"];
+  const minZoom = TRAIL_ZOOMS[isLong || isPath || way === "track" ? "marked" : "markedRoad"];
   return mapFeature("trail", isPath ? "path" : "road", minZoom, { ...properties, marked: true });
 }
 

@@ -7,7 +7,7 @@ import { sampleHeights, type HeightGrid } from "./height-grid";
 // After the Swiss manner: warm light from the north-west, cool shade, and more contrast towards the summits.
 const SUN_ALTITUDE = 42 * RADIANS_PER_DEGREE;
 const LIGHT = { color: [255, 249, 205], strength: 2.2, maxOpacity: 0.4 };
-const SHADE = { color: [30, 48, 84], strength: 0.37, maxOpacity: 0.58 };
+const SHADE = { color: [30, 48, 84], strength: 0.33, maxOpacity: 0.52 };
 /** Level ground lies in a little shade, which leaves room for sunlit slopes to be brighter. */
 const LEVEL_SHADE = 0.22;
 /** Darkens all steep ground, or slopes that the light only grazes would look level. */

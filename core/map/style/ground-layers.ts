@@ -53,6 +53,8 @@ export function groundLayers(palette: MapPalette): LayerSpecification[] {
     })),
     line("contour", contours(false), strokes.contour),
     line("contour-index", contours(true), strokes.indexContour),
+    // Tints the brown contours on ice towards blue.
+    fill("glacier-tint", features("land", ["glacier"]), { "fill-color": palette.glacier, "fill-opacity": 0.4 }),
     line("glacier-edge", features("land", ["glacier"]), { ...strokes.shore, opacity: 0.7 }),
     {
       id: "cliff",

@@ -40,7 +40,7 @@ export function minorNameLayers(palette: MapPalette): LayerSpecification[] {
       color: palette.contourText,
       size: { 12: 9, 16: 11 },
       minzoom: 12,
-      layout: { ...ALONG_LINE, "text-field": ["to-string", ["get", "ele"]], "symbol-spacing": 220, "text-padding": 14 },
+      layout: { ...ALONG_LINE, "text-field": ["to-string", ["get", "ele"]], "symbol-spacing": 260, "text-padding": 26 },
     }),
     label("waterway-name", features("waterway", ["river", "stream"]), palette, {
       font: "italic",

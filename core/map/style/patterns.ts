@@ -32,7 +32,7 @@ export function mapPatterns({ stone, waterLine }: MapPalette): Record<MapPattern
     );
   return {
     scree: faint(stones(1, 40, 1.4) + stones(40, 200, 0.9)),
-    rock: faint(strokePath(scatter(1, 150, crack), stone, 0.55)),
+    rock: faint(strokePath(scatter(1, 150, crack), stone, 0.7)),
     wetland: faint(
       strokePath(
         scatter(1, 40, () => "m-2.5 0h5"),

@@ -15,8 +15,8 @@ const GRADE_LOOKS = {
   ungraded: { color: "ungraded", dash: [4, 2.2] },
 } satisfies Record<Grade | "ungraded", { color: keyof MapPalette; dash: number[] | undefined }>;
 
-const MARKED_WIDTH: ZoomStops = { 9: 0.5, 10: 0.7, 11: 1.1, 13: 1.8, 15: 2.4, 18: 3.6 };
-const UNMARKED_WIDTH: ZoomStops = { 11: 0.6, 13: 1, 15: 1.4, 18: 2.2 };
+const MARKED_WIDTH: ZoomStops = { 9: 0.5, 10: 0.7, 11: 1.1, 13: 2, 15: 2.6, 18: 3.8 };
+const UNMARKED_WIDTH: ZoomStops = { 11: 0.6, 13: 1.15, 15: 1.5, 18: 2.2 };
 
 export function trailStroke(palette: MapPalette, grade: Grade | null, isMarked: boolean): Stroke {
   const { color, dash } = GRADE_LOOKS[grade ?? "ungraded"];
