@@ -7,6 +7,7 @@ export const MAX_WAYPOINTS = 100;
 /** Summed as the crow flies from waypoint to waypoint. */
 export const MAX_ROUTE_KM = 2000;
 export const MAX_BREAKS_MIN = 720;
+export const MAX_RIDE_MIN = 120;
 export const FLAT_SPEED_KMH = { min: 1, max: 12, default: 4.5 } as const;
 export const CLIMB_RATE_MH = { min: 150, max: 1500, default: 350 } as const;
 export const RUN_FACTOR = { min: 0.2, max: 1, default: 0.6 } as const;
@@ -44,12 +45,28 @@ export const wayTypeSchema = z.enum([
   "path",
   "steps",
   "ferrata",
+  "lift",
   "unknown",
 ]);
 export type WayType = z.infer<typeof wayTypeSchema>;
 
+export const liftIdSchema = textSchema(64);
+export const liftKindSchema = z.enum(["cableCar", "gondola", "chair"]);
+export type LiftKind = z.infer<typeof liftKindSchema>;
+export const stationSchema = z.enum(["bottom", "top"]);
+export type Station = z.infer<typeof stationSchema>;
+
+/** Nights and lifts are marks on waypoints, so they stay in place whatever else is added, removed or reversed. */
+export const routeWaypointSchema = pointSchema.extend({
+  /** A day ends here, at this hut. `isAdded` tells a waypoint that is there only for the night. */
+  night: z.object({ placeId: textSchema(255), name: textSchema(255), isAdded: z.boolean().optional() }).optional(),
+  /** The leg between the two stations of one lift is ridden. */
+  lift: z.object({ id: liftIdSchema, station: stationSchema }).optional(),
+});
+export type RouteWaypoint = z.infer<typeof routeWaypointSchema>;
+
 const waypointsSchema = z
-  .array(pointSchema)
+  .array(routeWaypointSchema)
   .min(2, "A route needs at least 2 waypoints")
   .max(MAX_WAYPOINTS, `A route takes at most ${MAX_WAYPOINTS} waypoints`);
 
@@ -92,6 +109,14 @@ export const warningKindSchema = z.enum([
 ]);
 export type WarningKind = z.infer<typeof warningKindSchema>;
 
+export const rideSchema = z.object({
+  liftId: liftIdSchema,
+  kind: liftKindSchema,
+  from: stationSchema,
+  durationMin: z.number().min(0).max(MAX_RIDE_MIN),
+});
+export type Ride = z.infer<typeof rideSchema>;
+
 /** Stretches follow one another without a gap, and each waypoint starts a new one. */
 export const stretchSchema = spanSchema.extend({
   grade: gradeSchema.nullable(),
@@ -102,8 +127,24 @@ export const stretchSchema = spanSchema.extend({
   /** The way's or signed route's name or number. */
   name: textSchema(255).nullable(),
   warnings: z.array(warningKindSchema),
+  /** Set on a lift. Its `lengthM` is 0, so that no sum of lengths counts it. */
+  ride: rideSchema.optional(),
 });
 export type Stretch = z.infer<typeof stretchSchema>;
+
+/** One day of a tour, from 0. It is saved within its route. */
+export const stageSchema = z.object({
+  dayIndex: indexSchema,
+  fromIdx: indexSchema,
+  toIdx: indexSchema,
+  /** Null on the last day, which ends where the tour does. */
+  hutPlaceId: textSchema(255).nullable(),
+  hutName: textSchema(255).nullable(),
+  distanceM: z.number().min(0),
+  ascentM: z.number().min(0),
+  descentM: z.number().min(0),
+});
+export type Stage = z.infer<typeof stageSchema>;
 
 export const routeWarningSchema = spanSchema.extend({ kind: warningKindSchema });
 export type RouteWarning = z.infer<typeof routeWarningSchema>;
@@ -142,12 +183,15 @@ export const routePlanSchema = z.object({
   distanceM: z.number().min(0),
   ascentM: z.number().min(0),
   descentM: z.number().min(0),
-  /** Without breaks. */
+  /** Without breaks. Like distance, ascent, descent and grade, it leaves out lift rides. */
   durationMin: z.number().min(0),
   /** The hardest known grade: with any `ungradedM`, the route is "at least" this. */
   maxGrade: gradeSchema.nullable(),
   ungradedM: z.number().min(0),
-  liftLegIds: z.array(textSchema(64)),
+  /** The lift of each ride, in order. */
+  liftLegIds: z.array(liftIdSchema),
+  /** Empty for a tour of one day. */
+  stages: z.array(stageSchema),
   stretches: z.array(stretchSchema),
   warnings: z.array(routeWarningSchema),
   gaps: z.array(waypointGapSchema),
@@ -175,6 +219,10 @@ export const noRouteCauseSchema = z.enum([
   "outsideRegion",
   "noTerrain",
   "tooLong",
+  /** No lift with that id runs between the two waypoints. */
+  "noLift",
+  "liftOneway",
+  "liftBikeBan",
 ]);
 export type NoRouteCause = z.infer<typeof noRouteCauseSchema>;
 

@@ -22,11 +22,12 @@ export function stretchMinutes(
   return ridingMinutes(extent, surface, profile, pace.bikeLevel);
 }
 
-/** Without breaks. */
+/** Without breaks and lift rides. */
 export function routeMinutes(route: MeasuredRoute, pace: Pace): number {
   const { profile, geometry, stretches } = route;
   if (isOnFoot(profile)) return minutesOnFoot(route, profile, pace);
   return stretches.reduce((minutes, stretch) => {
+    if (stretch.ride) return minutes;
     const { ascentM, descentM } = climbAlong(geometry, stretch.fromIdx, stretch.toIdx);
     return minutes + stretchMinutes({ distanceM: stretch.lengthM, ascentM, descentM }, stretch, profile, pace);
   }, 0);

@@ -2,6 +2,7 @@ import { routeOptionsSchema, type Pace } from "../contract/planning";
 import { Refusal } from "../contract/refusal";
 import type { RouteContent, RouteOutline } from "../contract/saved-routes";
 import { distancesAlong, nearestOnLine } from "../geo/line";
+import { stagesOf } from "../stages/stages";
 import { unknownStretches } from "./unknown-ways";
 import { contentOf } from "./views";
 
@@ -19,6 +20,7 @@ export function completeContent(given: RouteOutline & Partial<RouteContent>, pac
     warnings: [],
     gaps: [],
     shortcuts: [],
+    stages: [],
     ...given,
     waypointIdx,
     stretches: given.stretches ?? unknownStretches(waypointIdx, distancesAlong(given.geometry)),
@@ -26,7 +28,7 @@ export function completeContent(given: RouteOutline & Partial<RouteContent>, pac
   for (const field of ["stretches", "warnings"] as const) {
     if (!content[field].every(({ fromIdx, toIdx }) => fromIdx <= toIdx && inGeometry(toIdx))) throw misfit(field);
   }
-  return content;
+  return { ...content, stages: stagesOf(content) };
 }
 
 function misfit(field: keyof RouteContent): Refusal {

@@ -19,5 +19,6 @@ export function planAlong(geometry: Point3[], settings: PlanSettings): RoutePlan
   );
   const waypointIdx = [...new Set([0, ...between, lastIdx])];
   const stretches = unknownStretches(waypointIdx, distances);
-  return summarise(settings, { waypointIdx, geometry, stretches, gaps: [], shortcuts: [] });
+  const waypoints = waypointIdx.map((index) => geometry[index]!);
+  return summarise(settings, { waypoints, waypointIdx, geometry, stretches, gaps: [], shortcuts: [] });
 }

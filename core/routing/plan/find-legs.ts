@@ -1,6 +1,6 @@
-import { MAX_ROUTE_KM, type NoRoute, type Shortcut } from "../../contract/planning";
+import { MAX_ROUTE_KM, type NoRoute, type RouteWaypoint, type Shortcut } from "../../contract/planning";
 import { distancesAlong } from "../../geo/line";
-import type { Point } from "../../geo/point";
+import { isRideBetween } from "../../lifts/rides";
 import { isOnFoot } from "../../pace/pace";
 import type { Graph } from "../graph/graph";
 import { pathLengthCm, travelledArcs, type Path, type Position } from "../graph/position";
@@ -15,12 +15,13 @@ const DETOUR_RATIO = 1.5;
 
 export interface Query {
   graph: Graph;
-  waypoints: readonly Point[];
+  waypoints: readonly RouteWaypoint[];
   traveller: Traveller;
   allowance?: Allowance;
 }
 
 export interface Leg {
+  /** That of a lift ride has no arcs. */
   path: Path;
   /** The best path with no limits, where the traveller's limits rule it out. */
   beyondLimits?: Path;
@@ -44,7 +45,9 @@ export function findLegs(query: Query): FoundLegs | Failure {
     return { cause: "tooLong", waypointIdx: null, legIdx: null };
   const legs: Leg[] = [];
   for (let legIdx = 0; legIdx < snaps.length - 1; legIdx++) {
-    const leg = findLeg(query, snaps[legIdx]!.position, snaps[legIdx + 1]!.position);
+    const [from, to] = [snaps[legIdx]!.position, snaps[legIdx + 1]!.position];
+    const isRide = isRideBetween(query.waypoints[legIdx]!, query.waypoints[legIdx + 1]!);
+    const leg = isRide ? { path: { from, to, arcs: [], cost: 0 } } : findLeg(query, from, to);
     if (!leg) return { cause: "disconnected", waypointIdx: null, legIdx };
     legs.push(leg);
   }

@@ -43,6 +43,12 @@ function reasonFor({ cause, waypointIdx, legIdx, fix }: Facts, gradeLimit: Grade
       return `No terrain has been imported around waypoint ${number}, so its heights are unknown.`;
     case "disconnected":
       return `No open way connects ${leg}.`;
+    case "noLift":
+      return `The map has no such lift between ${leg}.`;
+    case "liftOneway":
+      return `The lift between ${leg} carries nobody in that direction.`;
+    case "liftBikeBan":
+      return `The lift between ${leg} carries no bikes.`;
     default:
       return `The way ${legIdx === null ? `at waypoint ${number}` : `between ${leg}`} ${OBSTACLES[cause]}.`;
   }

@@ -5,6 +5,7 @@ import type { Graph } from "../graph/graph";
 import type { Allowance } from "../search/allowance";
 import { diagnose } from "./diagnose";
 import { findLegs, findShortcut } from "./find-legs";
+import { findLiftLegs, type FindLift } from "./lift-legs";
 import { noRoute } from "./no-route";
 import { STATED_GAP_M } from "./snap";
 import { summarise } from "./summarise";
@@ -15,6 +16,7 @@ export interface PlanContext {
   now: Date;
   /** The name of the place that a waypoint was set on. */
   placeNameAt?(point: Point): string | null;
+  findLift?: FindLift;
   allowance?: Allowance;
 }
 
@@ -22,11 +24,13 @@ export interface PlanContext {
 export function planOnGraph(
   graph: Graph,
   request: Wishes & Pick<PlanRequest, "waypoints">,
-  { now, placeNameAt, allowance }: PlanContext,
+  { now, placeNameAt, findLift, allowance }: PlanContext,
 ): RoutePlan {
   const { profile, waypoints, startAt, breaksMin = 0, bikeLevel } = request;
   const traveller = travellerOf(request, now);
   const { gradeLimit, allowFerrata, allowGlacier } = traveller;
+  const liftLegs = findLiftLegs(waypoints, profile, findLift);
+  if ("cause" in liftLegs) throw noRoute({ ...liftLegs, fix: null }, gradeLimit);
   const query = { graph, waypoints, traveller, allowance };
   const found = findLegs(query);
   if ("cause" in found) throw noRoute(diagnose(query, found), gradeLimit);
@@ -41,5 +45,8 @@ export function planOnGraph(
   });
   const paths = found.legs.map(({ path }) => path);
   const options = { gradeLimit, allowFerrata, allowGlacier, startAt, breaksMin, bikeLevel };
-  return summarise({ profile, options, pace: paceOf(request) }, { ...tracePaths(query, paths), gaps, shortcuts });
+  return summarise(
+    { profile, options, pace: paceOf(request) },
+    { ...tracePaths(query, paths, liftLegs), waypoints, gaps, shortcuts },
+  );
 }

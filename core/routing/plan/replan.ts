@@ -2,7 +2,7 @@ import type { InputOf } from "../../contract/endpoint";
 import { MAX_WAYPOINTS, type planRoute, type RoutePlan } from "../../contract/planning";
 import { Refusal } from "../../contract/refusal";
 import type { Point } from "../../geo/point";
-import { isSamePoint, joinLegs, sliceLegs } from "./splice";
+import { bareWaypoint, joinLegs, sliceLegs } from "./splice";
 import { summarise } from "./summarise";
 
 type Request = InputOf<typeof planRoute>;
@@ -45,13 +45,17 @@ export async function replan(
 function keptLegs(earlier: readonly Point[], next: readonly Point[]): { before: number; after: number } {
   const sharedLegs = (pointAt: (points: readonly Point[], count: number) => Point, most: number): number => {
     let count = 0;
-    while (count <= most && isSamePoint(pointAt(earlier, count), pointAt(next, count))) count++;
+    while (count <= most && isSameWaypoint(pointAt(earlier, count), pointAt(next, count))) count++;
     return Math.max(0, count - 1);
   };
   const most = Math.min(earlier.length - 1, next.length - 2);
   const before = sharedLegs((points, count) => points[count]!, most);
   const after = sharedLegs((points, count) => points[points.length - 1 - count]!, most - before);
   return { before, after };
+}
+
+function isSameWaypoint(a: Point, b: Point): boolean {
+  return JSON.stringify(bareWaypoint(a)) === JSON.stringify(bareWaypoint(b));
 }
 
 function hasSameSettings(a: Request, b: Request): boolean {

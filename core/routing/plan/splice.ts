@@ -1,3 +1,4 @@
+import type { RouteWaypoint } from "../../contract/planning";
 import type { Point } from "../../geo/point";
 import type { PlanLegs } from "./summarise";
 
@@ -5,11 +6,18 @@ export function isSamePoint(a: Point, b: Point): boolean {
   return a.lat === b.lat && a.lon === b.lon;
 }
 
+/** The waypoint with nothing but its place and its marks, moved to `point` if one is given. */
+export function bareWaypoint(waypoint: RouteWaypoint, { lat, lon }: Point = waypoint): RouteWaypoint {
+  const { night, lift } = waypoint;
+  return { lat, lon, ...(night && { night }), ...(lift && { lift }) };
+}
+
 /** The legs between two of a plan's waypoints, numbered from zero. */
 export function sliceLegs(plan: PlanLegs, fromWaypoint: number, toWaypoint: number): PlanLegs {
   const fromIdx = plan.waypointIdx[fromWaypoint]!;
   const toIdx = plan.waypointIdx[toWaypoint]!;
   const legs = {
+    waypoints: plan.waypoints.slice(fromWaypoint, toWaypoint + 1),
     waypointIdx: plan.waypointIdx.slice(fromWaypoint, toWaypoint + 1),
     geometry: plan.geometry.slice(fromIdx, toIdx + 1),
     stretches: plan.stretches.filter((stretch) => stretch.fromIdx >= fromIdx && stretch.toIdx <= toIdx),
@@ -28,6 +36,7 @@ export function joinLegs(parts: readonly PlanLegs[]): PlanLegs | null {
     if (!isSamePoint(joined.geometry[lastIdx]!, part.geometry[0]!)) return null;
     const next = renumber(part, lastWaypoint, lastIdx);
     joined = {
+      waypoints: joined.waypoints.concat(next.waypoints.slice(1)),
       waypointIdx: joined.waypointIdx.concat(next.waypointIdx.slice(1)),
       geometry: joined.geometry.concat(next.geometry.slice(1)),
       stretches: joined.stretches.concat(next.stretches),
@@ -40,6 +49,7 @@ export function joinLegs(parts: readonly PlanLegs[]): PlanLegs | null {
 
 function renumber(legs: PlanLegs, byWaypoints: number, byPoints: number): PlanLegs {
   return {
+    waypoints: legs.waypoints,
     waypointIdx: legs.waypointIdx.map((index) => index + byPoints),
     geometry: legs.geometry,
     stretches: legs.stretches.map((stretch) => ({

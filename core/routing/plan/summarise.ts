@@ -1,22 +1,24 @@
 import type { RoutePlan, RouteWarning, Stretch, WarningKind } from "../../contract/planning";
-import { climbAlong } from "../../pace/climb";
+import { ridesIn } from "../../lifts/rides";
 import { routeMinutes } from "../../pace/route-time";
+import { stagesOf } from "../../stages/stages";
 import { gradeOfRank, gradeRank } from "../grade";
+import { extentOfLegs, lengthOf } from "./extent";
+import { bareWaypoint } from "./splice";
 
 export type PlanSettings = Pick<RoutePlan, "profile" | "options" | "pace">;
 
 /** What the legs of a plan hold, each on its own. All else is summed from it. */
-export type PlanLegs = Pick<RoutePlan, "waypointIdx" | "geometry" | "stretches" | "gaps" | "shortcuts">;
+export type PlanLegs = Pick<RoutePlan, "waypoints" | "waypointIdx" | "geometry" | "stretches" | "gaps" | "shortcuts">;
 
 export function summarise({ profile, options, pace }: PlanSettings, legs: PlanLegs): RoutePlan {
   const { waypointIdx, geometry, stretches, gaps, shortcuts } = legs;
-  const distanceM = lengthOf(stretches);
-  const { ascentM, descentM } = climbAlong(geometry);
+  const { distanceM, ascentM, descentM } = extentOfLegs(legs);
   return {
     profile,
     options,
     pace,
-    waypoints: waypointIdx.map((index) => ({ lat: geometry[index]!.lat, lon: geometry[index]!.lon })),
+    waypoints: legs.waypoints.map((waypoint, at) => bareWaypoint(waypoint, geometry[waypointIdx[at]!])),
     waypointIdx,
     distanceM,
     ascentM,
@@ -24,18 +26,14 @@ export function summarise({ profile, options, pace }: PlanSettings, legs: PlanLe
     durationMin: routeMinutes({ profile, geometry, stretches, distanceM, ascentM, descentM }, pace),
     maxGrade: gradeOfRank(stretches.reduce((rank, { grade }) => Math.max(rank, gradeRank(grade)), 0)),
     ungradedM: lengthOf(stretches.filter(({ grade }) => grade === null)),
-    liftLegIds: [],
+    liftLegIds: ridesIn(stretches).map(({ ride }) => ride.liftId),
+    stages: stagesOf(legs),
     warnings: warningsOf(stretches),
     gaps,
     shortcuts,
     stretches,
     geometry,
   };
-}
-
-/** Summed in centimetres, so that parts add up exactly. */
-function lengthOf(spans: readonly { lengthM: number }[]): number {
-  return spans.reduce((lengthCm, { lengthM }) => lengthCm + Math.round(lengthM * 100), 0) / 100;
 }
 
 /** One warning for each unbroken run of stretches that carry it. */

@@ -5,12 +5,14 @@ import { COST_TABLES } from "../profiles/profiles";
 import { spend } from "../search/allowance";
 import { describerFor, type Description } from "./describe";
 import type { Query } from "./find-legs";
+import { traceRide, type LiftLeg } from "./lift-legs";
 import type { PlanLegs } from "./summarise";
 
 /** The points and stretches of paths that follow one another. */
 export function tracePaths(
   { graph, traveller, allowance }: Omit<Query, "waypoints">,
   paths: readonly Path[],
+  liftLegs?: ReadonlyMap<number, LiftLeg>,
 ): Pick<PlanLegs, "waypointIdx" | "geometry" | "stretches"> {
   const { edges, names } = graph.data;
   const describe = describerFor(graph, traveller);
@@ -20,6 +22,12 @@ export function tracePaths(
   const stretches: Stretch[] = [];
 
   for (const path of paths) {
+    const liftLeg = liftLegs?.get(waypointIdx.length - 1);
+    if (liftLeg) {
+      const { points, stretch } = traceRide(liftLeg, path, geometry.length - 1);
+      geometry.push(...points);
+      stretches.push(stretch);
+    }
     const { arcs, from, to } = path;
     let open: { stretch: Stretch; description: Description; name: number; lengthCm: number } | undefined;
     for (let step = 0; step < arcs.length; step++) {

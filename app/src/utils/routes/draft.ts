@@ -1,16 +1,17 @@
-import { pointSchema } from "@gratweg/core/contract/common";
 import {
   gradeSchema,
   profileSchema,
   routeOptionsSchema,
+  routeWaypointSchema,
   type PlanRequest,
   type RouteFix,
   type RoutePlan,
 } from "@gratweg/core/contract/planning";
 import type { Grade } from "@gratweg/core/routing/grade";
+import { bareWaypoint } from "@gratweg/core/routing/plan/splice";
 import { z } from "zod";
 
-const waypointSchema = pointSchema.extend({ name: z.string().optional() });
+const waypointSchema = routeWaypointSchema.extend({ name: z.string().optional() });
 export type Waypoint = z.infer<typeof waypointSchema>;
 
 export const draftSchema = z.object({
@@ -53,6 +54,6 @@ export function withFix(draft: Draft, { profile = draft.profile, ...options }: R
 /** Holds only what decides the path. Pace, level and breaks are applied on the device, at once and offline too. */
 export function requestOf({ profile, waypoints, options }: Draft, usualLimit: Grade): PlanRequest {
   const { bikeLevel, gradeLimit = usualLimit, ...pathOptions } = options;
-  const points = waypoints.map(({ lat, lon }) => ({ lat, lon }));
+  const points = waypoints.map((waypoint) => bareWaypoint(waypoint));
   return { ...pathOptions, profile, gradeLimit, breaksMin: 0, waypoints: points };
 }

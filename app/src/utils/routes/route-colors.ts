@@ -31,5 +31,6 @@ export const WAY_COLORS: Record<WayType, string> = {
   path: SURFACE_COLORS.ground,
   steps: SURFACE_COLORS.rock,
   ferrata: "#8A56B0",
+  lift: "transparent",
   unknown: SURFACE_COLORS.unknown,
 };
