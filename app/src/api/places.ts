@@ -1,17 +1,32 @@
 import type { ApiClient } from "@gratweg/core/contract/client";
+import type { InputOf } from "@gratweg/core/contract/endpoint";
 import { findPlacesAlong } from "@gratweg/core/contract/places";
 import type { RoutePlan } from "@gratweg/core/contract/planning";
+import type { QueryKey } from "@tanstack/react-query";
+import { startOfDay } from "date-fns/startOfDay";
 import { queryKeys } from "@/constants/query-keys";
+import { IN_THE_ALPS } from "@/utils/format/times";
 import { apiQuery } from "./api-query";
 
 export function placesAlongQuery(api: ApiClient, plan: RoutePlan): ReturnType<typeof apiQuery<typeof findPlacesAlong>> {
-  const { profile, pace, geometry, waypoints, distanceM } = plan;
-  const { gradeLimit, allowFerrata, allowGlacier, startAt } = plan.options;
-  const tour = { profile, gradeLimit, allowFerrata, allowGlacier, startAt };
-  return {
-    ...apiQuery(api, findPlacesAlong, { ...tour, ...pace, geometry }, { keep: true }),
-    // The key is hashed at each render, so a few figures stand for the line. Pace only times the short detours, and
-    // stays out so that a changed pace still finds the stored answer offline.
-    queryKey: [...queryKeys.endpoint(findPlacesAlong), tour, waypoints, Math.round(distanceM)],
-  };
+  return { ...apiQuery(api, findPlacesAlong, placesAlongInput(plan), { keep: true }), queryKey: placesAlongKey(plan) };
+}
+
+export function placesAlongInput({ profile, pace, options, geometry }: RoutePlan): InputOf<typeof findPlacesAlong> {
+  return { ...options, ...pace, profile, geometry };
+}
+
+/**
+ * A key is hashed at each render, so a few figures stand for the line. Pace and the hour of the start stay out of it:
+ * they change little in the answer, and it must still be found when they are changed offline.
+ */
+export function placesAlongKey({ profile, options, waypoints, distanceM }: RoutePlan): QueryKey {
+  const { gradeLimit, allowFerrata, allowGlacier, startAt } = options;
+  const day = startAt ? startOfDay(startAt, IN_THE_ALPS).getTime() : null;
+  const line = [...waypoints.flatMap(({ lat, lon }) => [lat.toFixed(5), lon.toFixed(5)]), Math.round(distanceM)].join();
+  return [...queryKeys.endpoint(findPlacesAlong), line, day, { profile, gradeLimit, allowFerrata, allowGlacier }];
+}
+
+export function startingNow(plan: RoutePlan): RoutePlan {
+  return { ...plan, options: { ...plan.options, startAt: undefined } };
 }

@@ -1,6 +1,7 @@
 import { farewellsAtom, sendFarewells } from "./account/farewells";
 import { followSettings } from "./account/settings-sync";
 import { workOnChange } from "./background-work";
+import { keepHutStatus } from "./keep-hut-status";
 import { isOnlineAtom } from "./offline/connection-atom";
 import { storeOfflineMaps } from "./offline/offline-maps-atom";
 import { sendOutbox } from "./offline/send-outbox";
@@ -16,4 +17,5 @@ export const BACKGROUND_TASKS: ((store: Store) => () => void)[] = [
   (store) => workOnChange(store, [farewellsAtom, isOnlineAtom], () => sendFarewells(store)),
   storeOfflineMaps,
   keepRoutes,
+  keepHutStatus,
 ];

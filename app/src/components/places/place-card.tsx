@@ -21,6 +21,7 @@ import { IconPlate } from "./icon-plate";
 import { OpeningNow } from "./opening-now";
 import { PlaceIcon } from "./place-icon";
 import { RouteHereButton } from "./route-here-button";
+import { StatusLine } from "./status-line";
 
 /** The Map tab's card for the place that was tapped or found. */
 export function PlaceCard(): ReactElement | null {
@@ -54,6 +55,7 @@ export function PlaceCard(): ReactElement | null {
         action={<IconButton icon="close" label={t("common:close")} onPress={() => select(null)} />}
       />
       <View style={styles.body}>
+        {place?.untested && <StatusLine verdict="unknown" label={t("untested")} note={t("description.untested")} />}
         {place?.opening && <OpeningNow opening={place.opening} />}
         {place?.opening && <OfflineLabel query={query} />}
         {isPlanning ? (

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 import { Text } from "@/components/display/text";
 import { Card } from "@/components/layout/card";
 import type { PlanProps } from "@/components/routes/planner/plan-props";
@@ -7,17 +8,14 @@ import { SheetSection } from "@/components/routes/planner/sheet-section";
 import { OfflineLabel } from "@/components/status/offline-label";
 import { QueryState } from "@/components/status/query-state";
 import { SkeletonRows } from "@/components/status/skeleton-rows";
+import { SPACE } from "@/constants/layout";
 import { useHutVisits } from "@/hooks/places/useHutVisits";
 import { usePlacesAlong } from "@/hooks/places/usePlacesAlong";
 import { HutRow } from "../hut-row";
 
 const STATES = ["open", "unknown", "closed"] as const;
 
-interface Props extends PlanProps {
-  startsOpen?: boolean;
-}
-
-export function HutsSection({ plan, timeline, startsOpen }: Props): ReactElement {
+export function HutsSection({ plan, timeline }: PlanProps): ReactElement {
   const { t } = useTranslation("places");
   const query = usePlacesAlong(plan);
   const visits = useHutVisits(query.data, timeline);
@@ -34,26 +32,32 @@ export function HutsSection({ plan, timeline, startsOpen }: Props): ReactElement
   });
 
   return (
-    <SheetSection
-      icon="home-outline"
-      title={t("along.huts")}
-      summary={query.data ? counts.join(" · ") || t("along.none") : query.error ? t("along.notKnown") : undefined}
-      startsOpen={startsOpen}
-    >
-      <OfflineLabel query={query} />
-      <QueryState query={query} compact skeleton={<SkeletonRows count={2} />}>
-        {() =>
-          visits.length === 0 ? (
-            <Text muted>{t("radar.emptyAlong")}</Text>
-          ) : (
-            <Card rows>
-              {visits.map(({ place, way, reach }, index) => (
-                <HutRow key={index} place={place} way={way} reach={reach} />
-              ))}
-            </Card>
-          )
-        }
-      </QueryState>
-    </SheetSection>
+    <>
+      <SheetSection
+        icon="home-outline"
+        title={t("along.huts")}
+        summary={query.data ? counts.join(" · ") || t("along.none") : query.error ? t("along.notKnown") : undefined}
+      >
+        <QueryState query={query} compact skeleton={<SkeletonRows count={2} />}>
+          {() =>
+            visits.length === 0 ? (
+              <Text muted>{t("radar.emptyAlong")}</Text>
+            ) : (
+              <Card rows>
+                {visits.map(({ place, way, reach }, index) => (
+                  <HutRow key={index} place={place} way={way} reach={reach} />
+                ))}
+              </Card>
+            )
+          }
+        </QueryState>
+      </SheetSection>
+      <View style={styles.offline}>
+        <OfflineLabel query={query} />
+      </View>
+    </>
   );
 }
+
+// Shifted, not padded, so that it takes no room while there is no label.
+const styles = StyleSheet.create({ offline: { paddingHorizontal: SPACE.lg, top: -SPACE.sm } });

@@ -25,6 +25,7 @@ export function PlaceOverview({ place }: PlaceProps): ReactElement {
   const format = useFormat();
   const words = usePlaceWords();
   const { ele, beds, locality } = place;
+  const saysMore = place.descriptionSource === "map" || isDestination(place.type) || place.untested;
 
   return (
     <Card rows>
@@ -56,7 +57,7 @@ export function PlaceOverview({ place }: PlaceProps): ReactElement {
           {beds !== null && <Figure label={t("detail.beds")} value={format.number(beds)} />}
           {place.untested && <Figure label={t("along.water")} value={<Badge label={t("untested")} tone="caution" />} />}
         </Row>
-        <Text>{words.description(place)}</Text>
+        {saysMore && <Text>{words.description(place)}</Text>}
       </View>
     </Card>
   );

@@ -11,9 +11,11 @@ import { SwitchRow } from "@/components/form/switch-row";
 import { Row } from "@/components/layout/row";
 import { FloatingCard } from "@/components/map/floating-card";
 import { MAP_LAYERS } from "@/components/map/wiring/map-layers";
-import { SPACE } from "@/constants/layout";
+import { SPACE, TOUCH_TARGET } from "@/constants/layout";
 
-/** It opens over a corner and dims nothing, so that each switch shows its effect at once. */
+const PAST_CONTROLS = TOUCH_TARGET + 2 * SPACE.sm;
+
+/** It opens beside its button and dims nothing, so that each switch shows its effect at once. */
 export function LayerMenu(): ReactElement {
   const { t } = useTranslation(["places", "common"]);
   const { top, right, bottom } = useSafeAreaInsets();
@@ -21,7 +23,11 @@ export function LayerMenu(): ReactElement {
   const [isOpen, setOpen] = useState(false);
   const close = (): void => setOpen(false);
   const count = MAP_LAYERS.filter(({ id }) => shown.includes(id)).length;
-  const margins = { marginTop: top + SPACE.sm, marginRight: right + SPACE.sm, marginBottom: bottom + SPACE.sm };
+  const margins = {
+    marginTop: top + PAST_CONTROLS,
+    marginRight: right + PAST_CONTROLS,
+    marginBottom: bottom + SPACE.sm,
+  };
 
   return (
     <>
@@ -61,7 +67,7 @@ export function LayerMenu(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  menu: { flexShrink: 1, alignSelf: "flex-end", width: 264 },
+  menu: { flexShrink: 1, alignSelf: "flex-end", width: 248 },
   head: { paddingLeft: SPACE.lg },
   switches: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.sm },
 });
