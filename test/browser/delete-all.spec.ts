@@ -1,0 +1,50 @@
+import { madeRoute } from "../support/made-routes";
+import { signIn } from "../support/sign-in";
+import { expectAccessible } from "./support/accessibility";
+import { completeSignIn, openSignedIn } from "./support/account";
+import { expect, test } from "./support/fixtures";
+
+/** One entry for each list of a user's own things that the Profile tab leads to. */
+const LISTS = [
+  {
+    row: "Saved routes",
+    create: (http) => http.put("/routes").send(madeRoute({ name: "Evening round" })),
+    shows: "Evening round",
+    empty: "No saved routes yet",
+  },
+];
+
+async function expectLists(page, text: "shows" | "empty") {
+  for (const list of LISTS) {
+    await page.getByRole("button", { name: list.row }).click();
+    await expect(page.getByText(list[text]).first()).toBeVisible();
+    await page.getByRole("button", { name: "Back" }).click();
+  }
+}
+
+test("acceptance 12: after deleting all data, every list is empty after a restart", async ({ app, page, server }) => {
+  const { http, user } = await signIn(server);
+  for (const { create } of LISTS) await create(http).expect(200);
+  await openSignedIn({ app, page, server }, user.email);
+  await expectLists(page, "shows");
+
+  await app.setOffline(true);
+  await page.getByRole("button", { name: "Delete all data" }).click();
+  const confirm = page.getByRole("button", { name: "Delete everything" });
+  await page.getByLabel("Type DELETE to confirm").fill("DELET");
+  await expect(confirm).toBeDisabled();
+  await page.getByLabel("Type DELETE to confirm").fill("DELETE");
+  await expectAccessible(page);
+  await confirm.click();
+  await expect(page.getByText("This device is cleared")).toBeVisible();
+  await expect(page.getByText(user.email)).toBeHidden();
+
+  await app.setOffline(false);
+  await expect(page.getByText("This device is cleared")).toBeHidden();
+  await http.get("/me").expect(401);
+
+  await app.restart();
+  await page.getByRole("button", { name: "Sign in" }).click();
+  await completeSignIn(page, server, user.email);
+  await expectLists(page, "empty");
+});
