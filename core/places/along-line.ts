@@ -7,6 +7,7 @@ import { lerp } from "../math/interpolate";
 import type { PlaceIndex } from "./place-index";
 
 export const WATER_WITHIN_M = 100;
+const SEGMENTS_PER_LOOK_UP = 16;
 
 export interface Passing {
   /** In the place index. */
@@ -33,10 +34,15 @@ export function placesAlongLine(
   withinM: number,
 ): Passing[] {
   const passesByPlace = new Map<number, Pass[]>();
+  let candidates: number[] = [];
   for (let segment = 0; segment < line.length - 1; segment++) {
+    if (segment % SEGMENTS_PER_LOOK_UP === 0) {
+      const ahead = line.slice(segment, segment + SEGMENTS_PER_LOOK_UP + 1);
+      candidates = places.indexesWithin(growBounds(boundsOf(ahead), withinM), [type]);
+    }
     const from = line[segment]!;
     const to = line[segment + 1]!;
-    for (const index of places.indexesWithin(growBounds(boundsOf([from, to]), withinM), [type])) {
+    for (const index of candidates) {
       const point = places.pointAt(index);
       const { fraction, offLineM } = nearestOnLine(line, point, segment, segment + 1);
       if (offLineM > withinM) continue;

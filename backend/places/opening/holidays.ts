@@ -45,6 +45,8 @@ const PUBLIC_HOLIDAY = /\bPH\b(?!\s*[+-]\s*\d+\s*day)/g;
 const SCHOOL_HOLIDAY = /\bSH\b/g;
 const EVERY_DAY = "Mo-Su";
 
+const furtherDaysByCountry = new Map<string, Schedule>();
+
 /** Hours with the holidays of the place's own country. Where a day may or may not be one, and it matters: unknown. */
 export function parseLocalHours(text: string, site: Site): Schedule {
   // School holidays differ by district and year. All that is sure is that public holidays are among them.
@@ -62,8 +64,11 @@ function withPublicHolidays(text: string, site: Site): Schedule {
   const calendar = CALENDARS[country] ?? { country };
   const onHoliday = text.replace(PUBLIC_HOLIDAY, EVERY_DAY);
   if (onHoliday === text || !calendar.furtherDays) return parseHours(text, site, calendar);
+  if (!furtherDaysByCountry.has(country)) {
+    furtherDaysByCountry.set(country, parseHours(calendar.furtherDays, site, calendar));
+  }
   return combine(
-    [text, onHoliday, calendar.furtherDays].map((reading) => parseHours(reading, site, calendar)),
+    [parseHours(text, site, calendar), parseHours(onHoliday, site, calendar), furtherDaysByCountry.get(country)!],
     (ordinary, holiday, furtherDay) => {
       if (furtherDay.state === "closed") return ordinary;
       return calendar.areRegional ? whereTheyAgree(ordinary, holiday) : holiday;

@@ -18,8 +18,13 @@ export function always(status: OpeningStatus): Schedule {
 }
 
 export function combine(schedules: Schedule[], pick: (...statuses: OpeningStatus[]) => OpeningStatus): Schedule {
+  let last: { time: number; readings: Reading[] } = { time: Infinity, readings: [] };
   return (time) => {
-    const readings = schedules.map((schedule) => schedule(time));
+    // A season or a holiday outlasts many changes of the hours, and is not worked out again for each.
+    const readings = schedules.map((schedule, index) =>
+      time >= last.time && time < last.readings[index]!.until ? last.readings[index]! : schedule(time),
+    );
+    last = { time, readings };
     return {
       status: pick(...readings.map(({ status }) => status)),
       until: Math.min(...readings.map(({ until }) => until)),
