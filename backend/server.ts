@@ -17,6 +17,8 @@ import { Workers } from "./workers/workers";
 const SHUTDOWN_GRACE_MS = 10_000;
 // Longer than the idle time of common proxies, so that they close first and never reuse a dying connection.
 const KEEP_ALIVE_MS = 65_000;
+// Node's five minutes would cut off a large upload.
+const REQUEST_TIMEOUT_MS = 3_600_000;
 
 export interface RunningServer {
   port: number;
@@ -46,7 +48,10 @@ export async function startServer(
 
   const workers = new Workers(loader.packs);
   const context: ServerContext = { config, services, db, keys, log, workers, packs: loader.packs };
-  const http = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, createApp(context, webAppDirectory));
+  const http = createServer(
+    { keepAliveTimeout: KEEP_ALIVE_MS, requestTimeout: REQUEST_TIMEOUT_MS },
+    createApp(context, webAppDirectory),
+  );
 
   return {
     port: await listen(http, config),

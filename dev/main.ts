@@ -10,6 +10,7 @@ import { devSettings } from "./server/dev-settings";
 import { openDevStorage } from "./server/dev-storage";
 import { startExpo } from "./server/expo";
 import { networkAddress, requireFreePorts } from "./server/network";
+import { seedPhotoSpots } from "./server/sample-photo-spots";
 
 interface Options {
   region?: string;
@@ -36,6 +37,7 @@ async function develop({ region, fresh = false, lan = false, app }: Options): Pr
     settings: { ...settings, HOST: lan ? "0.0.0.0" : "127.0.0.1", PUBLIC_URL: apiUrl },
     webAppDirectory: app ? await writeAppForwarder(storage.DATA_DIR, appUrl) : undefined,
   });
+  await seedPhotoSpots(server.context);
   const expo = app ? startExpo({ port: EXPO_PORT, apiUrl, lan }) : undefined;
   stopOnSignal(async () => {
     await Promise.all([expo?.stop(), server.close()]);

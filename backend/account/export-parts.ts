@@ -1,5 +1,7 @@
+import { exportPhotoSpots } from "../discover/photo-spot-service";
+import { exportPhotos } from "../photos/export-photos";
 import { exportRoutes } from "../saved-routes/export-routes";
 import { exportAccount, type ExportPart } from "./data-export";
 
 /** Every domain that stores user data has a part here. */
-export const exportParts: ExportPart[] = [exportAccount, exportRoutes];
+export const exportParts: ExportPart[] = [exportAccount, exportRoutes, exportPhotos, exportPhotoSpots];

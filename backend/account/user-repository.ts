@@ -5,6 +5,7 @@ import { signInNeeded } from "@gratweg/core/contract/refusal";
 import type { ServerContext } from "../context";
 import type { Db } from "../db/database";
 import type { Keyring } from "../encryption/keyring";
+import { removeUserFiles } from "../encryption/sealed-file";
 import type { Sealed, Vault } from "../encryption/vault";
 
 const PROFILE_LABEL = "profile";
@@ -84,11 +85,12 @@ export function saveSettings({ db, keys }: ServerContext, id: string, changes: P
 }
 
 /** Every table of user data cascades from `users`. */
-export async function deleteAccount({ db, keys }: ServerContext, { id, settings }: Account): Promise<void> {
+export async function deleteAccount({ db, keys, config }: ServerContext, { id, settings }: Account): Promise<void> {
   const emailHash = hashEmail(keys, settings.email);
   await db.transaction().execute(async (transaction) => {
     await transaction.deleteFrom("users").where("id", "=", id).execute();
     await transaction.deleteFrom("signInCodes").where("emailHash", "=", emailHash).execute();
     await transaction.deleteFrom("allowances").where("subjectHash", "=", emailHash).execute();
   });
+  await removeUserFiles(config.DATA_DIR, id);
 }

@@ -1,6 +1,15 @@
 import type { AccountTables } from "../account/account-tables";
+import type { PhotoSpotTables } from "../discover/photo-spot-repository";
+import type { RaceTables } from "../discover/race-repository";
 import type { PackTables } from "../packs/pack-repository";
+import type { PhotoTables } from "../photos/photo-store";
 import type { PlaceTables } from "../places/place-repository";
 import type { RouteTables } from "../saved-routes/route-repository";
 
-export type Tables = PackTables & PlaceTables & AccountTables & RouteTables;
+export type Tables = PackTables &
+  PlaceTables &
+  AccountTables &
+  RouteTables &
+  PhotoTables &
+  PhotoSpotTables &
+  RaceTables;

@@ -2,6 +2,7 @@ import type { Readable } from "node:stream";
 import type { AnswerOf, Endpoint, ParsedInputOf } from "@gratweg/core/contract/endpoint";
 import type { Request, Response } from "express";
 import type { SignedInUser } from "../account/sessions";
+import type { Upload } from "./upload";
 
 interface UserByAccess {
   public: null;
@@ -12,6 +13,8 @@ interface UserByAccess {
 export interface Call<E extends Endpoint> {
   input: ParsedInputOf<E>;
   user: UserByAccess[E["access"]];
+  /** Given when the endpoint has `maxUploadBytes`. */
+  upload?: Upload;
   request: Request;
   /** For headers only: the body is what the handler returns. */
   response: Response;

@@ -7,6 +7,7 @@ import express, { type Express, type Request, type Response } from "express";
 import { resumeSession, type SignedInUser } from "../account/sessions";
 import type { ServerContext } from "../context";
 import { WrittenJson, type Handler } from "./handler";
+import { withUpload } from "./upload";
 
 const readJson = promisify(express.json({ limit: "10mb" }));
 const BEARER = /^Bearer +(\S+)$/i;
@@ -20,10 +21,13 @@ export function mountHandlers(app: Express, context: ServerContext, handlers: Ha
     app[method](endpoint.path, async (request, response) => {
       const user = await identify(context, endpoint, request);
       await readJson(request, response);
-      const fields = (hasBody(endpoint) ? request.body : request.query) as object;
-      const input = parseInput(endpoint, { ...fields, ...request.params });
       try {
-        await send(response, endpoint, await handler.respond({ input, user, request, response }));
+        const answer = await withUpload(context, endpoint, { user, request, response }, (upload) => {
+          const fields = (hasBody(endpoint) ? request.body : request.query) as object;
+          const input = parseInput(endpoint, { ...fields, ...request.params });
+          return handler.respond({ input, user, upload, request, response });
+        });
+        await send(response, endpoint, answer);
       } catch (error) {
         throw isOwnerGone(error) ? signInNeeded() : error;
       }

@@ -1,7 +1,11 @@
 import { accountRouter } from "../account/account-router";
 import type { ServerContext } from "../context";
+import { photoSpotsRouter } from "../discover/photo-spots-router";
+import { racesRouter } from "../discover/races-router";
+import { sightRouter } from "../discover/sight-router";
 import { googleRouter } from "../map/google/google-router";
 import { mapRouter } from "../map/map-router";
+import { photosRouter } from "../photos/photos-router";
 import { placesRouter } from "../places/places-router";
 import { routingRouter } from "../routing/routing-router";
 import { savedRoutesRouter } from "../saved-routes/saved-routes-router";
@@ -16,4 +20,8 @@ export const routers: ((context: ServerContext) => Handler[])[] = [
   mapRouter,
   googleRouter,
   savedRoutesRouter,
+  photosRouter,
+  photoSpotsRouter,
+  racesRouter,
+  sightRouter,
 ];

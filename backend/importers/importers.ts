@@ -2,7 +2,8 @@ import { hutListImporter } from "./hut-list/hut-list-importer";
 import type { Importer } from "./importer";
 import { osmConsumers } from "./osm/consumers";
 import { createOsmImporter } from "./osm/osm-importer";
+import { raceImporter } from "./races/race-importer";
 import { terrainImporter } from "./terrain/terrain-importer";
 
 /** In the order in which they run: each may read what those before it wrote. The first to recognise a file takes it. */
-export const importers: Importer[] = [terrainImporter, createOsmImporter(osmConsumers), hutListImporter];
+export const importers: Importer[] = [terrainImporter, createOsmImporter(osmConsumers), raceImporter, hutListImporter];

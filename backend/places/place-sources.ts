@@ -1,4 +1,5 @@
+import { photoSpotPlaces, sunSpotPlaces } from "../discover/spot-places";
 import { mappedPlaces } from "./mapped-places";
 import type { PlaceSource } from "./place-source";
 
-export const placeSources: PlaceSource[] = [mappedPlaces];
+export const placeSources: PlaceSource[] = [mappedPlaces, photoSpotPlaces, sunSpotPlaces];

@@ -1,3 +1,4 @@
+import { sightTasks } from "../discover/sight-tasks";
 import { contourTileTask } from "../map/tiles/contour-tile";
 import { reliefTileTask } from "../map/tiles/relief-tile";
 import { hutsNearTask, placesAlongTask } from "../places/radar-tasks";
@@ -12,4 +13,5 @@ export const tasks: Task<unknown, unknown>[] = [
   reliefTileTask,
   contourTileTask,
   heightsTask,
+  ...sightTasks,
 ];

@@ -1,4 +1,5 @@
 import { madeRoute } from "./made-routes";
+import { photoSpotRecords } from "./photo-spots";
 
 /**
  * Each kind of private record, made through the API by a signed-in user. The privacy tests fail until every user table
@@ -29,7 +30,9 @@ export const userRecords = {
       },
     };
   },
+
+  photoSpots: photoSpotRecords,
 };
 
 /** Calls that know the user, and whose ids name only what everyone may see, such as a place or a stop. */
-export const callsOnPublicData: string[] = [];
+export const callsOnPublicData: string[] = ["POST /photo-spots", "POST /photo-spots/:id/reports"];

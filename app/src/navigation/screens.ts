@@ -1,5 +1,9 @@
 import { SignInScreen } from "@/components/account/sign-in-screen";
+import { DiscoverScreen } from "@/components/discover/discover-screen";
+import { AddSpotScreen } from "@/components/discover/photo-spots/add-spot-screen";
+import { RaceScreen } from "@/components/discover/races/race-screen";
 import { MapScreen } from "@/components/map/home/map-screen";
+import { PanoramaScreen } from "@/components/panorama/panorama-screen";
 import { PlaceScreen } from "@/components/places/detail/place-screen";
 import { RadarScreen } from "@/components/places/radar/radar-screen";
 import { ProfileScreen } from "@/components/profile/profile-screen";
@@ -15,6 +19,7 @@ import { SHARED_ROUTE_PATH } from "@/utils/saved-routes/share-link";
 /** In the bar's order: Map, Feed, Discover, Weather, Profile. */
 export const TABS = {
   Map: tab(MapScreen, "", "map-outline", "map"),
+  Discover: tab(DiscoverScreen, "discover", "compass-outline", "compass"),
   Profile: tab(ProfileScreen, "profile", "account-outline", "account"),
 };
 
@@ -23,6 +28,9 @@ export const SCREENS = {
   SignIn: { screen: SignInScreen, linking: "sign-in" },
   Settings: { screen: SettingsScreen, linking: "settings" },
   About: { screen: AboutScreen, linking: "about" },
+  Panorama: { screen: PanoramaScreen, linking: "panorama" },
+  Race: { screen: RaceScreen, linking: "races/:id" },
+  AddPhotoSpot: { screen: AddSpotScreen, linking: "photo-spots/new" },
   Place: { screen: PlaceScreen, linking: "places/:id" },
   Radar: { screen: RadarScreen, linking: "radar" },
   SavedRoutes: { screen: SavedRoutesScreen, linking: "routes" },

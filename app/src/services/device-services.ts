@@ -4,6 +4,7 @@ import { deviceHaptics } from "./haptics";
 import { deviceLocation } from "./location";
 import { deviceNetwork } from "./network";
 import { createOfflineMap } from "./offline-map/offline-map";
+import { devicePhotos } from "./photos";
 import type { Services } from "./services";
 import { deviceSharing } from "./sharing";
 import { createDeviceStorage } from "./storage/device-storage";
@@ -19,6 +20,7 @@ export function createDeviceServices(serverUrl: string): Services {
     location: deviceLocation,
     network: deviceNetwork,
     offlineMap: createOfflineMap(serverUrl),
+    photos: devicePhotos,
     secrets,
     sharing: deviceSharing,
     storage: createDeviceStorage(secrets),

@@ -2,7 +2,7 @@ import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 
 const SHARED_FOLDER = "Shared";
-const PICKED_FOLDER = "DocumentPicker";
+const PICKED_FOLDERS = ["DocumentPicker", "ImagePicker", "ImageManipulator"];
 
 export interface OutgoingFile {
   /** Made by `fileNameFor` where it comes from a user's text. */
@@ -24,7 +24,7 @@ export async function shareFile({ name, type, content }: OutgoingFile): Promise<
 }
 
 export function clearCopies(): void {
-  for (const name of [SHARED_FOLDER, PICKED_FOLDER]) {
+  for (const name of [SHARED_FOLDER, ...PICKED_FOLDERS]) {
     const folder = new Directory(Paths.cache, name);
     if (folder.exists) folder.delete();
   }

@@ -3,6 +3,7 @@ import type { Clock } from "@gratweg/core/time/clock";
 import type { Files } from "./files";
 import type { Haptics } from "./haptics";
 import type { LocationService } from "./location";
+import type { Photos } from "./photos";
 import type { Sharing } from "./sharing";
 import type { Network } from "./network";
 import type { OfflineMap } from "./offline-map/offline-map";
@@ -18,6 +19,7 @@ export interface Services {
   location: LocationService;
   network: Network;
   offlineMap: OfflineMap;
+  photos: Photos;
   secrets: Secrets;
   sharing: Sharing;
   storage: Storage;

@@ -47,6 +47,7 @@ export function testServices(overrides = {}) {
     offlineMap: Object.fromEntries(
       ["start", "download", "removeAllBut", "clear"].map((name) => [name, jest.fn(async () => {})]),
     ),
+    photos: { pick: jest.fn(async () => []) },
     secrets: memoryStorage(),
     storage: memoryStorage(),
     ...overrides,

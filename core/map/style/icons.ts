@@ -20,13 +20,22 @@ export function fillShape(path: string, color: string): string {
   return `<path d="${path}" fill="${color}"/>`;
 }
 
-export type MapIcon = TileLayers["place"] | TileLayers["landmark"] | "water";
+export type MapIcon = TileLayers["place"] | TileLayers["landmark"] | "water" | "sunspot" | "photospot" | "race";
 
 const DISC = "M2 9a7 7 0 1 0 14 0A7 7 0 1 0 2 9Z";
 const PLATE =
   "M4 2.5h8a1.5 1.5 0 0 1 1.5 1.5v8a1.5 1.5 0 0 1-1.5 1.5h-8a1.5 1.5 0 0 1-1.5-1.5v-8a1.5 1.5 0 0 1 1.5-1.5Z";
 
-export function mapIcons({ halo, text, softText, hut, inn, waterText }: MapPalette): Record<MapIcon, MapImage> {
+export function mapIcons({
+  halo,
+  text,
+  softText,
+  hut,
+  inn,
+  waterText,
+  lift,
+  outline,
+}: MapPalette): Record<MapIcon, MapImage> {
   const solid = (path: string, color: string): string => strokePath(path, halo, 2.4) + fillShape(path, color);
   const drawn = (path: string, color: string): string => strokePath(path, halo, 3.6) + strokePath(path, color, 1.4);
   const cutlery = "M5.6 5.4v2a1.4 1.4 0 0 0 2.8 0v-2M7 5.4v7.4M11.8 12.8V5.4q-1.7 1.4-1.4 4.2h1.4";
@@ -36,6 +45,15 @@ export function mapIcons({ halo, text, softText, hut, inn, waterText }: MapPalet
     hut: mapImage(22, solid("M11 2.5 20 11h-2.5v7.5h-13V11H2Z", hut) + fillShape("M9.2 12.5h3.6v6H9.2Z", halo)),
     inn: mapImage(18, solid(DISC, inn) + strokePath(cutlery, halo, 1)),
     water: mapImage(18, solid("M9 2c2.6 3.4 4.8 6.3 4.8 9a4.8 4.8 0 0 1-9.6 0C4.2 8.3 6.4 5.4 9 2Z", waterText)),
+    sunspot: mapImage(
+      18,
+      drawn("M2.5 13h13M9 6.3V4M4.7 8.2 3.2 6.7M13.3 8.2l1.5-1.5", inn) + fillShape("M4.5 13a4.5 4.5 0 0 1 9 0Z", inn),
+    ),
+    photospot: mapImage(
+      18,
+      fillShape("M2 5h3.5l1.2-2h4.6l1.2 2H16v9.5H2ZM6.2 9.5a2.8 2.8 0 1 0 5.6 0a2.8 2.8 0 1 0-5.6 0Z", lift),
+    ),
+    race: mapImage(18, solid("M4 2.5h11.5L13 6.3l2.5 3.7H5.7v6H4Z", outline)),
     station: mapImage(
       16,
       solid(PLATE, softText) + strokePath("M5.5 4.7h5v5.2h-5ZM5.5 7.5h5M6.5 10l-1 1.7M9.5 10l1 1.7", halo, 1),

@@ -10,10 +10,12 @@ import { PlacePicker } from "./search/place-picker";
 
 interface Props {
   origin: Origin | null;
+  /** In place of the profile and the start time. */
+  subtitle?: string;
 }
 
 /** Says where times are counted from, and lets the user start elsewhere. */
-export function OriginRow({ origin }: Props): ReactElement {
+export function OriginRow({ origin, subtitle }: Props): ReactElement {
   const { t } = useTranslation(["places", "planner"]);
   const { profile } = useTravel();
   const choose = useSetAtom(chosenOriginAtom);
@@ -25,7 +27,9 @@ export function OriginRow({ origin }: Props): ReactElement {
       <ListRow
         icon={origin?.kind === "position" ? "crosshairs-gps" : "map-marker-outline"}
         title={t(`origin.${origin?.kind ?? "choose"}`, { name })}
-        subtitle={origin ? t("origin.how", { profile: t(`planner:profile.${profile}`) }) : t("reach.needsStart")}
+        subtitle={
+          subtitle ?? (origin ? t("origin.how", { profile: t(`planner:profile.${profile}`) }) : t("reach.needsStart"))
+        }
         onPress={() => setPicking(true)}
       />
       {isPicking && (

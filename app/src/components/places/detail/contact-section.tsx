@@ -1,3 +1,4 @@
+import type { Place } from "@gratweg/core/contract/places";
 import { dialAddress } from "@gratweg/core/places/contact";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -6,9 +7,12 @@ import { ListRow } from "@/components/display/list-row";
 import { Card } from "@/components/layout/card";
 import { Section } from "@/components/layout/section";
 import { useSnackbar } from "@/hooks/useSnackbar";
-import type { PlaceProps } from "./place-props";
 
-export function ContactSection({ place: { phone, email, website } }: PlaceProps): ReactElement | null {
+interface Props {
+  place: Pick<Place, "phone" | "email" | "website">;
+}
+
+export function ContactSection({ place: { phone, email, website } }: Props): ReactElement | null {
   const { t } = useTranslation("places");
   const snackbar = useSnackbar();
   if (!phone && !email && !website) return null;

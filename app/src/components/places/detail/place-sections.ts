@@ -1,4 +1,6 @@
 import type { ComponentType } from "react";
+import { PhotosSection } from "@/components/discover/photo-spots/photos-section";
+import { SunSection } from "@/components/discover/sun/sun-section";
 import { ContactSection } from "./contact-section";
 import { OpeningSection } from "./opening-section";
 import { PlaceOverview } from "./place-overview";
@@ -11,4 +13,6 @@ export const PLACE_SECTIONS: ComponentType<PlaceProps>[] = [
   ReachSection,
   OpeningSection,
   ContactSection,
+  PhotosSection,
+  SunSection,
 ];

@@ -1,0 +1,27 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Row } from "@/components/layout/row";
+import { PlacePicker } from "@/components/places/search/place-picker";
+import { ToolTile } from "./tool-tile";
+
+export function DiscoverTools(): ReactElement {
+  const { t } = useTranslation(["discover", "panorama"]);
+  const navigation = useNavigation();
+  const [isPicking, setPicking] = useState(false);
+
+  return (
+    <Row wrap>
+      <ToolTile icon="home-search-outline" label={t("tools.radar")} onPress={() => navigation.navigate("Radar")} />
+      <ToolTile icon="panorama-variant-outline" label={t("tools.panorama")} onPress={() => setPicking(true)} />
+      {isPicking && (
+        <PlacePicker
+          label={t("panorama:choose")}
+          offersPosition
+          onPick={({ lat, lon, name = "" }) => navigation.navigate("Panorama", { lat, lon, name })}
+          onClose={() => setPicking(false)}
+        />
+      )}
+    </Row>
+  );
+}
