@@ -38,7 +38,8 @@ test("acceptance 1: two taps on a marked trail give the route along it, with its
   // The straight line is 5 km long.
   await expect(figure(page, "Distance")).toContainText("7.0 km");
   await expect(figure(page, "Ascent")).toContainText(/(39\d|40\d) m/);
-  await expect(figure(page, "Time")).toContainText(/2 h 4[0-3] min.*without breaks/);
+  await expect(figure(page, "Time")).toContainText(/2 h 4[0-3] min/);
+  await expect(plannerOf(page)).toContainText("without breaks");
   await expect(figure(page, "Grade")).toHaveText("T2");
   expect(page.url(), "the map has not moved").toBe(view);
 

@@ -23,7 +23,15 @@ export function ProfileMarks({ shape, marks }: Props): ReactElement[] {
     <View
       key={left}
       aria-hidden
-      style={[styles.mark, { left, top: shape.yAt(atM) - SIZE / 2, backgroundColor: fill, borderColor: text }]}
+      style={[
+        styles.mark,
+        {
+          left,
+          top: clamp(shape.yAt(atM) - SIZE / 2, 0, shape.height - SIZE),
+          backgroundColor: fill,
+          borderColor: text,
+        },
+      ]}
     >
       {typeof symbol === "number" ? (
         <Text variant="labelSmall" color={text} allowFontScaling={false}>

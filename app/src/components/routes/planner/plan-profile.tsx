@@ -1,6 +1,7 @@
 import type { Stretch } from "@gratweg/core/contract/planning";
 import { isOnFoot } from "@gratweg/core/pace/pace";
 import { timeAtDistance } from "@gratweg/core/pace/timeline";
+import { roundToNearestMinutes } from "date-fns/roundToNearestMinutes";
 import { useAtom } from "jotai";
 import { useMemo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -24,7 +25,7 @@ export function PlanProfile({ plan, timeline }: PlanProps): ReactElement {
 
   function describe(atM: number): string[] {
     const stretch = plan.stretches.find(({ toIdx }) => timeline.distancesM[toIdx]! >= atM);
-    return [...(stretch ? [wayOf(stretch)] : []), format.clock(timeAtDistance(timeline, atM))];
+    return [...(stretch ? [wayOf(stretch)] : []), format.clock(roundToNearestMinutes(timeAtDistance(timeline, atM)))];
   }
 
   return (

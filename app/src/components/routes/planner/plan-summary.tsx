@@ -1,8 +1,9 @@
 import { isOnFoot } from "@gratweg/core/pace/pace";
 import { gradeRank } from "@gratweg/core/routing/grade";
+import { roundToNearestMinutes } from "date-fns/roundToNearestMinutes";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Badge } from "@/components/display/badge";
 import { GradeBadge } from "@/components/display/grade-badge";
 import { Text } from "@/components/display/text";
@@ -35,7 +36,17 @@ export function PlanSummary({ plan, timeline }: PlanProps): ReactElement {
 
   return (
     <>
-      <RouteFigures figures={plan} />
+      <View>
+        <RouteFigures figures={plan} timeNote="" />
+        <Row spread wrap>
+          <Text variant="bodySmall" muted>
+            {t("figures.withoutBreaks")}
+          </Text>
+          <Text variant="labelLarge">
+            {t("summary.arrival", { time: clockOrDay(roundToNearestMinutes(timeline.endAt)) })}
+          </Text>
+        </Row>
+      </View>
       <Row gap={6}>
         {(onFoot || gradeRank(maxGrade) > 1) && (
           <Row role="group" aria-label={t("figures.grade")}>
@@ -50,12 +61,9 @@ export function PlanSummary({ plan, timeline }: PlanProps): ReactElement {
         <Text variant="bodySmall" muted style={styles.ways}>
           {ways()}
         </Text>
-        <Text variant="labelLarge" style={styles.arrival}>
-          {t("summary.arrival", { time: clockOrDay(timeline.endAt) })}
-        </Text>
       </Row>
     </>
   );
 }
 
-const styles = StyleSheet.create({ ways: { flex: 1 }, arrival: { maxWidth: "40%", textAlign: "right" } });
+const styles = StyleSheet.create({ ways: { flex: 1 } });

@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { FloatingCard } from "@/components/map/floating-card";
 import { SPACE } from "@/constants/layout";
+import { useTheme } from "@/hooks/useTheme";
 import { PlannerContent } from "./planner-content";
 import { HANDLE_HEIGHT, SheetHandle } from "./sheet-handle";
 
@@ -57,7 +58,10 @@ export function PlannerSheet({ screenHeight, maxRestingHeight, onRest }: Props):
 }
 
 function SheetBackground(): ReactElement {
-  return <FloatingCard style={[StyleSheet.absoluteFill, styles.background]} />;
+  const { colors } = useTheme();
+  return <FloatingCard style={[StyleSheet.absoluteFill, styles.background, { borderColor: colors.outlineVariant }]} />;
 }
 
-const styles = StyleSheet.create({ background: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 } });
+const styles = StyleSheet.create({
+  background: { borderTopWidth: 1, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
+});

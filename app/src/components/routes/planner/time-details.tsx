@@ -1,6 +1,7 @@
 import type { RoutePlan } from "@gratweg/core/contract/planning";
 import { isOnFoot } from "@gratweg/core/pace/pace";
 import { signpostMinutes } from "@gratweg/core/pace/walking-time";
+import { roundToNearestMinutes } from "date-fns/roundToNearestMinutes";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -17,7 +18,7 @@ interface Props {
 export function TimeDetails({ plan }: Props): ReactElement {
   const { t } = useTranslation("planner");
   const format = useFormat();
-  const { endAt } = useTimeline(plan);
+  const endAt = roundToNearestMinutes(useTimeline(plan).endAt);
   const { profile, pace } = plan;
   return (
     <>
