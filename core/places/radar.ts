@@ -11,10 +11,9 @@ import type { PlaceIndex } from "./place-index";
 
 // Huts and inns are counted apart, or a village's restaurants would crowd out the huts above it.
 const RADAR = { radiusM: 15_000, huts: 15, inns: 20, onFootMin: 600, byBikeMin: 180 };
-const HUTS_ALONG = { withinM: 750, most: 100 };
-const INNS_ALONG = { withinM: 150, most: 40 };
+const HUTS_ALONG = { withinM: 750, most: 100, detourMin: 90 };
+const INNS_ALONG = { withinM: 150, most: 40, detourMin: 20 };
 const WATER_ALONG = { withinM: WATER_WITHIN_M, most: 500 };
-const MAX_DETOUR_MIN = 90;
 
 type Travel = Omit<TripQuery, "budgetMin">;
 
@@ -53,10 +52,11 @@ export function hutsAndWaterAlong({ places, graph }: Surroundings, line: Point[]
   const distances = distancesAlong(line);
   const along = (type: PlaceType, withinM: number): Passing[] =>
     placesAlongLine(places, line, distances, type, withinM);
-  const detourTo = ({ index, nearest, offLineM }: Passing): Access | null =>
-    offLineM <= STATED_GAP_M
-      ? { durationMin: 0, distanceM: 0 }
-      : accessesFrom(graph, nearest, [places.pointAt(index)], { ...travel, budgetMin: MAX_DETOUR_MIN })[0]!;
+  const detourTo = ({ index, nearest, offLineM }: Passing): Access | null => {
+    if (offLineM <= STATED_GAP_M) return { durationMin: 0, distanceM: 0 };
+    const budgetMin = (places.typeAt(index) === "hut" ? HUTS_ALONG : INNS_ALONG).detourMin;
+    return accessesFrom(graph, nearest, [places.pointAt(index)], { ...travel, budgetMin })[0]!;
+  };
 
   const huts = [
     ...nearestToLine(along("hut", HUTS_ALONG.withinM), HUTS_ALONG.most),

@@ -1,18 +1,31 @@
+import { MAP_PALETTES } from "@gratweg/core/map/style/palette";
 import { useMemo, type ReactElement } from "react";
 import { MapOverlay } from "@/components/map/map-overlay";
 import type { PlanProps } from "@/components/routes/planner/plan-props";
 import { usePlacesAlong } from "@/hooks/places/usePlacesAlong";
 import { useTheme } from "@/hooks/useTheme";
-import { markerLayers, placeFeatures, placeLook } from "../layers/marker-layers";
+import { clusterLayers, MARKER_CLUSTER, markerLayers, placeFeatures, placeLook } from "../layers/marker-layers";
 
-/** The huts and the water beside a route. Inns are left to the base map, or they would bury each village. */
+const TOUCHING = { ...MARKER_CLUSTER, radius: 24 };
+
+/** The huts and the water beside a route. Names and inns are left to the base map. */
 export function AlongMarkers({ plan }: Pick<PlanProps, "plan">): ReactElement {
   const { dark } = useTheme();
   const along = usePlacesAlong(plan).data;
-  const layers = useMemo(() => markerLayers("along", placeLook(dark)), [dark]);
-  const data = useMemo(() => {
-    const places = [...(along?.water ?? []), ...(along?.huts ?? [])].map(({ place }) => place);
-    return placeFeatures(places.filter(({ type }) => type !== "inn"));
+  const [hutLayers, waterLayers] = useMemo(() => {
+    const { waterText, halo } = MAP_PALETTES[dark ? "dark" : "light"];
+    const look = placeLook(dark);
+    const clusters = clusterLayers("water-along", waterText, halo);
+    return [markerLayers("huts-along", look), [...markerLayers("water-along", look), ...clusters]];
+  }, [dark]);
+  const [huts, water] = useMemo(() => {
+    const places = [...(along?.huts ?? []), ...(along?.water ?? [])].map(({ place }) => ({ ...place, name: "" }));
+    return ["hut", "water"].map((wanted) => placeFeatures(places.filter(({ type }) => type === wanted)));
   }, [along]);
-  return <MapOverlay id="along" level="point" data={data} layers={layers} />;
+  return (
+    <>
+      <MapOverlay id="water-along" level="point" data={water!} layers={waterLayers} cluster={TOUCHING} />
+      <MapOverlay id="huts-along" level="point" data={huts!} layers={hutLayers} />
+    </>
+  );
 }
