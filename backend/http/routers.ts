@@ -11,6 +11,7 @@ import { routingRouter } from "../routing/routing-router";
 import { savedRoutesRouter } from "../saved-routes/saved-routes-router";
 import type { Handler } from "./handler";
 import { healthRouter } from "./health-router";
+import { transitRouter } from "../transit/transit-router";
 
 export const routers: ((context: ServerContext) => Handler[])[] = [
   healthRouter,
@@ -24,4 +25,5 @@ export const routers: ((context: ServerContext) => Handler[])[] = [
   photoSpotsRouter,
   racesRouter,
   sightRouter,
+  transitRouter,
 ];

@@ -4,6 +4,13 @@ import { osmConsumers } from "./osm/consumers";
 import { createOsmImporter } from "./osm/osm-importer";
 import { raceImporter } from "./races/race-importer";
 import { terrainImporter } from "./terrain/terrain-importer";
+import { gtfsImporter } from "./gtfs/gtfs-importer";
 
 /** In the order in which they run: each may read what those before it wrote. The first to recognise a file takes it. */
-export const importers: Importer[] = [terrainImporter, createOsmImporter(osmConsumers), raceImporter, hutListImporter];
+export const importers: Importer[] = [
+  terrainImporter,
+  createOsmImporter(osmConsumers),
+  raceImporter,
+  hutListImporter,
+  gtfsImporter,
+];

@@ -2,6 +2,7 @@ import { findPlacesAlong, getPlace, listPlaceMarkers, listPlaces, scanRadar } fr
 import type { ServerContext } from "../context";
 import { handle, type Handler } from "../http/handler";
 import { withSettingsOf } from "../routing/routing-service";
+import { timetablePack } from "../transit/timetable-pack";
 import { findPlace, findPlaces } from "./find-places";
 import { markersIn } from "./place-markers";
 import { placesPack } from "./places-pack";
@@ -13,7 +14,11 @@ export function placesRouter(context: ServerContext): Handler[] {
     handle(listPlaces, ({ input }) => findPlaces(context, input)),
     handle(getPlace, ({ input: { id, at } }) => findPlace(context, id, new Date(at ?? services.clock.now()))),
     handle(listPlaceMarkers, ({ input: { type, west, south, east, north } }) =>
-      markersIn(packs.require(placesPack), [west, south, east, north], type),
+      markersIn(
+        type === "stop" ? packs.require(timetablePack).stations : packs.require(placesPack),
+        [west, south, east, north],
+        type,
+      ),
     ),
     handle(scanRadar, async ({ input, user }) => ({ items: await radarNear(context, withSettingsOf(user, input)) })),
     handle(findPlacesAlong, ({ input, user }) => placesAlong(context, withSettingsOf(user, input))),

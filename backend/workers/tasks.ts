@@ -5,6 +5,7 @@ import { hutsNearTask, placesAlongTask } from "../places/radar-tasks";
 import { planTask } from "../routing/plan-task";
 import { heightsTask } from "../saved-routes/heights-task";
 import type { Task } from "./task";
+import { journeysTask, tripTask } from "../transit/journey-tasks";
 
 export const tasks: Task<unknown, unknown>[] = [
   planTask,
@@ -14,4 +15,6 @@ export const tasks: Task<unknown, unknown>[] = [
   contourTileTask,
   heightsTask,
   ...sightTasks,
+  journeysTask,
+  tripTask,
 ];

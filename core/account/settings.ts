@@ -10,6 +10,7 @@ export const DEFAULT_SETTINGS: UserSettings = {
   gradeLimit: DEFAULT_GRADE_LIMIT,
   units: null,
   language: null,
+  home: null,
 };
 
 /** A new climb rate that comes without a source is a manual one, so that no learned rate replaces it. */

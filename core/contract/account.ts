@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { fileAnswer, instantSchema, noAnswer, noInput } from "./common";
 import { defineEndpoint } from "./endpoint";
+import { homeSchema } from "./journeys";
 import { bikeLevelSchema, climbRateSchema, flatSpeedSchema, gradeSchema } from "./planning";
 
 export const CODE_DIGITS = 6;
@@ -35,6 +36,8 @@ export const userSettingsSchema = z.object({
   /** Null until the user chooses: each device then keeps its own. */
   units: unitsSchema.nullable(),
   language: languageSchema.nullable(),
+  /** Where journeys by public transport begin and end. */
+  home: homeSchema.nullable(),
 });
 export type UserSettings = z.infer<typeof userSettingsSchema>;
 

@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { fileAnswer, instantSchema, listOf, noAnswer, noInput, pointSchema, visibilitySchema } from "./common";
 import { defineEndpoint } from "./endpoint";
+import { savedJourneysSchema } from "./journeys";
 import { pageRequestSchema } from "./paging";
 import { MAX_LINE_POINTS } from "./places";
 import { routePlanSchema } from "./planning";
@@ -25,6 +26,7 @@ export type RouteState = z.infer<typeof routeStateSchema>;
 /** The plan and whatever is tied to its geometry. An edit replaces it whole. */
 export const routeContentSchema = routePlanSchema.extend({
   geometry: routePlanSchema.shape.geometry.min(1).max(MAX_LINE_POINTS),
+  journeys: savedJourneysSchema.optional(),
 });
 export type RouteContent = z.infer<typeof routeContentSchema>;
 

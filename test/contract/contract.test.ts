@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { graphPack } from "@gratweg/backend/routing/graph-pack";
+import { timetablePack } from "@gratweg/backend/transit/timetable-pack";
 import { requestCode, verifyCode } from "@gratweg/core/contract/account";
 import { listPlaces } from "@gratweg/core/contract/places";
 import { findHeights } from "@gratweg/core/contract/saved-routes";
@@ -9,23 +10,26 @@ import { createFakeApi } from "../fake/fake-api";
 import { madeRoute } from "../support/made-routes";
 import { mailedCode, newEmail, signIn as signInByHttp } from "../support/sign-in";
 import { startTestServer } from "../support/test-server";
+import { writeTinyFeed } from "../support/tiny-feed";
 import { at, writeTinyRegion } from "../support/tiny-region";
 import { accountCases } from "./account-cases";
 import { REGION, regionCases } from "./region-cases";
 import { savedRouteCases } from "./saved-route-cases";
 import { syncCases } from "./sync-cases";
+import { FEED, transitCases } from "./transit-cases";
 
 /** Each runs against the server, through the app's own client, and against the fake. */
-const CASES = [accountCases, regionCases, savedRouteCases, syncCases];
+const CASES = [accountCases, regionCases, savedRouteCases, syncCases, transitCases];
 
 const server = await startTestServer();
 afterAll(() => server.close());
-await server.import(await writeTinyRegion(REGION));
+await server.import(await writeTinyRegion(REGION), await writeTinyFeed(FEED));
 
 const real = { createClient: () => createHttpClient(server.url), mailedCode: (email) => mailedCode(server, email) };
 const fake = createFakeApi({
   clock: server.clock,
   graph: server.packs.require(graphPack),
+  timetable: server.packs.require(timetablePack),
   places: (await real.createClient().call(listPlaces, {})).items,
 });
 

@@ -3,9 +3,10 @@ import { notFound, parseInput, signInNeeded } from "@gratweg/core/contract/refus
 import { fakeAccounts } from "./fake-accounts";
 import { fakePlaces, fakePlanning } from "./fake-region";
 import { fakeSavedRoutes } from "./fake-saved-routes";
+import { fakeTransit } from "./fake-transit";
 
 /** Each takes the world, and gives pairs of an endpoint and the function that answers it. */
-const DOMAINS = [fakeAccounts, fakeSavedRoutes, fakePlanning, fakePlaces];
+const DOMAINS = [fakeAccounts, fakeSavedRoutes, fakePlanning, fakePlaces, fakeTransit];
 
 const overTheWire = (value) => (value === undefined ? undefined : JSON.parse(JSON.stringify(value)));
 

@@ -9,9 +9,12 @@ import { photoSpotRecords } from "./photo-spots";
  */
 export const userRecords = {
   async account({ http, user }) {
-    await http.patch("/me").send({ flatSpeedKmh: 3.718281 }).expect(200);
+    await http
+      .patch("/me")
+      .send({ flatSpeedKmh: 3.718281, home: { name: "Lindenhof", lat: 47.314159, lon: 9.5 } })
+      .expect(200);
     await http.post("/auth/request").send({ email: user.email }).expect(204);
-    return { secrets: [user.email, "3.718281"], calls: {} };
+    return { secrets: [user.email, "3.718281", "Lindenhof", "47.314159"], calls: {} };
   },
 
   async routes({ http }) {
@@ -35,4 +38,9 @@ export const userRecords = {
 };
 
 /** Calls that know the user, and whose ids name only what everyone may see, such as a place or a stop. */
-export const callsOnPublicData: string[] = ["POST /photo-spots", "POST /photo-spots/:id/reports"];
+export const callsOnPublicData: string[] = [
+  "POST /photo-spots",
+  "POST /photo-spots/:id/reports",
+  "POST /journeys/search",
+  "POST /journeys/trip",
+];

@@ -1,0 +1,52 @@
+import { planeDistanceM } from "../geo/plane";
+import { lastIndexAtMost } from "../math/interpolate";
+import { DEFAULT_PACE } from "../pace/pace";
+import { walkingMinutes } from "../pace/walking-time";
+import type { Run } from "./run";
+
+/** In a rule, in place of a line or trip. */
+export const ANY = -1;
+/** In a rule, in place of its seconds. */
+export const STAY_ON_BOARD = -1;
+export const NO_CHANGE = 0x7fffffff;
+
+const MIN_CHANGE_SECONDS = 120;
+/** Streets against the crow's flight. */
+export const DETOUR_FACTOR = 1.3;
+
+/** For stops of which their feed says nothing. */
+export function estimateChangeSeconds(apartM: number, riseM: number = 0): number {
+  const walk = { distanceM: apartM * DETOUR_FACTOR, ascentM: Math.max(0, riseM), descentM: Math.max(0, -riseM) };
+  // In whole minutes, as timetables are: crossing the road must not cost a connection that leaves two minutes later.
+  return MIN_CHANGE_SECONDS + 60 * Math.floor(walkingMinutes(walk, DEFAULT_PACE));
+}
+
+/** The seconds of the most particular rule for changing between two calls, if there is one. */
+export function ruleForChange(left: Run, exit: number, boarded: Run, entry: number): number | undefined {
+  if (left.feed !== boarded.feed) return undefined;
+  const { changeRules: rules, stops, trips } = left.feed;
+  const pair = left.feedStopAt(exit) * stops.sites.length + boarded.feedStopAt(entry);
+  for (let rule = lastIndexAtMost(rules.pairs, pair); rule >= 0 && rules.pairs[rule] === pair; rule--) {
+    const applies =
+      fits(rules.fromTrips[rule]!, trips.rows[left.trip]!) &&
+      fits(rules.toTrips[rule]!, trips.rows[boarded.trip]!) &&
+      fits(rules.fromLines[rule]!, left.line) &&
+      fits(rules.toLines[rule]!, boarded.line);
+    if (applies) return rules.seconds[rule];
+  }
+  return undefined;
+}
+
+export function secondsToChange(left: Run, exit: number, boarded: Run, entry: number): number {
+  const { timetable } = left;
+  return (
+    ruleForChange(left, exit, boarded, entry) ??
+    estimateChangeSeconds(
+      planeDistanceM(timetable.pointOf(left.stopAt(exit)), timetable.pointOf(boarded.stopAt(entry))),
+    )
+  );
+}
+
+function fits(ruled: number, actual: number): boolean {
+  return ruled === ANY || ruled === actual;
+}

@@ -1,0 +1,78 @@
+import { secondsInDay, secondsInHour } from "date-fns/constants";
+import type { FeedData, TimetableData } from "../timetable-data";
+import { entrySide, FORWARD, type Sense } from "./sense";
+
+/** Finds the runs of one pattern at a time, on any day, and allocates nothing. Its times are signed by its sense. */
+export class RunCursor {
+  trip = 0;
+  dayIndex = 0;
+  time = Infinity;
+  private feed!: FeedData;
+  /** The pattern's first trip in the order of the search, and how many it has. */
+  private nearTrip = 0;
+  private tripCount = 0;
+  private slot = 0;
+
+  constructor(
+    private readonly data: TimetableData,
+    private readonly sense: Sense,
+  ) {}
+
+  open(pattern: number): void {
+    const feedIndex = this.data.patternFeeds[pattern]!;
+    const own = pattern - this.data.firstPatterns[feedIndex]!;
+    this.feed = this.data.feeds[feedIndex]!;
+    const { firstTrips } = this.feed.patterns;
+    this.tripCount = firstTrips[own + 1]! - firstTrips[own]!;
+    this.nearTrip = this.sense === FORWARD ? firstTrips[own]! : firstTrips[own + 1]! - 1;
+  }
+
+  /** Moves to the first run that calls at the position between two times, both included. */
+  seek(position: number, earliest: number, latest: number): boolean {
+    const { sense } = this;
+    const { dayStarts } = this.feed.calendar;
+    this.slot = 2 * position + entrySide(sense);
+    // The first day whose final trip may not have left. The hour allows for summer time.
+    const sinceFinal = earliest - this.timeOfDay(this.tripCount - 1) - sense * dayStarts[0]! - secondsInHour;
+    const day = (sense * Math.ceil(sinceFinal / secondsInDay)) | 0;
+    return this.scan(sense === FORWARD ? Math.max(day, 0) : Math.min(day, dayStarts.length - 1), 0, earliest, latest);
+  }
+
+  /** Moves on to the run after the one found. */
+  advance(latest: number): boolean {
+    return this.scan(this.dayIndex, Math.abs(this.trip - this.nearTrip) + 1, this.time, latest);
+  }
+
+  private scan(firstDay: number, firstRank: number, earliest: number, latest: number): boolean {
+    const { sense, tripCount, nearTrip } = this;
+    const { dayStarts, running, bytesPerDay } = this.feed.calendar;
+    const { services } = this.feed.trips;
+    for (let day = firstDay; day >= 0 && day < dayStarts.length; day += sense) {
+      const dayStart = sense * dayStarts[day]!;
+      let rank = day === firstDay ? firstRank : 0;
+      for (let high = tripCount; rank < high;) {
+        const middle = (rank + high) >> 1;
+        if (dayStart + this.timeOfDay(middle) < earliest) rank = middle + 1;
+        else high = middle;
+      }
+      for (; rank < tripCount; rank++) {
+        const time = dayStart + this.timeOfDay(rank);
+        if (time > latest) return false;
+        const trip = sense === FORWARD ? nearTrip + rank : nearTrip - rank;
+        const service = services[trip]!;
+        if ((running[day * bytesPerDay + (service >> 3)]! & (1 << (service & 7))) === 0) continue;
+        this.trip = trip;
+        this.dayIndex = day;
+        this.time = time;
+        return true;
+      }
+    }
+    return false;
+  }
+
+  private timeOfDay(rank: number): number {
+    const { trips, offsets } = this.feed;
+    const trip = this.sense === FORWARD ? this.nearTrip + rank : this.nearTrip - rank;
+    return this.sense * (trips.starts[trip]! + offsets[trips.timings[trip]! + this.slot]!);
+  }
+}
