@@ -1,20 +1,16 @@
 import { crc32 } from "node:zlib";
-import { clamp, lerp } from "@gratweg/core/math/interpolate";
-import { uniformFloat32 } from "pure-rand/distribution/uniformFloat32";
-import { mersenne } from "pure-rand/generator/mersenne";
+import { clamp } from "@gratweg/core/math/interpolate";
 import { createNoise2D } from "simplex-noise";
+import { seededRandom, type Random } from "../simulator/random";
 
 const SEED = 1865;
 
-/** A number from `min` up to `max`; by default from 0 up to 1. */
-export type Random = (min?: number, max?: number) => number;
 /** Varies smoothly over the sheet, between about -1 and 1. */
 export type Noise = (x: number, y: number) => number;
 
 /** Each purpose has its own sequence, so that a change to the villages does not move the mountains. */
 export function randomFor(purpose: string): Random {
-  const generator = mersenne(crc32(purpose, SEED));
-  return (min = 0, max = 1) => lerp(min, max, uniformFloat32(generator));
+  return seededRandom(crc32(purpose, SEED));
 }
 
 export function noiseFor(purpose: string, wavelengthM: number, octaves: number = 1): Noise {

@@ -1,5 +1,6 @@
 import { interpolate, lerp } from "@gratweg/core/math/interpolate";
-import { ramp, randomFor, type Random } from "../chance";
+import type { Random } from "../../simulator/random";
+import { ramp, randomFor } from "../chance";
 import { between, densify, meander, pairs } from "../lines";
 import { distance, leastBy, nearest, SHEET_HEIGHT_M, SHEET_WIDTH_M, TERRAIN_MARGIN_M, type Spot } from "../sheet";
 import { MAIN_VALLEYS, type CoursePoint } from "./main-valleys";
