@@ -1,0 +1,49 @@
+import type { RecordedPoint, Sport, TrackPoint } from "../contract/activities";
+import type { Point3 } from "../geo/point";
+import type { GpxPoint } from "../gpx/read-gpx";
+
+/** One point of a cleaned track. */
+export interface Fix extends Point3 {
+  /** Milliseconds since 1970. */
+  time: number;
+  hr: number | null;
+  /** The first fix after a pause: nothing is drawn or counted from the fix before. */
+  resumes?: boolean;
+}
+
+/** Times rise strictly, and heights are filled and filtered. */
+export type Track = Fix[];
+
+/** One outing as a file or a device gave it. */
+export interface Outing {
+  name: string | null;
+  sport: Sport | null;
+  device: string | null;
+  /** What was recorded between pauses. */
+  parts: GpxPoint[][];
+}
+
+export function toTrackPoints(track: Track): TrackPoint[] {
+  return track.map(({ lat, lon, ele, time, hr, resumes }) => {
+    return { lat, lon, ele, t: new Date(time).toISOString(), hr, resumes };
+  });
+}
+
+export function toTrack(points: readonly TrackPoint[]): Track {
+  return points.map(({ lat, lon, ele, t, hr, resumes }) => ({ lat, lon, ele, time: Date.parse(t), hr, resumes }));
+}
+
+export function partsBetweenPauses<Item extends { resumes?: boolean }>(points: readonly Item[]): Item[][] {
+  const parts: Item[][] = [];
+  for (const point of points) {
+    if (point.resumes || parts.length === 0) parts.push([point]);
+    else parts[parts.length - 1]!.push(point);
+  }
+  return parts;
+}
+
+export function recordedParts(points: readonly RecordedPoint[]): Outing["parts"] {
+  return partsBetweenPauses(points).map((part) =>
+    part.map(({ lat, lon, ele = null, t, hr = null }) => ({ lat, lon, ele, time: Date.parse(t), hr })),
+  );
+}
