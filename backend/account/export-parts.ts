@@ -2,6 +2,7 @@ import { exportPhotoSpots } from "../discover/photo-spot-service";
 import { exportPhotos } from "../photos/export-photos";
 import { exportRoutes } from "../saved-routes/export-routes";
 import { exportAccount, type ExportPart } from "./data-export";
+import { exportVisits } from "../visits/visit-service";
 
 /** Every domain that stores user data has a part here. */
-export const exportParts: ExportPart[] = [exportAccount, exportRoutes, exportPhotos, exportPhotoSpots];
+export const exportParts: ExportPart[] = [exportAccount, exportRoutes, exportVisits, exportPhotos, exportPhotoSpots];

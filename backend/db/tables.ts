@@ -5,11 +5,13 @@ import type { PackTables } from "../packs/pack-repository";
 import type { PhotoTables } from "../photos/photo-store";
 import type { PlaceTables } from "../places/place-repository";
 import type { RouteTables } from "../saved-routes/route-repository";
+import type { VisitTables } from "../visits/visit-repository";
 
 export type Tables = PackTables &
   PlaceTables &
   AccountTables &
   RouteTables &
+  VisitTables &
   PhotoTables &
   PhotoSpotTables &
   RaceTables;

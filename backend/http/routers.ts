@@ -12,6 +12,10 @@ import { savedRoutesRouter } from "../saved-routes/saved-routes-router";
 import type { Handler } from "./handler";
 import { healthRouter } from "./health-router";
 import { transitRouter } from "../transit/transit-router";
+import { stagesRouter } from "../stages/stages-router";
+import { liftsRouter } from "../lifts/lifts-router";
+import { reachabilityRouter } from "../reachability/reachability-router";
+import { visitsRouter } from "../visits/visits-router";
 
 export const routers: ((context: ServerContext) => Handler[])[] = [
   healthRouter,
@@ -21,6 +25,10 @@ export const routers: ((context: ServerContext) => Handler[])[] = [
   mapRouter,
   googleRouter,
   savedRoutesRouter,
+  stagesRouter,
+  liftsRouter,
+  reachabilityRouter,
+  visitsRouter,
   photosRouter,
   photoSpotsRouter,
   racesRouter,

@@ -1,4 +1,4 @@
-import type { PlaceDetail, PlacesAlong, RadarEntry, Travel } from "@gratweg/core/contract/places";
+import type { LineTravel, PlaceDetail, PlacesAlong, RadarEntry, Travel } from "@gratweg/core/contract/places";
 import { MAX_ROUTE_KM } from "@gratweg/core/contract/planning";
 import { Refusal } from "@gratweg/core/contract/refusal";
 import { distancesAlong } from "@gratweg/core/geo/line";
@@ -31,7 +31,7 @@ export async function radarNear(
 
 export async function placesAlong(
   { db, packs, workers, services }: ServerContext,
-  request: Travel & { geometry: Point[] },
+  request: LineTravel,
 ): Promise<PlacesAlong> {
   if (distancesAlong(request.geometry).at(-1)! > MAX_LINE_KM * 1000) {
     throw new Refusal(422, "line_too_long", `The line is longer than ${MAX_LINE_KM} km.`);

@@ -1,4 +1,4 @@
-import type { Travel } from "@gratweg/core/contract/places";
+import type { LineTravel, Travel } from "@gratweg/core/contract/places";
 import type { Point } from "@gratweg/core/geo/point";
 import {
   hutsAndWaterAlong,
@@ -17,11 +17,11 @@ export const hutsNearTask: Task<Travel & { from: Point; now: Date }, Reached[]> 
   run: ({ from, ...travel }, packs) => hutsNear(surroundingsIn(packs), from, travel),
 };
 
-export const placesAlongTask: Task<Travel & { geometry: Point[]; now: Date }, FoundAlong> = {
+export const placesAlongTask: Task<LineTravel & { now: Date }, FoundAlong> = {
   name: "places-along",
-  run: ({ geometry, ...travel }, packs) => hutsAndWaterAlong(surroundingsIn(packs), geometry, travel),
+  run: ({ geometry, rides, ...travel }, packs) => hutsAndWaterAlong(surroundingsIn(packs), geometry, travel, rides),
 };
 
-function surroundingsIn(packs: Packs): Surroundings {
+export function surroundingsIn(packs: Packs): Surroundings {
   return { places: packs.require(placesPack), graph: packs.require(graphPack) };
 }

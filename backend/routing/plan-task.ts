@@ -1,6 +1,7 @@
-import type { PlanRequest } from "@gratweg/core/contract/planning";
-import { planOnGraph, type PlanContext } from "@gratweg/core/routing/plan/plan-route";
+import type { PlanRequest, RoutePlan } from "@gratweg/core/contract/planning";
+import { planOnGraph } from "@gratweg/core/routing/plan/plan-route";
 import type { Allowance } from "@gratweg/core/routing/search/allowance";
+import { liftsPack } from "../lifts/lifts-pack";
 import type { Packs } from "../packs/packs";
 import { placeNameAt } from "../places/place-name";
 import type { Task } from "../workers/task";
@@ -13,10 +14,18 @@ export interface PlanOrder {
   allowance?: Allowance;
 }
 
+export function planFromPacks({ request, now, allowance }: PlanOrder, packs: Packs): RoutePlan {
+  return planOnGraph(packs.require(graphPack), request, {
+    now,
+    allowance,
+    placeNameAt: (point) => placeNameAt(packs, point),
+    findLift: (id) => packs.require(liftsPack).byId.get(id),
+  });
+}
+
 /** Gives JSON, since copying a long route's points between threads would hold up requests as much as its search. */
-export function planAsJson({ request, now, allowance }: PlanOrder, packs: Packs): Uint8Array {
-  const context: PlanContext = { now, allowance, placeNameAt: (point) => placeNameAt(packs, point) };
-  return writePlanJson(planOnGraph(packs.require(graphPack), request, context));
+export function planAsJson(order: PlanOrder, packs: Packs): Uint8Array {
+  return writePlanJson(planFromPacks(order, packs));
 }
 
 export const planTask: Task<PlanOrder, Uint8Array> = { name: "plan", run: planAsJson };

@@ -6,6 +6,8 @@ import { planTask } from "../routing/plan-task";
 import { heightsTask } from "../saved-routes/heights-task";
 import type { Task } from "./task";
 import { journeysTask, tripTask } from "../transit/journey-tasks";
+import { tourHutsTask } from "../stages/tour-huts-task";
+import { reachabilityTask } from "../reachability/reachability-task";
 
 export const tasks: Task<unknown, unknown>[] = [
   planTask,
@@ -14,6 +16,8 @@ export const tasks: Task<unknown, unknown>[] = [
   reliefTileTask,
   contourTileTask,
   heightsTask,
+  tourHutsTask,
+  reachabilityTask,
   ...sightTasks,
   journeysTask,
   tripTask,

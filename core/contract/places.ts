@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { instantSchema, latSchema, listOf, lonSchema, pointSchema, queryNumber, textSchema } from "./common";
 import { defineEndpoint } from "./endpoint";
-import { gradeSchema, planRequestSchema } from "./planning";
+import { gradeSchema, MAX_WAYPOINTS, planRequestSchema, stretchSchema } from "./planning";
 
 export const MAX_QUERY_LENGTH = 200;
 export const MAX_PLACES_PER_PAGE = 500;
@@ -75,7 +75,7 @@ export type OpeningInterval = z.infer<typeof openingIntervalSchema>;
 
 /** Opening hours worked out ahead, so that the app can judge any arrival without the server. */
 export const openingSchema = z.object({
-  source: z.enum(["map", "hutList", "override", "none"]),
+  source: z.enum(["map", "hutList", "override", "timetable", "none"]),
   /** How old the source is, where that is known. */
   sourceAt: instantSchema.nullable(),
   /** In order and without gaps, from the start of the day: two weeks, and on to the end of a longer closure. */
@@ -209,11 +209,26 @@ export const placesAlongSchema = z.object({
 });
 export type PlacesAlong = z.infer<typeof placesAlongSchema>;
 
+const lineTravelSchema = travelSchema
+  .extend({
+    geometry: z.array(pointSchema).min(1).max(MAX_LINE_POINTS),
+    /** The parts that are ridden on a lift, from which nothing can be reached. */
+    rides: z
+      .array(stretchSchema.pick({ fromIdx: true, toIdx: true }))
+      .max(MAX_WAYPOINTS)
+      .optional(),
+  })
+  .refine(
+    ({ geometry, rides = [] }) => rides.every(({ fromIdx, toIdx }) => fromIdx <= toIdx && toIdx < geometry.length),
+    "rides: Does not fit the geometry",
+  );
+export type LineTravel = z.infer<typeof lineTravelSchema>;
+
 export const findPlacesAlong = defineEndpoint({
   method: "POST",
   path: "/places/along",
   summary: "Huts, inns and water along a route, and its longest stretch without drinking water",
   access: "optional",
-  input: travelSchema.extend({ geometry: z.array(pointSchema).min(1).max(MAX_LINE_POINTS) }),
+  input: lineTravelSchema,
   answer: placesAlongSchema,
 });

@@ -1,6 +1,7 @@
 import escapeXml from "escape-html";
 import type { Profile, Stretch } from "../contract/planning";
 import type { Point3 } from "../geo/point";
+import { linesBetweenRides, ridesIn } from "../lifts/rides";
 import { hasUnknownWays } from "../saved-routes/unknown-ways";
 
 export const GPX_CREATOR = "Gratweg";
@@ -30,20 +31,26 @@ export interface GpxSource {
 /** A track and not a GPX route, which devices would calculate anew on their own maps. Without times, it is no outing. */
 export function writeGpx({ name, profile, geometry, stretches }: GpxSource): string {
   const nameElement = `<name>${escapeXml(name.replace(NOT_IN_XML, ""))}</name>`;
-  const points = geometry.map(
-    ({ lat, lon, ele }) =>
-      `<trkpt lat="${lat.toFixed(7)}" lon="${lon.toFixed(7)}"><ele>${ele.toFixed(1)}</ele></trkpt>`,
-  );
+  // A lift ride is a gap between two segments, so that it is not read as a climb.
+  const segments = linesBetweenRides(geometry, ridesIn(stretches ?? [])).map(writeSegment);
   return `<?xml version="1.0" encoding="UTF-8"?>
 <gpx version="1.1" creator="${GPX_CREATOR}" xmlns="${SCHEMA}" xmlns:xsi="http://www.w3.org/2001/XMLSchema-instance" xsi:schemaLocation="${SCHEMA} ${SCHEMA}/gpx.xsd">
   <metadata>${nameElement}${stretches && !hasUnknownWays({ stretches }) ? MAP_CREDIT : ""}</metadata>
   <trk>
     ${nameElement}
     <type>${GPX_TYPES[profile]}</type>
-    <trkseg>
-      ${points.join("\n      ")}
-    </trkseg>
+    ${segments.join("\n    ")}
   </trk>
 </gpx>
 `;
+}
+
+function writeSegment(line: readonly Point3[]): string {
+  const points = line.map(
+    ({ lat, lon, ele }) =>
+      `<trkpt lat="${lat.toFixed(7)}" lon="${lon.toFixed(7)}"><ele>${ele.toFixed(1)}</ele></trkpt>`,
+  );
+  return `<trkseg>
+      ${points.join("\n      ")}
+    </trkseg>`;
 }

@@ -43,3 +43,7 @@ export function climbWithoutRides(line: readonly Point3[], rides: readonly Index
 export function distanceWithoutRides(atM: number, rides: readonly DistanceSpan[]): number {
   return rides.reduce((restM, { fromM, toM }) => restM - (clamp(atM, fromM, toM) - fromM), atM);
 }
+
+export function lengthWithoutRides({ fromM, toM }: DistanceSpan, rides: readonly DistanceSpan[]): number {
+  return distanceWithoutRides(toM, rides) - distanceWithoutRides(fromM, rides);
+}

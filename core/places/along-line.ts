@@ -3,6 +3,7 @@ import { boundsOf, growBounds } from "../geo/bounds";
 import { nearestOnLine } from "../geo/line";
 import { planeDistanceM } from "../geo/plane";
 import type { Point } from "../geo/point";
+import { lengthWithoutRides, type DistanceSpan, type IndexSpan } from "../lifts/rides";
 import { lerp } from "../math/interpolate";
 import type { PlaceIndex } from "./place-index";
 
@@ -32,6 +33,7 @@ export function placesAlongLine(
   distances: ArrayLike<number>,
   type: PlaceType,
   withinM: number,
+  rides: readonly IndexSpan[] = [],
 ): Passing[] {
   const passesByPlace = new Map<number, Pass[]>();
   let candidates: number[] = [];
@@ -40,6 +42,7 @@ export function placesAlongLine(
       const ahead = line.slice(segment, segment + SEGMENTS_PER_LOOK_UP + 1);
       candidates = places.indexesWithin(growBounds(boundsOf(ahead), withinM), [type]);
     }
+    if (rides.some(({ fromIdx, toIdx }) => fromIdx <= segment && segment < toIdx)) continue;
     const from = line[segment]!;
     const to = line[segment + 1]!;
     for (const index of candidates) {
@@ -72,10 +75,14 @@ export function byFirstPass(a: { passesM: number[] }, b: { passesM: number[] }):
   return a.passesM[0]! - b.passesM[0]!;
 }
 
-export function longestDryStretch(waterAtM: readonly number[], lengthM: number): DryStretch {
+export function longestDryStretch(
+  waterAtM: readonly number[],
+  lengthM: number,
+  rides: readonly DistanceSpan[] = [],
+): DryStretch {
   const stops = [0, ...waterAtM, lengthM].sort((a, b) => a - b);
   return stops
     .slice(1)
     .map((toM, index) => ({ fromM: stops[index]!, toM }))
-    .reduce((a, b) => (b.toM - b.fromM > a.toM - a.fromM ? b : a));
+    .reduce((a, b) => (lengthWithoutRides(b, rides) > lengthWithoutRides(a, rides) ? b : a));
 }

@@ -2,6 +2,7 @@ import type { Access, DryStretch, PlaceType } from "../contract/places";
 import { Refusal } from "../contract/refusal";
 import { distancesAlong } from "../geo/line";
 import type { Point } from "../geo/point";
+import { distanceSpans, type IndexSpan } from "../lifts/rides";
 import { isOnFoot } from "../pace/pace";
 import type { Graph } from "../routing/graph/graph";
 import { STATED_GAP_M } from "../routing/plan/snap";
@@ -48,10 +49,15 @@ export interface FoundAlong {
   longestDry: DryStretch;
 }
 
-export function hutsAndWaterAlong({ places, graph }: Surroundings, line: Point[], travel: Travel): FoundAlong {
+export function hutsAndWaterAlong(
+  { places, graph }: Surroundings,
+  line: Point[],
+  travel: Travel,
+  rides: IndexSpan[] = [],
+): FoundAlong {
   const distances = distancesAlong(line);
   const along = (type: PlaceType, withinM: number): Passing[] =>
-    placesAlongLine(places, line, distances, type, withinM);
+    placesAlongLine(places, line, distances, type, withinM, rides);
   const detourTo = ({ index, nearest, offLineM }: Passing): Access | null => {
     if (offLineM <= STATED_GAP_M) return { durationMin: 0, distanceM: 0 };
     const budgetMin = (places.typeAt(index) === "hut" ? HUTS_ALONG : INNS_ALONG).detourMin;
@@ -67,7 +73,7 @@ export function hutsAndWaterAlong({ places, graph }: Surroundings, line: Point[]
   return {
     huts: huts.map((passing) => ({ ...passing, access: detourTo(passing) })).sort(byFirstPass),
     water: nearestToLine(water, WATER_ALONG.most).sort(byFirstPass),
-    longestDry: longestDryStretch(drinkableAtM, distances[line.length - 1]!),
+    longestDry: longestDryStretch(drinkableAtM, distances[line.length - 1]!, distanceSpans(rides, distances)),
   };
 }
 

@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { madeRoute } from "../support/made-routes";
 import { signIn } from "../support/sign-in";
 import { expectAccessible } from "./support/accessibility";
@@ -12,6 +13,15 @@ const LISTS = [
     shows: "Evening round",
     empty: "No saved routes yet",
   },
+  {
+    row: "Summit log",
+    async create(http) {
+      const [summit] = (await http.get("/places").query({ type: "summit" })).body.items;
+      return http.put("/visits").send({ id: randomUUID(), placeId: summit.id, date: "2020-08-01", note: "Clear view" });
+    },
+    shows: "Clear view",
+    empty: "No summits yet",
+  },
 ];
 
 async function expectLists(page, text: "shows" | "empty") {
@@ -24,7 +34,7 @@ async function expectLists(page, text: "shows" | "empty") {
 
 test("acceptance 12: after deleting all data, every list is empty after a restart", async ({ app, page, server }) => {
   const { http, user } = await signIn(server);
-  for (const { create } of LISTS) await create(http).expect(200);
+  for (const { create } of LISTS) expect((await create(http)).ok).toBe(true);
   await openSignedIn({ app, page, server }, user.email);
   await expectLists(page, "shows");
 

@@ -1,4 +1,6 @@
+import { randomUUID } from "node:crypto";
 import { madeRoute } from "./made-routes";
+import { writeTinyRegion } from "./tiny-region";
 import { photoSpotRecords } from "./photo-spots";
 
 /**
@@ -15,6 +17,20 @@ export const userRecords = {
       .expect(200);
     await http.post("/auth/request").send({ email: user.email }).expect(204);
     return { secrets: [user.email, "3.718281", "Lindenhof", "47.314159"], calls: {} };
+  },
+
+  async summitVisits({ http }, server) {
+    const nodes = { top: [500, 0, { natural: "peak", name: "Stillspitze" }] };
+    await server.import(
+      await writeTinyRegion({ nodes, ways: [{ nodes: [[0, 0], "top"], tags: { highway: "path" } }] }),
+    );
+    const [summit] = (await http.get("/places").query({ q: "Stillspitze" })).body.items;
+    const visit = { id: randomUUID(), placeId: summit.id, date: "2019-08-17", note: "Proposed at the cross" };
+    await http.put("/visits").send(visit).expect(200);
+    return {
+      secrets: [visit.date, visit.note],
+      calls: { "PUT /visits": visit, "DELETE /visits/:id": { id: visit.id } },
+    };
   },
 
   async routes({ http }) {

@@ -4,6 +4,7 @@ import { findPlacesAlong } from "@gratweg/core/contract/places";
 import type { RoutePlan } from "@gratweg/core/contract/planning";
 import type { QueryKey } from "@tanstack/react-query";
 import { startOfDay } from "date-fns/startOfDay";
+import { ridesIn } from "@gratweg/core/lifts/rides";
 import { queryKeys } from "@/constants/query-keys";
 import { IN_THE_ALPS } from "@/utils/format/times";
 import { apiQuery } from "./api-query";
@@ -12,8 +13,14 @@ export function placesAlongQuery(api: ApiClient, plan: RoutePlan): ReturnType<ty
   return { ...apiQuery(api, findPlacesAlong, placesAlongInput(plan), { keep: true }), queryKey: placesAlongKey(plan) };
 }
 
-export function placesAlongInput({ profile, pace, options, geometry }: RoutePlan): InputOf<typeof findPlacesAlong> {
-  return { ...options, ...pace, profile, geometry };
+export function placesAlongInput({
+  profile,
+  pace,
+  options,
+  geometry,
+  stretches,
+}: RoutePlan): InputOf<typeof findPlacesAlong> {
+  return { ...options, ...pace, profile, geometry, rides: ridesIn(stretches) };
 }
 
 /**

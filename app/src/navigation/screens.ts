@@ -15,6 +15,9 @@ import { SavedRouteScreen } from "@/components/saved-routes/route/saved-route-sc
 import { ShareRouteScreen } from "@/components/saved-routes/share/share-route-screen";
 import { SharedRouteScreen } from "@/components/saved-routes/share/shared-route-screen";
 import { SHARED_ROUTE_PATH } from "@/utils/saved-routes/share-link";
+import { ReachabilityScreen } from "@/components/reachability/reachability-screen";
+import { StagesScreen } from "@/components/stages/stages-screen";
+import { SummitLogScreen } from "@/components/visits/summit-log-screen";
 
 /** In the bar's order: Map, Feed, Discover, Weather, Profile. */
 export const TABS = {
@@ -33,6 +36,9 @@ export const SCREENS = {
   AddPhotoSpot: { screen: AddSpotScreen, linking: "photo-spots/new" },
   Place: { screen: PlaceScreen, linking: "places/:id" },
   Radar: { screen: RadarScreen, linking: "radar" },
+  Stages: { screen: StagesScreen, linking: "stages" },
+  Reachability: { screen: ReachabilityScreen, linking: "reachability" },
+  SummitLog: { screen: SummitLogScreen, linking: "summit-log" },
   SavedRoutes: { screen: SavedRoutesScreen, linking: "routes" },
   SavedRoute: { screen: SavedRouteScreen, linking: "routes/:id" },
   ShareRoute: { screen: ShareRouteScreen, linking: "routes/:id/share" },

@@ -4,6 +4,7 @@ import * as map from "./100-map";
 import * as account from "./200-account";
 import * as routes from "./300-routes";
 import * as places from "./400-places";
+import * as visits from "./420-visits";
 import * as discover from "./450-discover";
 
 /** Run in the order of their names. A released migration is never changed or renamed. */
@@ -13,5 +14,6 @@ export const migrations: Record<string, Migration> = {
   "200-account": account,
   "300-routes": routes,
   "400-places": places,
+  "420-visits": visits,
   "450-discover": discover,
 };

@@ -1,5 +1,5 @@
 import type { RoutePlan } from "../../contract/planning";
-import type { Point } from "../../geo/point";
+import type { Point, Point3 } from "../../geo/point";
 import { paceOf } from "../../pace/pace";
 import { stretchMinutes } from "../../pace/route-time";
 import { gradeOfRank, gradeRank } from "../grade";
@@ -10,8 +10,10 @@ import { costsFor } from "../profiles/traveller-costs";
 import { INWARD, OUTWARD, type Sense } from "../search/frontier";
 import { findPaths, type Budget } from "../search/path-tree";
 import { describerFor } from "./describe";
+import { findLegs } from "./find-legs";
 import { noRoute } from "./no-route";
 import { snapPoint, type Snap } from "./snap";
+import { tracePaths } from "./trace";
 import { travellerOf, type Wishes } from "./wishes";
 
 export type TripQuery = Wishes & { now: Date; budgetMin: number };
@@ -42,6 +44,41 @@ export function tripsTo(
   return findTrips(graph, destination, sources, query, INWARD);
 }
 
+/** One trip of any length, by the planner's own search. Null where there is no route. */
+export function tripBetween(graph: Graph, from: Point, to: Point, query: Omit<TripQuery, "budgetMin">): Trip | null {
+  const traveller = travellerOf(query, query.now);
+  const found = findLegs({ graph, waypoints: [from, to], traveller });
+  if ("cause" in found) return null;
+  const budget = timeBudget(graph, traveller, { ...query, budgetMin: Infinity });
+  return { ...sumUp(graph, found.legs[0]!.path, traveller, budget), gapM: found.snaps[1]!.gapM };
+}
+
+export interface RoundTrip {
+  out: Trip;
+  back: Trip;
+  /** Its points, there and back. They are traced only when asked for. */
+  line(): Point3[];
+}
+
+/** To each target and back within the budget, by one search out and one back. */
+export function roundTripsFrom(
+  graph: Graph,
+  origin: Point,
+  targets: readonly Point[],
+  query: TripQuery,
+): (RoundTrip | null)[] {
+  const { traveller, search } = searchesAround(graph, origin, targets, query);
+  const outs = search(OUTWARD, query.budgetMin);
+  const quickestMin = outs.reduce((least, out) => Math.min(least, out?.trip.durationMin ?? least), query.budgetMin);
+  const backs = search(INWARD, query.budgetMin - quickestMin);
+  return outs.map((out, index) => {
+    const back = backs[index];
+    if (!out || !back || out.trip.durationMin + back.trip.durationMin > query.budgetMin) return null;
+    const line = (): Point3[] => tracePaths({ graph, traveller }, [out.path, back.path]).geometry;
+    return { out: out.trip, back: back.trip, line };
+  });
+}
+
 function findTrips(
   graph: Graph,
   root: Point,
@@ -49,24 +86,44 @@ function findTrips(
   query: TripQuery,
   sense: Sense,
 ): (Trip | null)[] {
+  const { search } = searchesAround(graph, root, others, query);
+  return search(sense, query.budgetMin).map((found) => found && found.trip);
+}
+
+interface Searches {
+  traveller: Traveller;
+  search: (sense: Sense, budgetMin: number) => ({ trip: Trip; path: Path } | null)[];
+}
+
+/** Snaps every point once, for any number of searches. */
+function searchesAround(graph: Graph, root: Point, others: readonly Point[], query: TripQuery): Searches {
   const traveller = travellerOf(query, query.now);
   const start = snapPoint(graph, root, traveller);
   if (typeof start === "string") {
     throw noRoute({ cause: start, waypointIdx: 0, legIdx: null, fix: null }, traveller.gradeLimit);
   }
+  const snaps = others.map((point) => snapPoint(graph, point, traveller));
+  const positions = snaps.map((snap) => (typeof snap === "string" ? null : snap.position));
+  return {
+    traveller,
+    search(sense, budgetMin) {
+      const budget = timeBudget(graph, traveller, { ...query, budgetMin });
+      const paths = findPaths(graph, costsFor(graph, traveller), start.position, positions, { sense, budget });
+      return paths.map((path, index) => {
+        const trip = path && { ...sumUp(graph, path, traveller, budget), gapM: (snaps[index] as Snap).gapM };
+        return trip && trip.durationMin <= budgetMin ? { trip, path } : null;
+      });
+    },
+  };
+}
+
+function timeBudget(graph: Graph, traveller: Traveller, query: TripQuery): Budget {
   const pace = paceOf(query);
   const describe = describerFor(graph, traveller);
-  const budget: Budget = {
+  return {
     most: query.budgetMin,
     spentOn: (arc, measure) => stretchMinutes(extentOf(measure), describe(arc >> 1), query.profile, pace),
   };
-  const snaps = others.map((point) => snapPoint(graph, point, traveller));
-  const positions = snaps.map((snap) => (typeof snap === "string" ? null : snap.position));
-  const paths = findPaths(graph, costsFor(graph, traveller), start.position, positions, { sense, budget });
-  return paths.map((path, index) => {
-    const trip = path && { ...sumUp(graph, path, traveller, budget), gapM: (snaps[index] as Snap).gapM };
-    return trip && trip.durationMin <= budget.most ? trip : null;
-  });
 }
 
 function sumUp(graph: Graph, path: Path, traveller: Traveller, budget: Budget): Omit<Trip, "gapM"> {

@@ -1,6 +1,7 @@
 import { settingsEdit } from "../account/settings-sync";
 import type { EditKind } from "./edit-kind";
 import { routeEdit } from "../saved-routes/route-edit";
+import { visitEdit } from "../visit-edit";
 
 /** Every kind of edit, so that the outbox can send those that it finds after a restart. */
-export const EDIT_KINDS: EditKind<unknown>[] = [settingsEdit, routeEdit];
+export const EDIT_KINDS: EditKind<unknown>[] = [settingsEdit, routeEdit, visitEdit];

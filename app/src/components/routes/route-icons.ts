@@ -1,4 +1,4 @@
-import type { Profile, WarningKind } from "@gratweg/core/contract/planning";
+import type { Profile, RouteWaypoint, WarningKind } from "@gratweg/core/contract/planning";
 import type { IconName } from "@/components/display/icon";
 
 export const PROFILE_ICONS: Record<Profile, IconName> = {
@@ -18,3 +18,8 @@ export const WARNING_ICONS: Record<WarningKind, IconName> = {
   pushing: "walk",
   restricted: "boom-gate-alert-outline",
 };
+
+/** What a waypoint shows in place of its number. */
+export function iconOfWaypoint({ night, lift }: RouteWaypoint): IconName | undefined {
+  return night ? "bed" : lift && "gondola";
+}

@@ -1,7 +1,14 @@
+import type { Stretch } from "@gratweg/core/contract/planning";
+import type { Point } from "@gratweg/core/geo/point";
+import { linesBetweenRides, ridesIn } from "@gratweg/core/lifts/rides";
 import { MAP_FONTS } from "@gratweg/core/map/fonts";
 import type { ExpressionSpecification } from "@maplibre/maplibre-gl-style-spec";
+import type { FeatureCollection } from "geojson";
 import type { OverlayLayer } from "@/components/map/map-props";
 import { BRAND } from "@/constants/theme";
+import { featureCollection, lineFeature } from "@/utils/map/geojson";
+
+const IS_RIDE: ExpressionSpecification = ["has", "ride"];
 
 export const ROUND_LINE = { "line-cap": "round", "line-join": "round" } as const;
 
@@ -12,7 +19,7 @@ export function routeWidth(extra = 0): ExpressionSpecification {
 
 /** A cased line, far wider than any trail, with arrows for its direction. */
 export function routeLayers(id: string, color: string, casing: string): OverlayLayer[] {
-  return [
+  const layers: OverlayLayer[] = [
     {
       id: `${id}-edge`,
       type: "line",
@@ -44,4 +51,27 @@ export function routeLayers(id: string, color: string, casing: string): OverlayL
       paint: { "text-color": casing },
     },
   ];
+  return layers.map((layer) => ({ ...layer, filter: ["!", IS_RIDE] }));
+}
+
+/** Dark beads on a yellow band, like cabins on their cable. */
+export function rideLayers(id: string): OverlayLayer[] {
+  const line = { type: "line", filter: IS_RIDE, layout: ROUND_LINE } as const;
+  return [
+    { ...line, id: `${id}-ride-band`, paint: { "line-color": BRAND.yellow, "line-width": routeWidth(3) } },
+    {
+      ...line,
+      id: `${id}-ride`,
+      paint: { "line-color": BRAND.ink, "line-width": routeWidth(-1), "line-dasharray": [0.1, 2] },
+    },
+  ];
+}
+
+/** For `routeLayers` and `rideLayers`. */
+export function routeFeatures(line: readonly Point[], stretches: readonly Stretch[] = []): FeatureCollection {
+  const rides = ridesIn(stretches);
+  return featureCollection([
+    ...linesBetweenRides(line, rides).map((part) => lineFeature(part)),
+    ...rides.map(({ fromIdx, toIdx }) => lineFeature(line.slice(fromIdx, toIdx + 1), { ride: true })),
+  ]);
 }

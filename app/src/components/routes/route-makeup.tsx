@@ -10,8 +10,10 @@ interface Props {
 }
 
 /** Grades and surfaces for walkers; surfaces and kinds of way for riders. */
-export function RouteMakeup({ plan: { profile, stretches } }: Props): ReactElement {
+export function RouteMakeup({ plan }: Props): ReactElement {
   const { t } = useTranslation(["planner", "common"]);
+  const { profile } = plan;
+  const stretches = plan.stretches.filter(({ ride }) => !ride);
   return (
     <>
       {isOnFoot(profile) && (

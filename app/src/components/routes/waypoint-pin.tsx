@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { Icon } from "@/components/display/icon";
+import { Icon, type IconName } from "@/components/display/icon";
 import { Text } from "@/components/display/text";
 import { FLOATING_SHADOW } from "@/constants/layout";
 import { BRAND } from "@/constants/theme";
@@ -11,13 +11,17 @@ const WHITE = "#FFFFFF";
 interface Props {
   index: number;
   count: number;
+  /** In place of its number. */
+  icon?: IconName;
 }
 
-export function WaypointPin({ index, count }: Props): ReactElement {
+export function WaypointPin({ index, count, icon }: Props): ReactElement {
   const role = roleOf(index, count);
   return (
     <View aria-hidden style={[styles.pin, styles[role]]}>
-      {role === "via" ? (
+      {role === "via" && icon ? (
+        <Icon name={icon} size={14} color={BRAND.ink} />
+      ) : role === "via" ? (
         <Text variant="labelSmall" color={BRAND.ink} allowFontScaling={false} selectable={false}>
           {index}
         </Text>

@@ -1,4 +1,5 @@
 import type { PlacesAlong } from "@gratweg/core/contract/places";
+import { distanceWithoutRides } from "@gratweg/core/lifts/rides";
 import type { Timeline } from "@gratweg/core/pace/timeline";
 import { hutVisits, type HutVisit } from "@gratweg/core/places/hut-visits";
 import { useMemo } from "react";
@@ -13,7 +14,7 @@ export function useHutVisits(along: PlacesAlong | undefined, timeline: Timeline)
     () =>
       hutVisits(along?.huts ?? [], timeline).map((visit) => {
         const { access, atM, offLineM } = visit;
-        const way = [t("along.at", { distance: format.distance(atM) })];
+        const way = [t("along.at", { distance: format.distance(distanceWithoutRides(atM, timeline.rides)) })];
         if (!access) way.push(t("along.aside", { amount: format.distance(offLineM) }));
         else if (access.durationMin >= 1) way.push(t("along.aside", { amount: format.duration(access.durationMin) }));
         return { ...visit, way };

@@ -22,6 +22,7 @@ interface DraftEdits {
   applyFix: (fix: RouteFix) => void;
   /** Any other edit, as one step to undo. */
   change: (edit: (draft: Draft) => Draft) => void;
+  changeWaypoints: (edit: (waypoints: Waypoint[]) => Waypoint[]) => void;
   discard: () => void;
   undo: () => void;
   redo: () => void;
@@ -68,6 +69,7 @@ export function useDraftEdits(): DraftEdits {
     return {
       add,
       change,
+      changeWaypoints,
       discard,
       move,
       place,

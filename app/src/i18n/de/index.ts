@@ -8,3 +8,4 @@ export { default as places } from "./places.json";
 export { default as planner } from "./planner.json";
 export { default as profile } from "./profile.json";
 export { default as routes } from "./routes.json";
+export { default as tours } from "./tours.json";

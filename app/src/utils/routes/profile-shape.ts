@@ -1,3 +1,4 @@
+import type { DistanceSpan } from "@gratweg/core/lifts/rides";
 import { interpolate } from "@gratweg/core/math/interpolate";
 
 /** A flat walk must look flat, however little its heights differ. */
@@ -19,6 +20,8 @@ export interface ProfileShape {
   /** SVG paths. */
   line: string;
   area: string;
+  /** The lift rides, which line and area leave out. */
+  cables: string;
 }
 
 /** The lowest and highest point of each column of pixels, in order, so that a long tour loses no summit. */
@@ -42,6 +45,7 @@ export function profileShape(
   heightsM: readonly number[],
   width: number,
   height: number,
+  rides: readonly DistanceSpan[] = [],
 ): ProfileShape {
   const lengthM = distancesM[distancesM.length - 1]!;
   const lowestM = heightsM.reduce((a, b) => Math.min(a, b));
@@ -49,13 +53,21 @@ export function profileShape(
   const spanM = Math.max(MIN_HEIGHT_SPAN_M, highestM - lowestM);
   const x = (distanceM: number): number => (distanceM / (lengthM || 1)) * width;
   const y = (heightM: number): number => height * (1 - HEADROOM - ((heightM - lowestM) / spanM) * (1 - 2 * HEADROOM));
-  const corners = indexesToDraw(heightsM, (index) => Math.floor(x(distancesM[index]!))).map(
-    (index) => `${x(distancesM[index]!).toFixed(1)} ${y(heightsM[index]!).toFixed(1)}`,
-  );
-  const line = `M${corners.join("L")}`;
-  const area = `${line}V${height}H0Z`;
   const heightAt = (distanceM: number): number => interpolate(distancesM, heightsM, distanceM);
   const yAt = (distanceM: number): number => y(heightAt(distanceM));
+
+  const through = (atMs: number[]): string =>
+    `M${atMs.map((atM) => `${x(atM).toFixed(1)} ${yAt(atM).toFixed(1)}`).join("L")}`;
+  const cornersM = indexesToDraw(heightsM, (index) => Math.floor(x(distancesM[index]!))).map(
+    (index) => distancesM[index]!,
+  );
+  const parts = [0, ...rides.map(({ toM }) => toM)].map((fromM, part) => {
+    const toM = rides[part]?.fromM ?? lengthM;
+    return [fromM, ...cornersM.filter((atM) => fromM < atM && atM < toM), toM];
+  });
+  const line = parts.map(through).join("");
+  const area = parts.map((part) => `${through(part)}V${height}H${x(part[0]!).toFixed(1)}Z`).join("");
+  const cables = rides.map(({ fromM, toM }) => through([fromM, toM])).join("");
 
   function slopeAt(distanceM: number): number {
     const fromM = Math.max(0, distanceM - SLOPE_OVER_M / 2);
@@ -63,5 +75,5 @@ export function profileShape(
     return toM > fromM ? (heightAt(toM) - heightAt(fromM)) / (toM - fromM) : 0;
   }
 
-  return { width, height, lengthM, lowestM, highestM, x, y, yAt, heightAt, slopeAt, line, area };
+  return { width, height, lengthM, lowestM, highestM, x, y, yAt, heightAt, slopeAt, line, area, cables };
 }

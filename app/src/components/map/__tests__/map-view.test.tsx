@@ -54,7 +54,7 @@ test("the native map gets a valid style, its opening view and each overlay at it
   expect(validateStyleMin(style)).toEqual([]);
   expect(hosts("MLRNCamera")[0].initialViewState).toEqual({ center: [9.5, 47], zoom: 12 });
   const [route, huts] = hosts("MLRNGeoJSONSource");
-  expect(JSON.parse(route.data).geometry.coordinates.flat()).toEqual([9.5, 47, 9.6, 47.1]);
+  expect(JSON.parse(route.data).features[0].geometry.coordinates.flat()).toEqual([9.5, 47, 9.6, 47.1]);
   expect(huts).toMatchObject({ cluster: true, clusterRadius: 40, clusterMaxZoom: 12 });
 
   const heightOf = (id) => style.layers.findIndex((layer) => layer.id === id);

@@ -1,4 +1,5 @@
 import type { PlacesAlong } from "@gratweg/core/contract/places";
+import { distanceWithoutRides, lengthWithoutRides } from "@gratweg/core/lifts/rides";
 import { timeAtDistance, type Timeline } from "@gratweg/core/pace/timeline";
 import { differenceInMinutes } from "date-fns/differenceInMinutes";
 import type { ReactElement } from "react";
@@ -26,14 +27,15 @@ export function WaterList({ along: { water, longestDry }, timeline }: Props): Re
   const dryMin = differenceInMinutes(timeAtDistance(timeline, toM), timeAtDistance(timeline, fromM), {
     roundingMethod: "round",
   });
+  const distanceTo = (atM: number): string => format.distance(distanceWithoutRides(atM, timeline.rides));
   const passes = water.flatMap((source) => source.passesM.map((atM) => ({ ...source, atM })));
 
   return (
     <>
       <Figure
         label={t("along.dry")}
-        value={`${format.distance(toM - fromM)} · ${format.duration(dryMin)}`}
-        note={t("along.drySpan", { from: format.distance(fromM), to: format.distance(toM) })}
+        value={`${format.distance(lengthWithoutRides(longestDry, timeline.rides))} · ${format.duration(dryMin)}`}
+        note={t("along.drySpan", { from: distanceTo(fromM), to: distanceTo(toM) })}
       />
       {passes.length > 0 && (
         <Card rows>
@@ -45,7 +47,7 @@ export function WaterList({ along: { water, longestDry }, timeline }: Props): Re
                 place={place}
                 subtitle={[
                   clockOrDay(timeAtDistance(timeline, atM)),
-                  t("along.at", { distance: format.distance(atM) }),
+                  t("along.at", { distance: distanceTo(atM) }),
                   ...(offLineM > ON_THE_ROUTE_M ? [t("along.aside", { amount: format.distance(offLineM) })] : []),
                 ].join(" · ")}
                 value={place.untested && <Badge label={t("untested")} tone="caution" />}

@@ -1,3 +1,4 @@
+import { lengthWithoutRides } from "@gratweg/core/lifts/rides";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { PlanProps } from "@/components/routes/planner/plan-props";
@@ -17,7 +18,7 @@ export function WaterSection({ plan, timeline }: PlanProps): ReactElement {
     if (!query.data) return query.error ? t("along.notKnown") : undefined;
     const { water, longestDry } = query.data;
     if (water.every(({ place }) => place.untested)) return t("along.noDrinking");
-    return t("along.dryFor", { distance: format.distance(longestDry.toM - longestDry.fromM) });
+    return t("along.dryFor", { distance: format.distance(lengthWithoutRides(longestDry, timeline.rides)) });
   }
 
   return (

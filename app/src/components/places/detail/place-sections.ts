@@ -6,11 +6,13 @@ import { OpeningSection } from "./opening-section";
 import { PlaceOverview } from "./place-overview";
 import type { PlaceProps } from "./place-props";
 import { ReachSection } from "./reach-section";
+import { VisitsSection } from "@/components/visits/visits-section";
 
 /** Place Detail from top to bottom. A section renders null when it has nothing to say. */
 export const PLACE_SECTIONS: ComponentType<PlaceProps>[] = [
   PlaceOverview,
   ReachSection,
+  VisitsSection,
   OpeningSection,
   ContactSection,
   PhotosSection,

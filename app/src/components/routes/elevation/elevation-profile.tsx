@@ -1,5 +1,6 @@
 import { distancesAlong } from "@gratweg/core/geo/line";
 import type { Point3 } from "@gratweg/core/geo/point";
+import { distanceWithoutRides, type DistanceSpan } from "@gratweg/core/lifts/rides";
 import { useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -24,6 +25,7 @@ interface Props {
   marks?: readonly ProfileMark[];
   strip?: readonly ProfileSpan[];
   tints?: readonly ProfileTint[];
+  rides?: readonly DistanceSpan[];
   /** Where the cursor stands: under the finger, or at the user's position. */
   cursorM?: number | null;
   /** Makes it scrubbable. */
@@ -33,20 +35,21 @@ interface Props {
 }
 
 export function ElevationProfile(props: Props): ReactElement {
-  const { line, height = 72, marks, strip, tints, cursorM = null, onScrub, describe } = props;
+  const { line, height = 72, marks, strip, tints, rides, cursorM = null, onScrub, describe } = props;
   const { t } = useTranslation("planner");
   const format = useFormat();
   const [width, setWidth] = useState(0);
   const shape = useMemo(() => {
     const heightsM = line.map(({ ele }) => ele);
-    return profileShape(distancesAlong(line), heightsM, width, height);
-  }, [line, width, height]);
+    return profileShape(distancesAlong(line), heightsM, width, height, rides);
+  }, [line, width, height, rides]);
 
   const { lowestM, highestM, lengthM, y } = shape;
   const levelsM = y(lowestM) - y(highestM) < LABEL_HEIGHT ? [highestM] : [highestM, lowestM];
   const atM = cursorM ?? 0;
+  const distanceTo = (alongM: number): string => format.distance(distanceWithoutRides(alongM, rides ?? []));
   const reading = [
-    format.distance(atM),
+    distanceTo(atM),
     format.height(shape.heightAt(atM)),
     `${format.number(shape.slopeAt(atM) * 100)} %`,
     ...(describe?.(atM) ?? []),
@@ -74,7 +77,7 @@ export function ElevationProfile(props: Props): ReactElement {
         </Text>
       ) : (
         <Row aria-hidden spread style={styles.besideAxis}>
-          {["0", format.distance(lengthM / 2), format.distance(lengthM)].map((text, index) => (
+          {["0", distanceTo(lengthM / 2), distanceTo(lengthM)].map((text, index) => (
             <Text key={index} muted style={styles.label}>
               {text}
             </Text>

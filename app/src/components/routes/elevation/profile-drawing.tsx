@@ -42,6 +42,9 @@ export const ProfileDrawing = memo(function ProfileDrawing({ shape, tints, strip
       ))}
       <Path d={shape.area} fill={paint} fillOpacity={0.14} />
       <Path d={shape.line} fill="none" stroke={paint} strokeWidth={2} strokeLinejoin="round" />
+      {shape.cables ? (
+        <Path d={shape.cables} stroke={colors.onSurfaceVariant} strokeWidth={2} strokeDasharray="2 4" />
+      ) : null}
       {strip?.map(({ fromM, toM, color }, index) => (
         <Rect key={index} x={x(fromM)} y={height} width={x(toM - fromM)} height={STRIP_HEIGHT} fill={color} />
       ))}

@@ -1,3 +1,4 @@
+import { isRideBetween } from "@gratweg/core/lifts/rides";
 import type { ReactElement } from "react";
 import { useCurrentPlan } from "@/hooks/routes/useCurrentPlan";
 import { useDraftEdits } from "@/hooks/routes/useDraftEdits";
@@ -14,8 +15,8 @@ export function PlanLine({ plan }: PlanProps): ReactElement {
     // The legs of an outdated line are not those of the draft.
     if (isPending) return;
     const { point, index } = insertionAt(plan, tap.point);
-    place(point, index);
+    if (!isRideBetween(plan.waypoints[index - 1]!, plan.waypoints[index]!)) place(point, index);
   }
 
-  return <RouteLine line={plan.geometry} onPress={insert} />;
+  return <RouteLine line={plan.geometry} stretches={plan.stretches} onPress={insert} />;
 }

@@ -1,12 +1,12 @@
 import { BRAND } from "@/constants/theme";
 import type { ProfileMark } from "../elevation/profile-parts";
-import { WARNING_ICONS } from "../route-icons";
+import { iconOfWaypoint, WARNING_ICONS } from "../route-icons";
 import type { PlanProps } from "./plan-props";
 
 export function waypointMarks({ plan, timeline: { distancesM } }: PlanProps): ProfileMark[] {
   return plan.waypointIdx.slice(1, -1).map((geometryIdx, index) => ({
     atM: distancesM[geometryIdx]!,
-    symbol: index + 1,
+    symbol: iconOfWaypoint(plan.waypoints[index + 1]!) ?? index + 1,
     colors: { fill: "#FFFFFF", text: BRAND.ink },
   }));
 }

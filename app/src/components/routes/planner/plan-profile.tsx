@@ -19,7 +19,8 @@ export function PlanProfile({ plan, timeline }: PlanProps): ReactElement {
   const marks = useProfileMarks({ plan, timeline });
   const strip = useMemo(() => routeStrip(plan, timeline.distancesM), [plan, timeline]);
 
-  function wayOf({ grade, surface }: Stretch): string {
+  function wayOf({ grade, surface, ride }: Stretch): string {
+    if (ride) return t("way.lift");
     return isOnFoot(plan.profile) ? (grade ?? t("common:grade.ungraded")) : t(`surface.${surface}`);
   }
 
@@ -33,6 +34,7 @@ export function PlanProfile({ plan, timeline }: PlanProps): ReactElement {
       line={plan.geometry}
       marks={marks}
       strip={strip}
+      rides={timeline.rides}
       cursorM={scrubbedM}
       onScrub={setScrubbedM}
       describe={describe}

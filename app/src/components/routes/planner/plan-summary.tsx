@@ -27,7 +27,7 @@ export function PlanSummary({ plan, timeline }: PlanProps): ReactElement {
         (sum, { surface, lengthM }) => (surface === "paved" ? sum + lengthM : sum),
         0,
       );
-      const isAllPaved = plan.stretches.every(({ surface }) => surface === "paved");
+      const isAllPaved = plan.stretches.every(({ surface, ride }) => ride || surface === "paved");
       return isAllPaved ? t("summary.allPaved") : t("summary.paved", { length: format.distance(pavedM) });
     }
     if (ungradedM > 0 || !maxGrade) return t("summary.ungraded", { length: format.distance(ungradedM) });

@@ -13,7 +13,7 @@ import { TimingSection } from "./timing-section";
 import { WaypointsSection } from "./waypoints-section";
 import { PLAN_ACTIONS } from "./wiring/plan-actions";
 import { PLAN_NOTICES } from "./wiring/plan-notices";
-import { PLAN_SECTIONS } from "./wiring/plan-sections";
+import { DRAFT_SECTIONS } from "./wiring/plan-sections";
 
 const OVERVIEW = [LevelPicker, ...PLAN_NOTICES, PlanProfile];
 
@@ -43,7 +43,7 @@ export const PlannerContent = memo(function PlannerContent({ onHeadHeight, onOve
           </>
         )}
       </View>
-      {plan && <PlanParts parts={PLAN_SECTIONS} plan={plan} />}
+      {plan && <PlanParts parts={DRAFT_SECTIONS} plan={plan} />}
       <WaypointsSection current={current} />
       <TimingSection current={current} />
       <LimitsSection current={current} />

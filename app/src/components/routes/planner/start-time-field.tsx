@@ -1,19 +1,9 @@
-import { addDays } from "date-fns/addDays";
-import { setHours } from "date-fns/setHours";
-import { startOfDay } from "date-fns/startOfDay";
+import { nextMorning } from "@gratweg/core/pace/tour-days";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { DateTimeField } from "@/components/form/date-time-field";
 import { SegmentedChoice } from "@/components/form/segmented-choice";
 import { useNow } from "@/hooks/useNow";
-import { IN_THE_ALPS } from "@/utils/format/times";
-
-const MORNING_HOUR = 8;
-
-function nextMorning(now: Date): string {
-  const today = setHours(startOfDay(now, IN_THE_ALPS), MORNING_HOUR);
-  return new Date(today > now ? today : addDays(today, 1)).toISOString();
-}
 
 interface Props {
   /** Left out, the tour starts now. */
@@ -33,7 +23,7 @@ export function StartTimeField({ value, onChange }: Props): ReactElement {
           { value: true, label: t("timing.later") },
         ]}
         value={value !== undefined}
-        onChange={(isLater) => onChange(isLater ? (value ?? nextMorning(now)) : undefined)}
+        onChange={(isLater) => onChange(isLater ? (value ?? nextMorning(now).toISOString()) : undefined)}
       />
       {value !== undefined && (
         <DateTimeField

@@ -9,6 +9,7 @@ import { useDraftEdits } from "@/hooks/routes/useDraftEdits";
 import { useWaypointTitle } from "@/hooks/routes/useWaypointTitle";
 import type { Waypoint } from "@/utils/routes/draft";
 import { isLoop, snappedPoint } from "@/utils/routes/waypoints";
+import { iconOfWaypoint } from "../route-icons";
 import { WaypointPin } from "../waypoint-pin";
 
 interface Props {
@@ -36,7 +37,7 @@ export function WaypointMarkers({ waypoints, faultyIdx }: Props): ReactElement[]
         aria-label={titleOf(index)}
         style={[styles.target, index === faultyIdx && styles.faulty, index === selected && styles.selected]}
       >
-        <WaypointPin index={index} count={waypoints.length} />
+        <WaypointPin index={index} count={waypoints.length} icon={iconOfWaypoint(waypoint)} />
       </View>
     </MapMarker>
   ));

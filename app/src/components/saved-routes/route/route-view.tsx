@@ -11,7 +11,7 @@ import { PlanProfile } from "@/components/routes/planner/plan-profile";
 import { PlanSummary } from "@/components/routes/planner/plan-summary";
 import { ShortcutOffer } from "@/components/routes/planner/shortcut-offer";
 import { PLAN_NOTICES } from "@/components/routes/planner/wiring/plan-notices";
-import { PLAN_SECTIONS } from "@/components/routes/planner/wiring/plan-sections";
+import { STORED_SECTIONS } from "@/components/routes/planner/wiring/plan-sections";
 import { PROFILE_ICONS } from "@/components/routes/route-icons";
 import { Notice } from "@/components/status/notice";
 import { CONTENT_MAX_WIDTH, SPACE } from "@/constants/layout";
@@ -64,7 +64,7 @@ export function RouteView({ route, badges, notices, children }: Props): ReactEle
             )}
             <PlanParts parts={OVERVIEW} plan={plan} />
           </View>
-          <PlanParts parts={PLAN_SECTIONS} plan={plan} />
+          <PlanParts parts={STORED_SECTIONS} plan={plan} />
           {children}
         </ScrollView>
       </View>

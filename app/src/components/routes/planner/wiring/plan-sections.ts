@@ -3,6 +3,16 @@ import { HutsSection } from "@/components/places/along/huts-section";
 import { WaterSection } from "@/components/places/along/water-section";
 import type { PlanProps } from "../plan-props";
 import { MakeupSection } from "../makeup-section";
+import { LiftsSection } from "@/components/lifts/lifts-section";
+import { RidesSection } from "@/components/lifts/rides-section";
+import { StagesRow } from "@/components/stages/stages-row";
+import { StagesSection } from "@/components/stages/stages-section";
 
 /** The rows above the route's settings, one line each: a `SheetSection` that unfolds, or a `SheetRow` that leads on. */
 export const PLAN_SECTIONS: ComponentType<PlanProps>[] = [MakeupSection, HutsSection, WaterSection];
+
+/** With the rows that edit the planner's draft. */
+export const DRAFT_SECTIONS = [...PLAN_SECTIONS, LiftsSection, StagesRow];
+
+/** With their counterparts for a saved or shared route. */
+export const STORED_SECTIONS = [StagesSection, RidesSection, ...PLAN_SECTIONS];

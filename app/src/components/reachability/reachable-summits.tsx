@@ -1,0 +1,95 @@
+import type { Profile } from "@gratweg/core/contract/planning";
+import { findReachable, MAX_REACHABLE_SUMMITS, type ReachableSummit } from "@gratweg/core/contract/reachability";
+import { isOnFoot } from "@gratweg/core/pace/pace";
+import { returnTimer } from "@gratweg/core/places/return-time";
+import { MAX_SNAP_M } from "@gratweg/core/routing/plan/snap";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Text } from "@/components/display/text";
+import { GrowingRows } from "@/components/layout/growing-rows";
+import { Section } from "@/components/layout/section";
+import { EmptyState } from "@/components/status/empty-state";
+import { Notice } from "@/components/status/notice";
+import { OfflineLabel } from "@/components/status/offline-label";
+import { QueryState } from "@/components/status/query-state";
+import { SkeletonRows } from "@/components/status/skeleton-rows";
+import { useApiQuery } from "@/hooks/api/useApiQuery";
+import { useTravel } from "@/hooks/places/useTravel";
+import { noRouteOf } from "@/hooks/routes/useCurrentPlan";
+import { useOpenPlanner } from "@/hooks/routes/useOpenPlanner";
+import { useFormat } from "@/hooks/useFormat";
+import { useNow } from "@/hooks/useNow";
+import { spotOfPlace, waypointAt } from "@/utils/places/spot";
+import type { Waypoint } from "@/utils/routes/draft";
+import { SummitMap } from "./summit-map";
+import { SummitRow } from "./summit-row";
+
+interface Props {
+  from: Waypoint;
+  hours: number;
+  profile: Profile;
+  /** Left out, the tour starts now. */
+  startAt: string | undefined;
+}
+
+export function ReachableSummits({ from, hours, profile, startAt }: Props): ReactElement {
+  const { t } = useTranslation(["tours", "planner"]);
+  const format = useFormat();
+  const now = useNow();
+  const travel = useTravel();
+  const planner = useOpenPlanner();
+  const query = useApiQuery(
+    findReachable,
+    { ...travel, lat: from.lat, lon: from.lon, hours, profile, startAt },
+    { keep: true },
+  );
+  // An answer may be hours old, so its own clock times are not shown.
+  const returnAfter = returnTimer(from, new Date(startAt ?? now));
+  const open = ({ place }: ReachableSummit): void =>
+    planner.withWaypoints([from, waypointAt(spotOfPlace(place)), from], { profile, startAt });
+
+  const noRoute = noRouteOf(query.error);
+  if (noRoute) {
+    const message = t(`planner:noRoute.${noRoute.cause}`, { reach: format.distance(MAX_SNAP_M) });
+    return <Notice tone="caution" title={t("reach.badStart")} message={message} />;
+  }
+  return (
+    <>
+      <OfflineLabel query={query} />
+      <QueryState query={query} skeleton={<SkeletonRows count={4} />}>
+        {({ items }) =>
+          items.length === 0 ? (
+            <EmptyState icon="image-filter-hdr" title={t("reach.empty")} message={t("reach.emptyHint")} />
+          ) : (
+            <>
+              <SummitMap from={from} summits={items} onPress={open} />
+              <Section
+                title={
+                  items.length < MAX_REACHABLE_SUMMITS
+                    ? t("log.summitCount", { count: items.length })
+                    : t("reach.quickest", { total: items.length })
+                }
+              >
+                <GrowingRows items={items}>
+                  {(summit) => (
+                    <SummitRow
+                      key={summit.place.id}
+                      summit={summit}
+                      {...returnAfter(summit.durationMin)}
+                      onPress={() => open(summit)}
+                    />
+                  )}
+                </GrowingRows>
+              </Section>
+              {isOnFoot(profile) && (
+                <Text variant="bodySmall" muted>
+                  {t("reach.limit", { grade: travel.gradeLimit })}
+                </Text>
+              )}
+            </>
+          )
+        }
+      </QueryState>
+    </>
+  );
+}

@@ -1,0 +1,49 @@
+import type { SummitVisit, VisitEntry } from "@gratweg/core/contract/visits";
+import { useTranslation } from "react-i18next";
+import { visitEdit, type VisitChange } from "@/atoms/visit-edit";
+import { useSession } from "@/hooks/account/useSession";
+import { useQueueEdit } from "@/hooks/offline/useOutbox";
+import { useSnackbar } from "@/hooks/useSnackbar";
+import { newId } from "@/utils/new-id";
+
+export type Summit = Pick<SummitVisit, "placeId" | "name" | "ele">;
+
+/** Each resolves to whether the change is safe on the device. A failure is shown to the user. */
+interface VisitChanges {
+  add: (summit: Summit, entry: VisitEntry) => Promise<boolean>;
+  change: (visit: SummitVisit, entry: VisitEntry) => Promise<boolean>;
+  remove: (visit: SummitVisit) => Promise<boolean>;
+}
+
+export function useVisitChanges(): VisitChanges {
+  const { t } = useTranslation(["tours", "common"]);
+  const ownerId = useSession()?.userId ?? "";
+  const queueEdit = useQueueEdit(visitEdit);
+  const snackbar = useSnackbar();
+
+  const queue = (change: VisitChange): Promise<boolean> =>
+    queueEdit(change).then(
+      () => true,
+      () => {
+        snackbar.show(t("common:errors.storage"));
+        return false;
+      },
+    );
+  const add: VisitChanges["add"] = (summit, entry) =>
+    queue({ type: "save", visit: { ...summit, ...entry, id: newId(), ownerId } });
+
+  return {
+    add,
+    change: (visit, entry) =>
+      queue({
+        type: "save",
+        visit: { ...visit, ...entry },
+        base: { date: visit.date, note: visit.note, copyId: newId() },
+      }),
+    async remove(visit) {
+      const isQueued = await queue({ type: "delete", visit });
+      if (isQueued) snackbar.show(t("log.deleted"), { label: t("common:undo"), onPress: () => void add(visit, visit) });
+      return isQueued;
+    },
+  };
+}
