@@ -4,7 +4,7 @@ import { defineEndpoint } from "./endpoint";
 import { savedJourneysSchema } from "./journeys";
 import { pageRequestSchema } from "./paging";
 import { MAX_LINE_POINTS } from "./places";
-import { routePlanSchema } from "./planning";
+import { MAX_WAYPOINTS, routePlanSchema } from "./planning";
 
 export const MAX_ROUTE_NAME_LENGTH = 120;
 export const MAX_SAVED_ROUTES = 5_000;
@@ -26,6 +26,7 @@ export type RouteState = z.infer<typeof routeStateSchema>;
 /** The plan and whatever is tied to its geometry. An edit replaces it whole. */
 export const routeContentSchema = routePlanSchema.extend({
   geometry: routePlanSchema.shape.geometry.min(1).max(MAX_LINE_POINTS),
+  liftLegIds: routePlanSchema.shape.liftLegIds.max(MAX_WAYPOINTS),
   journeys: savedJourneysSchema.optional(),
 });
 export type RouteContent = z.infer<typeof routeContentSchema>;

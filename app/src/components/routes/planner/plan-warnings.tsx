@@ -1,4 +1,5 @@
 import { warningKindSchema } from "@gratweg/core/contract/planning";
+import { planeDistanceM } from "@gratweg/core/geo/plane";
 import { useAtomValue } from "jotai";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -18,6 +19,12 @@ export function PlanWarnings({ plan }: PlanProps): ReactElement | null {
   const format = useFormat();
   const { waypoints } = useAtomValue(draftAtom);
 
+  // A saved route is shown with this too, while the draft may hold another tour.
+  function chosenName(index: number, gapM: number): string | undefined {
+    const [chosen, reached] = [waypoints[index], plan.waypoints[index]];
+    return chosen && reached && planeDistanceM(chosen, reached) < 1.1 * gapM ? chosen.name : undefined;
+  }
+
   const lines = [
     ...sharesOf(plan.warnings, warningKindSchema.options, ({ kind }) => kind).map(({ key, lengthM }) =>
       t(`warning.${key}`, { length: format.distance(lengthM) }),
@@ -25,7 +32,7 @@ export function PlanWarnings({ plan }: PlanProps): ReactElement | null {
     ...plan.gaps.map(({ waypointIdx, gapM, placeName }) =>
       t(`gap.${roleOf(waypointIdx, plan.waypoints.length)}`, {
         length: format.distance(gapM),
-        place: placeName ?? waypoints[waypointIdx]?.name ?? t("gap.chosenPoint"),
+        place: placeName ?? chosenName(waypointIdx, gapM) ?? t("gap.chosenPoint"),
       }),
     ),
   ];

@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from "
 import { StyleSheet, View } from "react-native";
 import { captureRef } from "react-native-view-shot";
 import { takeMapPicture } from "@/components/map/map-picture";
+import { useMapInfo } from "@/hooks/map/useMapInfo";
 import { useServices } from "@/hooks/useServices";
 import { pictureMap } from "./picture-map";
 import { TourPicture } from "./tour-picture";
@@ -19,6 +20,7 @@ interface Props {
 /** Lays the tour's picture out beside the screen, at its full size, and copies it. */
 export function PictureMaker({ route, onMade, onError }: Props): ReactElement | null {
   const { baseUrl } = useServices().api;
+  const mapInfo = useMapInfo();
   const picture = useRef<View>(null);
   const [mapUri, setMapUri] = useState<string | null>(null);
   const reportError = useEffectEvent(onError);
@@ -31,10 +33,16 @@ export function PictureMaker({ route, onMade, onError }: Props): ReactElement | 
     captureRef(picture, { format: "jpg", quality: JPEG_QUALITY, result: "base64" }).then(onMade, onError);
   }
 
-  if (!mapUri) return null;
+  if (!mapUri || mapInfo.isPending) return null;
   return (
     <View aria-hidden style={styles.offScreen}>
-      <TourPicture ref={picture} route={route} mapUri={mapUri} onMapShown={() => requestAnimationFrame(copy)} />
+      <TourPicture
+        ref={picture}
+        route={route}
+        mapUri={mapUri}
+        isSample={mapInfo.data?.region?.isSample ?? false}
+        onMapShown={() => requestAnimationFrame(copy)}
+      />
     </View>
   );
 }

@@ -1,8 +1,9 @@
 import type { Bounds } from "@gratweg/core/geo/bounds";
 import type { Point } from "@gratweg/core/geo/point";
-import { FIRST_LABEL_LAYER } from "@gratweg/core/map/style/layer-ids";
+import { OUTSIDE_SOURCE } from "@gratweg/core/map/style/layer-ids";
 import { buildMapStyle } from "@gratweg/core/map/style/map-style";
 import { latOfMercator, lonOfMercator } from "@gratweg/core/map/tile";
+import type { LayerSpecification } from "@maplibre/maplibre-gl-style-spec";
 import type { MapPictureOrder } from "@/components/map/map-picture";
 import { routeLayers } from "@/components/routes/route-layers";
 import { BRAND } from "@/constants/theme";
@@ -12,33 +13,55 @@ import { featureCollection, lineFeature, pointFeature } from "@/utils/map/geojso
 import { MAP_HEIGHT, PICTURE, ROUTE_FRAME } from "./picture-layout";
 
 const WHITE = "#FFFFFF";
+/** The map is drawn larger and shrunk, which makes its lines and lettering finer than on a screen. */
+const MAP_SCALE = 1.4;
+
+const ENDS_LAYER: LayerSpecification = {
+  id: "route-ends",
+  type: "circle",
+  source: "ends",
+  paint: {
+    "circle-radius": 8,
+    "circle-color": ["get", "color"],
+    "circle-stroke-width": 3,
+    "circle-stroke-color": WHITE,
+  },
+};
 
 /** Always our own light map: Google's tiles may not be copied. */
 export function pictureMap(baseUrl: string, line: readonly Point[]): MapPictureOrder {
-  const mapStyle = buildMapStyle({ baseUrl, theme: "light" });
-  const { sources, layers } = mapStyle;
-  const ends = [pointFeature(line.at(-1)!, { color: BRAND.red }), pointFeature(line[0]!, { color: BRAND.spruce })];
-  sources.route = { type: "geojson", data: lineFeature(line) };
-  sources.ends = { type: "geojson", data: featureCollection(ends) };
+  const base = buildMapStyle({ baseUrl, theme: "light" });
+  const ends = [pointFeature(line.at(-1)!, { color: BRAND.red }), pointFeature(line[0]!, { color: BRAND.yellow })];
+  const layers = base.layers.filter((layer) => !competesWithRoute(layer)).map(raiseVillageNames);
+  const route = routeLayers("route", BRAND.red, WHITE).map((layer) => ({ ...layer, source: "route" }));
+  const underLabels = layers.findIndex(({ type }) => type === "symbol");
+  layers.splice(underLabels, 0, ...route.filter(({ type }) => type === "line"), ENDS_LAYER);
 
-  const underLabels = layers.findIndex(({ id }) => id === FIRST_LABEL_LAYER);
-  layers.splice(
-    underLabels,
-    0,
-    ...routeLayers("route", BRAND.red, WHITE).map((layer) => ({ ...layer, source: "route" })),
-  );
-  layers.push({
-    id: "route-ends",
-    type: "circle",
-    source: "ends",
-    paint: {
-      "circle-radius": 5.5,
-      "circle-color": ["get", "color"],
-      "circle-stroke-width": 2.5,
-      "circle-stroke-color": WHITE,
+  return {
+    mapStyle: {
+      ...base,
+      layers,
+      sources: {
+        ...base.sources,
+        route: { type: "geojson", data: lineFeature(line) },
+        ends: { type: "geojson", data: featureCollection(ends) },
+      },
     },
-  });
-  return { mapStyle, bounds: framing(boundsAround(line)), width: PICTURE.width, height: MAP_HEIGHT };
+    bounds: framing(boundsAround(line)),
+    width: Math.round(PICTURE.width * MAP_SCALE),
+    height: Math.round(MAP_HEIGHT * MAP_SCALE),
+  };
+}
+
+/** Tours start in villages, where the name would cover the start's dot. */
+function raiseVillageNames(layer: LayerSpecification): LayerSpecification {
+  if (layer.type !== "symbol" || layer["source-layer"] !== "label") return layer;
+  return { ...layer, layout: { ...layer.layout, "text-offset": [0, -1.3] } };
+}
+
+/** Other trails, and the edge of the region. */
+function competesWithRoute(layer: LayerSpecification): boolean {
+  return layer.type !== "background" && (layer["source-layer"] === "trail" || layer.source === OUTSIDE_SOURCE);
 }
 
 /** The bounds of a map that shows these in its route frame. A phone's map pictures take no padding. */

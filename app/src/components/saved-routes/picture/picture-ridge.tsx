@@ -3,30 +3,35 @@ import type { Point3 } from "@gratweg/core/geo/point";
 import { clamp } from "@gratweg/core/math/interpolate";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import Svg, { Path } from "react-native-svg";
+import Svg, { Circle, Path } from "react-native-svg";
 import { BRAND } from "@/constants/theme";
 import { useFormat } from "@/hooks/useFormat";
 import { profileShape } from "@/utils/routes/profile-shape";
 import { PICTURE, points, RIDGE_HEIGHT } from "./picture-layout";
 import { PictureText } from "./picture-text";
 
-const SIGN_WIDTH = 58;
-const SIGN_MARGIN = 8;
+const SIGN_WIDTH = 48;
+const SIGN_MARGIN = 4;
 
 interface Props {
   line: readonly Point3[];
 }
 
-/** The elevation profile, with a signpost on its highest point. */
+/** The elevation profile, with the height of its highest point. */
 export function PictureRidge({ line }: Props): ReactElement {
   const format = useFormat();
   const distancesM = distancesAlong(line);
   const heightsM = line.map(({ ele }) => ele);
   const shape = profileShape(distancesM, heightsM, PICTURE.width, RIDGE_HEIGHT);
   const topX = shape.x(distancesM[heightsM.indexOf(shape.highestM)]!);
+  const signX = clamp(topX - SIGN_WIDTH / 2, SIGN_MARGIN, PICTURE.width - SIGN_WIDTH - SIGN_MARGIN);
+  // Inside the ridge, where nobody takes it for one of the map's heights.
+  const skylineOverSign = Array.from({ length: SIGN_WIDTH }, (_, step) =>
+    shape.yAt(((signX + step) / PICTURE.width) * shape.lengthM),
+  );
   const signPlace = {
-    left: points(clamp(topX - SIGN_WIDTH / 2, SIGN_MARGIN, PICTURE.width - SIGN_WIDTH - SIGN_MARGIN)),
-    bottom: points(RIDGE_HEIGHT - shape.y(shape.highestM) + 5),
+    left: points(signX),
+    top: points(Math.max(...skylineOverSign) + 2),
   };
 
   return (
@@ -34,9 +39,17 @@ export function PictureRidge({ line }: Props): ReactElement {
       <Svg width={points(PICTURE.width)} height={points(RIDGE_HEIGHT)} viewBox={`0 0 ${PICTURE.width} ${RIDGE_HEIGHT}`}>
         <Path d={shape.area} fill={BRAND.spruce} />
         <Path d={shape.line} fill="none" stroke={BRAND.yellow} strokeWidth={2} strokeLinejoin="round" />
+        <Circle
+          cx={topX}
+          cy={shape.y(shape.highestM)}
+          r={3.5}
+          fill={BRAND.yellow}
+          stroke={BRAND.spruce}
+          strokeWidth={1.5}
+        />
       </Svg>
       <View style={[styles.sign, signPlace]}>
-        <PictureText size={10} color={BRAND.ink}>
+        <PictureText size={9} color={BRAND.yellow}>
           {format.height(shape.highestM)}
         </PictureText>
       </View>
@@ -51,8 +64,5 @@ const styles = StyleSheet.create({
     position: "absolute",
     alignItems: "center",
     width: points(SIGN_WIDTH),
-    paddingVertical: points(2),
-    borderRadius: points(3),
-    backgroundColor: BRAND.yellow,
   },
 });

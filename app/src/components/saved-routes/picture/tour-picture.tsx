@@ -8,7 +8,6 @@ import { SvgXml } from "react-native-svg";
 import { drawLogo } from "@/assets/logo";
 import { Row } from "@/components/layout/row";
 import { BRAND, DARK_THEME } from "@/constants/theme";
-import { useMapInfo } from "@/hooks/map/useMapInfo";
 import { PictureFigures } from "./picture-figures";
 import { MAP_HEIGHT, PICTURE, points } from "./picture-layout";
 import { PictureRidge } from "./picture-ridge";
@@ -16,8 +15,9 @@ import { PictureText } from "./picture-text";
 
 /** The size at which a name of up to so many characters fits. */
 const NAME_SIZES = [
-  { upTo: 20, size: 26 },
-  { upTo: 48, size: 20 },
+  { upTo: 18, size: 26 },
+  { upTo: 24, size: 22 },
+  { upTo: 48, size: 18 },
   { upTo: 70, size: 15 },
   { upTo: Infinity, size: 12 },
 ];
@@ -26,12 +26,12 @@ interface Props {
   ref: Ref<View>;
   route: SharedRoute;
   mapUri: string;
+  isSample: boolean;
   onMapShown: () => void;
 }
 
-export function TourPicture({ ref, route, mapUri, onMapShown }: Props): ReactElement {
+export function TourPicture({ ref, route, mapUri, isSample, onMapShown }: Props): ReactElement {
   const { t } = useTranslation(["planner", "common"]);
-  const isSample = useMapInfo().data?.region?.isSample;
   const { name, profile, maxGrade, ungradedM } = route;
   const knownGrade = ungradedM > 0 ? t("common:grade.atLeast", { grade: maxGrade }) : maxGrade;
   const grade = isOnFoot(profile) && (maxGrade ? knownGrade : t("common:grade.ungraded"));

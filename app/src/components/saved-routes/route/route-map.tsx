@@ -17,6 +17,8 @@ import { useSnackbar } from "@/hooks/useSnackbar";
 import { boundsAround, FIT_PADDING, TRAIL_ZOOM } from "@/utils/map/camera";
 import type { MapCamera } from "@/utils/map/map-types";
 
+/** More would hide the route on this small map, so then only its ends get one. */
+const MAX_PINS = 8;
 const PADDING = { ...FIT_PADDING, right: FIT_PADDING.right + TOUCH_TARGET };
 // A tap on the planner's own line would edit the draft.
 const OVERLAYS = PLAN_OVERLAYS.filter((overlay) => overlay !== PlanLine);
@@ -32,7 +34,8 @@ export function RouteMap({ plan, isLarge, onResize }: Props): ReactElement {
   const camera = useRef<MapCamera>(null);
   const { locate } = usePosition();
   const snackbar = useSnackbar();
-  const { geometry } = plan;
+  const { geometry, waypoints } = plan;
+  const pinned = waypoints.length <= MAX_PINS ? [...waypoints.keys()] : [0, waypoints.length - 1];
   const bounds = boundsAround(geometry);
 
   async function showPosition(): Promise<void> {
@@ -47,12 +50,11 @@ export function RouteMap({ plan, isLarge, onResize }: Props): ReactElement {
         <RouteLine line={geometry} />
         <PlanParts parts={OVERLAYS} plan={plan} />
         <OwnPosition />
-        <MapMarker point={geometry.at(-1)!}>
-          <WaypointPin index={1} count={2} />
-        </MapMarker>
-        <MapMarker point={geometry[0]!}>
-          <WaypointPin index={0} count={2} />
-        </MapMarker>
+        {pinned.reverse().map((index) => (
+          <MapMarker key={index} point={waypoints[index]!}>
+            <WaypointPin index={index} count={waypoints.length} />
+          </MapMarker>
+        ))}
       </TrailMap>
       <View style={styles.controls}>
         <MapButton
