@@ -3,6 +3,7 @@ import { instantSchema, listOf, point3Schema, pointSchema } from "./common";
 import { defineEndpoint } from "./endpoint";
 import { openingSchema } from "./places";
 import { liftIdSchema, liftKindSchema, profileSchema, stationSchema } from "./planning";
+import { timetableNoteSchema } from "./transit";
 
 export const MAX_COURSE_POINTS = 500;
 
@@ -27,6 +28,8 @@ export type Lift = z.infer<typeof liftSchema>;
 export const liftDetailSchema = liftSchema.extend({
   /** When one can get on at each station. */
   hours: z.record(stationSchema, openingSchema),
+  /** Those that the hours come from. */
+  timetables: z.array(timetableNoteSchema),
 });
 export type LiftDetail = z.infer<typeof liftDetailSchema>;
 

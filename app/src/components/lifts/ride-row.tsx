@@ -27,6 +27,9 @@ export function RideRow({ check, withBike, onRemove }: Props): ReactElement {
     reach.status.comment,
     withBike && !lift?.carriesBikes && t("lifts.bikesUnknown"),
     source === "none" ? t("lifts.askOperator") : t(`places:opening.sources.${source}`),
+    ...new Set(
+      lift?.timetables.map(({ kind }) => (kind === "sample" || kind === "rebuilt") && t(`lifts.timetable.${kind}`)),
+    ),
   ];
 
   return (

@@ -26,8 +26,8 @@ export function PictureMaker({ route, onMade, onError }: Props): ReactElement | 
   const reportError = useEffectEvent(onError);
 
   useEffect(() => {
-    takeMapPicture(pictureMap(baseUrl, route.geometry)).then(setMapUri, (error) => reportError(error));
-  }, [baseUrl, route.geometry]);
+    takeMapPicture(pictureMap(baseUrl, route.geometry, route.stretches)).then(setMapUri, (error) => reportError(error));
+  }, [baseUrl, route.geometry, route.stretches]);
 
   function copy(): void {
     captureRef(picture, { format: "jpg", quality: JPEG_QUALITY, result: "base64" }).then(onMade, onError);

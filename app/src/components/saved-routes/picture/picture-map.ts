@@ -1,3 +1,4 @@
+import type { Stretch } from "@gratweg/core/contract/planning";
 import type { Bounds } from "@gratweg/core/geo/bounds";
 import type { Point } from "@gratweg/core/geo/point";
 import { OUTSIDE_SOURCE } from "@gratweg/core/map/style/layer-ids";
@@ -5,11 +6,11 @@ import { buildMapStyle } from "@gratweg/core/map/style/map-style";
 import { latOfMercator, lonOfMercator } from "@gratweg/core/map/tile";
 import type { LayerSpecification } from "@maplibre/maplibre-gl-style-spec";
 import type { MapPictureOrder } from "@/components/map/map-picture";
-import { routeLayers } from "@/components/routes/route-layers";
+import { rideLayers, routeFeatures, routeLayers } from "@/components/routes/route-layers";
 import { BRAND } from "@/constants/theme";
 import { boundsAround } from "@/utils/map/camera";
 import { fitFrame } from "@/utils/map/fit-frame";
-import { featureCollection, lineFeature, pointFeature } from "@/utils/map/geojson";
+import { featureCollection, pointFeature } from "@/utils/map/geojson";
 import { MAP_HEIGHT, PICTURE, ROUTE_FRAME } from "./picture-layout";
 
 const WHITE = "#FFFFFF";
@@ -29,11 +30,14 @@ const ENDS_LAYER: LayerSpecification = {
 };
 
 /** Always our own light map: Google's tiles may not be copied. */
-export function pictureMap(baseUrl: string, line: readonly Point[]): MapPictureOrder {
+export function pictureMap(baseUrl: string, line: readonly Point[], stretches: readonly Stretch[]): MapPictureOrder {
   const base = buildMapStyle({ baseUrl, theme: "light" });
   const ends = [pointFeature(line.at(-1)!, { color: BRAND.red }), pointFeature(line[0]!, { color: BRAND.yellow })];
   const layers = base.layers.filter((layer) => !competesWithRoute(layer)).map(raiseVillageNames);
-  const route = routeLayers("route", BRAND.red, WHITE).map((layer) => ({ ...layer, source: "route" }));
+  const route = [...rideLayers("route"), ...routeLayers("route", BRAND.red, WHITE)].map((layer) => ({
+    ...layer,
+    source: "route",
+  }));
   const underLabels = layers.findIndex(({ type }) => type === "symbol");
   layers.splice(underLabels, 0, ...route.filter(({ type }) => type === "line"), ENDS_LAYER);
 
@@ -43,7 +47,7 @@ export function pictureMap(baseUrl: string, line: readonly Point[]): MapPictureO
       layers,
       sources: {
         ...base.sources,
-        route: { type: "geojson", data: lineFeature(line) },
+        route: { type: "geojson", data: routeFeatures(line, stretches) },
         ends: { type: "geojson", data: featureCollection(ends) },
       },
     },

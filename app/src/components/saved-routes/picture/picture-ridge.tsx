@@ -1,5 +1,7 @@
+import type { Stretch } from "@gratweg/core/contract/planning";
 import { distancesAlong } from "@gratweg/core/geo/line";
 import type { Point3 } from "@gratweg/core/geo/point";
+import { distanceSpans, ridesIn } from "@gratweg/core/lifts/rides";
 import { clamp } from "@gratweg/core/math/interpolate";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
@@ -15,14 +17,17 @@ const SIGN_MARGIN = 4;
 
 interface Props {
   line: readonly Point3[];
+  stretches: readonly Stretch[];
 }
 
 /** The elevation profile, with the height of its highest point. */
-export function PictureRidge({ line }: Props): ReactElement {
+export function PictureRidge({ line, stretches }: Props): ReactElement {
   const format = useFormat();
   const distancesM = distancesAlong(line);
   const heightsM = line.map(({ ele }) => ele);
   const shape = profileShape(distancesM, heightsM, PICTURE.width, RIDGE_HEIGHT);
+  const rides = distanceSpans(ridesIn(stretches), distancesM);
+  const walked = profileShape(distancesM, heightsM, PICTURE.width, RIDGE_HEIGHT, rides);
   const topX = shape.x(distancesM[heightsM.indexOf(shape.highestM)]!);
   const signX = clamp(topX - SIGN_WIDTH / 2, SIGN_MARGIN, PICTURE.width - SIGN_WIDTH - SIGN_MARGIN);
   // Inside the ridge, where nobody takes it for one of the map's heights.
@@ -38,7 +43,7 @@ export function PictureRidge({ line }: Props): ReactElement {
     <View style={styles.ridge}>
       <Svg width={points(PICTURE.width)} height={points(RIDGE_HEIGHT)} viewBox={`0 0 ${PICTURE.width} ${RIDGE_HEIGHT}`}>
         <Path d={shape.area} fill={BRAND.spruce} />
-        <Path d={shape.line} fill="none" stroke={BRAND.yellow} strokeWidth={2} strokeLinejoin="round" />
+        <Path d={walked.line} fill="none" stroke={BRAND.yellow} strokeWidth={2} strokeLinejoin="round" />
         <Circle
           cx={topX}
           cy={shape.y(shape.highestM)}

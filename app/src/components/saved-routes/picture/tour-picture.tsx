@@ -43,7 +43,7 @@ export function TourPicture({ ref, route, mapUri, isSample, onMapShown }: Props)
         <SvgXml xml={drawLogo({ scale: 1 })} width={points(20)} height={points(20)} />
         <PictureText size={12}>Gratweg</PictureText>
       </Row>
-      <PictureRidge line={route.geometry} />
+      <PictureRidge line={route.geometry} stretches={route.stretches} />
       <View style={styles.panel}>
         <View style={styles.title}>
           <PictureText size={9.5} color={BRAND.yellow} style={styles.kind}>

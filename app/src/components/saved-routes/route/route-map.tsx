@@ -47,7 +47,7 @@ export function RouteMap({ plan, isLarge, onResize }: Props): ReactElement {
   return (
     <>
       <TrailMap ref={camera} openingView={{ bounds, padding: PADDING }}>
-        <RouteLine line={geometry} />
+        <RouteLine line={geometry} stretches={plan.stretches} />
         <PlanParts parts={OVERLAYS} plan={plan} />
         <OwnPosition />
         {pinned.reverse().map((index) => (
