@@ -13,6 +13,8 @@ const UNCOMPILED = [
   "@noble",
   "uuid",
   "geolib",
+  "d3-array",
+  "internmap",
   "flatbush",
   "flatqueue",
   "kdbush",

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { changeSettings, DEFAULT_SETTINGS } from "@gratweg/core/account/settings";
-import type { User, UserSettings } from "@gratweg/core/contract/account";
+import type { LearnedSettings, User, UserSettings } from "@gratweg/core/contract/account";
 import { signInNeeded } from "@gratweg/core/contract/refusal";
 import type { ServerContext } from "../context";
 import type { Db } from "../db/database";
@@ -75,13 +75,15 @@ export function withAccountLock<Result>(
 }
 
 export function saveSettings({ db, keys }: ServerContext, id: string, changes: Partial<UserSettings>): Promise<User> {
-  return withAccountLock(db, id, async (transaction, row) => {
-    const { settings, vault } = toAccount(keys, row);
-    const changed = changeSettings(settings, changes);
-    const sealedProfile = vault.seal(PROFILE_LABEL, changed);
-    await transaction.updateTable("users").set({ sealedProfile }).where("id", "=", id).execute();
-    return changed;
-  });
+  return withAccountLock(db, id, (transaction, row) => storeSettings(transaction, toAccount(keys, row), changes));
+}
+
+/** The account must have been read under its lock. */
+export async function storeSettings(db: Db, account: Account, changes: Partial<LearnedSettings>): Promise<User> {
+  const changed = changeSettings(account.settings, changes);
+  const sealedProfile = account.vault.seal(PROFILE_LABEL, changed);
+  await db.updateTable("users").set({ sealedProfile }).where("id", "=", account.id).execute();
+  return changed;
 }
 
 /** Every table of user data cascades from `users`. */

@@ -1,7 +1,7 @@
 import type { PlanRequest } from "@gratweg/core/contract/planning";
 import type { SignedInUser } from "../account/sessions";
 
-type Personal = Partial<Pick<PlanRequest, "gradeLimit" | "flatSpeedKmh" | "climbRateMh" | "bikeLevel">>;
+type Personal = Partial<Pick<PlanRequest, "gradeLimit" | "flatSpeedKmh" | "climbRateMh" | "runFactor" | "bikeLevel">>;
 
 /** Fills what a request leaves open of limit and pace from the user's settings. */
 export function withSettingsOf<Request extends Personal>(user: SignedInUser | null, request: Request): Request {
@@ -12,6 +12,7 @@ export function withSettingsOf<Request extends Personal>(user: SignedInUser | nu
     gradeLimit: request.gradeLimit ?? settings.gradeLimit,
     flatSpeedKmh: request.flatSpeedKmh ?? settings.flatSpeedKmh,
     climbRateMh: request.climbRateMh ?? settings.climbRateMh,
+    runFactor: request.runFactor ?? settings.runFactor,
     bikeLevel: request.bikeLevel ?? settings.bikeLevel,
   };
 }

@@ -1,8 +1,9 @@
-import type { UserSettings } from "../contract/account";
-import { CLIMB_RATE_MH, FLAT_SPEED_KMH } from "../contract/planning";
+import type { LearnedSettings } from "../contract/account";
+import { CLIMB_RATE_MH, FLAT_SPEED_KMH, RUN_FACTOR } from "../contract/planning";
+import { applyLessons, NO_LESSONS } from "../pace/learning/learned-pace";
 import { DEFAULT_GRADE_LIMIT } from "../routing/grade";
 
-export const DEFAULT_SETTINGS: UserSettings = {
+export const DEFAULT_SETTINGS: LearnedSettings = {
   flatSpeedKmh: FLAT_SPEED_KMH.default,
   climbRateMh: CLIMB_RATE_MH.default,
   climbSource: "auto",
@@ -11,15 +12,17 @@ export const DEFAULT_SETTINGS: UserSettings = {
   units: null,
   language: null,
   home: null,
+  runFactor: RUN_FACTOR.default,
+  lessons: NO_LESSONS,
 };
 
 /** A new climb rate that comes without a source is a manual one, so that no learned rate replaces it. */
-export function changeSettings<Settings extends UserSettings>(
+export function changeSettings<Settings extends LearnedSettings>(
   settings: Settings,
-  changes: Partial<UserSettings>,
+  changes: Partial<LearnedSettings>,
 ): Settings {
   const given = Object.fromEntries(Object.entries(changes).filter(([, value]) => value !== undefined));
   const changed: Settings = { ...settings, ...given };
   const isTyped = changed.climbRateMh !== settings.climbRateMh && !changes.climbSource;
-  return isTyped ? { ...changed, climbSource: "manual" } : changed;
+  return applyLessons(isTyped ? { ...changed, climbSource: "manual" } : changed);
 }

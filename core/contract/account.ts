@@ -2,7 +2,8 @@ import { z } from "zod";
 import { fileAnswer, instantSchema, noAnswer, noInput } from "./common";
 import { defineEndpoint } from "./endpoint";
 import { homeSchema } from "./journeys";
-import { bikeLevelSchema, climbRateSchema, flatSpeedSchema, gradeSchema } from "./planning";
+import { lessonsSchema } from "./learned-pace";
+import { bikeLevelSchema, climbRateSchema, flatSpeedSchema, gradeSchema, runFactorSchema } from "./planning";
 
 export const CODE_DIGITS = 6;
 export const CODE_VALID_MIN = 10;
@@ -41,7 +42,11 @@ export const userSettingsSchema = z.object({
 });
 export type UserSettings = z.infer<typeof userSettingsSchema>;
 
-export const userSchema = userSettingsSchema.extend({ id: z.uuid(), email: z.string(), createdAt: instantSchema });
+/** The settings with what the user's activities have taught, which no call sets. */
+export const learnedSettingsSchema = userSettingsSchema.extend({ runFactor: runFactorSchema, lessons: lessonsSchema });
+export type LearnedSettings = z.infer<typeof learnedSettingsSchema>;
+
+export const userSchema = learnedSettingsSchema.extend({ id: z.uuid(), email: z.string(), createdAt: instantSchema });
 export type User = z.infer<typeof userSchema>;
 
 export const requestCode = defineEndpoint({

@@ -1,5 +1,5 @@
 import { DEFAULT_SETTINGS } from "@gratweg/core/account/settings";
-import { type Language, languageSchema, unitsSchema, userSettingsSchema } from "@gratweg/core/contract/account";
+import { type Language, languageSchema, learnedSettingsSchema, unitsSchema } from "@gratweg/core/contract/account";
 import { getLocales } from "expo-localization";
 import { atom } from "jotai";
 import { z } from "zod";
@@ -9,7 +9,10 @@ import { persistedAtom } from "./persisted-atom";
 import type { Store } from "./store";
 
 /** The account's settings as this device has them, visitors included. A null language follows the system's. */
-const preferencesSchema = userSettingsSchema.extend({ units: unitsSchema, theme: z.enum(["system", "light", "dark"]) });
+const preferencesSchema = learnedSettingsSchema.extend({
+  units: unitsSchema,
+  theme: z.enum(["system", "light", "dark"]),
+});
 export type Preferences = z.infer<typeof preferencesSchema>;
 
 export const DEFAULT_PREFERENCES: Preferences = { ...DEFAULT_SETTINGS, units: "metric", theme: "system" };

@@ -45,7 +45,7 @@ function describe(facts: EdgeFacts, { profile, day }: Traveller): Description {
   };
 }
 
-function wayTypeOf(way: WayClass): WayType {
+export function wayTypeOf(way: WayClass): WayType {
   if (way === "street" || way === "lane") return "street";
   return isRoad(way) ? "road" : way;
 }

@@ -1,5 +1,5 @@
 import { changeSettings, DEFAULT_SETTINGS } from "@gratweg/core/account/settings";
-import { getMe, updateMe, type User, type UserSettings } from "@gratweg/core/contract/account";
+import { getMe, updateMe, type LearnedSettings, type User, type UserSettings } from "@gratweg/core/contract/account";
 import { QueryObserver } from "@tanstack/react-query";
 import { atom } from "jotai";
 import { apiQuery } from "@/api/api-query";
@@ -40,7 +40,7 @@ export async function offerPreferences(store: Store, user: User): Promise<void> 
 
 function adoptSettings(store: Store, { id, email, createdAt, ...stored }: User): void {
   if (id !== store.get(accountAtom)?.userId) return;
-  const settings = inputsOf(store.get(outboxAtom), settingsEdit).reduce<UserSettings>(changeSettings, stored);
+  const settings = inputsOf(store.get(outboxAtom), settingsEdit).reduce<LearnedSettings>(changeSettings, stored);
   store.set(preferencesAtom, (own) => ({
     ...own,
     ...settings,
