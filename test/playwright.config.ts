@@ -13,6 +13,9 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   use: {
     ...PHONE,
+    // Fewer pixels and fewer frames for the software renderer. The layout stays the same.
+    deviceScaleFactor: 0.5,
+    contextOptions: { reducedMotion: "reduce" },
     launchOptions: { executablePath: findChromium() },
     actionTimeout: 30_000,
     screenshot: "only-on-failure",
