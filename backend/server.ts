@@ -9,6 +9,7 @@ import { createDb, createPool } from "./db/database";
 import { migrate } from "./db/migrate";
 import { Keyring } from "./encryption/keyring";
 import { createApp } from "./http/app";
+import { startJobs } from "./jobs/job-runner";
 import { createLog } from "./log";
 import { PackLoader } from "./packs/pack-loader";
 import type { ServerServices } from "./services";
@@ -37,7 +38,8 @@ export async function startServer(
   process.env.TZ = ALPINE_TIME_ZONE;
 
   const log = createLog(config.LOG_LEVEL);
-  const db = createDb(createPool(config.DATABASE_URL));
+  const pool = createPool(config.DATABASE_URL);
+  const db = createDb(pool);
   await migrate(db);
   const keys = await Keyring.open(db, config.ENCRYPTION_KEY);
 
@@ -48,6 +50,7 @@ export async function startServer(
 
   const workers = new Workers(loader.packs);
   const context: ServerContext = { config, services, db, keys, log, workers, packs: loader.packs };
+  const stopJobs = await startJobs(context, pool);
   const http = createServer(
     { keepAliveTimeout: KEEP_ALIVE_MS, requestTimeout: REQUEST_TIMEOUT_MS },
     createApp(context, webAppDirectory),
@@ -60,7 +63,7 @@ export async function startServer(
     close: async () => {
       await drain(http);
       stopFollowing.abort();
-      await Promise.all([following, workers.close()]);
+      await Promise.all([following, stopJobs(), workers.close()]);
       await db.destroy();
     },
   };

@@ -1,3 +1,4 @@
+import { exportActivities } from "../activities/write-activity";
 import { exportPhotoSpots } from "../discover/photo-spot-service";
 import { exportPhotos } from "../photos/export-photos";
 import { exportRoutes } from "../saved-routes/export-routes";
@@ -5,4 +6,11 @@ import { exportAccount, type ExportPart } from "./data-export";
 import { exportVisits } from "../visits/visit-service";
 
 /** Every domain that stores user data has a part here. */
-export const exportParts: ExportPart[] = [exportAccount, exportRoutes, exportVisits, exportPhotos, exportPhotoSpots];
+export const exportParts: ExportPart[] = [
+  exportAccount,
+  exportRoutes,
+  exportVisits,
+  exportPhotos,
+  exportPhotoSpots,
+  exportActivities,
+];

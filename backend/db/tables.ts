@@ -1,4 +1,5 @@
 import type { AccountTables } from "../account/account-tables";
+import type { ActivityTables } from "../activities/activity-tables";
 import type { PhotoSpotTables } from "../discover/photo-spot-repository";
 import type { RaceTables } from "../discover/race-repository";
 import type { PackTables } from "../packs/pack-repository";
@@ -10,6 +11,7 @@ import type { VisitTables } from "../visits/visit-repository";
 export type Tables = PackTables &
   PlaceTables &
   AccountTables &
+  ActivityTables &
   RouteTables &
   VisitTables &
   PhotoTables &

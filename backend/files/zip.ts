@@ -3,6 +3,7 @@ import { PassThrough, pipeline, type Readable } from "node:stream";
 import { buffer } from "node:stream/consumers";
 import { crc32 } from "node:zlib";
 import yauzl from "yauzl";
+import { RangeReader, type Ranges } from "./range-reader";
 
 export interface ZipMember {
   path: string;
@@ -18,25 +19,39 @@ export interface ZipMember {
 /** Folders, and the shadow files that macOS adds. */
 const NOT_CONTENT = /\/$|(^|\/)(__MACOSX\/|\._|\.DS_Store$)/;
 
-/** Opens a zip archive, from a path or from memory, for as long as `use` runs. */
+export class BadZip extends Error {
+  /** Only a fault of the disk is not the archive's. */
+  static rethrow(this: void, cause: Error): never {
+    throw "syscall" in cause ? cause : new BadZip("is cut off, or is not a zip archive.", { cause });
+  }
+}
+
+/** Opens a zip archive for as long as `use` runs. Members past `maxMembers` are not listed. */
 export async function withZip<Result>(
-  source: string | Buffer,
+  source: string | Buffer | Ranges,
   use: (members: ZipMember[]) => Result | Promise<Result>,
+  { maxMembers = Infinity }: { maxMembers?: number } = {},
 ): Promise<Result> {
-  const opening =
-    typeof source === "string" ? yauzl.openPromise(source, { autoClose: false }) : yauzl.fromBufferPromise(source);
-  const zip = await opening.catch((cause: Error) => {
-    throw "syscall" in cause ? cause : new Error("is cut off, or is not a zip archive.", { cause });
-  });
+  const zip = await openZip(source).catch(BadZip.rethrow);
   try {
-    const members: ZipMember[] = [];
-    for await (const entry of zip.eachEntry()) {
-      if (!NOT_CONTENT.test(entry.fileName)) members.push(memberOf(zip, entry));
-    }
-    return await use(members);
+    return await use(await listMembers(zip, maxMembers).catch(BadZip.rethrow));
   } finally {
     zip.close();
   }
+}
+
+async function openZip(source: string | Buffer | Ranges): Promise<yauzl.ZipFile> {
+  if (typeof source === "string") return yauzl.openPromise(source, { autoClose: false });
+  if (Buffer.isBuffer(source)) return yauzl.fromBufferPromise(source);
+  return yauzl.fromRandomAccessReaderPromise(new RangeReader(source), await source.size(), { autoClose: false });
+}
+
+async function listMembers(zip: yauzl.ZipFile, maxMembers: number): Promise<ZipMember[]> {
+  const members: ZipMember[] = [];
+  for await (const entry of zip.eachEntry()) {
+    if (!NOT_CONTENT.test(entry.fileName) && members.push(memberOf(zip, entry)) === maxMembers) break;
+  }
+  return members;
 }
 
 function memberOf(zip: yauzl.ZipFile, entry: yauzl.Entry): ZipMember {

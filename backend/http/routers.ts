@@ -1,4 +1,6 @@
 import { accountRouter } from "../account/account-router";
+import { activitiesRouter } from "../activities/activities-router";
+import { importsRouter } from "../activities/import/imports-router";
 import type { ServerContext } from "../context";
 import { photoSpotsRouter } from "../discover/photo-spots-router";
 import { racesRouter } from "../discover/races-router";
@@ -34,4 +36,6 @@ export const routers: ((context: ServerContext) => Handler[])[] = [
   racesRouter,
   sightRouter,
   transitRouter,
+  activitiesRouter,
+  importsRouter,
 ];

@@ -72,16 +72,19 @@ async function receiveUpload(
     throw error instanceof Error && "syscall" in error ? error : fileNeeded();
   }
   if (!request.file) throw fileNeeded();
-  await removeAbandoned(userPath(dataDir, owner.id, FOLDER));
   return { id, name: request.file.originalname, file, keep: false };
 }
 
 /** What a killed server left behind. File times are the machine's, so this reads its clock. */
-async function removeAbandoned(folder: string): Promise<void> {
-  const paths = (await readdir(folder)).map((name) => join(folder, name));
-  await Promise.allSettled(
-    paths.map(async (path) => Date.now() - (await stat(path)).mtimeMs > ABANDONED_AFTER_MS && rm(path)),
-  );
+export async function removeAbandonedUploads(dataDir: string): Promise<void> {
+  const namesIn = (folder: string): Promise<string[]> => readdir(folder).catch(() => []);
+  for (const ownerId of await namesIn(userPath(dataDir, ""))) {
+    const folder = userPath(dataDir, ownerId, FOLDER);
+    const paths = (await namesIn(folder)).map((name) => join(folder, name));
+    await Promise.allSettled(
+      paths.map(async (path) => Date.now() - (await stat(path)).mtimeMs > ABANDONED_AFTER_MS && rm(path)),
+    );
+  }
 }
 
 function tooLarge(maxBytes: number): Refusal {

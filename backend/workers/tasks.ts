@@ -1,3 +1,4 @@
+import { activityTasks } from "../activities/activity-tasks";
 import { sightTasks } from "../discover/sight-tasks";
 import { contourTileTask } from "../map/tiles/contour-tile";
 import { reliefTileTask } from "../map/tiles/relief-tile";
@@ -21,4 +22,5 @@ export const tasks: Task<unknown, unknown>[] = [
   ...sightTasks,
   journeysTask,
   tripTask,
+  ...activityTasks,
 ];

@@ -1,5 +1,6 @@
 import type { RecordedPoint, Sport, TrackPoint } from "../contract/activities";
-import type { Point3 } from "../geo/point";
+import { planeDistanceM } from "../geo/plane";
+import type { Point, Point3 } from "../geo/point";
 import type { GpxPoint } from "../gpx/read-gpx";
 
 /** One point of a cleaned track. */
@@ -46,4 +47,19 @@ export function recordedParts(points: readonly RecordedPoint[]): Outing["parts"]
   return partsBetweenPauses(points).map((part) =>
     part.map(({ lat, lon, ele = null, t, hr = null }) => ({ lat, lon, ele, time: Date.parse(t), hr })),
   );
+}
+
+/** From the start to each point, with nothing added across a pause. */
+export function distancesTravelled(points: readonly (Point & { resumes?: boolean })[]): Float64Array {
+  const distances = new Float64Array(points.length);
+  for (let index = 1; index < points.length; index++) {
+    const point = points[index]!;
+    distances[index] = distances[index - 1]! + (point.resumes ? 0 : planeDistanceM(points[index - 1]!, point));
+  }
+  return distances;
+}
+
+/** For a course, whose times a planner made up. */
+export function withoutTimes(parts: Outing["parts"]): Outing["parts"] {
+  return parts.map((points) => points.map((point) => ({ ...point, time: null })));
 }

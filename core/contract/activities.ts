@@ -62,6 +62,9 @@ export type PassedSummit = z.infer<typeof passedSummitSchema>;
 const sharedFactsSchema = trackFiguresSchema.extend({
   id: idSchema,
   name: z.string(),
+  /** Neither the user nor the map has a name for it, so `name` is its sport in English. */
+  isUnnamed: z.boolean(),
+  isSample: z.boolean(),
   sport: sportSchema,
   visibility: visibilitySchema,
   summitIds: z.array(z.string()),

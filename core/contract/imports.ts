@@ -3,26 +3,43 @@ import { activitySourceSchema } from "./activities";
 import { instantSchema, listOf, noAnswer, noInput } from "./common";
 import { defineEndpoint } from "./endpoint";
 import { pageRequestSchema } from "./paging";
+import { routePlanSchema } from "./planning";
 
 export const IMPORT_LIMITS = { trackMb: 100, archiveGb: 2, files: 20_000, depth: 2, healthRecordsGb: 10 } as const;
 export const MAX_SKIPPED_NAMED = 200;
 
-export const skippedFileSchema = z.object({ file: z.string(), code: z.string(), message: z.string() });
+export const skippedFileSchema = z.object({
+  file: z.string(),
+  code: z.string(),
+  message: z.string(),
+  /** Set for a file without times, which can be opened as a route. */
+  routeId: z.string().optional(),
+});
 export type SkippedFile = z.infer<typeof skippedFileSchema>;
 
 export const importProgressSchema = z.object({
   /** The uploaded file's name; null for an import from the connected sources. */
   file: z.string().nullable(),
+  bytes: z.number(),
   filesRead: z.number().int(),
   /** Grows while archives inside the archive are opened. */
   filesFound: z.number().int(),
   imported: z.number().int(),
   /** Known already, or a second recording of a known outing. */
   duplicates: z.number().int(),
-  skipped: z.array(skippedFileSchema).describe(`The first ${MAX_SKIPPED_NAMED}`),
+  skipped: z.array(skippedFileSchema).describe(`Up to ${MAX_SKIPPED_NAMED}`),
   skippedCount: z.number().int(),
 });
 export type ImportProgress = z.infer<typeof importProgressSchema>;
+
+export const NOTHING_IMPORTED = {
+  filesRead: 0,
+  filesFound: 0,
+  imported: 0,
+  duplicates: 0,
+  skipped: [],
+  skippedCount: 0,
+};
 
 export const importSchema = importProgressSchema.extend({
   id: z.string(),
@@ -59,6 +76,15 @@ export const listImports = defineEndpoint({
   access: "user",
   input: pageRequestSchema,
   answer: listOf(importSchema),
+});
+
+export const getOfferedRoutes = defineEndpoint({
+  method: "GET",
+  path: "/imports/routes/:id",
+  summary: "The routes in a file that was skipped for having no times",
+  access: "user",
+  input: getImport.input,
+  answer: listOf(z.object({ name: z.string(), plan: routePlanSchema })),
 });
 
 export const importSourceSchema = z.object({

@@ -10,3 +10,7 @@ export interface Point3 extends Point {
 
 export const EARTH_RADIUS_M = 6_371_008.8;
 export const RADIANS_PER_DEGREE = Math.PI / 180;
+
+export function isOnEarth({ lat, lon }: Point): boolean {
+  return Math.abs(lat) <= 90 && Math.abs(lon) <= 180;
+}

@@ -10,7 +10,7 @@ export const MAX_ROUTES_PER_FILE = 100;
 const MAX_JOINED_GAP_M = 100;
 
 /** The first that matches a track's type. */
-const PROFILE_WORDS: [Profile, RegExp][] = [
+export const PROFILE_WORDS: [Profile, RegExp][] = [
   ["ebike", /\be[-_ ]?(bike|mtb|mountain)/i],
   ["mtb", /mtb|mountain[-_ ]?bik/i],
   ["gravel", /gravel/i],

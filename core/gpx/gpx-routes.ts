@@ -2,18 +2,14 @@ import { routeOptionsSchema, type Pace, type RoutePlan } from "../contract/plann
 import { Refusal } from "../contract/refusal";
 import { distancesAlong } from "../geo/line";
 import type { Point, Point3 } from "../geo/point";
-import { interpolate } from "../math/interpolate";
 import { HEIGHT_SLACK_M, pullTaut } from "../routing/build/taut-string";
 import { planAlong } from "../saved-routes/plan-along";
+import { bridgeGaps, recordedHeights } from "./file-heights";
 import { coursesOf } from "./gpx-courses";
-import { createGpxReader, type GpxPoint } from "./read-gpx";
+import { createGpxReader, type Gpx, type GpxPoint } from "./read-gpx";
 import { GPX_CREATOR } from "./write-gpx";
 
 export const MAX_GPX_MB = 25;
-// Over a longer way without heights, a whole climb could go uncounted.
-const MAX_BRIDGED_M = 200;
-// Devices write values such as -32768 for "unknown".
-const HEIGHTS_ON_EARTH_M = { min: -500, max: 9_000 };
 
 export type TerrainHeights = (points: Point[]) => Promise<(number | null)[]>;
 
@@ -35,8 +31,17 @@ export async function readGpxRoutes(
   const gpx = createGpxReader()
     .write(await file.text())
     .close();
+  return routesOfGpx(gpx, file.name, pace, terrainHeights);
+}
+
+export async function routesOfGpx(
+  gpx: Gpx,
+  fileName: string,
+  pace: Pace,
+  terrainHeights: TerrainHeights,
+): Promise<{ name: string; plan: RoutePlan }[]> {
   const routes = [];
-  for (const { name, profile, points } of coursesOf(gpx, file.name)) {
+  for (const { name, profile, points } of coursesOf(gpx, fileName)) {
     const distances = Array.from(distancesAlong(points));
     const heights = await fillHeights(points, distances, terrainHeights);
     // Our own files hold filtered heights.
@@ -48,10 +53,7 @@ export async function readGpxRoutes(
 }
 
 async function fillHeights(points: GpxPoint[], distances: number[], terrainHeights: TerrainHeights): Promise<number[]> {
-  // Planners without a terrain model write 0.
-  const recorded = points.map(({ ele }) =>
-    ele && ele > HEIGHTS_ON_EARTH_M.min && ele < HEIGHTS_ON_EARTH_M.max ? ele : null,
-  );
+  const recorded = recordedHeights(points);
   const fromFile = bridgeGaps(recorded, distances);
   if (fromFile) return fromFile;
 
@@ -66,13 +68,4 @@ async function fillHeights(points: GpxPoint[], distances: number[], terrainHeigh
     "gpx_no_heights",
     "This GPX file lacks heights, and lies outside the map that could supply them.",
   );
-}
-
-/** Null when a gap is too long to bridge. */
-function bridgeGaps(heights: (number | null)[], distances: number[]): number[] | null {
-  const knownAtM = distances.filter((_, at) => heights[at] !== null);
-  const known = heights.filter((height) => height !== null);
-  const hasLongGap = [...knownAtM, distances.at(-1)!].some((atM, at) => atM - (knownAtM[at - 1] ?? 0) > MAX_BRIDGED_M);
-  if (known.length < heights.length && (known.length === 0 || hasLongGap)) return null;
-  return distances.map((atM) => interpolate(knownAtM, known, atM));
 }

@@ -8,6 +8,7 @@ export const GPX_CREATOR = "Gratweg";
 const MAP_CREDIT =
   '<copyright author="OpenStreetMap contributors"><license>https://www.openstreetmap.org/copyright</license></copyright>';
 const SCHEMA = "http://www.topografix.com/GPX/1/1";
+const HEART_SCHEMA = "http://www.garmin.com/xmlschemas/TrackPointExtension/v1";
 const NOT_IN_XML = /[^\t\n\r -\uD7FF\uE000-\uFFFD\u{10000}-\u{10FFFF}]/gu;
 
 /** GPX leaves a track's type open; these are the words that Garmin Connect writes there. */
@@ -30,26 +31,35 @@ export interface GpxSource {
 
 /** A track and not a GPX route, which devices would calculate anew on their own maps. Without times, it is no outing. */
 export function writeGpx({ name, profile, geometry, stretches }: GpxSource): string {
-  const nameElement = `<name>${escapeXml(name.replace(NOT_IN_XML, ""))}</name>`;
   // A lift ride is a gap between two segments, so that it is not read as a climb.
-  const segments = linesBetweenRides(geometry, ridesIn(stretches ?? [])).map(writeSegment);
+  const lines = linesBetweenRides(geometry, ridesIn(stretches ?? []));
+  return writeGpxTrack(name, GPX_TYPES[profile], lines, stretches && !hasUnknownWays({ stretches }) ? MAP_CREDIT : "");
+}
+
+type WrittenLine = readonly (Point3 & { t?: string; hr?: number | null })[];
+
+export function writeGpxTrack(name: string, type: string, lines: WrittenLine[], credit: string = ""): string {
+  const nameElement = `<name>${escapeXml(name.replace(NOT_IN_XML, ""))}</name>`;
   return `<?xml version="1.0" encoding="UTF-8"?>
-<gpx version="1.1" creator="${GPX_CREATOR}" xmlns="${SCHEMA}" xmlns:xsi="http://www.w3.org/2001/XMLSchema-instance" xsi:schemaLocation="${SCHEMA} ${SCHEMA}/gpx.xsd">
-  <metadata>${nameElement}${stretches && !hasUnknownWays({ stretches }) ? MAP_CREDIT : ""}</metadata>
+<gpx version="1.1" creator="${GPX_CREATOR}" xmlns="${SCHEMA}" xmlns:gpxtpx="${HEART_SCHEMA}" xmlns:xsi="http://www.w3.org/2001/XMLSchema-instance" xsi:schemaLocation="${SCHEMA} ${SCHEMA}/gpx.xsd">
+  <metadata>${nameElement}${credit}</metadata>
   <trk>
     ${nameElement}
-    <type>${GPX_TYPES[profile]}</type>
-    ${segments.join("\n    ")}
+    <type>${type}</type>
+    ${lines.map(writeSegment).join("\n    ")}
   </trk>
 </gpx>
 `;
 }
 
-function writeSegment(line: readonly Point3[]): string {
-  const points = line.map(
-    ({ lat, lon, ele }) =>
-      `<trkpt lat="${lat.toFixed(7)}" lon="${lon.toFixed(7)}"><ele>${ele.toFixed(1)}</ele></trkpt>`,
-  );
+function writeSegment(line: WrittenLine): string {
+  const points = line.map(({ lat, lon, ele, t, hr }) => {
+    const time = t ? `<time>${t}</time>` : "";
+    const heart = hr
+      ? `<extensions><gpxtpx:TrackPointExtension><gpxtpx:hr>${hr}</gpxtpx:hr></gpxtpx:TrackPointExtension></extensions>`
+      : "";
+    return `<trkpt lat="${lat.toFixed(7)}" lon="${lon.toFixed(7)}"><ele>${ele.toFixed(1)}</ele>${time}${heart}</trkpt>`;
+  });
   return `<trkseg>
       ${points.join("\n      ")}
     </trkseg>`;

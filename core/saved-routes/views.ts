@@ -10,8 +10,7 @@ import {
   type RouteSummary,
   type SharedRoute,
 } from "../contract/saved-routes";
-import { distancesAlong, pointAlong } from "../geo/line";
-import type { Point3 } from "../geo/point";
+import { thinLine } from "../geo/thin-line";
 
 const THUMBNAIL_POINTS = 48;
 
@@ -29,21 +28,11 @@ export function baseOf(route: EditBase): EditBase {
 }
 
 export function summaryOf(route: Route): RouteSummary {
-  return fieldsOf(routeSummarySchema, { ...route, geometry: thin(route.geometry) });
+  return fieldsOf(routeSummarySchema, { ...route, geometry: thinLine(route.geometry, THUMBNAIL_POINTS) });
 }
 
 /** Holds no id, which would outlive a revoked link, and does not say who will be on the route or when. */
 export function sharedViewOf(route: Route): SharedRoute {
   const { startAt, ...options } = route.options;
   return fieldsOf(sharedRouteSchema, { ...route, options });
-}
-
-function thin(line: Point3[]): Point3[] {
-  if (line.length <= THUMBNAIL_POINTS) return line;
-  const distances = distancesAlong(line);
-  const stepM = distances[line.length - 1]! / (THUMBNAIL_POINTS - 1);
-  return Array.from({ length: THUMBNAIL_POINTS }, (_, step) => {
-    const { lat, lon, ele } = pointAlong(line, distances, step * stepM);
-    return { lat: Number(lat.toFixed(5)), lon: Number(lon.toFixed(5)), ele: Math.round(ele) };
-  });
 }

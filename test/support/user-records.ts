@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { activityRecords } from "./activity-records";
 import { madeRoute } from "./made-routes";
 import { writeTinyRegion } from "./tiny-region";
 import { photoSpotRecords } from "./photo-spots";
@@ -51,6 +52,7 @@ export const userRecords = {
   },
 
   photoSpots: photoSpotRecords,
+  activities: activityRecords,
 };
 
 /** Calls that know the user, and whose ids name only what everyone may see, such as a place or a stop. */

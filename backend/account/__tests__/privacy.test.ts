@@ -35,6 +35,7 @@ function call(endpoint, input, token) {
   const { path, fields } = fillPath(endpoint, input);
   const request = server.http[endpoint.method.toLowerCase()](path).responseType("blob");
   if (token) request.auth(token, { type: "bearer" });
+  if (fields.file) return request.attach("file", fields.file, "upload");
   return hasBody(endpoint) ? request.send(fields) : request.query(fields);
 }
 

@@ -6,6 +6,7 @@ import * as routes from "./300-routes";
 import * as places from "./400-places";
 import * as visits from "./420-visits";
 import * as discover from "./450-discover";
+import * as activities from "./700-activities";
 
 /** Run in the order of their names. A released migration is never changed or renamed. */
 export const migrations: Record<string, Migration> = {
@@ -16,4 +17,5 @@ export const migrations: Record<string, Migration> = {
   "400-places": places,
   "420-visits": visits,
   "450-discover": discover,
+  "700-activities": activities,
 };

@@ -1,0 +1,18 @@
+import { startTestServer } from "@gratweg/test/support/test-server";
+import { afterAll, describe } from "vitest";
+import { archiveCases } from "./archive-cases";
+import { editCases } from "./edit-cases";
+import { feedCases } from "./feed-cases";
+import { fileCases } from "./file-cases";
+import { jobCases } from "./job-cases";
+import { sourceCases } from "./source-cases";
+
+const server = await startTestServer();
+afterAll(() => server.close());
+
+describe("files", () => fileCases(server));
+describe("archives", () => archiveCases(server));
+describe("sources", () => sourceCases(server));
+describe("jobs", () => jobCases(server));
+describe("the Feed", () => feedCases(server));
+describe("an activity", () => editCases(server));

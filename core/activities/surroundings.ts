@@ -1,0 +1,34 @@
+import type { ActivitySummary } from "../contract/activities";
+import { distancesAlong } from "../geo/line";
+import { lastIndexAtMost } from "../math/interpolate";
+import { placesAlongLine } from "../places/along-line";
+import type { PlaceIndex } from "../places/place-index";
+import { highestFix } from "./figures";
+import { hideEnds } from "./hidden-ends";
+import { partsBetweenPauses, type Fix, type Track } from "./track";
+
+const SUMMIT_WITHIN_M = 50;
+const LOCALITY_WITHIN_M = 5_000;
+
+export interface Surroundings extends Pick<ActivitySummary, "summits" | "locality"> {
+  /** Where the place and the weather are taken. Both can become public, so it lies outside the hidden ends. */
+  highPoint: Fix;
+}
+
+export function surroundingsOf(track: Track, places?: PlaceIndex): Surroundings {
+  const { shown } = hideEnds(track);
+  const highPoint = highestFix(shown.length > 0 ? shown : track);
+  if (!places) return { summits: [], locality: null, highPoint };
+
+  const summits = new Map<number, Surroundings["summits"][number]>();
+  for (const part of partsBetweenPauses(track)) {
+    const distances = distancesAlong(part);
+    for (const { index, passesM } of placesAlongLine(places, part, distances, "summit", SUMMIT_WITHIN_M)) {
+      const { id, name, lat, lon, ele } = places.at(index);
+      const reachedAt = new Date(part[lastIndexAtMost(distances, passesM[0]!)]!.time).toISOString();
+      if (name && !summits.has(index)) summits.set(index, { id, name, lat, lon, ele, reachedAt });
+    }
+  }
+  const near = places.near(highPoint, LOCALITY_WITHIN_M, { types: ["village", "hut", "pass"] });
+  return { summits: [...summits.values()], locality: near.find(({ name }) => name)?.name ?? null, highPoint };
+}
