@@ -42,10 +42,10 @@ export function selectUpcomingMarkers(
   db: Db,
   today: string,
   sport?: RaceSport,
-): Promise<Pick<Race, "id" | "name" | "lat" | "lon">[]> {
+): Promise<Pick<Race, "id" | "name" | "lat" | "lon" | "isSample">[]> {
   return db
     .selectFrom("races")
-    .select(["id", "name", "lat", "lon"])
+    .select(["id", "name", "lat", "lon", "isSample"])
     .where((row) => row.and({ sport }))
     .where("date", ">=", today)
     .orderBy("date")

@@ -43,7 +43,7 @@ function describeOperation(endpoint: Endpoint): ZodOpenApiOperationObject {
   return {
     summary: endpoint.summary,
     security: SECURITY[endpoint.access],
-    requestParams: { path: fieldsWhere(true), query: hasBody(endpoint) ? undefined : fields },
+    requestParams: { path: fieldsWhere(true), ...(!hasBody(endpoint) && { query: fields }) },
     requestBody: hasBody(endpoint) ? { content } : undefined,
     responses: {
       ...describeAnswer(endpoint),

@@ -47,7 +47,7 @@ export const listRaceMarkers = defineEndpoint({
   summary: "Where the upcoming races are",
   access: "public",
   input: z.object({ sport: raceSportSchema.optional() }),
-  answer: listOf(raceSchema.pick({ id: true, name: true, lat: true, lon: true })),
+  answer: listOf(raceSchema.pick({ id: true, name: true, lat: true, lon: true, isSample: true })),
 });
 
 export const getRace = defineEndpoint({

@@ -8,6 +8,9 @@ const MIN_STEP_M = 20;
 const STEP_PER_DISTANCE = 0.005;
 /** Mont Blanc. It bounds what missing terrain could hide, and ends a line of sight that has passed above it. */
 const HIGHEST_GROUND_M = 4_810;
+/** Ground far below a line of sight needs room to rise to it, even at 72°. The samples on the way are left out. */
+const STEEPEST_RISE = 3;
+const MAX_STEPS_LEFT_OUT = 8;
 
 export function stepAt(distanceM: number): number {
   return Math.max(MIN_STEP_M, distanceM * STEP_PER_DISTANCE);
@@ -33,6 +36,7 @@ export class Horizon {
   private readonly frame: SightFrame;
   private readonly easts: Float64Array;
   private readonly norths: Float64Array;
+  private readonly resumeAtM: Float64Array;
   private nextM = FIRST_SAMPLE_M;
 
   constructor(
@@ -45,6 +49,7 @@ export class Horizon {
     this.norths = Float64Array.from(azimuthsDeg, (azimuth) => Math.cos(azimuth * RADIANS_PER_DEGREE));
     this.slopes = new Float64Array(azimuthsDeg.length).fill(-Infinity);
     this.unknownSlopes = this.slopes.slice();
+    this.resumeAtM = new Float64Array(azimuthsDeg.length);
     this.distancesM = new Float64Array(azimuthsDeg.length);
   }
 
@@ -53,14 +58,30 @@ export class Horizon {
     return this;
   }
 
+  private steepestAt(distanceM: number): number {
+    return (HIGHEST_GROUND_M - this.eye.ele - dropM(distanceM)) / distanceM;
+  }
+
+  /** A gap in the terrain may have begun among the samples that were left out. */
+  private gapStartM(line: number, foundAtM: number): number {
+    for (let startM = foundAtM; ;) {
+      const nearerM = startM - stepAt(startM);
+      const [eastM, northM] = [this.easts[line]! * nearerM, this.norths[line]! * nearerM];
+      const heightM = this.terrain.heightAt(this.frame.latAt(eastM, northM), this.frame.lonAt(eastM, northM));
+      if (nearerM < FIRST_SAMPLE_M || !Number.isNaN(heightM)) return startM;
+      startM = nearerM;
+    }
+  }
+
   private sampleRing(distanceM: number): void {
-    const { slopes, unknownSlopes, easts, norths, frame } = this;
+    const { slopes, unknownSlopes, resumeAtM, easts, norths, frame } = this;
     const [west, south, east, north] = this.terrain.bounds;
     const ground = groundAt(this.terrain, distanceM);
     const eyeLevelM = this.eye.ele + dropM(distanceM);
-    const steepest = (HIGHEST_GROUND_M - eyeLevelM) / distanceM;
+    const steepest = this.steepestAt(distanceM);
+    const longestLeapM = MAX_STEPS_LEFT_OUT * stepAt(distanceM);
     for (let line = 0; line < slopes.length; line++) {
-      if (slopes[line]! >= steepest) continue;
+      if (distanceM < resumeAtM[line]! || slopes[line]! >= steepest) continue;
       const eastM = easts[line]! * distanceM;
       const northM = norths[line]! * distanceM;
       const lat = frame.latAt(eastM, northM);
@@ -71,8 +92,10 @@ export class Horizon {
         this.onRise?.(line, distanceM);
         slopes[line] = slope;
         this.distancesM[line] = distanceM;
-      } else if (Number.isNaN(slope) && steepest > unknownSlopes[line]!) {
-        unknownSlopes[line] = steepest;
+      } else if (Number.isNaN(slope)) {
+        if (steepest > unknownSlopes[line]!) unknownSlopes[line] = this.steepestAt(this.gapStartM(line, distanceM));
+      } else {
+        resumeAtM[line] = distanceM + Math.min(longestLeapM, ((slopes[line]! - slope) * distanceM) / STEEPEST_RISE);
       }
     }
   }

@@ -4,11 +4,14 @@ import { skipToken, type UseQueryOptions } from "@tanstack/react-query";
 import { queryKeys } from "@/constants/query-keys";
 
 export interface KeepOption {
-  /** Stores the answer on the device, so that it still shows after a restart without a connection. */
-  keep?: boolean;
+  /** Stores the answer on the device, to show without a connection. For large answers, a number says how many. */
+  keep?: boolean | number;
 }
 
-export function queryMeta({ access }: Endpoint, keep: boolean): { keep: boolean; isPersonal: boolean } {
+export function queryMeta(
+  { access }: Endpoint,
+  keep: boolean | number,
+): { keep: boolean | number; isPersonal: boolean } {
   return { keep, isPersonal: access !== "public" };
 }
 

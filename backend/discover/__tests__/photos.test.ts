@@ -133,7 +133,7 @@ test("three accounts' reports hide a spot and its photo, until the operator appr
   const spot = (await postSpot(owner, photo, { lat: 44, lon: 7 })).body;
   const report = ({ http }) => http.post(`/photo-spots/${spot.id}/reports`).send({ reason: "privacy" }).expect(204);
 
-  for (const _ of reporters) await report(reporters[0]);
+  await Promise.all(reporters.map(() => report(reporters[0])));
   expect([await idsNear(reporters[0], spot), await idsNear(server, spot)]).toEqual([[], [spot.id]]);
   await Promise.all(reporters.map(report));
   expect([await idsNear(server, spot), await idsNear(owner, spot)]).toEqual([[], [spot.id]]);

@@ -12,6 +12,11 @@ export function DiscoverTools(): ReactElement {
 
   return (
     <Row wrap>
+      <ToolTile
+        icon="timer-marker-outline"
+        label={t("tools.reach")}
+        onPress={() => navigation.navigate("Reachability")}
+      />
       <ToolTile icon="home-search-outline" label={t("tools.radar")} onPress={() => navigation.navigate("Radar")} />
       <ToolTile icon="panorama-variant-outline" label={t("tools.panorama")} onPress={() => setPicking(true)} />
       {isPicking && (

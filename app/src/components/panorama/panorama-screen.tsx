@@ -7,6 +7,7 @@ import { QueryState } from "@/components/status/query-state";
 import { useApiQuery } from "@/hooks/api/useApiQuery";
 import { PanoramaView } from "./panorama-view";
 
+const KEPT_PANORAMAS = 12;
 const FRESH_FOR_MS = 3_600_000;
 
 /** From a link, the coordinates arrive as text. */
@@ -16,7 +17,7 @@ export function PanoramaScreen({ route: { params } }: Props): ReactElement {
   const { t } = useTranslation("panorama");
   const { lat, lon, name } = params;
   const point = useMemo(() => ({ lat: Number(lat), lon: Number(lon) }), [lat, lon]);
-  const query = useApiQuery(getPanorama, point, { keep: true, staleTime: FRESH_FOR_MS });
+  const query = useApiQuery(getPanorama, point, { keep: KEPT_PANORAMAS, staleTime: FRESH_FOR_MS });
 
   return (
     <Screen title={name ? t("from", { name }) : t("title")} scroll={false}>

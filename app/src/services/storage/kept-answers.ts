@@ -8,8 +8,8 @@ import { readValue, readValues, writeValue } from "./stored-values";
 
 /** Per endpoint, so that a busy one never pushes out the answers of another. */
 export const KEPT_ANSWERS = 100;
-/** Trimming reads all of an endpoint's answers, so it waits until there are this many. */
-const TRIM_AT = 150;
+/** Trimming reads all of an endpoint's answers, so it waits until they are this many times the limit. */
+const TRIM_AT = 1.5;
 
 interface Kept {
   data: unknown;
@@ -22,12 +22,13 @@ function folderOf({ meta, queryKey }: AnyQuery): string {
   return `${meta?.isPersonal ? ACCOUNT_PREFIX : ""}answers/${String(queryKey[0])} `;
 }
 
-async function trim(storage: Storage, folder: string): Promise<void> {
-  if ((await storage.keys(folder)).length < TRIM_AT) return;
+async function trim(storage: Storage, folder: string, keep: unknown): Promise<void> {
+  const most = typeof keep === "number" ? keep : KEPT_ANSWERS;
+  if ((await storage.keys(folder)).length < most * TRIM_AT) return;
   const newestFirst = [...(await readValues<Kept>(storage, folder))].sort(
     ([, a], [, b]) => b.dataUpdatedAt - a.dataUpdatedAt,
   );
-  await Promise.all(newestFirst.slice(KEPT_ANSWERS).map(([key]) => storage.remove(key)));
+  await Promise.all(newestFirst.slice(most).map(([key]) => storage.remove(key)));
 }
 
 /** Keys are stored in the clear, so they must not give away which places were asked about. */
@@ -69,7 +70,7 @@ export async function keepAnswers(queryClient: QueryClient, storage: Storage): P
     if (action.type === "success") {
       const { data, dataUpdatedAt }: Kept = query.state;
       writeValue(storage, keyOf(query), { data, dataUpdatedAt })
-        .then(() => trim(storage, folderOf(query)))
+        .then(() => trim(storage, folderOf(query), query.meta?.keep))
         .catch(() => {});
     } else if (action.type === "error" && action.error instanceof Refusal && action.error.status === 404) {
       // What was deleted or unshared must not live on here.

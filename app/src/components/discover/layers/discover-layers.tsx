@@ -42,7 +42,18 @@ export const RACE_LAYER: MapLayer = {
   label: () => i18n.t("discover:kinds.race"),
   Overlay: function RaceMarkers() {
     const navigation = useNavigation();
-    const query = useApiQuery(listRaceMarkers, {}, { keep: true });
+    const query = useApiQuery(
+      listRaceMarkers,
+      {},
+      {
+        keep: true,
+        select: ({ items }) => ({
+          items: items.map((race) =>
+            race.isSample ? { ...race, name: `${race.name} (${i18n.t("discover:races.sample")})` } : race,
+          ),
+        }),
+      },
+    );
     return (
       <SpotMarkers kind="race" query={query} onPick={({ placeId }) => navigation.navigate("Race", { id: placeId! })} />
     );

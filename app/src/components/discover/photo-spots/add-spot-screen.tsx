@@ -20,6 +20,7 @@ import { Text } from "@/components/display/text";
 import { TextField } from "@/components/form/text-field";
 import { Screen } from "@/components/layout/screen";
 import { CallStatus } from "@/components/status/call-status";
+import { Notice } from "@/components/status/notice";
 import { useApiMutation } from "@/hooks/api/useApiMutation";
 import { useGoBack } from "@/hooks/useGoBack";
 import { useSnackbar } from "@/hooks/useSnackbar";
@@ -59,6 +60,8 @@ export function AddSpotScreen({ route: { params } }: Props): ReactElement {
 
   const footer = (
     <>
+      {/* That field takes no focus, and may be out of sight. */}
+      {errors.point && <Notice tone="danger" message={t("add.whereMissing")} />}
       <CallStatus call={call} onRetry={publish} />
       <Button icon="earth" label={t("add.publish")} busy={call.isPending} onPress={publish} />
     </>
@@ -76,7 +79,7 @@ export function AddSpotScreen({ route: { params } }: Props): ReactElement {
           error={t("add.nameMissing")}
           maxLength={MAX_SPOT_NAME_LENGTH}
         />
-        <PointField near={near} value={point.value} onChange={point.onChange} isMissing={Boolean(errors.point)} />
+        <PointField near={near} value={point.value} onChange={point.onChange} />
         <TextField
           control={control}
           name="description"

@@ -18,10 +18,9 @@ interface Props {
   near: Point;
   value?: Point;
   onChange: (point: Point) => void;
-  isMissing: boolean;
 }
 
-export function PointField({ near, value, onChange, isMissing }: Props): ReactElement {
+export function PointField({ near, value, onChange }: Props): ReactElement {
   const { t } = useTranslation("discover");
   const { colors } = useTheme();
   const camera = useRef<MapCamera>(null);
@@ -33,7 +32,7 @@ export function PointField({ near, value, onChange, isMissing }: Props): ReactEl
   }
 
   return (
-    <Field label={t("add.where")} hint={t("add.whereHint")} error={isMissing ? t("add.whereMissing") : undefined}>
+    <Field label={t("add.where")} hint={t("add.whereHint")}>
       <Card rows>
         <TrailMap ref={camera} openingView={{ center: near, zoom: TRAIL_ZOOM }} onPress={onChange} style={styles.map}>
           <MapDot id="photo-spot" point={value ?? null} color={colors.route} />
