@@ -63,7 +63,8 @@ export const boardSchema = pointSchema.extend({
   id: stopIdSchema,
   name: transitTextSchema,
   vehicles: z.array(vehicleSchema),
-  /** In order: every one before `completeUntil`, and from there to `until` those that are first or last. */
+  from: instantSchema,
+  /** In order: every one from `from` up to `completeUntil`, and from there to `until` those that are first or last. */
   departures: z.array(departureSchema),
   completeUntil: instantSchema,
   /** The end of the next day with departures. */

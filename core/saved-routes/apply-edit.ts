@@ -1,5 +1,6 @@
 import { notFound } from "../contract/refusal";
 import type { Route, RouteContent, RouteEdit, RouteLabels } from "../contract/saved-routes";
+import { tiedTo } from "../transit/journey/chosen";
 import { contentOf } from "./views";
 
 export interface Edit extends RouteEdit {
@@ -45,7 +46,11 @@ export function applyEdit(current: Route | undefined, edit: Edit, occasion: Occa
     return { route, copy: { ...createRoute({ ...edit, id: edit.editId }, version, occasion), conflictOf: current.id } };
   }
   if (name !== current.name) Object.assign(route, { name, conflictOf: null });
-  if (edit.content) Object.assign(route, edit.content, { contentVersion: edit.editId });
+  if (edit.content)
+    Object.assign(route, edit.content, {
+      contentVersion: edit.editId,
+      journeys: tiedTo(route.id, edit.content.journeys),
+    });
   return { route };
 }
 
@@ -67,5 +72,6 @@ function createRoute({ id, editId }: Edit, version: RouteContent & RouteLabels, 
     createdAt: occasion.now,
     updatedAt: occasion.now,
     ...version,
+    journeys: tiedTo(id, version.journeys),
   };
 }

@@ -8,6 +8,7 @@ import { sendOutbox } from "./offline/send-outbox";
 import { followLanguage } from "./preferences-atom";
 import type { Store } from "./store";
 import { keepRoutes } from "./saved-routes/keep-routes";
+import { keepTimetables } from "./transit/keep-timetables";
 
 /** Work that needs no screen. Each starts once the device's data is loaded, and returns the function that stops it. */
 export const BACKGROUND_TASKS: ((store: Store) => () => void)[] = [
@@ -18,4 +19,5 @@ export const BACKGROUND_TASKS: ((store: Store) => () => void)[] = [
   storeOfflineMaps,
   keepRoutes,
   keepHutStatus,
+  keepTimetables,
 ];

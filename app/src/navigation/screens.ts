@@ -18,6 +18,10 @@ import { SHARED_ROUTE_PATH } from "@/utils/saved-routes/share-link";
 import { ReachabilityScreen } from "@/components/reachability/reachability-screen";
 import { StagesScreen } from "@/components/stages/stages-screen";
 import { SummitLogScreen } from "@/components/visits/summit-log-screen";
+import { StopScreen } from "@/components/transit/board/stop-screen";
+import { TransitScreen } from "@/components/transit/board/transit-screen";
+import { JourneyScreen } from "@/components/transit/journey/journey-screen";
+import { TripScreen } from "@/components/transit/journey/trip-screen";
 
 /** In the bar's order: Map, Feed, Discover, Weather, Profile. */
 export const TABS = {
@@ -35,6 +39,10 @@ export const SCREENS = {
   Race: { screen: RaceScreen, linking: "races/:id" },
   AddPhotoSpot: { screen: AddSpotScreen, linking: "photo-spots/new" },
   Place: { screen: PlaceScreen, linking: "places/:id" },
+  Transit: { screen: TransitScreen, linking: "stops" },
+  Stop: { screen: StopScreen, linking: "stops/:id" },
+  Trip: { screen: TripScreen, linking: "stops/:stopId/trip" },
+  Journey: { screen: JourneyScreen, linking: "journey" },
   Radar: { screen: RadarScreen, linking: "radar" },
   Stages: { screen: StagesScreen, linking: "stages" },
   Reachability: { screen: ReachabilityScreen, linking: "reachability" },

@@ -1,8 +1,9 @@
 import { dayLabelOf } from "@gratweg/core/transit/day-label";
+import { judgeReturn } from "@gratweg/core/transit/way-home";
 import { service } from "@gratweg/test/support/tiny-feed";
 import { at } from "@gratweg/test/support/tiny-region";
 import { describe, expect, test } from "vitest";
-import { dayAndClock, ridesOf, timetableOf, told } from "./tiny-timetable";
+import { clock, dayAndClock, instant, ridesOf, timetableOf, told } from "./tiny-timetable";
 
 describe("the last departure", () => {
   test("is the latest that still gets there, not the last vehicle, and is null once it has left", async () => {
@@ -30,6 +31,14 @@ describe("the last departure", () => {
     const { last, firstNextDay, journeys } = search("A", "B", "00:10");
     expect([last, firstNextDay].map(({ depart }) => dayAndClock(depart))).toEqual(["07-05 00:40", "07-05 06:00"]);
     expect(journeys.slice(0, 2)).toEqual([last, firstNextDay]);
+  });
+
+  test("is judged at the walk's end and 10 minutes", async () => {
+    const { search } = await timetableOf({ trips: ["A 18:00, B 18:30"] });
+    const judge = (walkEnd, day = "04:00") => judgeReturn(search("A", "B", day), new Date(instant(walkEnd)));
+    expect(clock(judge("12:00").endBy)).toBe("17:50");
+    expect([judge("17:50"), judge("17:51")]).toMatchObject([{ state: "inTime" }, { state: "missed", marginMin: -1 }]);
+    expect(judge("2028-07-05T10:00:00Z", "2028-07-05T02:00:00Z").state).toBe("unknown");
   });
 
   test("is followed by Monday's first if nothing runs at the weekend", async () => {

@@ -20,7 +20,8 @@ export function fillShape(path: string, color: string): string {
   return `<path d="${path}" fill="${color}"/>`;
 }
 
-export type MapIcon = TileLayers["place"] | TileLayers["landmark"] | "water" | "sunspot" | "photospot" | "race";
+export type MapIcon =
+  TileLayers["place"] | TileLayers["landmark"] | "water" | "stop" | "sunspot" | "photospot" | "race";
 
 const DISC = "M2 9a7 7 0 1 0 14 0A7 7 0 1 0 2 9Z";
 const PLATE =
@@ -54,6 +55,10 @@ export function mapIcons({
       fillShape("M2 5h3.5l1.2-2h4.6l1.2 2H16v9.5H2ZM6.2 9.5a2.8 2.8 0 1 0 5.6 0a2.8 2.8 0 1 0-5.6 0Z", lift),
     ),
     race: mapImage(18, solid("M4 2.5h11.5L13 6.3l2.5 3.7H5.7v6H4Z", outline)),
+    stop: mapImage(
+      18,
+      strokePath("M4.5 3.5h9v9.5h-9ZM4.5 8.5h9M6 13v1.8M12 13v1.8M6.7 10.8h.1M11.2 10.8h.1", waterText, 1.6),
+    ),
     station: mapImage(
       16,
       solid(PLATE, softText) + strokePath("M5.5 4.7h5v5.2h-5ZM5.5 7.5h5M6.5 10l-1 1.7M9.5 10l1 1.7", halo, 1),

@@ -45,6 +45,7 @@ export function boardAt(timetable: Timetable, station: Station, at: Date, limit:
     name: timetable.nameOf(station),
     ...timetable.stations.pointAt(station),
     vehicles: VEHICLES.filter((vehicle) => calling.has(vehicle)),
+    from: instantOf(since),
     departures,
     completeUntil: instantOf(firstLeftOut ?? until),
     until: instantOf(until),

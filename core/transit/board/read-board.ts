@@ -2,6 +2,9 @@ import type { Board, Coverage, Departure } from "../../contract/transit";
 import { coverageOn } from "../coverage";
 import { secondsOf, travelDayOf, travelDayStart, type Seconds } from "../transit-day";
 
+/** Of a device behind the server. */
+const MAX_CLOCK_LAG_SECONDS = 15 * 60;
+
 /** What a board says at a moment, however long ago it was fetched. */
 export interface BoardReading {
   /** Every departure still to come that the board is sure of, with no gap. It runs on into the next day. */
@@ -10,7 +13,7 @@ export interface BoardReading {
   last: Departure[];
   /** The first of each line and direction on the next day that has any. */
   firstNextDay: Departure[];
-  /** The board is too old to tell what leaves next, which is not the same as nothing leaving. */
+  /** The board is too old, or for a later day, and cannot tell what leaves next, which is not the same as nothing leaving. */
   isUsedUp: boolean;
   coverage: Coverage;
 }
@@ -23,12 +26,16 @@ export function readBoard(board: Board, now: Date): BoardReading {
   const later = toCome.slice(tonight.length);
   const nextDay = later[0] ? travelDayOf(secondsOf(later[0].time)) : today;
   return {
-    upcoming: toCome.filter(before(secondsOf(board.completeUntil))),
+    upcoming: isCurrent(board, now) ? toCome.filter(before(secondsOf(board.completeUntil))) : [],
     last: tonight.filter(({ isLast }) => isLast),
     firstNextDay: later.filter(before(travelDayStart(nextDay + 1))).filter(({ isFirst }) => isFirst),
-    isUsedUp: secondsOf(now) >= secondsOf(board.completeUntil),
+    isUsedUp: !isCurrent(board, now),
     coverage: coverageOn(board.timetables, today),
   };
+}
+
+export function isCurrent({ from, completeUntil }: Board, now: Date): boolean {
+  return secondsOf(from) - MAX_CLOCK_LAG_SECONDS <= secondsOf(now) && secondsOf(now) < secondsOf(completeUntil);
 }
 
 /** Between the minutes that two clocks would show: 0 in the minute of departure. */

@@ -1,5 +1,5 @@
 import { secondsInDay } from "date-fns/constants";
-import type { Connection, Relation } from "../search/connection";
+import { nearEnd, type Connection, type Relation } from "../search/connection";
 import { connectionsFrom, simplerConnection, startAlike } from "../search/ranges";
 import { FORWARD, type Sense } from "../search/sense";
 import { calendarDayOf, travelDayStart, type Seconds } from "../transit-day";
@@ -15,7 +15,10 @@ export function pageOfConnections(relation: Relation, sense: Sense, time: Second
     if (found.push(connection) === count) break;
   }
   const span: [Seconds, Seconds] = sense === FORWARD ? [time, Infinity] : [-Infinity, time];
-  const simpler = found.flatMap((connection) => simplerConnection(relation, connection, span) ?? []);
+  const simpler = found
+    .flatMap((connection) => simplerConnection(relation, connection, span) ?? [])
+    // The next page begins where this one ends.
+    .filter((connection) => sense * nearEnd(connection, sense) <= sense * nearEnd(found.at(-1)!, sense));
   const all = [...found, ...simpler].sort((a, b) => a.depart - b.depart || a.arrive - b.arrive);
   return all.filter((connection, index) => !all.slice(0, index).some((earlier) => isRepeat(earlier, connection)));
 }

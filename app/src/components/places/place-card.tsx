@@ -12,6 +12,7 @@ import { ListRow } from "@/components/display/list-row";
 import { Row } from "@/components/layout/row";
 import { FloatingCard } from "@/components/map/floating-card";
 import { OfflineLabel } from "@/components/status/offline-label";
+import { StopPreview } from "@/components/transit/board/stop-preview";
 import { SPACE } from "@/constants/layout";
 import { usePlace } from "@/hooks/places/usePlace";
 import { usePlaceWords } from "@/hooks/places/usePlaceWords";
@@ -51,11 +52,14 @@ export function PlaceCard(): ReactElement | null {
         subtitle={place && words.facts(place)}
         value={place?.grade && <GradeBadge grade={place.grade} atLeast={place.gradeIsMinimum} />}
         chevron
-        onPress={placeId ? () => navigation.navigate("Place", { id: placeId }) : undefined}
+        onPress={
+          placeId ? () => navigation.navigate(place?.type === "stop" ? "Stop" : "Place", { id: placeId }) : undefined
+        }
         action={<IconButton icon="close" label={t("common:close")} onPress={() => select(null)} />}
       />
       <View style={styles.body}>
         {place?.untested && <StatusLine verdict="unknown" label={t("untested")} note={t("description.untested")} />}
+        {place?.type === "stop" && <StopPreview id={place.id} />}
         {place?.opening && <OpeningNow opening={place.opening} />}
         {place?.opening && <OfflineLabel query={query} />}
         {isPlanning ? (

@@ -44,8 +44,13 @@ export function useCurrentPlan(): CurrentPlan {
   const earlier = isPending && last && sharesPoint(last.request.waypoints, request.waypoints) ? last.plan : null;
   const routed = noRoute ? null : (data ?? earlier);
   const plan = useMemo(
-    () => routed && retime({ ...routed, options: { ...routed.options, breaksMin, bikeLevel, startAt } }, pace),
-    [routed, breaksMin, bikeLevel, startAt, pace],
+    () =>
+      routed &&
+      retime(
+        { ...routed, journeys: draft.journeys, options: { ...routed.options, breaksMin, bikeLevel, startAt } },
+        pace,
+      ),
+    [routed, draft.journeys, breaksMin, bikeLevel, startAt, pace],
   );
 
   return {

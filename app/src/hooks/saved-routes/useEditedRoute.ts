@@ -1,12 +1,12 @@
 import type { RoutePlan } from "@gratweg/core/contract/planning";
-import type { Route } from "@gratweg/core/contract/saved-routes";
+import type { Route, RouteContent } from "@gratweg/core/contract/saved-routes";
 import { hashKey } from "@tanstack/react-query";
 import { useAtomValue } from "jotai";
 import { draftAtom } from "@/atoms/draft-atom";
 import { useSavedRoute } from "./useSavedRoute";
 
-function choicesOf({ profile, options, waypoints, distanceM }: RoutePlan): string {
-  return hashKey([profile, options, waypoints, distanceM]);
+function choicesOf({ profile, options, waypoints, distanceM, journeys = [] }: RouteContent): string {
+  return hashKey([profile, options, waypoints, distanceM, journeys.map(({ id }) => id)]);
 }
 
 /** The saved route that the planner's draft came from, if any, and whether the plan still equals it. */

@@ -9,3 +9,4 @@ export { default as planner } from "./planner.json";
 export { default as profile } from "./profile.json";
 export { default as routes } from "./routes.json";
 export { default as tours } from "./tours.json";
+export { default as transit } from "./transit.json";

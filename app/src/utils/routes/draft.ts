@@ -1,3 +1,4 @@
+import { savedJourneysSchema } from "@gratweg/core/contract/journeys";
 import {
   gradeSchema,
   profileSchema,
@@ -5,8 +6,8 @@ import {
   routeWaypointSchema,
   type PlanRequest,
   type RouteFix,
-  type RoutePlan,
 } from "@gratweg/core/contract/planning";
+import type { RouteContent } from "@gratweg/core/contract/saved-routes";
 import type { Grade } from "@gratweg/core/routing/grade";
 import { bareWaypoint } from "@gratweg/core/routing/plan/splice";
 import { z } from "zod";
@@ -20,6 +21,7 @@ export const draftSchema = z.object({
   waypoints: z.array(waypointSchema),
   /** Grade limit and rider level are the user's usual ones until they are chosen for this route. */
   options: routeOptionsSchema.extend({ gradeLimit: gradeSchema.optional() }),
+  journeys: savedJourneysSchema.optional(),
   /** The saved route or the file that is being edited. A track has a line that the router would not find again. */
   source: z
     .object({
@@ -39,8 +41,8 @@ export function freshDraft({ profile }: Draft): Draft {
   return { ...EMPTY_DRAFT, profile };
 }
 
-export function draftOfPlan({ profile, waypoints, options }: RoutePlan, source: Draft["source"]): Draft {
-  return { profile, waypoints, options, source };
+export function draftOfPlan({ profile, waypoints, options, journeys }: RouteContent, source: Draft["source"]): Draft {
+  return { profile, waypoints, options, journeys, source };
 }
 
 export function withOptions(draft: Draft, options: Partial<Draft["options"]>): Draft {

@@ -7,12 +7,14 @@ import { PlaceOverview } from "./place-overview";
 import type { PlaceProps } from "./place-props";
 import { ReachSection } from "./reach-section";
 import { VisitsSection } from "@/components/visits/visits-section";
+import { PlaceTransit } from "@/components/transit/place-transit";
 
 /** Place Detail from top to bottom. A section renders null when it has nothing to say. */
 export const PLACE_SECTIONS: ComponentType<PlaceProps>[] = [
   PlaceOverview,
   ReachSection,
   VisitsSection,
+  PlaceTransit,
   OpeningSection,
   ContactSection,
   PhotosSection,

@@ -13,7 +13,7 @@ import { spotOfTap } from "@/utils/places/spot";
 import { clusterLayers, MARKER_CLUSTER, markerLayers, placeFeatures, placeLook } from "./marker-layers";
 
 interface Props {
-  type: "hut" | "water";
+  type: "hut" | "water" | "stop";
 }
 
 export function PlaceMarkers({ type }: Props): ReactElement {

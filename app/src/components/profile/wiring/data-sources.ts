@@ -1,5 +1,6 @@
 import type { ComponentType } from "react";
 import { MapSources } from "../about/map-sources";
+import { TimetableSources } from "@/components/transit/timetable-sources";
 
 /** Each renders a `DataSource` for every kind of data of its domain. */
-export const DATA_SOURCES: ComponentType[] = [MapSources];
+export const DATA_SOURCES: ComponentType[] = [MapSources, TimetableSources];

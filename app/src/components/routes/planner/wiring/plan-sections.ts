@@ -7,9 +7,10 @@ import { LiftsSection } from "@/components/lifts/lifts-section";
 import { RidesSection } from "@/components/lifts/rides-section";
 import { StagesRow } from "@/components/stages/stages-row";
 import { StagesSection } from "@/components/stages/stages-section";
+import { JourneyRow } from "@/components/transit/journey-row";
 
 /** The rows above the route's settings, one line each: a `SheetSection` that unfolds, or a `SheetRow` that leads on. */
-export const PLAN_SECTIONS: ComponentType<PlanProps>[] = [MakeupSection, HutsSection, WaterSection];
+export const PLAN_SECTIONS: ComponentType<PlanProps>[] = [JourneyRow, MakeupSection, HutsSection, WaterSection];
 
 /** With the rows that edit the planner's draft. */
 export const DRAFT_SECTIONS = [...PLAN_SECTIONS, LiftsSection, StagesRow];

@@ -1,0 +1,31 @@
+import type { Direction } from "@gratweg/core/contract/journeys";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Screen } from "@/components/layout/screen";
+import { EmptyState } from "@/components/status/empty-state";
+import { QueryState } from "@/components/status/query-state";
+import { useCurrentPlan } from "@/hooks/routes/useCurrentPlan";
+import { useDraftEdits } from "@/hooks/routes/useDraftEdits";
+import { withOptions } from "@/utils/routes/draft";
+import { RouteOuting, type JourneyChoice } from "./route-outing";
+
+interface Props {
+  opensWith?: Direction;
+}
+
+export function DraftOuting({ opensWith }: Props): ReactElement {
+  const { t } = useTranslation("transit");
+  const { plan, isPending, error, retry } = useCurrentPlan();
+  const { change } = useDraftEdits();
+  const choose = ({ journeys, startAt }: JourneyChoice): void =>
+    change((draft) => withOptions({ ...draft, journeys }, { startAt }));
+
+  if (plan) return <RouteOuting plan={plan} opensWith={opensWith} onChoose={choose} />;
+  return (
+    <Screen title={t("journey.title")}>
+      <QueryState query={{ data: isPending || error ? undefined : null, error, isFetching: isPending, refetch: retry }}>
+        {() => <EmptyState icon="map-marker-path" title={t("journey.noRoute")} message={t("journey.planFirst")} />}
+      </QueryState>
+    </Screen>
+  );
+}
