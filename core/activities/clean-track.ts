@@ -14,6 +14,8 @@ const RECORDED_TIMES = { min: Date.UTC(1990, 0, 2), max: Date.UTC(2100, 0) };
 const SILENCE = { minMs: 180_000, intervals: 10 };
 // Nobody moves like this: the receiver was wrong before the jump or after it.
 const JUMP = { minM: 200, minKmh: 300 };
+// A barometer's heights are smooth, and their small ups and downs are real. GPS heights zigzag from fix to fix.
+const HEIGHT_SLACK = { leastM: 0.4, perZigzag: 6 };
 const HEART_RATES = { min: 25, max: 250 };
 
 interface TimedPoint extends GpxPoint {
@@ -27,9 +29,10 @@ export function cleanTrack(parts: Outing["parts"], terrain?: Terrain): Track {
   const points = usablePoints(inOrderOfTime(parts));
   const distances = distancesTravelled(points);
   const heights = Float64Array.from(fillHeights(points, Array.from(distances), terrain));
+  const slackM = Math.min(HEIGHT_SLACK_M, HEIGHT_SLACK.leastM + HEIGHT_SLACK.perZigzag * meanZigzagM(heights));
   let from = 0;
   for (const { length } of partsBetweenPauses(points)) {
-    pullTaut(distances.subarray(from, from + length), heights.subarray(from, from + length), HEIGHT_SLACK_M);
+    pullTaut(distances.subarray(from, from + length), heights.subarray(from, from + length), slackM);
     from += length;
   }
   return points.map(({ lat, lon, time, hr, resumes }, index) => ({
@@ -40,6 +43,17 @@ export function cleanTrack(parts: Outing["parts"], terrain?: Terrain): Track {
     hr: hr !== null && hr >= HEART_RATES.min && hr <= HEART_RATES.max ? Math.round(hr) : null,
     resumes,
   }));
+}
+
+/** How far a height lies above or below both its neighbours, on average. */
+function meanZigzagM(heights: Float64Array): number {
+  let sumM = 0;
+  for (let index = 1; index < heights.length - 1; index++) {
+    const riseM = heights[index]! - heights[index - 1]!;
+    const fallM = heights[index]! - heights[index + 1]!;
+    if (riseM * fallM > 0) sumM += Math.min(Math.abs(riseM), Math.abs(fallM));
+  }
+  return sumM / heights.length;
 }
 
 function inOrderOfTime(parts: Outing["parts"]): TimedPoint[] {
