@@ -7,9 +7,11 @@ import type { PhotoTables } from "../photos/photo-store";
 import type { PlaceTables } from "../places/place-repository";
 import type { RouteTables } from "../saved-routes/route-repository";
 import type { VisitTables } from "../visits/visit-repository";
+import type { ConditionsTables } from "../conditions/conditions-tables";
 
 export type Tables = PackTables &
   PlaceTables &
+  ConditionsTables &
   AccountTables &
   ActivityTables &
   RouteTables &

@@ -18,6 +18,7 @@ import { stagesRouter } from "../stages/stages-router";
 import { liftsRouter } from "../lifts/lifts-router";
 import { reachabilityRouter } from "../reachability/reachability-router";
 import { visitsRouter } from "../visits/visits-router";
+import { conditionsRouter } from "../conditions/conditions-router";
 
 export const routers: ((context: ServerContext) => Handler[])[] = [
   healthRouter,
@@ -38,4 +39,5 @@ export const routers: ((context: ServerContext) => Handler[])[] = [
   transitRouter,
   activitiesRouter,
   importsRouter,
+  conditionsRouter,
 ];

@@ -31,8 +31,16 @@ export class MapFiles {
 
   constructor(private readonly packs: Packs) {}
 
-  /** `make` gives bytes, or an object for JSON. It runs again once an import has replaced the `source` pack. */
-  handle<E extends Endpoint>(endpoint: E, make: Make<ParsedInputOf<E>>, source?: { name: string }): Handler {
+  /**
+   * `make` gives bytes, or an object for JSON. It runs again once an import has replaced the `source` pack, or
+   * `edition` has changed.
+   */
+  handle<E extends Endpoint>(
+    endpoint: E,
+    make: Make<ParsedInputOf<E>>,
+    source?: { name: string },
+    edition?: () => string,
+  ): Handler {
     const isGzipped = !endpoint.produces?.startsWith("image/");
     const makeFile = async (input: ParsedInputOf<E>): Promise<MapFile> => {
       const made = await make(input);
@@ -44,7 +52,7 @@ export class MapFiles {
     return {
       endpoint,
       respond: async ({ input, request, response }) => {
-        const key = JSON.stringify([endpoint.path, input, source && this.packs.record(source)?.version]);
+        const key = JSON.stringify([endpoint.path, input, source && this.packs.record(source)?.version, edition?.()]);
         const file = await this.cache.forceFetch(key, { context: () => makeFile(input as ParsedInputOf<E>) });
         response.set({ "Cache-Control": "public, no-cache", ETag: file.etag });
         if (!isGzipped) return file.bytes;

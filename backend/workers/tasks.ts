@@ -9,6 +9,7 @@ import type { Task } from "./task";
 import { journeysTask, tripTask } from "../transit/journey-tasks";
 import { tourHutsTask } from "../stages/tour-huts-task";
 import { reachabilityTask } from "../reachability/reachability-task";
+import { snowTileTask } from "../conditions/snow/snow-tile-task";
 
 export const tasks: Task<unknown, unknown>[] = [
   planTask,
@@ -23,4 +24,5 @@ export const tasks: Task<unknown, unknown>[] = [
   journeysTask,
   tripTask,
   ...activityTasks,
+  snowTileTask,
 ];

@@ -21,6 +21,14 @@ export function queryNumber(schema: z.ZodNumber): z.ZodType<number, number> {
 
 export const pointQuerySchema = z.object({ lat: queryNumber(latSchema), lon: queryNumber(lonSchema) });
 
+export const boundsQuerySchema = z.object({
+  west: queryNumber(lonSchema),
+  south: queryNumber(latSchema),
+  east: queryNumber(lonSchema),
+  north: queryNumber(latSchema),
+});
+export type BoundsQuery = z.infer<typeof boundsQuerySchema>;
+
 /** Text from a user. PostgreSQL cannot hold the NUL character. */
 export function textSchema(maxLength: number): z.ZodString {
   return z

@@ -36,7 +36,7 @@ function zoomSchema({ minzoom, maxzoom }: ZoomRange): z.ZodType<number, number> 
   return queryNumber(z.int().min(minzoom).max(maxzoom));
 }
 
-function tileSchema(zooms: ZoomRange): z.ZodObject<Record<keyof Tile, z.ZodType<number, number>>> {
+export function tileSchema(zooms: ZoomRange): z.ZodObject<Record<keyof Tile, z.ZodType<number, number>>> {
   const index = queryNumber(z.int().min(0));
   return z
     .object({ z: zoomSchema(zooms), x: index, y: index })

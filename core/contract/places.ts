@@ -1,5 +1,14 @@
 import { z } from "zod";
-import { instantSchema, latSchema, listOf, lonSchema, pointSchema, queryNumber, textSchema } from "./common";
+import {
+  boundsQuerySchema,
+  instantSchema,
+  latSchema,
+  listOf,
+  lonSchema,
+  pointSchema,
+  queryNumber,
+  textSchema,
+} from "./common";
 import { defineEndpoint } from "./endpoint";
 import { gradeSchema, MAX_WAYPOINTS, planRequestSchema, stretchSchema } from "./planning";
 
@@ -146,13 +155,7 @@ export const listPlaceMarkers = defineEndpoint({
   path: "/places/markers",
   summary: `The places of one type in a map view, up to the ${MAX_MARKERS} nearest its centre`,
   access: "public",
-  input: z.object({
-    type: placeTypeSchema,
-    west: queryNumber(lonSchema),
-    south: queryNumber(latSchema),
-    east: queryNumber(lonSchema),
-    north: queryNumber(latSchema),
-  }),
+  input: boundsQuerySchema.extend({ type: placeTypeSchema }),
   answer: listOf(placeSummarySchema).extend({ total: z.number() }),
 });
 

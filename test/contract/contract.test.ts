@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { forecastsFor } from "@gratweg/backend/conditions/weather/weather-service";
 import { graphPack } from "@gratweg/backend/routing/graph-pack";
 import { timetablePack } from "@gratweg/backend/transit/timetable-pack";
 import { requestCode, verifyCode } from "@gratweg/core/contract/account";
@@ -7,6 +8,7 @@ import { findHeights } from "@gratweg/core/contract/saved-routes";
 import { afterAll, describe, expect, test } from "vitest";
 import { createHttpClient } from "@/api/http-client";
 import { createFakeApi } from "../fake/fake-api";
+import { forecastFile } from "../support/condition-files";
 import { madeRoute } from "../support/made-routes";
 import { mailedCode, newEmail, signIn as signInByHttp } from "../support/sign-in";
 import { startTestServer } from "../support/test-server";
@@ -17,17 +19,19 @@ import { REGION, regionCases } from "./region-cases";
 import { savedRouteCases } from "./saved-route-cases";
 import { syncCases } from "./sync-cases";
 import { FEED, transitCases } from "./transit-cases";
+import { STATION, weatherCases } from "./weather-cases";
 
 /** Each runs against the server, through the app's own client, and against the fake. */
-const CASES = [accountCases, regionCases, savedRouteCases, syncCases, transitCases];
+const CASES = [accountCases, regionCases, savedRouteCases, syncCases, transitCases, weatherCases];
 
 const server = await startTestServer();
 afterAll(() => server.close());
-await server.import(await writeTinyRegion(REGION), await writeTinyFeed(FEED));
+await server.import(await writeTinyRegion(REGION), await writeTinyFeed(FEED), await forecastFile([STATION]));
 
 const real = { createClient: () => createHttpClient(server.url), mailedCode: (email) => mailedCode(server, email) };
 const fake = createFakeApi({
   clock: server.clock,
+  forecasts: await forecastsFor(server.db, [STATION], server.clock.now()),
   graph: server.packs.require(graphPack),
   timetable: server.packs.require(timetablePack),
   places: (await real.createClient().call(listPlaces, {})).items,

@@ -4,9 +4,10 @@ import { fakeAccounts } from "./fake-accounts";
 import { fakePlaces, fakePlanning } from "./fake-region";
 import { fakeSavedRoutes } from "./fake-saved-routes";
 import { fakeTransit } from "./fake-transit";
+import { fakeWeather } from "./fake-weather";
 
 /** Each takes the world, and gives pairs of an endpoint and the function that answers it. */
-const DOMAINS = [fakeAccounts, fakeSavedRoutes, fakePlanning, fakePlaces, fakeTransit];
+const DOMAINS = [fakeAccounts, fakeSavedRoutes, fakePlanning, fakePlaces, fakeTransit, fakeWeather];
 
 const overTheWire = (value) => (value === undefined ? undefined : JSON.parse(JSON.stringify(value)));
 

@@ -7,6 +7,7 @@ import * as places from "./400-places";
 import * as visits from "./420-visits";
 import * as discover from "./450-discover";
 import * as activities from "./700-activities";
+import * as conditions from "./600-conditions";
 
 /** Run in the order of their names. A released migration is never changed or renamed. */
 export const migrations: Record<string, Migration> = {
@@ -18,4 +19,5 @@ export const migrations: Record<string, Migration> = {
   "420-visits": visits,
   "450-discover": discover,
   "700-activities": activities,
+  "600-conditions": conditions,
 };
