@@ -51,9 +51,10 @@ export async function logClimbedSummits(db: Db, owner: Account, placeIds: string
   }
 }
 
-export const exportVisits: ExportPart = async ({ db }, user) => [
-  jsonFile("summit-log.json", () => selectVisits(db, user)),
-];
+export const exportVisits: ExportPart = async ({ db }, user) => {
+  const visits = await selectVisits(db, user);
+  return visits.length > 0 ? [jsonFile("summit-log.json", () => visits)] : [];
+};
 
 async function loadSummits(db: Db, placeIds: string[]): Promise<Place[]> {
   return (await loadPlaces(db, placeIds)).filter(({ type }) => type === "summit");

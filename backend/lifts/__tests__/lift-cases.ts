@@ -1,11 +1,12 @@
 import { randomUUID } from "node:crypto";
 import { withoutRide, withRide } from "@gratweg/core/lifts/add-ride";
-import { checkRide } from "@gratweg/core/lifts/ride-check";
+import { checkRide, lastRideOn } from "@gratweg/core/lifts/ride-check";
 import { distanceWithoutRides, ridesIn } from "@gratweg/core/lifts/rides";
 import { retime } from "@gratweg/core/pace/route-time";
 import { buildTimeline, timeAtDistance } from "@gratweg/core/pace/timeline";
 import { replan } from "@gratweg/core/routing/plan/replan";
 import { signIn } from "@gratweg/test/support/sign-in";
+import { writeTinyFeed } from "@gratweg/test/support/tiny-feed";
 import { beforeAll, expect, test } from "vitest";
 import { inJuly, JULY, post, SPOT } from "../../stages/__tests__/tour-region";
 
@@ -98,5 +99,13 @@ export function liftCases(server) {
     expect((await http.get(`/routes/${id}`)).body).toMatchObject(plan);
     const gpx = String((await http.get(`/routes/${id}/gpx`).responseType("blob")).body);
     expect(gpx.match(/<trkseg>/g)).toHaveLength(2);
+  });
+
+  test("a timetable beats mapped hours, for the direction that it knows", async () => {
+    const trips = ["09", "15"].map((hour) => ({ calls: `A ${hour}:45, B ${hour}:53`, type: 6 }));
+    await server.import(await writeTinyFeed({ trips, stops: { A: [0, 2000], B: [0, 4000] } }));
+    const { hours } = await detailOf(cabin);
+    expect(hours).toMatchObject({ bottom: { source: "timetable" }, top: { source: "map" } });
+    expect(lastRideOn(hours.bottom, new Date(JULY))).toEqual(inJuly(14, "15:45"));
   });
 }

@@ -11,12 +11,14 @@ import { clusterLayers, MARKER_CLUSTER, markerLayers, placeFeatures } from "@/co
 import { WaypointPin } from "@/components/routes/waypoint-pin";
 import { useFormat } from "@/hooks/useFormat";
 import { useTheme } from "@/hooks/useTheme";
-import { boundsAround } from "@/utils/map/camera";
+import { boundsAround, FIT_PADDING } from "@/utils/map/camera";
 import type { MapTap } from "@/utils/map/map-types";
 import { spotOfTap } from "@/utils/places/spot";
 
 const ID = "reachable";
 const CLUSTER = { ...MARKER_CLUSTER, radius: 24 };
+/** Names hang below their markers. */
+const PADDING = { ...FIT_PADDING, bottom: 64 };
 
 interface Props {
   from: Point;
@@ -47,7 +49,7 @@ export function SummitMap({ from, summits, onPress }: Props): ReactElement {
   return (
     <Card rows>
       <View style={styles.map}>
-        <TrailMap key={bounds.join()} openingView={{ bounds }}>
+        <TrailMap key={bounds.join()} openingView={{ bounds, padding: PADDING }}>
           <MapOverlay id={ID} level="point" data={data} layers={layers} cluster={CLUSTER} onPress={open} />
           <MapMarker point={from}>
             <WaypointPin index={0} count={2} />
@@ -58,4 +60,4 @@ export function SummitMap({ from, summits, onPress }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ map: { height: 240 } });
+const styles = StyleSheet.create({ map: { height: 260 } });

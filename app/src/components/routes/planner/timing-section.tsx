@@ -32,7 +32,7 @@ export function TimingSection({ current: { draft, plan } }: Props): ReactElement
       summary={breaksMin > 0 ? `${start}, + ${format.duration(breaksMin)}` : start}
     >
       <StartTimeField value={startAt} onChange={(time) => setOptions({ startAt: time })} />
-      <Field label={t("timing.breaks")}>
+      <Field label={t(plan?.stages.length ? "timing.breaksEachDay" : "timing.breaks")}>
         <Stepper
           label={t("timing.breaks")}
           value={breaksMin}
