@@ -3,6 +3,7 @@ import type { ActivityRecord } from "@gratweg/core/activities/activity-record";
 import type { Outing } from "@gratweg/core/activities/track";
 import type { ActivitySource } from "@gratweg/core/contract/activities";
 import { withAccountLock, type Account } from "../account/user-repository";
+import { pastWeather } from "../conditions/weather/weather-service";
 import type { ServerContext } from "../context";
 import type { Db } from "../db/database";
 import { findExternal, insertRecord, wasDeleted } from "./activity-repository";
@@ -52,7 +53,7 @@ export async function storeActivity(
     ...facts,
     summits: survey.summits,
     locality: survey.locality,
-    weather: null,
+    weather: await pastWeather(db, survey.highPoint, new Date(survey.highPoint.time)),
     photoIds: [],
     visibility: "private",
     twinOfId: null,

@@ -28,7 +28,7 @@ const CAUSES = {
 export type ActivityCause = keyof typeof CAUSES;
 
 export function refusalFor(cause: ActivityCause): Refusal {
-  return new Refusal(422, cause, CAUSES[cause]);
+  return new Refusal(422, cause, CAUSES[cause], { ...LIMITS, activities: MAX_ACTIVITIES, photos: MAX_ACTIVITY_PHOTOS });
 }
 
 export function activityDeleted(): Refusal {

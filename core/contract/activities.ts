@@ -16,6 +16,7 @@ import { MAX_PHOTO_BYTES } from "./photos";
 import { MAX_LINE_POINTS, MAX_QUERY_LENGTH, placeSummarySchema } from "./places";
 import { profileSchema } from "./planning";
 import { GPX_MEDIA_TYPE } from "./saved-routes";
+import { conditionSchema } from "./weather";
 
 export const MAX_ACTIVITY_NAME_LENGTH = 120;
 export const MAX_ACTIVITIES = 50_000;
@@ -71,7 +72,8 @@ const sharedFactsSchema = trackFiguresSchema.extend({
   summits: z.array(passedSummitSchema),
   /** A place on the way, never at one of the ends. */
   locality: z.string().nullable(),
-  weather: z.object({ tempC: z.number(), condition: z.string() }).nullable(),
+  /** The last forecast for its high point at that hour. */
+  weather: z.object({ tempC: z.number(), condition: conditionSchema, isSample: z.boolean() }).nullable(),
   photoIds: z.array(z.string()),
   photoUrls: z.array(z.string()),
 });

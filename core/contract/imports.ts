@@ -12,6 +12,8 @@ export const skippedFileSchema = z.object({
   file: z.string(),
   code: z.string(),
   message: z.string(),
+  /** Where an XML file is damaged. */
+  line: z.number().optional(),
   /** Set for a file without times, which can be opened as a route. */
   routeId: z.string().optional(),
 });

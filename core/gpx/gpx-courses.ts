@@ -7,7 +7,7 @@ import type { Gpx, GpxLine, GpxPoint } from "./read-gpx";
 
 export const MAX_ROUTES_PER_FILE = 100;
 // Segments further apart than this are separate routes: joining them would draw a straight line across country.
-const MAX_JOINED_GAP_M = 100;
+export const MAX_JOINED_GAP_M = 100;
 
 /** The first that matches a track's type. */
 export const PROFILE_WORDS: [Profile, RegExp][] = [

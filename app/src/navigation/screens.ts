@@ -1,4 +1,7 @@
 import { SignInScreen } from "@/components/account/sign-in-screen";
+import { ActivityScreen } from "@/components/activities/detail/activity-screen";
+import { FeedScreen } from "@/components/activities/feed/feed-screen";
+import { ImportScreen } from "@/components/activities/import/import-screen";
 import { DiscoverScreen } from "@/components/discover/discover-screen";
 import { AddSpotScreen } from "@/components/discover/photo-spots/add-spot-screen";
 import { RaceScreen } from "@/components/discover/races/race-screen";
@@ -14,6 +17,7 @@ import { SavedRoutesScreen } from "@/components/saved-routes/list/saved-routes-s
 import { SavedRouteScreen } from "@/components/saved-routes/route/saved-route-screen";
 import { ShareRouteScreen } from "@/components/saved-routes/share/share-route-screen";
 import { SharedRouteScreen } from "@/components/saved-routes/share/shared-route-screen";
+import { ACTIVITY_PATH } from "@/utils/activities/activity-link";
 import { SHARED_ROUTE_PATH } from "@/utils/saved-routes/share-link";
 import { ReachabilityScreen } from "@/components/reachability/reachability-screen";
 import { StagesScreen } from "@/components/stages/stages-screen";
@@ -26,6 +30,7 @@ import { TripScreen } from "@/components/transit/journey/trip-screen";
 /** In the bar's order: Map, Feed, Discover, Weather, Profile. */
 export const TABS = {
   Map: tab(MapScreen, "", "map-outline", "map"),
+  Feed: tab(FeedScreen, "feed", "view-agenda-outline", "view-agenda"),
   Discover: tab(DiscoverScreen, "discover", "compass-outline", "compass"),
   Profile: tab(ProfileScreen, "profile", "account-outline", "account"),
 };
@@ -35,6 +40,8 @@ export const SCREENS = {
   SignIn: { screen: SignInScreen, linking: "sign-in" },
   Settings: { screen: SettingsScreen, linking: "settings" },
   About: { screen: AboutScreen, linking: "about" },
+  Activity: { screen: ActivityScreen, linking: ACTIVITY_PATH },
+  Import: { screen: ImportScreen, linking: "import" },
   Panorama: { screen: PanoramaScreen, linking: "panorama" },
   Race: { screen: RaceScreen, linking: "races/:id" },
   AddPhotoSpot: { screen: AddSpotScreen, linking: "photo-spots/new" },

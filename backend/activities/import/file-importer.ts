@@ -42,7 +42,8 @@ export function createFileImporter(
       return { ...prepared, routeId };
     } catch (error) {
       if (signal.aborted || !(error instanceof Refusal)) throw error;
-      return { outings: [], causes: [error] };
+      const { code, message, details } = error;
+      return { outings: [], causes: [{ code, message, line: details.line as number | undefined }] };
     }
   }
 
@@ -64,11 +65,11 @@ export function createFileImporter(
         const { outcome } = await storeActivity({ ...context, db: transaction }, owner, outing, { ...origin, id });
         progress[outcome === "new" ? "imported" : "duplicates"]++;
       }
-      for (const { code, message } of file.causes) {
+      for (const { code, message, line } of file.causes) {
         // Garmin's export holds thousands of FIT files of sleep and steps.
         if (code === "not_activity" && origin.provider === "garmin") continue;
         const routeId = code === "no_times" ? file.routeId : undefined;
-        noteSkipped(progress, { file: oneLine(path, MAX_PATH_LENGTH), code, message, routeId });
+        noteSkipped(progress, { file: oneLine(path, MAX_PATH_LENGTH), code, message, line, routeId });
       }
     });
   }

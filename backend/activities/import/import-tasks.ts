@@ -2,6 +2,7 @@ import { gpxOfOutings } from "@gratweg/core/activities/gpx-outings";
 import { sampleAt, splitByTimer } from "@gratweg/core/activities/join-by-time";
 import { refusalFor } from "@gratweg/core/activities/refusals";
 import type { Outing } from "@gratweg/core/activities/track";
+import type { SkippedFile } from "@gratweg/core/contract/imports";
 import type { Pace, RoutePlan } from "@gratweg/core/contract/planning";
 import { Refusal } from "@gratweg/core/contract/refusal";
 import { routesOfGpx } from "@gratweg/core/gpx/gpx-routes";
@@ -12,7 +13,7 @@ import { readStravaList, type ListedActivity } from "../formats/read-strava-list
 import { readTrackFile } from "../formats/read-track-file";
 import { prepareOuting, type PreparedOuting } from "../prepare-outing";
 
-export type Cause = Pick<Refusal, "code" | "message">;
+export type Cause = Pick<SkippedFile, "code" | "message" | "line">;
 
 export interface PreparedFile {
   outings: PreparedOuting[];

@@ -1,7 +1,8 @@
 import { settingsEdit } from "../account/settings-sync";
+import { activityEdit } from "../activities/activity-edit";
 import type { EditKind } from "./edit-kind";
 import { routeEdit } from "../saved-routes/route-edit";
 import { visitEdit } from "../visit-edit";
 
 /** Every kind of edit, so that the outbox can send those that it finds after a restart. */
-export const EDIT_KINDS: EditKind<unknown>[] = [settingsEdit, routeEdit, visitEdit];
+export const EDIT_KINDS: EditKind<unknown>[] = [settingsEdit, routeEdit, visitEdit, activityEdit];

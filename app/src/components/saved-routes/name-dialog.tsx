@@ -13,12 +13,14 @@ interface Props {
   title: string;
   /** A later one replaces it until the user types. */
   name: string;
+  /** The error for an empty name. By default, that of a route. */
+  missing?: string;
   onSubmit: (name: string) => Promise<unknown>;
   onDismiss: () => void;
   children?: ReactNode;
 }
 
-export function NameDialog({ title, name, onSubmit, onDismiss, children }: Props): ReactElement {
+export function NameDialog({ title, name, missing, onSubmit, onDismiss, children }: Props): ReactElement {
   const { t } = useTranslation(["routes", "common"]);
   const { control, handleSubmit, formState } = useForm({
     resolver,
@@ -39,7 +41,7 @@ export function NameDialog({ title, name, onSubmit, onDismiss, children }: Props
         control={control}
         name="name"
         label={t("name.label")}
-        error={t("name.missing")}
+        error={missing ?? t("name.missing")}
         maxLength={MAX_ROUTE_NAME_LENGTH}
         selectTextOnFocus
         enterKeyHint="done"

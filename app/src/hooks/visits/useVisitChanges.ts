@@ -1,8 +1,8 @@
 import type { SummitVisit, VisitEntry } from "@gratweg/core/contract/visits";
 import { useTranslation } from "react-i18next";
-import { visitEdit, type VisitChange } from "@/atoms/visit-edit";
+import { visitEdit } from "@/atoms/visit-edit";
 import { useSession } from "@/hooks/account/useSession";
-import { useQueueEdit } from "@/hooks/offline/useOutbox";
+import { useQueueOrTell } from "@/hooks/offline/useQueueOrTell";
 import { useSnackbar } from "@/hooks/useSnackbar";
 import { newId } from "@/utils/new-id";
 
@@ -18,17 +18,9 @@ interface VisitChanges {
 export function useVisitChanges(): VisitChanges {
   const { t } = useTranslation(["tours", "common"]);
   const ownerId = useSession()?.userId ?? "";
-  const queueEdit = useQueueEdit(visitEdit);
+  const queue = useQueueOrTell(visitEdit);
   const snackbar = useSnackbar();
 
-  const queue = (change: VisitChange): Promise<boolean> =>
-    queueEdit(change).then(
-      () => true,
-      () => {
-        snackbar.show(t("common:errors.storage"));
-        return false;
-      },
-    );
   const add: VisitChanges["add"] = (summit, entry) =>
     queue({ type: "save", visit: { ...summit, ...entry, id: newId(), ownerId } });
 

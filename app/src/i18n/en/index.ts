@@ -1,4 +1,5 @@
 export { default as account } from "./account.json";
+export { default as activities } from "./activities.json";
 export { default as common } from "./common.json";
 export { default as discover } from "./discover.json";
 export { default as legend } from "./legend.json";

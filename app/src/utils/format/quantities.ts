@@ -8,6 +8,8 @@ export interface QuantityFormat {
   /** Heights, ascent and descent: "2,108 m" */
   height(metres: number): string;
   speed(kmh: number, decimals?: number): string;
+  /** A runner's speed: "5:30 /km" */
+  pace(kmh: number): string;
   climbRate(metresPerHour: number): string;
   temperature(celsius: number): string;
   /** "4 h 00 min", "45 min" */
@@ -47,6 +49,11 @@ export function quantityFormat(language: Language, units: Units): QuantityFormat
         : inUnit(metres, long, metres * long.perMetric < DECIMAL_BELOW ? 1 : 0),
     height: (metres) => inUnit(metres, short),
     speed: (kmh, decimals = 1) => inUnit(kmh, speed, decimals),
+    pace(kmh) {
+      if (!(kmh > 0)) return "–";
+      const seconds = Math.round(3600 / (kmh * speed.perMetric));
+      return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, "0")} /${long.symbol}`;
+    },
     climbRate: (metresPerHour) => inUnit(metresPerHour, climbRate),
     temperature: (celsius) => (units === "metric" ? `${number(celsius)} °C` : `${number(celsius * 1.8 + 32)} °F`),
   };

@@ -4,27 +4,29 @@ import { boundsAround } from "../map/camera";
 import { fitFrame, type Frame } from "../map/fit-frame";
 import type { Pixel } from "../map/map-types";
 
-const MARGIN = 6;
+const MARGIN_SHARE = 0.07;
 
 interface Thumbnail {
   pixels: Pixel[];
-  /** Up to four relief tiles that cover it. */
+  /** The relief tiles that cover it. */
   tiles: { tile: Tile; place: Frame }[];
 }
 
-export function thumbnailOf(line: readonly Point[], size: number): Thumbnail {
-  const inner = size - 2 * MARGIN;
-  const corner = fitFrame(boundsAround(line), { left: MARGIN, top: MARGIN, width: inner, height: inner });
+export function thumbnailOf(line: readonly Point[], size: number, width: number = size): Thumbnail {
+  const margin = Math.round(size * MARGIN_SHARE);
+  const frame = { left: margin, top: margin, width: width - 2 * margin, height: size - 2 * margin };
+  const corner = fitFrame(boundsAround(line), frame);
   const pixelOf = (x: number, y: number): Pixel => [(x - corner.x) / corner.perPoint, (y - corner.y) / corner.perPoint];
 
-  const span = size * corner.perPoint;
-  const z = Math.min(RELIEF_ZOOMS.maxzoom, Math.floor(-Math.log2(span)));
+  const [spanX, spanY] = [width * corner.perPoint, size * corner.perPoint];
+  const z = Math.min(RELIEF_ZOOMS.maxzoom, Math.floor(-Math.log2(spanY)));
   const tileSpan = 2 ** -z;
-  const indexesFrom = (start: number): number[] => [
-    ...new Set([start, start + span].map((edge) => Math.floor(edge / tileSpan))),
-  ];
-  const tiles = indexesFrom(corner.x).flatMap((x) =>
-    indexesFrom(corner.y).map((y) => {
+  const indexesOver = (start: number, span: number): number[] => {
+    const first = Math.floor(start / tileSpan);
+    return Array.from({ length: Math.floor((start + span) / tileSpan) - first + 1 }, (_, step) => first + step);
+  };
+  const tiles = indexesOver(corner.x, spanX).flatMap((x) =>
+    indexesOver(corner.y, spanY).map((y) => {
       // On whole points, or seams would show.
       const [left, top] = pixelOf(x * tileSpan, y * tileSpan).map(Math.round) as Pixel;
       const [right, bottom] = pixelOf((x + 1) * tileSpan, (y + 1) * tileSpan).map(Math.round) as Pixel;

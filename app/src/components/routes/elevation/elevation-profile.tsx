@@ -1,26 +1,25 @@
 import { distancesAlong } from "@gratweg/core/geo/line";
 import type { Point3 } from "@gratweg/core/geo/point";
 import { distanceWithoutRides, type DistanceSpan } from "@gratweg/core/lifts/rides";
-import { useMemo, useState, type ReactElement } from "react";
+import { useMemo, useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Text } from "@/components/display/text";
 import { Row } from "@/components/layout/row";
 import { SPACE } from "@/constants/layout";
-import { FONT } from "@/constants/typography";
 import { useFormat } from "@/hooks/useFormat";
 import { profileShape } from "@/utils/routes/profile-shape";
+import { AXIS_WIDTH, axisLabel, LABEL_HEIGHT, LevelLabel } from "./level-label";
 import { ProfileCursor } from "./profile-cursor";
 import { ProfileDrawing, STRIP_HEIGHT } from "./profile-drawing";
 import { ProfileMarks } from "./profile-marks";
 import type { ProfileMark, ProfileSpan, ProfileTint } from "./profile-parts";
 import { ProfileScrubber } from "./profile-scrubber";
 
-const AXIS_WIDTH = 52;
-const LABEL_HEIGHT = 16;
-
 interface Props {
   line: readonly Point3[];
+  /** To each point, where that is not simply along the line. */
+  distancesM?: ArrayLike<number>;
   height?: number;
   marks?: readonly ProfileMark[];
   strip?: readonly ProfileSpan[];
@@ -32,17 +31,31 @@ interface Props {
   onScrub?: (distanceM: number | null) => void;
   /** What to say at the cursor after distance, height and slope. */
   describe?: (distanceM: number) => string[];
+  /** A further chart beneath, over the same distances. */
+  children?: (width: number) => ReactNode;
 }
 
 export function ElevationProfile(props: Props): ReactElement {
-  const { line, height = 72, marks, strip, tints, rides, cursorM = null, onScrub, describe } = props;
+  const {
+    line,
+    distancesM,
+    height = 72,
+    marks,
+    strip,
+    tints,
+    rides,
+    cursorM = null,
+    onScrub,
+    describe,
+    children,
+  } = props;
   const { t } = useTranslation("planner");
   const format = useFormat();
   const [width, setWidth] = useState(0);
   const shape = useMemo(() => {
     const heightsM = line.map(({ ele }) => ele);
-    return profileShape(distancesAlong(line), heightsM, width, height, rides);
-  }, [line, width, height, rides]);
+    return profileShape(distancesM ?? distancesAlong(line), heightsM, width, height, rides);
+  }, [line, distancesM, width, height, rides]);
 
   const { lowestM, highestM, lengthM, y } = shape;
   const levelsM = y(lowestM) - y(highestM) < LABEL_HEIGHT ? [highestM] : [highestM, lowestM];
@@ -58,15 +71,14 @@ export function ElevationProfile(props: Props): ReactElement {
   return (
     <View role="group" aria-label={t("elevation.title")} style={styles.profile}>
       <View
-        style={[styles.besideAxis, { height: height + STRIP_HEIGHT }]}
+        style={[styles.besideAxis, { minHeight: height + STRIP_HEIGHT }]}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       >
         {width > 0 && <ProfileDrawing shape={shape} tints={tints} strip={strip} />}
         {levelsM.map((levelM) => (
-          <Text key={levelM} muted allowFontScaling={false} style={[styles.label, styles.level, { top: y(levelM) }]}>
-            {format.height(levelM)}
-          </Text>
+          <LevelLabel key={levelM} top={y(levelM)} text={format.height(levelM)} />
         ))}
+        {width > 0 && children?.(width)}
         {width > 0 && marks && <ProfileMarks shape={shape} marks={marks} />}
         {cursorM !== null && <ProfileCursor shape={shape} atM={cursorM} />}
         {onScrub && <ProfileScrubber shape={shape} atM={cursorM} reading={reading} onScrub={onScrub} />}
@@ -78,7 +90,7 @@ export function ElevationProfile(props: Props): ReactElement {
       ) : (
         <Row aria-hidden spread style={styles.besideAxis}>
           {["0", distanceTo(lengthM / 2), distanceTo(lengthM)].map((text, index) => (
-            <Text key={index} muted style={styles.label}>
+            <Text key={index} muted style={axisLabel}>
               {text}
             </Text>
           ))}
@@ -91,7 +103,5 @@ export function ElevationProfile(props: Props): ReactElement {
 const styles = StyleSheet.create({
   profile: { gap: SPACE.xs },
   besideAxis: { marginRight: AXIS_WIDTH },
-  label: { fontFamily: FONT.medium, fontSize: 11, lineHeight: LABEL_HEIGHT },
-  level: { position: "absolute", right: -AXIS_WIDTH, marginTop: -LABEL_HEIGHT / 2 },
   reading: { textAlign: "center", fontVariant: ["tabular-nums"] },
 });

@@ -13,18 +13,20 @@ import { thumbnailOf } from "@/utils/saved-routes/thumbnail";
 interface Props {
   line: readonly Point[];
   size: number;
+  /** Square unless given. */
+  width?: number;
 }
 
 /** A line on relief; without a connection, on plain ground. */
-export const RouteThumbnail = memo(function RouteThumbnail({ line, size }: Props): ReactElement {
+export const RouteThumbnail = memo(function RouteThumbnail({ line, size, width = size }: Props): ReactElement {
   const { colors } = useTheme();
   const { baseUrl } = useServices().api;
-  const { pixels, tiles } = thumbnailOf(line, size);
+  const { pixels, tiles } = thumbnailOf(line, size, width);
   const stroke = { points: pixels.join(" "), fill: "none", strokeLinecap: "round", strokeLinejoin: "round" } as const;
   const [startX, startY] = pixels[0]!;
 
   return (
-    <View aria-hidden style={[styles.frame, { width: size, height: size, backgroundColor: colors.primaryContainer }]}>
+    <View aria-hidden style={[styles.frame, { width, height: size, backgroundColor: colors.primaryContainer }]}>
       {tiles.map(({ tile, place }) => (
         <Image
           key={`${tile.x} ${tile.y}`}
@@ -34,7 +36,7 @@ export const RouteThumbnail = memo(function RouteThumbnail({ line, size }: Props
           style={[styles.layer, place]}
         />
       ))}
-      <Svg width={size} height={size} style={styles.layer}>
+      <Svg width={width} height={size} style={styles.layer}>
         <Polyline {...stroke} stroke={colors.surface} strokeWidth={5} />
         <Polyline {...stroke} stroke={colors.route} strokeWidth={2.5} />
         <Circle cx={startX} cy={startY} r={3.5} fill={colors.primary} stroke={colors.surface} strokeWidth={1.5} />

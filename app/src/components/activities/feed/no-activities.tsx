@@ -1,0 +1,32 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { EmptyState } from "@/components/status/empty-state";
+
+interface Props {
+  /** Given while a filter hides the activities. */
+  onClearFilter?: () => void;
+}
+
+export function NoActivities({ onClearFilter }: Props): ReactElement {
+  const { t } = useTranslation("activities");
+  const navigation = useNavigation();
+  if (onClearFilter) {
+    return (
+      <EmptyState
+        icon="magnify"
+        title={t("feed.noMatch")}
+        message={t("feed.noMatchHint")}
+        action={{ label: t("feed.showAll"), onPress: onClearFilter }}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon="shoe-print"
+      title={t("feed.empty")}
+      message={t("feed.emptyHint")}
+      action={{ label: t("import.title"), onPress: () => navigation.navigate("Import") }}
+    />
+  );
+}

@@ -1,0 +1,34 @@
+import type { Totals } from "@gratweg/core/contract/activities";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { Figure } from "@/components/display/figure";
+import { Row } from "@/components/layout/row";
+import { SPACE } from "@/constants/layout";
+import { useFormat } from "@/hooks/useFormat";
+
+interface Props {
+  figures: Pick<Totals, "distanceM" | "ascentM" | "movingSeconds">;
+  more?: { label: string; value: string }[];
+}
+
+/** Distance, ascent and time, and any further figures beneath them in the same columns. */
+export function MainFigures({ figures, more = [] }: Props): ReactElement {
+  const { t } = useTranslation(["activities", "planner"]);
+  const format = useFormat();
+  return (
+    <Row wrap gap={0} style={styles.grid}>
+      <Figure label={t("planner:figures.distance")} value={format.distance(figures.distanceM)} style={styles.cell} />
+      <Figure label={t("planner:figures.ascent")} value={format.height(figures.ascentM)} style={styles.cell} />
+      <Figure label={t("figures.moving")} value={format.duration(figures.movingSeconds / 60)} style={styles.cell} />
+      {more.map((figure) => (
+        <Figure key={figure.label} {...figure} size="small" style={styles.cell} />
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { alignItems: "flex-start", rowGap: SPACE.md, columnGap: SPACE.sm },
+  cell: { minWidth: "28%" },
+});
