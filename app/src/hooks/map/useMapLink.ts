@@ -11,17 +11,22 @@ export function useMapLink({ lat, lon, zoom }: MapLink = {}): (viewport: Viewpor
   const navigation = useNavigation();
   const setViewport = useSetAtom(viewportAtom);
   const showOnMap = useShowOnMap();
-  const shown = useRef<MapLink>({ lat, lon, zoom });
+  // The map may have moved on before a link that it wrote comes back, and must not take that for an order.
+  const written = useRef<MapLink[]>([{ lat, lon, zoom }]);
 
   useEffect(() => {
     const view = viewOfLink({ lat, lon, zoom });
-    const isShown = lat === shown.current.lat && lon === shown.current.lon && zoom === shown.current.zoom;
-    if (view && !isShown) showOnMap(view);
+    const echo = written.current
+      .map((link) => link.lat === lat && link.lon === lon && link.zoom === zoom)
+      .lastIndexOf(true);
+    if (echo >= 0) written.current.splice(0, echo);
+    else if (view) showOnMap(view);
   }, [lat, lon, zoom, showOnMap]);
 
   return (viewport) => {
-    shown.current = linkOfView(viewport);
+    const link = linkOfView(viewport);
+    written.current.push(link);
     setViewport(viewport);
-    navigation.dispatch(CommonActions.setParams(shown.current));
+    navigation.dispatch(CommonActions.setParams(link));
   };
 }
