@@ -8,6 +8,7 @@ export type Day = number;
 
 /** A bus at 00:40 is still tonight's. */
 export const NIGHT_ENDS_AT_HOUR = 4;
+export const SHORTEST_DAY_SECONDS = secondsInDay - secondsInHour;
 /** How far the next day with a service is looked for: a line may run once a week. */
 export const LOOK_AHEAD_DAYS = 7;
 

@@ -7,6 +7,9 @@ import { raptorOf } from "./raptor";
 import { FORWARD, opposite, type Sense } from "./sense";
 import { MAX_WAIT_SECONDS, type Access, type Sweep } from "./sweep";
 
+/** Most journeys take no longer. Trying that span first keeps a search off the lines that run only hours later. */
+const LIKELY = { seconds: 2 * secondsInHour, metresPerSecond: 12 };
+
 /** Between which stops to search. Neither list is empty, or holds a stop twice. */
 export interface Relation {
   timetable: Timetable;
@@ -74,12 +77,14 @@ function tightest(
 ): Connection | null {
   const { timetable, starts, ends } = relation;
   const turnRound = (found: Connection, back: Sense): Connection => {
-    const fence = raptorOf(timetable, opposite(back)).ready;
+    const fence = raptorOf(timetable, opposite(back));
     const span = { time: nearEnd(found, back), limit: nearEnd(found, opposite(back)) };
     return sweep(relation, back, { ...span, isImpatient, fence }) ?? found;
   };
   const corridor = new Corridor(timetable.pointOf(starts[0]!.stop), timetable.pointOf(ends[0]!.stop));
-  const loose = sweep(relation, sense, { time, limit, isImpatient, corridor });
+  const upTo = (end: Seconds): Connection | null => sweep(relation, sense, { time, limit: end, isImpatient, corridor });
+  const likely = time + sense * (LIKELY.seconds + Math.round(corridor.lengthM / LIKELY.metresPerSecond));
+  const loose = (sense * likely < sense * limit ? upTo(likely) : null) ?? upTo(limit);
   if (!loose) return null;
   const tight = turnRound(loose, opposite(sense));
   // A backward search takes each ride in between as late as it can. The earliest leaves a later one to fall back on.

@@ -7,6 +7,7 @@ const DETOUR_SHARE = 0.5;
 
 /** The ellipse in which a journey may change vehicles. It keeps a regional search from flooding the whole timetable. */
 export class Corridor {
+  readonly lengthM: number;
   private readonly scale: Point;
   private readonly longestM: number;
 
@@ -15,7 +16,8 @@ export class Corridor {
     private readonly to: Point,
   ) {
     this.scale = metresPerDegree((from.lat + to.lat) / 2);
-    this.longestM = this.distanceM(from, to.lat, to.lon) * (1 + DETOUR_SHARE) + DETOUR_M;
+    this.lengthM = this.distanceM(from, to.lat, to.lon);
+    this.longestM = this.lengthM * (1 + DETOUR_SHARE) + DETOUR_M;
   }
 
   contains(lat: number, lon: number): boolean {

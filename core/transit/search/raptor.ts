@@ -2,7 +2,7 @@ import { secondsToChange } from "../change-rules";
 import { Run, type Ride } from "../run";
 import type { Timetable } from "../timetable";
 import { CALL, type Stop } from "../timetable-data";
-import type { Corridor } from "./corridor";
+import { PatternQueue } from "./pattern-queue";
 import { NO_RIDE, RideLog } from "./ride-log";
 import { RunCursor } from "./run-cursor";
 import { BACKWARD, entrySide, FORWARD, type Sense } from "./sense";
@@ -24,8 +24,7 @@ export class Raptor {
   private readonly isMarked: Uint8Array;
   private readonly isRuled: Uint8Array;
   private readonly secondsToTarget: Int32Array;
-  /** By pattern: the first marked position. */
-  private readonly entries: Int32Array;
+  private readonly queue: PatternQueue;
   private readonly log: RideLog;
   private readonly cursor: RunCursor;
   private marked: Stop[] = [];
@@ -34,8 +33,8 @@ export class Raptor {
   private best = NO_RIDE;
   private lastOfEarlierRounds = NO_RIDE;
   private isImpatient = false;
-  private corridor: Corridor | undefined;
-  private fence: Float64Array | undefined;
+  private corridor: Sweep["corridor"];
+  private fence: Sweep["fence"];
 
   constructor(
     private readonly timetable: Timetable,
@@ -49,13 +48,14 @@ export class Raptor {
     this.isMarked = new Uint8Array(stopCount);
     this.isRuled = new Uint8Array(stopCount);
     this.secondsToTarget = new Int32Array(stopCount).fill(NONE);
-    this.entries = new Int32Array(data.patternFeeds.length).fill(NONE);
+    this.queue = new PatternQueue(data, sense);
     this.log = new RideLog(timetable);
     this.cursor = new RunCursor(data, sense);
   }
 
   /** The fewest rides that reach a target soonest, in the order of travel. None if no target is reached. */
   search({ sources, targets, time, limit, maxRides = MAX_RIDES, isImpatient = false, corridor, fence }: Sweep): Ride[] {
+    const { queue } = this;
     this.clear();
     this.limit = this.sense * limit;
     this.isImpatient = isImpatient;
@@ -64,7 +64,9 @@ export class Raptor {
     for (const { stop, seconds } of targets) this.secondsToTarget[stop] = seconds;
     for (const { stop, seconds } of sources) this.mark(stop, this.sense * time + seconds, NO_RIDE, 0);
     for (let round = 0; round < maxRides && this.marked.length > 0; round++) {
-      for (const pattern of this.patternsAtMarks()) this.ride(pattern);
+      for (const pattern of queue.collect(this.marked, this.ready, this.limit)) {
+        this.ride(pattern, queue.firstMarkOf(pattern), queue.finalMarkOf(pattern));
+      }
       this.unmark();
       this.change();
     }
@@ -81,6 +83,7 @@ export class Raptor {
     this.touched.length = 0;
     this.unmark();
     this.log.clear();
+    this.queue.clear();
     this.best = this.lastOfEarlierRounds = NO_RIDE;
   }
 
@@ -102,24 +105,8 @@ export class Raptor {
     this.marked = [];
   }
 
-  private patternsAtMarks(): number[] {
-    const { entries, sense } = this;
-    const { firsts, patterns, positions } = this.timetable.data.visits;
-    const found: number[] = [];
-    for (const stop of this.marked) {
-      for (let visit = firsts[stop]!; visit < firsts[stop + 1]!; visit++) {
-        const pattern = patterns[visit]!;
-        const position = positions[visit]!;
-        const entry = entries[pattern]!;
-        if (entry === NONE) found.push(pattern);
-        if (entry === NONE || (sense === FORWARD ? position < entry : position > entry)) entries[pattern] = position;
-      }
-    }
-    return found;
-  }
-
   /** Goes along a pattern on the earliest run that can be caught so far. */
-  private ride(pattern: number): void {
+  private ride(pattern: number, firstMark: number, finalMark: number): void {
     const { sense, cursor, ready, arrived, isMarked, fence, corridor } = this;
     const { feeds, patternFeeds, firstPatterns, firstStops } = this.timetable.data;
     const feedIndex = patternFeeds[pattern]!;
@@ -127,6 +114,7 @@ export class Raptor {
     const firstStop = firstStops[feedIndex]!;
     const firstCall = patterns.firstCalls[pattern - firstPatterns[feedIndex]!]!;
     const callCount = patterns.firstCalls[pattern - firstPatterns[feedIndex]! + 1]! - firstCall;
+    const { stops: callStops, flags: callFlags } = calls;
     const side = entrySide(sense);
     const noEntry = sense === FORWARD ? CALL.noPickUp : CALL.noDropOff;
     const noExit = sense === FORWARD ? CALL.noDropOff : CALL.noPickUp;
@@ -139,31 +127,37 @@ export class Raptor {
     let spare = 0;
 
     cursor.open(pattern);
-    for (let position = this.entries[pattern]!; position >= 0 && position < callCount; position += sense) {
-      const own = calls.stops[firstCall + position]!;
-      const flags = calls.flags[firstCall + position]!;
+    for (let position = firstMark; position >= 0 && position < callCount; position += sense) {
+      const own = callStops[firstCall + position]!;
+      const flags = callFlags[firstCall + position]!;
       const stop = firstStop + own;
-      if (trip !== NONE && !(flags & noExit)) {
-        const time = sense * (start + offsets[timing + 2 * position + 1 - side]!);
+      const time = trip === NONE ? Infinity : sense * (start + offsets[timing + 2 * position + 1 - side]!);
+      if (time > this.limit) {
+        if (sense === FORWARD ? position > finalMark : position < finalMark) return;
+      } else if (time < arrived[stop]! && !(flags & noExit)) {
         const isOfUse =
-          time < arrived[stop]! &&
-          time <= this.limit &&
-          (fence ? time + fence[stop]! <= 0 : !corridor || corridor.contains(stops.lats[own]!, stops.lons[own]!));
+          (!fence || time + fence.ready[stop]! <= 0) &&
+          (!corridor || corridor.contains(stops.lats[own]!, stops.lons[own]!));
         if (isOfUse) this.arrive(stop, time, this.log.add(pattern, trip, dayIndex, entry, position, before));
       }
       if (!isMarked[stop] || flags & noEntry) continue;
       const onBoard = trip === NONE ? Infinity : sense * (start + offsets[timing + 2 * position + side]!);
-      if (ready[stop]! > onBoard || !this.catchRun(pattern, position, stop, Math.min(onBoard, this.limit))) continue;
+      let wait = onBoard - ready[stop]!;
+      if (wait < 0) continue;
+      if (trip === NONE || this.isRuled[stop] || this.isImpatient || wait >= cursor.headwayBefore(trip, position)) {
+        if (!this.catchRun(pattern, position, stop, Math.min(onBoard, this.limit))) continue;
+        if (cursor.trip !== trip || cursor.dayIndex !== dayIndex) spare = -1;
+        ({ trip, dayIndex } = cursor);
+        start = calendar.dayStarts[dayIndex]! + trips.starts[trip]!;
+        timing = trips.timings[trip]!;
+        wait = cursor.time - ready[stop]!;
+      }
       // Of the stops at which the same run can be caught, the one with most time to spare is the best to change at.
-      if (cursor.trip === trip && cursor.dayIndex === dayIndex && cursor.time - ready[stop]! <= spare) continue;
-      ({ trip, dayIndex } = cursor);
-      start = calendar.dayStarts[dayIndex]! + trips.starts[trip]!;
-      timing = trips.timings[trip]!;
+      if (wait <= spare) continue;
+      spare = wait;
       entry = position;
       before = this.readyBy[stop]!;
-      spare = cursor.time - ready[stop]!;
     }
-    this.entries[pattern] = NONE;
   }
 
   /** Moves the cursor to the first run that can be caught at a marked stop. */
@@ -202,13 +196,15 @@ export class Raptor {
   private change(): void {
     const { data } = this.timetable;
     const { firsts, stops, seconds, isRuled } = this.sense === FORWARD ? data.changesFrom : data.changesTo;
-    const { ready, limit } = this;
+    const { ready, limit, fence } = this;
     for (const from of this.reached) {
       const ride = this.arrivedBy[from]!;
       this.lastOfEarlierRounds = Math.max(this.lastOfEarlierRounds, ride);
       for (let change = firsts[from]!; change < firsts[from + 1]!; change++) {
         const time = this.arrived[from]! + seconds[change]!;
-        if (time < ready[stops[change]!]! && time <= limit) this.mark(stops[change]!, time, ride, isRuled[change]!);
+        const stop = stops[change]!;
+        const isOfUse = time < ready[stop]! && time <= limit && (!fence || time + fence.arrived[stop]! <= 0);
+        if (isOfUse) this.mark(stop, time, ride, isRuled[change]!);
       }
     }
     this.reached = [];

@@ -1,5 +1,6 @@
 import { secondsInDay, secondsInHour } from "date-fns/constants";
 import type { FeedData, TimetableData } from "../timetable-data";
+import { SHORTEST_DAY_SECONDS } from "../transit-day";
 import { entrySide, FORWARD, type Sense } from "./sense";
 
 /** Finds the runs of one pattern at a time, on any day, and allocates nothing. Its times are signed by its sense. */
@@ -11,6 +12,7 @@ export class RunCursor {
   /** The pattern's first trip in the order of the search, and how many it has. */
   private nearTrip = 0;
   private tripCount = 0;
+  private lastPosition = 0;
   private slot = 0;
 
   constructor(
@@ -22,7 +24,8 @@ export class RunCursor {
     const feedIndex = this.data.patternFeeds[pattern]!;
     const own = pattern - this.data.firstPatterns[feedIndex]!;
     this.feed = this.data.feeds[feedIndex]!;
-    const { firstTrips } = this.feed.patterns;
+    const { firstTrips, firstCalls } = this.feed.patterns;
+    this.lastPosition = firstCalls[own + 1]! - firstCalls[own]! - 1;
     this.tripCount = firstTrips[own + 1]! - firstTrips[own]!;
     this.nearTrip = this.sense === FORWARD ? firstTrips[own]! : firstTrips[own + 1]! - 1;
   }
@@ -41,6 +44,24 @@ export class RunCursor {
   /** Moves on to the run after the one found. */
   advance(latest: number): boolean {
     return this.scan(this.dayIndex, Math.abs(this.trip - this.nearTrip) + 1, this.time, latest);
+  }
+
+  /** Whether any run is under way at some moment between two times. */
+  runsBetween(earliest: number, latest: number): boolean {
+    const far = this.sense === FORWARD ? this.lastPosition : 0;
+    if (!this.seek(far, earliest, latest + secondsInDay)) return false;
+    const rank = Math.abs(this.trip - this.nearTrip);
+    const atFar = this.timeOfDay(rank);
+    this.slot = 2 * (this.lastPosition - far) + entrySide(this.sense);
+    return this.time - atFar + this.timeOfDay(rank) <= latest;
+  }
+
+  /** At least how long before a trip the one ahead of it calls at a position. */
+  headwayBefore(trip: number, position: number): number {
+    const rank = Math.abs(trip - this.nearTrip);
+    this.slot = 2 * position + entrySide(this.sense);
+    const ahead = rank > 0 ? this.timeOfDay(rank - 1) : this.timeOfDay(this.tripCount - 1) - SHORTEST_DAY_SECONDS;
+    return this.timeOfDay(rank) - ahead;
   }
 
   private scan(firstDay: number, firstRank: number, earliest: number, latest: number): boolean {
@@ -73,6 +94,6 @@ export class RunCursor {
   private timeOfDay(rank: number): number {
     const { trips, offsets } = this.feed;
     const trip = this.sense === FORWARD ? this.nearTrip + rank : this.nearTrip - rank;
-    return this.sense * (trips.starts[trip]! + offsets[trips.timings[trip]! + this.slot]!);
+    return Math.imul(this.sense, trips.starts[trip]! + offsets[trips.timings[trip]! + this.slot]!);
   }
 }

@@ -24,6 +24,6 @@ export interface Sweep {
   /** Refuses long waits. That can miss a journey which sets out later, so it serves only as a second try. */
   isImpatient?: boolean;
   corridor?: Corridor;
-  /** The `ready` times of the opposite search between the same ends. A stop is of use only where the two meet. */
-  fence?: Float64Array;
+  /** The times of the opposite search between the same ends. A stop is of use only where the two meet. */
+  fence?: { ready: Float64Array; arrived: Float64Array };
 }

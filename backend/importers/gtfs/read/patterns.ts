@@ -1,12 +1,12 @@
 import { Column } from "@gratweg/core/routing/build/column";
 import type { FeedData } from "@gratweg/core/transit/timetable-data";
-import { secondsInHour } from "date-fns/constants";
+import { SHORTEST_DAY_SECONDS } from "@gratweg/core/transit/transit-day";
 import { groupIndexes } from "../group-indexes";
 import { NO_COURSE, type Courses } from "./courses";
 import type { Trips } from "./trips";
 
-/** The shortest day. A pattern that spans less cannot be overtaken by its own trips of the next day. */
-const MAX_SPAN_SECONDS = 23 * secondsInHour;
+/** A pattern that spans no more cannot be overtaken by its own trips of the next day. */
+const MAX_SPAN_SECONDS = SHORTEST_DAY_SECONDS;
 
 interface Start {
   row: number;
