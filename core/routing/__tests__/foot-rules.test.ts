@@ -36,19 +36,19 @@ describe("the choice of ways", () => {
 
 describe("access on foot", () => {
   it.each([
-    [{ highway: "motorway", foot: "yes" }, "disconnected"],
-    [{ highway: "trunk", motorroad: "yes" }, "disconnected"],
+    [{ highway: "motorway", foot: "yes" }, "footBan"],
+    [{ highway: "trunk", motorroad: "yes" }, "footBan"],
     [{ highway: "construction" }, "disconnected"],
-    [{ highway: "secondary", tunnel: "yes" }, "disconnected"],
+    [{ highway: "secondary", tunnel: "yes" }, "footBan"],
     [{ highway: "secondary", tunnel: "yes", sidewalk: "right" }, "passes"],
     [{ highway: "footway", tunnel: "yes" }, "passes"],
-    [{ access: "private" }, "disconnected"],
+    [{ access: "private" }, "private"],
     [{ access: "no", foot: "yes" }, "passes"],
-    [{ access: "yes", foot: "no" }, "disconnected"],
-    [{ access: "private;forestry" }, "disconnected"],
+    [{ access: "yes", foot: "no" }, "footBan"],
+    [{ access: "private;forestry" }, "private"],
     [{ access: "agricultural;forestry" }, "passes"],
     [{ access: "no", foot: "designated; permissive" }, "passes"],
-    [{ access: "private", foot: "unknown" }, "disconnected"],
+    [{ access: "private", foot: "unknown" }, "private"],
     [{ vehicle: "no" }, "passes"],
     [{ ford: "yes" }, "passes"],
     [{ name: "Zustieg Klettersteig" }, "passes"],
@@ -66,8 +66,8 @@ describe("access on foot", () => {
     [{ barrier: "gate" }, "passes"],
     [{ barrier: "stile" }, "passes"],
     [{ ford: "yes" }, "passes"],
-    [{ barrier: "gate", locked: "yes" }, "disconnected"],
-    [{ barrier: "gate", access: "private" }, "disconnected"],
+    [{ barrier: "gate", locked: "yes" }, "private"],
+    [{ barrier: "gate", access: "private" }, "private"],
     [{ barrier: "gate", access: "private", foot: "yes" }, "passes"],
   ])("a node %o: %s", (tags, expected) => {
     for (const node of ["0,0", "500,0"]) expect(outcome({}, {}, { nodes: { [node]: tags } })).toBe(expected);
@@ -81,7 +81,7 @@ describe("access on foot", () => {
   it("is bound by oneway:foot, and not by oneway", () => {
     expect(outcome({ oneway: "yes" }, {}, { points: BACK })).toBe("passes");
     expect(outcome({ "oneway:foot": "yes" })).toBe("passes");
-    expect(outcome({ "oneway:foot": "yes" }, {}, { points: BACK })).toBe("disconnected");
+    expect(outcome({ "oneway:foot": "yes" }, {}, { points: BACK })).toBe("oneway");
   });
 });
 
