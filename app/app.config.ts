@@ -2,10 +2,13 @@ import { relative, resolve } from "node:path";
 import type { ConfigContext, ExpoConfig } from "expo/config";
 import brand from "./src/assets/brand.json";
 
-const LOCATION_REASON = "Gratweg shows where you are on the map, and finds huts and stops near you.";
+const LOCATION_REASON =
+  "Gratweg shows where you are on the map and finds huts and stops near you. During a tour it guides you and records your track, also with the screen off.";
+const GERMAN_LOCATION_REASON =
+  "Gratweg zeigt deinen Standort auf der Karte und findet Hütten und Haltestellen in deiner Nähe. Während einer Tour führt es dich und zeichnet deinen Weg auf, auch bei ausgeschaltetem Bildschirm.";
 const GERMAN_REASONS = {
-  NSLocationWhenInUseUsageDescription:
-    "Gratweg zeigt deinen Standort auf der Karte und findet Hütten und Haltestellen in deiner Nähe.",
+  NSLocationWhenInUseUsageDescription: GERMAN_LOCATION_REASON,
+  NSLocationAlwaysAndWhenInUseUsageDescription: GERMAN_LOCATION_REASON,
 };
 
 export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
@@ -22,11 +25,14 @@ export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
     locales: { de: { ios: GERMAN_REASONS } },
     primaryColor: brand.spruce,
     userInterfaceStyle: "automatic",
-    ios: { bundleIdentifier: "app.gratweg", supportsTablet: true },
+    // The audio mode lets directions be spoken while the phone is locked.
+    ios: { bundleIdentifier: "app.gratweg", supportsTablet: true, infoPlist: { UIBackgroundModes: ["audio"] } },
     android: {
       package: "app.gratweg",
       // A backup would hold encrypted data without the key that opens it.
       allowBackup: false,
+      // Background fixes arrive as persisted jobs, which Android schedules only with the boot permission.
+      permissions: ["POST_NOTIFICATIONS", "RECEIVE_BOOT_COMPLETED", "VIBRATE"],
       adaptiveIcon: {
         foregroundImage: image("adaptive-icon.png"),
         monochromeImage: image("adaptive-icon.png"),
@@ -38,9 +44,19 @@ export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
     plugins: [
       "@maplibre/maplibre-react-native",
       "@react-native-community/datetimepicker",
+      ["expo-audio", { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false }],
       ["expo-image-picker", { microphonePermission: false }],
       ["expo-localization", { supportedLocales: ["en", "de"] }],
-      ["expo-location", { locationWhenInUsePermission: LOCATION_REASON }],
+      [
+        "expo-location",
+        {
+          locationWhenInUsePermission: LOCATION_REASON,
+          locationAlwaysAndWhenInUsePermission: LOCATION_REASON,
+          locationAlwaysPermission: false,
+          isIosBackgroundLocationEnabled: true,
+          isAndroidForegroundServiceEnabled: true,
+        },
+      ],
       ["expo-secure-store", { faceIDPermission: false }],
       ["expo-splash-screen", { image: image("adaptive-icon.png"), imageWidth: 260, backgroundColor: brand.spruce }],
     ],

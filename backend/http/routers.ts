@@ -19,12 +19,14 @@ import { liftsRouter } from "../lifts/lifts-router";
 import { reachabilityRouter } from "../reachability/reachability-router";
 import { visitsRouter } from "../visits/visits-router";
 import { conditionsRouter } from "../conditions/conditions-router";
+import { guidanceRouter } from "../guidance/guidance-router";
 
 export const routers: ((context: ServerContext) => Handler[])[] = [
   healthRouter,
   accountRouter,
   placesRouter,
   routingRouter,
+  guidanceRouter,
   mapRouter,
   googleRouter,
   savedRoutesRouter,

@@ -10,9 +10,11 @@ import { journeysTask, tripTask } from "../transit/journey-tasks";
 import { tourHutsTask } from "../stages/tour-huts-task";
 import { reachabilityTask } from "../reachability/reachability-task";
 import { snowTileTask } from "../conditions/snow/snow-tile-task";
+import { guideTask } from "../guidance/guide-task";
 
 export const tasks: Task<unknown, unknown>[] = [
   planTask,
+  guideTask,
   hutsNearTask,
   placesAlongTask,
   reliefTileTask,

@@ -39,7 +39,7 @@ export function writeGpx({ name, profile, geometry, stretches }: GpxSource): str
 type WrittenLine = readonly (Point3 & { t?: string; hr?: number | null })[];
 
 export function writeGpxTrack(name: string, type: string, lines: WrittenLine[], credit: string = ""): string {
-  const nameElement = `<name>${escapeXml(name.replace(NOT_IN_XML, ""))}</name>`;
+  const nameElement = `<name>${xmlText(name)}</name>`;
   return `<?xml version="1.0" encoding="UTF-8"?>
 <gpx version="1.1" creator="${GPX_CREATOR}" xmlns="${SCHEMA}" xmlns:gpxtpx="${HEART_SCHEMA}" xmlns:xsi="http://www.w3.org/2001/XMLSchema-instance" xsi:schemaLocation="${SCHEMA} ${SCHEMA}/gpx.xsd">
   <metadata>${nameElement}${credit}</metadata>
@@ -50,6 +50,10 @@ export function writeGpxTrack(name: string, type: string, lines: WrittenLine[], 
   </trk>
 </gpx>
 `;
+}
+
+export function xmlText(text: string): string {
+  return escapeXml(text.replace(NOT_IN_XML, ""));
 }
 
 function writeSegment(line: WrittenLine): string {

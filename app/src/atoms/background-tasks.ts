@@ -9,6 +9,8 @@ import { followLanguage } from "./preferences-atom";
 import type { Store } from "./store";
 import { keepRoutes } from "./saved-routes/keep-routes";
 import { keepTimetables } from "./transit/keep-timetables";
+import { followTour } from "./guidance/follow-tour";
+import { keepGuides } from "./guidance/route-guides";
 
 /** Work that needs no screen. Each starts once the device's data is loaded, and returns the function that stops it. */
 export const BACKGROUND_TASKS: ((store: Store) => () => void)[] = [
@@ -20,4 +22,6 @@ export const BACKGROUND_TASKS: ((store: Store) => () => void)[] = [
   keepRoutes,
   keepHutStatus,
   keepTimetables,
+  keepGuides,
+  followTour,
 ];

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { TourBar } from "@/components/guidance/tour-bar";
 import { AppFrame } from "@/components/layout/app-frame";
 import { TabBar } from "@/components/layout/tab-bar";
 import { SCREENS, TABS } from "./screens";
@@ -7,7 +8,12 @@ import { SCREENS, TABS } from "./screens";
 const Tabs = createBottomTabNavigator({
   screens: TABS,
   screenOptions: { headerShown: false },
-  tabBar: (props) => <TabBar {...props} />,
+  tabBar: (props) => (
+    <>
+      <TourBar />
+      <TabBar {...props} />
+    </>
+  ),
 });
 
 export const RootStack = createNativeStackNavigator({

@@ -26,6 +26,7 @@ import { StopScreen } from "@/components/transit/board/stop-screen";
 import { TransitScreen } from "@/components/transit/board/transit-screen";
 import { JourneyScreen } from "@/components/transit/journey/journey-screen";
 import { TripScreen } from "@/components/transit/journey/trip-screen";
+import { NavigationScreen } from "@/components/guidance/navigation-screen";
 
 /** In the bar's order: Map, Feed, Discover, Weather, Profile. */
 export const TABS = {
@@ -51,6 +52,7 @@ export const SCREENS = {
   Trip: { screen: TripScreen, linking: "stops/:stopId/trip" },
   Journey: { screen: JourneyScreen, linking: "journey" },
   Radar: { screen: RadarScreen, linking: "radar" },
+  Navigation: { screen: NavigationScreen, linking: "navigation" },
   Stages: { screen: StagesScreen, linking: "stages" },
   Reachability: { screen: ReachabilityScreen, linking: "reachability" },
   SummitLog: { screen: SummitLogScreen, linking: "summit-log" },

@@ -9,6 +9,8 @@ import type { Services } from "./services";
 import { deviceSharing } from "./sharing";
 import { createDeviceStorage } from "./storage/device-storage";
 import { createSecrets } from "./storage/secrets";
+import { deviceSpeech } from "./guidance/speech";
+import { deviceTracking } from "./guidance/tracking";
 
 export function createDeviceServices(serverUrl: string): Services {
   const secrets = createSecrets();
@@ -23,6 +25,8 @@ export function createDeviceServices(serverUrl: string): Services {
     photos: devicePhotos,
     secrets,
     sharing: deviceSharing,
+    speech: deviceSpeech,
     storage: createDeviceStorage(secrets),
+    tracking: deviceTracking,
   };
 }

@@ -5,12 +5,16 @@ import {
   NotificationFeedbackType,
   selectionAsync,
 } from "expo-haptics";
+import { Vibration } from "react-native";
 
 const EFFECTS = {
   pick: () => selectionAsync(),
   drop: () => impactAsync(ImpactFeedbackStyle.Medium),
   success: () => notificationAsync(NotificationFeedbackType.Success),
   warning: () => notificationAsync(NotificationFeedbackType.Warning),
+  // These two must be felt through a pocket, and with the screen off, where an iPhone plays no haptics.
+  prompt: async () => Vibration.vibrate(),
+  alarm: async () => Vibration.vibrate([0, 500, 500, 500]),
 } satisfies Record<string, () => Promise<void>>;
 
 export interface Haptics {

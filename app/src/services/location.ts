@@ -24,7 +24,7 @@ export interface LocationService {
 const LOCATE_TIMEOUT_MS = 15_000;
 const WATCH_STEP_M = 5;
 
-function toPosition({ coords, timestamp }: Location.LocationObject): Position {
+export function toPosition({ coords, timestamp }: Location.LocationObject): Position {
   return {
     lat: coords.latitude,
     lon: coords.longitude,

@@ -9,6 +9,7 @@ import type { Network } from "./network";
 import type { OfflineMap } from "./offline-map/offline-map";
 import type { Secrets } from "./storage/secrets";
 import type { Storage } from "./storage/storage";
+import type { Speech, Tracking } from "./guidance/tour-services";
 
 /** The app's whole outside world. Each entry point builds one and hands it in. */
 export interface Services {
@@ -22,5 +23,7 @@ export interface Services {
   photos: Photos;
   secrets: Secrets;
   sharing: Sharing;
+  speech: Speech;
   storage: Storage;
+  tracking: Tracking;
 }

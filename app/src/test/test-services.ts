@@ -49,7 +49,11 @@ export function testServices(overrides = {}) {
     ),
     photos: { pick: jest.fn(async () => []) },
     secrets: memoryStorage(),
+    speech: { say: jest.fn(), stop: jest.fn() },
     storage: memoryStorage(),
+    tracking: Object.fromEntries(
+      ["deliverTo", "askPermission", "start", "stop"].map((name) => [name, jest.fn(async () => null)]),
+    ),
     ...overrides,
   };
 }

@@ -9,11 +9,15 @@ import type { Store } from "../store";
 import { farewellsAtom } from "./farewells";
 import { accountAtom, saveCredentialAtom, tokenAtom } from "./session-atom";
 import { offerPreferences } from "./settings-sync";
+import { finishTour } from "../guidance/tour-actions";
 
 const PERSONAL: QueryFilters = { predicate: ({ meta }) => meta?.isPersonal === true };
 
 /** Unsent edits stay, out of sight, until their account signs in again. */
-async function forgetAccount({ get, set }: Store): Promise<void> {
+async function forgetAccount(store: Store): Promise<void> {
+  const { get, set } = store;
+  // A tour under way becomes one of those edits, so that it is neither lost nor shown to the next user.
+  await finishTour(store, { saves: true, isDone: false });
   const queryClient = get(queryClientAtom);
   await set(saveCredentialAtom, null);
   await queryClient.cancelQueries(PERSONAL);

@@ -6,6 +6,8 @@ import {
   saveRoute,
   type Route,
   type RouteContent,
+  type RouteHead,
+  type RouteLabels,
 } from "@gratweg/core/contract/saved-routes";
 import { applyEdit } from "@gratweg/core/saved-routes/apply-edit";
 import { ROUTE_DELETED_CODE } from "@gratweg/core/saved-routes/edit-once";
@@ -57,6 +59,11 @@ export async function queueSave(store: Store, content: RouteContent, name: strin
   await queueEdit(store, routeEdit, { type: "save", id, route, base: seen && baseOf(seen) });
   store.set(keepMapAtom, id, route.geometry);
   return route;
+}
+
+export function queueLabels(store: Store, route: RouteHead, labels: Partial<RouteLabels>): Promise<void> {
+  const at = store.get(servicesAtom).clock.now().toISOString();
+  return queueEdit(store, routeEdit, { type: "label", id: route.id, editId: newId(), labels, base: baseOf(route), at });
 }
 
 /** Resolves to the id of the route that took the change. */

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { usePosition } from "@/hooks/usePosition";
 import { MapDot } from "./map-dot";
 
-const POSITION_BLUE = "#1A73E8";
+export const POSITION_BLUE = "#1A73E8";
 
 export function OwnPosition(): ReactElement {
   const { position } = usePosition();

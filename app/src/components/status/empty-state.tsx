@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { SPACE } from "@/constants/layout";
 import { useTheme } from "@/hooks/useTheme";
@@ -12,9 +12,10 @@ interface Props {
   /** What to do next. */
   message?: string;
   action?: Action;
+  children?: ReactNode;
 }
 
-export function EmptyState({ icon, title, message, action }: Props): ReactElement {
+export function EmptyState({ icon, title, message, action, children }: Props): ReactElement {
   const { colors } = useTheme();
   return (
     <View style={styles.state}>
@@ -30,6 +31,7 @@ export function EmptyState({ icon, title, message, action }: Props): ReactElemen
         </Text>
       ) : null}
       {action && <Button {...action} style={styles.action} />}
+      {children}
     </View>
   );
 }

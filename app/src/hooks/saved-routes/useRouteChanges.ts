@@ -10,11 +10,9 @@ import { baseOf } from "@gratweg/core/saved-routes/views";
 import { useStore } from "jotai";
 import { useTranslation } from "react-i18next";
 import { queueEdit } from "@/atoms/offline/outbox-atom";
-import { queueSave, routeEdit } from "@/atoms/saved-routes/route-edit";
+import { queueLabels, queueSave, routeEdit } from "@/atoms/saved-routes/route-edit";
 import { savedRoutesAtom } from "@/atoms/saved-routes/saved-routes-atom";
-import { newId } from "@/utils/new-id";
 import type { RouteChange } from "@/utils/saved-routes/route-changes";
-import { useServices } from "../useServices";
 import { useSnackbar } from "../useSnackbar";
 
 /** Each resolves once the change is safe on the device. A failure is shown to the user, and resolves to nothing. */
@@ -28,7 +26,6 @@ interface RouteChanges {
 export function useRouteChanges(): RouteChanges {
   const { t } = useTranslation();
   const store = useStore();
-  const { clock } = useServices();
   const snackbar = useSnackbar();
   const fail = (): void => snackbar.show(t("errors.storage"));
   const queue = (change: RouteChange): Promise<true | void> =>
@@ -39,15 +36,7 @@ export function useRouteChanges(): RouteChanges {
       if (!seen && store.get(savedRoutesAtom).length >= MAX_SAVED_ROUTES) return snackbar.showError(tooManyRoutes());
       return queueSave(store, content, name, seen).catch(fail);
     },
-    label: (route, labels) =>
-      queue({
-        type: "label",
-        id: route.id,
-        editId: newId(),
-        labels,
-        base: baseOf(route),
-        at: clock.now().toISOString(),
-      }),
+    label: (route, labels) => queueLabels(store, route, labels).then(() => true, fail),
     remove: (route) => queue({ type: "delete", id: route.id, base: baseOf(route) }),
   };
 }

@@ -11,3 +11,4 @@ export { default as profile } from "./profile.json";
 export { default as routes } from "./routes.json";
 export { default as tours } from "./tours.json";
 export { default as transit } from "./transit.json";
+export { default as guidance } from "./guidance.json";

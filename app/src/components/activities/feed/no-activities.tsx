@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { RecordButton } from "@/components/guidance/start/record-button";
 import { EmptyState } from "@/components/status/empty-state";
 
 interface Props {
@@ -27,6 +28,8 @@ export function NoActivities({ onClearFilter }: Props): ReactElement {
       title={t("feed.empty")}
       message={t("feed.emptyHint")}
       action={{ label: t("import.title"), onPress: () => navigation.navigate("Import") }}
-    />
+    >
+      <RecordButton kind="secondary" />
+    </EmptyState>
   );
 }

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { draftSourceOf } from "@/atoms/saved-routes/draft-source";
 import { Button } from "@/components/buttons/button";
+import { StartButton } from "@/components/guidance/start/start-button";
 import { Row } from "@/components/layout/row";
 import { useOpenPlanner } from "@/hooks/routes/useOpenPlanner";
 import { useOwnTiming } from "@/hooks/saved-routes/useOwnTiming";
@@ -25,11 +26,13 @@ export function RouteFooter({ route }: RouteProps): ReactElement {
         style={footerButton}
       />
       <Button
+        kind="secondary"
         icon="share-variant-outline"
         label={t("share.title")}
         onPress={() => navigation.navigate("ShareRoute", { id: route.id })}
         style={footerButton}
       />
+      <StartButton route={route} style={footerButton} />
     </Row>
   );
 }

@@ -1,6 +1,7 @@
 import type { StaticScreenProps } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { GuideBadge } from "@/components/guidance/start/guide-badge";
 import { Screen } from "@/components/layout/screen";
 import { RouteBadges } from "../route-badges";
 import { WithSavedRoute } from "../with-saved-route";
@@ -22,6 +23,7 @@ export function SavedRouteScreen({ route: { params } }: StaticScreenProps<{ id: 
             badges={
               <>
                 <OfflineBadge route={route} />
+                <GuideBadge route={route} />
                 <RouteBadges route={route} />
               </>
             }

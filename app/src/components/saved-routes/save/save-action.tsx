@@ -22,7 +22,6 @@ export function SaveAction({ plan }: PlanProps): ReactElement {
   return (
     <SavingAction
       plan={plan}
-      primary={!isSaved}
       icon={isSaved ? "bookmark-check" : "bookmark-outline"}
       label={t(isSaved ? "save.saved" : "common:save")}
       signInReason={t("signIn.save")}

@@ -1,6 +1,7 @@
 import type { ComponentType } from "react";
 import type { RouteProps } from "../route-props";
 import { GpxRow } from "./gpx-row";
+import { COURSE_ROWS } from "@/components/guidance/share/course-rows";
 
 /** The ways to get a route into another app or device. Each is a `ListRow`. */
-export const SHARE_ROWS: ComponentType<RouteProps>[] = [GpxRow];
+export const SHARE_ROWS: ComponentType<RouteProps>[] = [GpxRow, ...COURSE_ROWS];

@@ -1,0 +1,47 @@
+import type { Course } from "@gratweg/core/guidance/course/course";
+import { pointAt } from "@gratweg/core/guidance/course/manoeuvres";
+import { remainingOf } from "@gratweg/core/guidance/engine/progress";
+import { recordedM } from "@gratweg/core/guidance/recording/recorder";
+import { minutesAfter } from "@gratweg/core/pace/tour-days";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Figure } from "@/components/display/figure";
+import { Row } from "@/components/layout/row";
+import { useFormat } from "@/hooks/useFormat";
+import { useNow } from "@/hooks/useNow";
+import type { TourState } from "@/services/guidance/live-tour";
+
+interface Props {
+  course: Course;
+  state: TourState;
+}
+
+export function RemainingFigures({ course, state: { guidance, recorder, time } }: Props): ReactElement {
+  const { t } = useTranslation("guidance", { keyPrefix: "figures" });
+  const format = useFormat();
+  const now = new Date(Math.max(useNow().getTime(), time));
+  const { distanceM, minutes, ascentM } = remainingOf(course, guidance);
+  const height = format.height(pointAt(course, guidance.alongM).ele);
+  return (
+    <Row wrap spread style={{ alignItems: "flex-start" }}>
+      <Figure
+        size="large"
+        label={t("distanceLeft")}
+        value={format.distance(distanceM)}
+        note={t("done", { distance: format.distance(recordedM(recorder)) })}
+      />
+      <Figure
+        size="large"
+        label={t("timeLeft")}
+        value={format.duration(minutes)}
+        note={t("arrival", { time: format.clock(minutesAfter(now, minutes)) })}
+      />
+      <Figure
+        size="large"
+        label={t("ascentLeft")}
+        value={format.height(ascentM)}
+        note={guidance.status === "onRoute" ? t("atHeight", { height }) : undefined}
+      />
+    </Row>
+  );
+}

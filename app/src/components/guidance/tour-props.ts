@@ -1,0 +1,5 @@
+import type { LiveTour } from "@/services/guidance/live-tour";
+
+export interface TourProps {
+  tour: LiveTour;
+}

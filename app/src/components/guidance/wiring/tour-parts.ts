@@ -1,0 +1,20 @@
+import type { ComponentType } from "react";
+import { AwakeButton } from "../map/awake-button";
+import { CourseLine } from "../map/course-line";
+import { MuteButton } from "../map/mute-button";
+import { PointerLine } from "../map/pointer-line";
+import { WalkedLine } from "../map/walked-line";
+import { JunctionsNotice } from "../panel/junctions-notice";
+import { LocationNotice } from "../panel/location-notice";
+import { StorageNotice } from "../panel/storage-notice";
+import type { TourProps } from "../tour-props";
+
+// Each part renders at every fix, and renders null when it has nothing to show.
+
+/** Above the figures. Each costs map. */
+export const TOUR_NOTICES: ComponentType<TourProps>[] = [LocationNotice, StorageNotice, JunctionsNotice];
+
+/** `MapButton`s under the compass. */
+export const TOUR_CONTROLS: ComponentType<TourProps>[] = [MuteButton, AwakeButton];
+
+export const TOUR_OVERLAYS: ComponentType<TourProps>[] = [CourseLine, WalkedLine, PointerLine];

@@ -1,0 +1,58 @@
+import type { Sport } from "@gratweg/core/contract/activities";
+import type { Course } from "@gratweg/core/guidance/course/course";
+import type { GuidedRoute } from "@gratweg/core/guidance/course/guided-route";
+import type { Prompt } from "@gratweg/core/guidance/engine/prompt";
+import { isUsable, type Reading, type UsableReading } from "@gratweg/core/guidance/reading";
+import type { KeptPoint } from "@gratweg/core/guidance/recording/stay";
+import { advance, type UnderWay } from "@gratweg/core/guidance/under-way";
+
+export interface TourRoute extends GuidedRoute {
+  name: string | null;
+  /** The saved route of which this is a day. */
+  saved?: { id: string; contentVersion: string; dayIndex: number; dayCount: number };
+}
+
+/** What fixes never change. */
+export interface TourHead {
+  /** Becomes the id of its activity. */
+  id: string;
+  sport: Sport;
+  route: TourRoute | null;
+}
+
+/** What they do change. Its size does not grow with the tour. */
+export interface TourState extends UnderWay {
+  /** `interrupted` is a pause that the user did not ask for, as by a flat battery. */
+  phase: "running" | "paused" | "interrupted";
+  startedAt: number;
+  /** The time of the latest fix, or of the start or resumption if that is later. */
+  time: number;
+  /** Up to `time`, without pauses. */
+  runningMs: number;
+  position: UsableReading | null;
+  /** What companions have asked to keep, by their own keys. */
+  notes: Record<string, unknown>;
+}
+
+export interface LiveTour {
+  head: TourHead;
+  course: Course | null;
+  state: TourState;
+  /** The settled points. One array, which grows in place. */
+  track: KeptPoint[];
+}
+
+/** A fix from before the start is the position that the system last knew, which may be anywhere. */
+export function isNews({ state }: LiveTour, reading: Reading): boolean {
+  return reading.time > state.time;
+}
+
+export function applyFix(tour: LiveTour, reading: Reading): { tour: LiveTour; prompts: Prompt[] } {
+  const { state } = tour;
+  const { prompts, settled, ...underWay } = advance(tour.course, state, reading);
+  tour.track.push(...settled);
+  const { time } = reading;
+  const position = isUsable(reading) ? reading : state.position;
+  const runningMs = state.runningMs + time - state.time;
+  return { tour: { ...tour, state: { ...state, ...underWay, time, runningMs, position } }, prompts };
+}

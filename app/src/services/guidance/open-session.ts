@@ -1,0 +1,19 @@
+import type { Services } from "../services";
+import type { Tracking } from "./tour-services";
+import { TourSession } from "./tour-session";
+import { watchSignal } from "./watch-signal";
+
+/** What follows every tour, also while the app has no screen and no store. */
+const COMPANIONS: ((session: TourSession, services: Services) => void)[] = [watchSignal];
+
+const sessions = new WeakMap<Tracking, TourSession>();
+
+/** One session for each source of positions. An entry point opens it as the bundle loads. */
+export function openTourSession(services: Services): TourSession {
+  let session = sessions.get(services.tracking);
+  if (!session) {
+    sessions.set(services.tracking, (session = new TourSession(services)));
+    for (const accompany of COMPANIONS) accompany(session, services);
+  }
+  return session;
+}

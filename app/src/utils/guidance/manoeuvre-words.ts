@@ -1,0 +1,58 @@
+import type { Manoeuvre, WayOn } from "@gratweg/core/guidance/course/cue";
+import { compassPoint } from "../panorama/compass";
+import type { Wording } from "./wording";
+
+/** "66", "E5" or "12a", as on a waymark. */
+const TRAIL_NUMBER = /^[A-Z]{0,3} ?\d+[a-z]?$/i;
+
+export function directionWord({ t }: Wording, headingDeg: number): string {
+  return t(`compass.${compassPoint(headingDeg)}`);
+}
+
+/** "Turn left" */
+export function actionWords({ t }: Wording, manoeuvre: Manoeuvre): string {
+  switch (manoeuvre.kind) {
+    case "turn": {
+      const { turn, fork } = manoeuvre;
+      if (!fork) return t(`turn.${turn}`);
+      return turn === "straight" ? t(`fork.${fork}`) : t(`turnAtFork.${fork}`, { turn: t(`turn.${turn}`) });
+    }
+    case "turnAround":
+      return manoeuvre.place ? t("action.turnAroundAt", { place: manoeuvre.place }) : t("action.turnAround");
+    case "board":
+      return t(`board.${manoeuvre.lift}`);
+    case "alight":
+    case "finish":
+      return t(`action.${manoeuvre.kind}`);
+  }
+}
+
+/** "onto Fürstensteig, towards Gafleispitz". Empty where there is nothing to add. */
+export function detailWords(wording: Wording, manoeuvre: Manoeuvre): string {
+  switch (manoeuvre.kind) {
+    case "turn":
+      return wayWords(wording, manoeuvre, manoeuvre.staysOnWay ? "on" : "onto");
+    case "alight":
+      return headingWords(wording, manoeuvre);
+    case "board":
+      return manoeuvre.name ?? "";
+    case "finish":
+      return manoeuvre.place ?? "";
+    case "turnAround":
+      return "";
+  }
+}
+
+/** "north on Fürstensteig, towards Gafleispitz" */
+export function headingWords(wording: Wording, way: WayOn & { headingDeg: number }): string {
+  const heading = wording.t("heading", { direction: directionWord(wording, way.headingDeg) });
+  return `${heading} ${wayWords(wording, way, "on")}`.trim();
+}
+
+function wayWords({ t }: Wording, { name, wayType, towards }: WayOn, relation: "on" | "onto"): string {
+  const title = name && TRAIL_NUMBER.test(name) ? t("way.number", { name }) : name;
+  const unnamed = relation === "onto" && wayType !== "lift" && wayType !== "unknown" && t(`ontoKind.${wayType}`);
+  return [title ? t(`way.${relation}`, { name: title }) : unnamed, towards && t("way.towards", { place: towards })]
+    .filter(Boolean)
+    .join(", ");
+}
