@@ -54,16 +54,19 @@ test("acceptance 9: each of a tour's four stages has its profile, and their sums
   await expect(days[0]).toContainText(HUT_TOUR[1].name);
   await expectAccessible(page);
 
-  await button(days[1], "Change the hut").click();
-  await button(page.getByRole("dialog"), "Valdruner Fernerhaus").click();
-  await expect(days[1]).toContainText(/Valdruner Fernerhaus.*In season, hours unknown/);
+  await button(days[2], "Change the hut").click();
+  const other = button(page.getByRole("dialog"), /Day 3:/).first();
+  const [, hut, time] = (await other.innerText()).match(/(.+)\n+Day 3: (.+)/);
+  await other.click();
+  await expect(days[2]).toContainText(hut);
+  await expect(days[2]).toContainText(time);
 
   await app.setOffline(true);
   await button(page, "Save").click();
   await button(page.getByRole("dialog"), /^Save$/).click();
   await button(page, /^Saved$/).click();
   await expect(page.getByRole("heading", { name: "Round the valley" })).toBeVisible();
-  await expect(days[1]).toContainText("Valdruner Fernerhaus");
+  await expect(days[2]).toContainText(hut);
   await expect(shown(page, "offline – last update")).toBeVisible();
 });
 

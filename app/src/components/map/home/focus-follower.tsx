@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useAtomValue, useStore } from "jotai";
+import { useAtom } from "jotai";
 import { useEffect } from "react";
 import { mapFocusAtom } from "@/atoms/home-map-atom";
 import type { Padding } from "@/utils/map/map-types";
@@ -15,18 +15,16 @@ interface Props {
 export function FocusFollower({ covered }: Props): null {
   const { camera } = useMap();
   const isFocused = useIsFocused();
-  const store = useStore();
-  const focus = useAtomValue(mapFocusAtom);
+  const [focus, setFocus] = useAtom(mapFocusAtom);
 
   useEffect(() => {
-    // With reduced motion the camera arrives at once, and that renders this again before `focus` has caught up.
-    if (!focus || !isFocused || focus !== store.get(mapFocusAtom)) return;
-    store.set(mapFocusAtom, null);
+    if (!focus || !isFocused) return;
     const edge = (side: keyof Padding): number => covered[side] + CLEARANCE[side];
     const padding = { top: edge("top"), right: edge("right"), bottom: edge("bottom"), left: edge("left") };
     if ("bounds" in focus) camera.fit(focus.bounds, { padding });
     else camera.easeTo(focus, focus.center && { padding: covered });
-  }, [focus, isFocused, covered, camera, store]);
+    setFocus(null);
+  }, [focus, isFocused, covered, camera, setFocus]);
 
   return null;
 }
