@@ -3,10 +3,10 @@ import { WET_CONDITIONS } from "./condition";
 
 const SKIES: readonly Condition[] = ["clear", "partlyCloudy", "cloudy"];
 
-type Summary = Pick<WeatherDay, "condition" | "minC" | "maxC" | "rainMm" | "gustKmh" | "freezingLevelM">;
+export type HoursSummary = Pick<WeatherDay, "condition" | "minC" | "maxC" | "rainMm" | "gustKmh" | "freezingLevelM">;
 
 /** Of at least one hour. */
-export function summariseHours(hours: readonly WeatherHour[]): Summary {
+export function summariseHours(hours: readonly WeatherHour[]): HoursSummary {
   const known = (field: "tempC" | "rainMm" | "gustKmh" | "freezingLevelM"): number[] =>
     hours.flatMap((hour) => hour[field] ?? []);
   const [temperatures, rain, gusts, levels] = [

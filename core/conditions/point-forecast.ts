@@ -5,6 +5,7 @@ import type { Daylight } from "../time/daylight";
 import { bestOf, daylightOfWeek, goodWindows, type Outing, type RatedWindow } from "./best-window";
 import { summariseHours } from "./day-summary";
 import { chooseNeighbours, isForecastOutdated, sourceOf, type Target } from "./neighbours";
+import type { ForecastStatus } from "./route-outlook";
 import { hourOf, timeOfHour } from "./series";
 import { weatherAt, type WeatherSpot } from "./weather-at";
 
@@ -41,9 +42,15 @@ export function forecastFor(forecasts: readonly PointSeries[], target: Target, n
   return { hours, days, bestWindow: bestOf(windows), ele: spot.ele, source };
 }
 
+export function forecastStatus({ source, hours }: Forecast, now: Date): ForecastStatus {
+  if (!source) return "none";
+  if (hours.length === 0) return "runOut";
+  return isForecastOutdated(source, now) ? "outdated" : "current";
+}
+
 /** What still holds of a forecast that was fetched earlier. */
 export function whatIsLeft(forecast: Forecast, now: Date): Forecast {
-  const isTrusted = forecast.source !== null && !isForecastOutdated(forecast.source, now);
+  const isTrusted = forecastStatus(forecast, now) === "current";
   const ahead = (window: Forecast["bestWindow"]): Forecast["bestWindow"] =>
     isTrusted && window && new Date(window.end) > now ? window : null;
   const hours = forecast.hours.filter(({ time }) => hourOf(new Date(time)) >= hourOf(now));

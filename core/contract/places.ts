@@ -84,7 +84,7 @@ export type OpeningInterval = z.infer<typeof openingIntervalSchema>;
 
 /** Opening hours worked out ahead, so that the app can judge any arrival without the server. */
 export const openingSchema = z.object({
-  source: z.enum(["map", "hutList", "override", "timetable", "none"]),
+  source: z.enum(["map", "hutList", "override", "liftReport", "timetable", "none"]),
   /** How old the source is, where that is known. */
   sourceAt: instantSchema.nullable(),
   /** In order and without gaps, from the start of the day: two weeks, and on to the end of a longer closure. */

@@ -8,6 +8,7 @@ import { ridesIn } from "@gratweg/core/lifts/rides";
 import { queryKeys } from "@/constants/query-keys";
 import { IN_THE_ALPS } from "@/utils/format/times";
 import { apiQuery } from "./api-query";
+import { lineKey } from "./line-key";
 
 export function placesAlongQuery(api: ApiClient, plan: RoutePlan): ReturnType<typeof apiQuery<typeof findPlacesAlong>> {
   return { ...apiQuery(api, findPlacesAlong, placesAlongInput(plan), { keep: true }), queryKey: placesAlongKey(plan) };
@@ -24,13 +25,13 @@ export function placesAlongInput({
 }
 
 /**
- * A key is hashed at each render, so a few figures stand for the line. Pace and the hour of the start stay out of it:
+ * Pace and the hour of the start stay out of the key:
  * they change little in the answer, and it must still be found when they are changed offline.
  */
 export function placesAlongKey({ profile, options, waypoints, distanceM }: RoutePlan): QueryKey {
   const { gradeLimit, allowFerrata, allowGlacier, startAt } = options;
   const day = startAt ? startOfDay(startAt, IN_THE_ALPS).getTime() : null;
-  const line = [...waypoints.flatMap(({ lat, lon }) => [lat.toFixed(5), lon.toFixed(5)]), Math.round(distanceM)].join();
+  const line = lineKey({ waypoints, distanceM });
   return [...queryKeys.endpoint(findPlacesAlong), line, day, { profile, gradeLimit, allowFerrata, allowGlacier }];
 }
 

@@ -11,6 +11,7 @@ import { keepRoutes } from "./saved-routes/keep-routes";
 import { keepTimetables } from "./transit/keep-timetables";
 import { followTour } from "./guidance/follow-tour";
 import { keepGuides } from "./guidance/route-guides";
+import { keepConditions } from "./keep-conditions";
 
 /** Work that needs no screen. Each starts once the device's data is loaded, and returns the function that stops it. */
 export const BACKGROUND_TASKS: ((store: Store) => () => void)[] = [
@@ -24,4 +25,5 @@ export const BACKGROUND_TASKS: ((store: Store) => () => void)[] = [
   keepTimetables,
   keepGuides,
   followTour,
+  keepConditions,
 ];

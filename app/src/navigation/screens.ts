@@ -2,6 +2,9 @@ import { SignInScreen } from "@/components/account/sign-in-screen";
 import { ActivityScreen } from "@/components/activities/detail/activity-screen";
 import { FeedScreen } from "@/components/activities/feed/feed-screen";
 import { ImportScreen } from "@/components/activities/import/import-screen";
+import { BulletinScreen } from "@/components/conditions/avalanche/bulletin-screen";
+import { WeatherPointScreen } from "@/components/conditions/weather/weather-point-screen";
+import { WeatherScreen } from "@/components/conditions/weather/weather-screen";
 import { DiscoverScreen } from "@/components/discover/discover-screen";
 import { AddSpotScreen } from "@/components/discover/photo-spots/add-spot-screen";
 import { RaceScreen } from "@/components/discover/races/race-screen";
@@ -33,6 +36,7 @@ export const TABS = {
   Map: tab(MapScreen, "", "map-outline", "map"),
   Feed: tab(FeedScreen, "feed", "view-agenda-outline", "view-agenda"),
   Discover: tab(DiscoverScreen, "discover", "compass-outline", "compass"),
+  Weather: tab(WeatherScreen, "weather", "cloud-outline", "cloud"),
   Profile: tab(ProfileScreen, "profile", "account-outline", "account"),
 };
 
@@ -51,6 +55,8 @@ export const SCREENS = {
   Stop: { screen: StopScreen, linking: "stops/:id" },
   Trip: { screen: TripScreen, linking: "stops/:stopId/trip" },
   Journey: { screen: JourneyScreen, linking: "journey" },
+  WeatherPoint: { screen: WeatherPointScreen, linking: "weather/point" },
+  Bulletin: { screen: BulletinScreen, linking: "avalanche/:id" },
   Radar: { screen: RadarScreen, linking: "radar" },
   Navigation: { screen: NavigationScreen, linking: "navigation" },
   Stages: { screen: StagesScreen, linking: "stages" },

@@ -1,6 +1,7 @@
 import { readFileSync } from "node:fs";
 import { dangerAt } from "@gratweg/core/conditions/avalanche";
 import { routeConditionsSchema } from "@gratweg/core/contract/conditions";
+import { statusAt } from "@gratweg/core/places/opening-status";
 import { writeSampleConditions } from "@gratweg/dev/sample-conditions/sample-conditions";
 import { bulletinFile, regionsFile } from "@gratweg/test/support/condition-files";
 import { scratchFile, scratchFolder } from "@gratweg/test/support/scratch-folder";
@@ -75,6 +76,15 @@ export function winterCases(server) {
     expect(await feature("w3-piste")).toMatchObject({ difficulty: "easy", open: null, statusAt: null });
     server.clock.set("2027-02-18T07:31:00Z");
     expect(await feature("w2-lift")).toMatchObject({ open: null, statusAt: "2027-02-17T07:30:00.000Z" });
+  });
+
+  test("a lift that is reported closed is closed in the planner too, for the rest of that day", async () => {
+    await importStatus("lift,status,updated\nTäli,closed,2027-02-18 08:15");
+    const { bottom } = (await server.http.get("/lifts/w2").expect(200)).body.hours;
+    const states = ["18T08:00", "18T08:15", "18T23:59", "19T00:00"].map(
+      (time) => statusAt(bottom, new Date(`2027-02-${time}+01:00`)).state,
+    );
+    expect(states).toEqual(["unknown", "closed", "closed", "unknown"]);
   });
 
   test.each([

@@ -2,6 +2,7 @@ export const FEATURE_SOURCE = "features";
 export const RELIEF_SOURCE = "relief";
 export const CONTOUR_SOURCE = "contours";
 export const OUTSIDE_SOURCE = "outside";
+export const SNOW_SOURCE = "snow";
 export const GOOGLE_SOURCE = "google";
 
 /** Routes and other overlays go beneath this layer, so that names stay readable. Every style has it. */

@@ -1,4 +1,5 @@
 import type { LayerSpecification, StyleSpecification } from "@maplibre/maplibre-gl-style-spec";
+import { getSnowTile, SNOW_ZOOMS } from "../../contract/conditions";
 import type { Endpoint } from "../../contract/endpoint";
 import {
   getContourTile,
@@ -16,23 +17,38 @@ import { CONTOUR_ZOOMS, FEATURE_ZOOMS, GOOGLE_ZOOMS, RASTER_TILE_PIXELS, RELIEF_
 import { builtLayers, liftLayers } from "./built-layers";
 import { byZoom } from "./expressions";
 import { groundLayers } from "./ground-layers";
-import { CONTOUR_SOURCE, FEATURE_SOURCE, GOOGLE_SOURCE, OUTSIDE_SOURCE, RELIEF_SOURCE } from "./layer-ids";
+import { CONTOUR_SOURCE, FEATURE_SOURCE, GOOGLE_SOURCE, OUTSIDE_SOURCE, RELIEF_SOURCE, SNOW_SOURCE } from "./layer-ids";
 import { minorNameLayers, settlementNameLayer, trailNameLayer } from "./name-layers";
 import { MAP_PALETTES, type MapPalette } from "./palette";
 import { placeLayers } from "./place-layers";
 import { markedGlowLayer, trailLayers } from "./trail-layers";
+import { WINTER_PALETTES, type Season } from "./winter-palette";
 
-export interface MapStyleOptions {
+const SNOW_LAYER: LayerSpecification = {
+  id: "snow",
+  type: "raster",
+  source: SNOW_SOURCE,
+  paint: { "raster-fade-duration": 0 },
+};
+
+export interface MapLook {
+  season?: Season;
+  showsSnow?: boolean;
+}
+
+export interface MapStyleOptions extends MapLook {
   baseUrl: string;
   theme: MapTheme;
   /** Puts Google's tiles, lettered in this language, in the place of our own base. */
   googleLanguage?: GoogleLanguage;
 }
 
-export function buildMapStyle({ baseUrl, theme: wantedTheme, googleLanguage }: MapStyleOptions): StyleSpecification {
+export function buildMapStyle(options: MapStyleOptions): StyleSpecification {
+  const { baseUrl, theme: wantedTheme, googleLanguage, season, showsSnow } = options;
   // Google's terrain map is always light, so what lies on it must be too.
   const theme = googleLanguage ? "light" : wantedTheme;
-  const palette = MAP_PALETTES[theme];
+  const palette = (season === "winter" ? WINTER_PALETTES : MAP_PALETTES)[theme];
+  const cover = showsSnow ? [SNOW_LAYER] : [];
   const address = (endpoint: Endpoint): string =>
     addressTemplate(baseUrl, endpoint, { theme, sheet: "icons", language: googleLanguage ?? "" });
   const raster = { type: "raster", tileSize: RASTER_TILE_PIXELS } as const;
@@ -51,6 +67,7 @@ export function buildMapStyle({ baseUrl, theme: wantedTheme, googleLanguage }: M
     sprite: address(getSpriteIndex).replace(/\.json$/, ""),
     sources: {
       ...baseSources,
+      ...(showsSnow && { [SNOW_SOURCE]: { ...raster, tiles: [address(getSnowTile)], ...SNOW_ZOOMS } }),
       [FEATURE_SOURCE]: {
         type: "vector",
         tiles: [address(getFeatureTile)],
@@ -61,14 +78,15 @@ export function buildMapStyle({ baseUrl, theme: wantedTheme, googleLanguage }: M
     },
     layers: [
       { id: "paper", type: "background", paint: { "background-color": palette.paper } },
-      ...(googleLanguage ? layersOnGoogle(palette) : ownLayers(palette)),
+      ...(googleLanguage ? layersOnGoogle(palette, cover) : ownLayers(palette, cover)),
     ],
   };
 }
 
-function ownLayers(palette: MapPalette): LayerSpecification[] {
+function ownLayers(palette: MapPalette, cover: LayerSpecification[]): LayerSpecification[] {
   return [
     ...groundLayers(palette),
+    ...cover,
     markedGlowLayer(palette),
     ...builtLayers(palette),
     ...hikingLayers(palette),
@@ -78,9 +96,10 @@ function ownLayers(palette: MapPalette): LayerSpecification[] {
   ];
 }
 
-function layersOnGoogle(palette: MapPalette): LayerSpecification[] {
+function layersOnGoogle(palette: MapPalette, cover: LayerSpecification[]): LayerSpecification[] {
   return [
     { id: "google", type: "raster", source: GOOGLE_SOURCE },
+    ...cover,
     markedGlowLayer(palette),
     ...hikingLayers(palette),
     ...placeLayers(palette),

@@ -1,3 +1,4 @@
+import type { MapLook } from "@gratweg/core/map/style/map-style";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
@@ -13,13 +14,14 @@ import { MapView, type MapViewProps } from "./map-view";
 interface Props extends Omit<MapViewProps, "mapStyle" | "accessibilityLabel" | "onSourceError"> {
   /** The edges that something hides, so that the credits stay in sight. */
   covered?: Partial<Padding>;
+  look?: MapLook;
   style?: StyleProp<ViewStyle>;
 }
 
 /** What screens use: a `MapView` with our own map, its credits, and the label on sample data. */
-export function TrailMap({ covered, style, onViewportChange, ...view }: Props): ReactElement {
+export function TrailMap({ covered, look, style, onViewportChange, ...view }: Props): ReactElement {
   const { t } = useTranslation("planner");
-  const mapStyle = useMapStyle();
+  const mapStyle = useMapStyle(look);
   const { onSourceError } = useGoogleBase();
   const isSample = useMapInfo().data?.region?.isSample;
   const [viewport, setViewport] = useState<Viewport | null>(null);

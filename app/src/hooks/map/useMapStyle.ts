@@ -1,13 +1,16 @@
-import { buildMapStyle } from "@gratweg/core/map/style/map-style";
+import { buildMapStyle, type MapLook } from "@gratweg/core/map/style/map-style";
 import type { StyleSpecification } from "@maplibre/maplibre-gl-style-spec";
 import { useMemo } from "react";
 import { useServices } from "../useServices";
 import { useTheme } from "../useTheme";
 import { useGoogleBase } from "./useGoogleBase";
 
-export function useMapStyle(): StyleSpecification {
+export function useMapStyle({ season, showsSnow }: MapLook = {}): StyleSpecification {
   const { baseUrl } = useServices().api;
   const theme = useTheme().dark ? "dark" : "light";
   const googleLanguage = useGoogleBase().language;
-  return useMemo(() => buildMapStyle({ baseUrl, theme, googleLanguage }), [baseUrl, theme, googleLanguage]);
+  return useMemo(
+    () => buildMapStyle({ baseUrl, theme, googleLanguage, season, showsSnow }),
+    [baseUrl, theme, googleLanguage, season, showsSnow],
+  );
 }

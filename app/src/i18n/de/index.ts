@@ -1,6 +1,7 @@
 export { default as account } from "./account.json";
 export { default as activities } from "./activities.json";
 export { default as common } from "./common.json";
+export { default as conditions } from "./conditions.json";
 export { default as discover } from "./discover.json";
 export { default as legend } from "./legend.json";
 export { default as panorama } from "./panorama.json";

@@ -12,6 +12,11 @@ export interface QuantityFormat {
   pace(kmh: number): string;
   climbRate(metresPerHour: number): string;
   temperature(celsius: number): string;
+  /** "−4°", where there is no room for the unit. */
+  degrees(celsius: number): string;
+  /** To the hundred, for a height that is only estimated. */
+  roughHeight(metres: number): string;
+  rain(millimetres: number): string;
   /** "4 h 00 min", "45 min" */
   duration(minutes: number): string;
 }
@@ -37,6 +42,7 @@ export function quantityFormat(language: Language, units: Units): QuantityFormat
     return format.format(roundsToZero ? 0 : value).replace("-", "−");
   }
 
+  const degrees = (celsius: number): number => (units === "metric" ? celsius : celsius * 1.8 + 32);
   const inUnit = (value: number, unit: Unit, decimals = 0): string =>
     `${number(value * unit.perMetric, decimals)} ${unit.symbol}`;
 
@@ -55,6 +61,9 @@ export function quantityFormat(language: Language, units: Units): QuantityFormat
       return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, "0")} /${long.symbol}`;
     },
     climbRate: (metresPerHour) => inUnit(metresPerHour, climbRate),
-    temperature: (celsius) => (units === "metric" ? `${number(celsius)} °C` : `${number(celsius * 1.8 + 32)} °F`),
+    degrees: (celsius) => `${number(degrees(celsius))}°`,
+    temperature: (celsius) => `${number(degrees(celsius))} °${units === "metric" ? "C" : "F"}`,
+    roughHeight: (metres) => `${number(Math.round((metres * short.perMetric) / 100) * 100)} ${short.symbol}`,
+    rain: (mm) => (units === "metric" ? `${number(mm, mm < 10 ? 1 : 0)} mm` : `${number(mm / 25.4, 2)} in`),
   };
 }

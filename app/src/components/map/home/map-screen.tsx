@@ -5,6 +5,7 @@ import { renderEach } from "@/components/layout/render-each";
 import { PlannerPanel } from "@/components/routes/planner/planner-panel";
 import { PlannerSheet } from "@/components/routes/planner/planner-sheet";
 import { Loading } from "@/components/status/loading";
+import { useMapLook } from "@/hooks/conditions/useMapLook";
 import { useHomeLayout } from "@/hooks/map/useHomeLayout";
 import { useMapLink } from "@/hooks/map/useMapLink";
 import { useOpeningView } from "@/hooks/map/useOpeningView";
@@ -21,6 +22,7 @@ const overlays = renderEach(MAP_OVERLAYS, {});
 /** The Map tab. The planner opens over the same map, so nothing reloads or moves when planning starts. */
 export function MapScreen({ route }: StaticScreenProps<MapLink | undefined>): ReactElement {
   const layout = useHomeLayout();
+  const look = useMapLook();
   const openingView = useOpeningView(route.params);
   const handleViewport = useMapLink(route.params);
   const { place } = useDraftEdits();
@@ -28,7 +30,13 @@ export function MapScreen({ route }: StaticScreenProps<MapLink | undefined>): Re
   return (
     <View style={styles.screen} onLayout={layout.onLayout}>
       {openingView ? (
-        <TrailMap openingView={openingView} covered={layout.covered} onPress={place} onViewportChange={handleViewport}>
+        <TrailMap
+          openingView={openingView}
+          look={look}
+          covered={layout.covered}
+          onPress={place}
+          onViewportChange={handleViewport}
+        >
           <FocusFollower covered={layout.covered} />
           {overlays}
         </TrailMap>

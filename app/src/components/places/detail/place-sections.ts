@@ -8,6 +8,7 @@ import type { PlaceProps } from "./place-props";
 import { ReachSection } from "./reach-section";
 import { VisitsSection } from "@/components/visits/visits-section";
 import { PlaceTransit } from "@/components/transit/place-transit";
+import { PlaceWeatherSection } from "@/components/conditions/weather/place-weather-section";
 
 /** Place Detail from top to bottom. A section renders null when it has nothing to say. */
 export const PLACE_SECTIONS: ComponentType<PlaceProps>[] = [
@@ -17,6 +18,7 @@ export const PLACE_SECTIONS: ComponentType<PlaceProps>[] = [
   PlaceTransit,
   OpeningSection,
   ContactSection,
+  PlaceWeatherSection,
   PhotosSection,
   SunSection,
 ];

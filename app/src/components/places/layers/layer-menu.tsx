@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { shownLayersAtom } from "@/atoms/map-layers-atom";
 import { IconButton } from "@/components/buttons/icon-button";
 import { MapButton } from "@/components/buttons/map-button";
+import { SeasonChoice } from "@/components/conditions/winter/season-choice";
 import { Text } from "@/components/display/text";
 import { SwitchRow } from "@/components/form/switch-row";
 import { Row } from "@/components/layout/row";
@@ -49,6 +50,7 @@ export function LayerMenu(): ReactElement {
               <IconButton icon="close" label={t("common:close")} onPress={close} />
             </Row>
             <ScrollView contentContainerStyle={styles.switches}>
+              <SeasonChoice />
               {MAP_LAYERS.map(({ id, icon, label }) => (
                 <SwitchRow
                   key={id}

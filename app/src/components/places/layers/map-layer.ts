@@ -8,6 +8,6 @@ export interface MapLayer {
   icon: IconName;
   /** Called at each render, so that it follows the language. */
   label: () => string;
-  /** Rendered inside the map while the layer is on. */
-  Overlay: ComponentType;
+  /** Rendered inside the map while the layer is on. A layer that is part of the map's style has none. */
+  Overlay?: ComponentType;
 }

@@ -5,6 +5,7 @@ import { useMemo, useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Text } from "@/components/display/text";
+import { Scrubber } from "@/components/form/scrubber";
 import { Row } from "@/components/layout/row";
 import { SPACE } from "@/constants/layout";
 import { useFormat } from "@/hooks/useFormat";
@@ -14,7 +15,6 @@ import { ProfileCursor } from "./profile-cursor";
 import { ProfileDrawing, STRIP_HEIGHT } from "./profile-drawing";
 import { ProfileMarks } from "./profile-marks";
 import type { ProfileMark, ProfileSpan, ProfileTint } from "./profile-parts";
-import { ProfileScrubber } from "./profile-scrubber";
 
 interface Props {
   line: readonly Point3[];
@@ -81,7 +81,16 @@ export function ElevationProfile(props: Props): ReactElement {
         {width > 0 && children?.(width)}
         {width > 0 && marks && <ProfileMarks shape={shape} marks={marks} />}
         {cursorM !== null && <ProfileCursor shape={shape} atM={cursorM} />}
-        {onScrub && <ProfileScrubber shape={shape} atM={cursorM} reading={reading} onScrub={onScrub} />}
+        {onScrub && (
+          <Scrubber
+            label={t("elevation.position")}
+            width={width}
+            length={lengthM}
+            value={cursorM}
+            reading={reading}
+            onScrub={onScrub}
+          />
+        )}
       </View>
       {onScrub && cursorM !== null ? (
         <Text variant="labelMedium" numberOfLines={1} style={styles.reading}>

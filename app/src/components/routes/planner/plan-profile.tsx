@@ -6,6 +6,8 @@ import { useAtom } from "jotai";
 import { useMemo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { scrubbedMAtom } from "@/atoms/draft-atom";
+import { RouteKey } from "@/components/conditions/route/route-key";
+import { useTemperatureTints } from "@/components/conditions/route/useConditionProfile";
 import { useFormat } from "@/hooks/useFormat";
 import { ElevationProfile } from "../elevation/elevation-profile";
 import { routeStrip } from "../elevation/route-strip";
@@ -17,6 +19,7 @@ export function PlanProfile({ plan, timeline }: PlanProps): ReactElement {
   const format = useFormat();
   const [scrubbedM, setScrubbedM] = useAtom(scrubbedMAtom);
   const marks = useProfileMarks({ plan, timeline });
+  const tints = useTemperatureTints({ plan, timeline });
   const strip = useMemo(() => routeStrip(plan, timeline.distancesM), [plan, timeline]);
 
   function wayOf({ grade, surface, ride }: Stretch): string {
@@ -30,14 +33,18 @@ export function PlanProfile({ plan, timeline }: PlanProps): ReactElement {
   }
 
   return (
-    <ElevationProfile
-      line={plan.geometry}
-      marks={marks}
-      strip={strip}
-      rides={timeline.rides}
-      cursorM={scrubbedM}
-      onScrub={setScrubbedM}
-      describe={describe}
-    />
+    <>
+      <ElevationProfile
+        line={plan.geometry}
+        marks={marks}
+        strip={strip}
+        tints={tints}
+        rides={timeline.rides}
+        cursorM={scrubbedM}
+        onScrub={setScrubbedM}
+        describe={describe}
+      />
+      <RouteKey plan={plan} timeline={timeline} />
+    </>
   );
 }

@@ -2,6 +2,7 @@ import { useAtomValue } from "jotai";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { seasonAtom } from "@/atoms/conditions-atom";
 import { draftHistoryAtom } from "@/atoms/draft-atom";
 import { selectedSpotAtom } from "@/atoms/places-atom";
 import { Icon } from "@/components/display/icon";
@@ -18,7 +19,9 @@ export function StartHint(): ReactElement | null {
   const hasPlanned = useAtomValue(draftHistoryAtom).past.length > 0;
   const hasNoMap = useMapInfo().data?.region === null;
   const showsPlace = useAtomValue(selectedSpotAtom) !== null;
-  if ((hasPlanned || showsPlace) && !hasNoMap) return null;
+  // There a tap opens a run or an avalanche region.
+  const isWinter = useAtomValue(seasonAtom) === "winter";
+  if ((hasPlanned || showsPlace || isWinter) && !hasNoMap) return null;
 
   return (
     <FloatingCard style={[styles.hint, { backgroundColor: colors.primary }]}>

@@ -8,12 +8,20 @@ import { RidesSection } from "@/components/lifts/rides-section";
 import { StagesRow } from "@/components/stages/stages-row";
 import { StagesSection } from "@/components/stages/stages-section";
 import { JourneyRow } from "@/components/transit/journey-row";
+import { SnowSection } from "@/components/conditions/route/snow-section";
+import { DraftWeatherSection, WeatherSection } from "@/components/conditions/route/weather-section";
 
 /** The rows above the route's settings, one line each: a `SheetSection` that unfolds, or a `SheetRow` that leads on. */
-export const PLAN_SECTIONS: ComponentType<PlanProps>[] = [JourneyRow, MakeupSection, HutsSection, WaterSection];
+export const PLAN_SECTIONS: ComponentType<PlanProps>[] = [
+  SnowSection,
+  JourneyRow,
+  MakeupSection,
+  HutsSection,
+  WaterSection,
+];
 
 /** With the rows that edit the planner's draft. */
-export const DRAFT_SECTIONS = [...PLAN_SECTIONS, LiftsSection, StagesRow];
+export const DRAFT_SECTIONS = [DraftWeatherSection, ...PLAN_SECTIONS, LiftsSection, StagesRow];
 
 /** With their counterparts for a saved or shared route. */
-export const STORED_SECTIONS = [StagesSection, RidesSection, ...PLAN_SECTIONS];
+export const STORED_SECTIONS = [StagesSection, RidesSection, WeatherSection, ...PLAN_SECTIONS];

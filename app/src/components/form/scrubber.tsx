@@ -1,27 +1,29 @@
 import { clamp } from "@gratweg/core/math/interpolate";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
-import type { ProfileShape } from "@/utils/routes/profile-shape";
 
 /** Sideways it scrubs; up or down it leaves the finger to the sheet or the list. */
 const SIDEWAYS = 4;
 const UPRIGHT = 12;
-const SCREEN_READER_STEPS = 10;
 
 interface Props {
-  shape: ProfileShape;
-  atM: number | null;
+  label: string;
+  width: number;
+  /** The value at the right edge. */
+  length: number;
+  /** In how many steps a screen reader crosses it. */
+  steps?: number;
+  value: number | null;
   reading: string;
-  onScrub: (distanceM: number | null) => void;
+  onScrub: (value: number | null) => void;
 }
 
-export function ProfileScrubber({ shape: { width, lengthM }, atM, reading, onScrub }: Props): ReactElement {
-  const { t } = useTranslation("planner");
-  const scrubTo = (distanceM: number): void => onScrub(clamp(distanceM, 0, lengthM));
-  const follow = ({ x }: { x: number }): void => scrubTo((x / width) * lengthM);
-  const step = (direction: number): void => scrubTo((atM ?? 0) + (direction * lengthM) / SCREEN_READER_STEPS);
+/** Lies over a chart, and follows a finger or the mouse along it. */
+export function Scrubber({ label, width, length, steps = 10, value, reading, onScrub }: Props): ReactElement {
+  const scrubTo = (next: number): void => onScrub(clamp(next, 0, length));
+  const follow = ({ x }: { x: number }): void => scrubTo((x / width) * length);
+  const step = (direction: number): void => scrubTo((value ?? 0) + (direction * length) / steps);
 
   const drag = Gesture.Pan()
     .runOnJS(true)
@@ -40,10 +42,10 @@ export function ProfileScrubber({ shape: { width, lengthM }, atM, reading, onScr
         accessible
         collapsable={false}
         role="slider"
-        aria-label={t("elevation.position")}
+        aria-label={label}
         aria-valuemin={0}
-        aria-valuemax={Math.round(lengthM)}
-        aria-valuenow={Math.round(atM ?? 0)}
+        aria-valuemax={Math.round(length)}
+        aria-valuenow={Math.round(value ?? 0)}
         aria-valuetext={reading}
         accessibilityActions={[{ name: "increment" }, { name: "decrement" }]}
         onAccessibilityAction={({ nativeEvent }) => step(nativeEvent.actionName === "increment" ? 1 : -1)}
