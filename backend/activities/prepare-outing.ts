@@ -1,7 +1,9 @@
 import { createHash } from "node:crypto";
 import { factsOf, type OutingFacts } from "@gratweg/core/activities/activity-record";
 import { cleanTrack } from "@gratweg/core/activities/clean-track";
+import { pauseOnLifts } from "@gratweg/core/activities/lift-rides";
 import type { Outing, Track } from "@gratweg/core/activities/track";
+import { liftsPack } from "../lifts/lifts-pack";
 import { terrainPack } from "../map/terrain-pack";
 import type { Packs } from "../packs/packs";
 import { packTrack } from "./packed-track";
@@ -16,7 +18,7 @@ export interface PreparedOuting {
 }
 
 export function prepareOuting(outing: Outing, packs: Packs): PreparedOuting {
-  const track = cleanTrack(outing.parts, packs.find(terrainPack));
+  const track = pauseOnLifts(cleanTrack(outing.parts, packs.find(terrainPack)), packs.find(liftsPack)?.all ?? []);
   const facts = factsOf(outing, track);
   return {
     facts,

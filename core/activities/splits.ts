@@ -7,17 +7,18 @@ const SHORTEST_SHARE = 0.1;
 export interface Split {
   fromM: number;
   toM: number;
-  /** Without pauses. */
   seconds: number;
   riseM: number;
   avgHr: number | null;
 }
 
-/** The track in pieces of one length. A tiny rest at the end is left out. */
+/** The track in pieces of one length, with nothing added across a pause. A tiny rest at the end is left out. */
 export function splitsOf(track: Track, distancesM: Float64Array, lengthM: number): Split[] {
-  let pausedMs = 0;
-  const times = track.map(({ time, resumes }, at) => time - (pausedMs += resumes ? time - track[at - 1]!.time : 0));
-  const heights = track.map(({ ele }) => ele);
+  const withoutPauses = (field: "time" | "ele"): number[] => {
+    let skipped = 0;
+    return track.map((fix, at) => fix[field] - (skipped += fix.resumes ? fix[field] - track[at - 1]![field] : 0));
+  };
+  const [times, heights] = [withoutPauses("time"), withoutPauses("ele")];
   const totalM = distancesM[track.length - 1] ?? 0;
   return Array.from({ length: Math.max(0, Math.ceil(totalM / lengthM - SHORTEST_SHARE)) }, (_, index) => {
     const [fromM, toM] = [index * lengthM, Math.min(totalM, (index + 1) * lengthM)];

@@ -9,6 +9,8 @@ import { partsBetweenPauses, type Fix, type Track } from "./track";
 
 const SUMMIT_WITHIN_M = 50;
 const LOCALITY_WITHIN_M = 5_000;
+/** The first kind that is near. */
+const LOCALITY_TYPES = ["village", "hut", "pass"] as const;
 
 export interface Surroundings extends Pick<ActivitySummary, "summits" | "locality"> {
   /** Where the place and the weather are taken. Both can become public, so it lies outside the hidden ends. */
@@ -29,6 +31,6 @@ export function surroundingsOf(track: Track, places?: PlaceIndex): Surroundings 
       if (name && !summits.has(index)) summits.set(index, { id, name, lat, lon, ele, reachedAt });
     }
   }
-  const near = places.near(highPoint, LOCALITY_WITHIN_M, { types: ["village", "hut", "pass"] });
+  const near = LOCALITY_TYPES.flatMap((type) => places.near(highPoint, LOCALITY_WITHIN_M, { types: [type] }));
   return { summits: [...summits.values()], locality: near.find(({ name }) => name)?.name ?? null, highPoint };
 }

@@ -16,7 +16,7 @@ export const PROFILE_WORDS: [Profile, RegExp][] = [
   ["gravel", /gravel/i],
   ["road", /bik|cycl|ride|^1$/i],
   // Strava writes 9 for a run, and 1 for a ride.
-  ["run", /run|jog|^9$/i],
+  ["run", /run(?![dg])|jog|^9$/i],
 ];
 
 /** One unbroken line of a file. */

@@ -47,7 +47,7 @@ export function partsUnderOwnPower(track: Track, lifts: readonly Lift[]): Track[
   });
 }
 
-function findRides(track: Track, lifts: readonly Lift[]): TrackSpan[] {
+export function findRides(track: Track, lifts: readonly Lift[]): TrackSpan[] {
   const area = growBounds(boundsOf(track), JUNCTION_WITHIN_M);
   const nearby = lifts.filter(({ line }) => boundsContain(area, line[0]!) && boundsContain(area, line.at(-1)!));
   if (nearby.length === 0) return [];

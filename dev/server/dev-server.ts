@@ -7,6 +7,7 @@ import type { ImportOptions } from "@gratweg/backend/importers/import-run";
 import { startServer, type RunningServer } from "@gratweg/backend/server";
 import { createRealServices } from "@gratweg/backend/services";
 import getPort from "get-port";
+import { fakeFitnessSources } from "../fitness/fake-sources";
 import { seedDemoAccount } from "./demo-account";
 import { readDevNotes, saveDevNotes, withDb } from "./dev-notes";
 import { startInbox, type Inbox, type InboxOptions } from "./inbox/inbox";
@@ -51,7 +52,12 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
 
   const inbox = await startInbox(options.inbox);
   const config = readSettings(serverSettings, { ...local, ENCRYPTION_KEY, SMTP_URL: inbox.smtpUrl, ...settings });
-  const server = await startServer(config, { ...createRealServices(config), clock }, webAppDirectory);
+  const fitnessSources = fakeFitnessSources(() => server.context);
+  const server: RunningServer = await startServer(
+    config,
+    { ...createRealServices(config), clock, fitnessSources },
+    webAppDirectory,
+  );
   await importTodaysFiles(server, importOptions);
   await seedDemoAccount(server.context);
   return { ...server, url: config.PUBLIC_URL, clock, inbox, close: () => server.close().then(inbox.close) };

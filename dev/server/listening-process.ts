@@ -16,6 +16,7 @@ interface ProcessOptions {
 }
 
 export interface ListeningProcess {
+  pid?: number;
   ready: Promise<void>;
   exited: Promise<unknown>;
   stop(): Promise<void>;
@@ -37,6 +38,7 @@ export function startListeningProcess({ title, args, readyUrl, cwd, env }: Proce
   }
 
   return {
+    pid: child.pid,
     ready: waitUntilReady(),
     exited,
     stop: async () => {

@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { madeRecording } from "../support/made-activities";
 import { madeRoute } from "../support/made-routes";
 import { signIn } from "../support/sign-in";
 import { expectAccessible } from "./support/accessibility";
@@ -24,7 +25,16 @@ const LISTS = [
   },
 ];
 
+const FEED = {
+  create: (http) => http.put("/activities").send(madeRecording({ name: "Morning climb" })),
+  shows: "Morning climb",
+  empty: "No activities yet – import or record one.",
+};
+
 async function expectLists(page, text: "shows" | "empty") {
+  await page.getByRole("tab", { name: "Feed" }).click();
+  await expect(page.getByText(FEED[text])).toBeVisible();
+  await page.getByRole("tab", { name: "Profile" }).click();
   for (const list of LISTS) {
     await page.getByRole("button", { name: list.row }).click();
     await expect(page.getByText(list[text]).first()).toBeVisible();
@@ -34,7 +44,7 @@ async function expectLists(page, text: "shows" | "empty") {
 
 test("acceptance 12: after deleting all data, every list is empty after a restart", async ({ app, page, server }) => {
   const { http, user } = await signIn(server);
-  for (const { create } of LISTS) expect((await create(http)).ok).toBe(true);
+  for (const { create } of [FEED, ...LISTS]) expect((await create(http)).ok).toBe(true);
   await openSignedIn({ app, page, server }, user.email);
   await expectLists(page, "shows");
 

@@ -5,7 +5,7 @@ import { timetablePack } from "@gratweg/backend/transit/timetable-pack";
 import { requestCode, verifyCode } from "@gratweg/core/contract/account";
 import { listPlaces } from "@gratweg/core/contract/places";
 import { findHeights } from "@gratweg/core/contract/saved-routes";
-import { afterAll, describe, expect, test } from "vitest";
+import { afterAll, describe, expect, test, vi } from "vitest";
 import { createHttpClient } from "@/api/http-client";
 import { createFakeApi } from "../fake/fake-api";
 import { forecastFile } from "../support/condition-files";
@@ -15,14 +15,18 @@ import { startTestServer } from "../support/test-server";
 import { writeTinyFeed } from "../support/tiny-feed";
 import { at, writeTinyRegion } from "../support/tiny-region";
 import { accountCases } from "./account-cases";
+import { activityCases } from "./activity-cases";
 import { REGION, regionCases } from "./region-cases";
 import { savedRouteCases } from "./saved-route-cases";
 import { syncCases } from "./sync-cases";
 import { FEED, transitCases } from "./transit-cases";
 import { STATION, weatherCases } from "./weather-cases";
 
+// Node's FormData is that of a browser.
+vi.mock("@/api/file-part", () => import("@/api/file-part.web"));
+
 /** Each runs against the server, through the app's own client, and against the fake. */
-const CASES = [accountCases, regionCases, savedRouteCases, syncCases, transitCases, weatherCases];
+const CASES = [accountCases, activityCases, regionCases, savedRouteCases, syncCases, transitCases, weatherCases];
 
 const server = await startTestServer();
 afterAll(() => server.close());
@@ -45,8 +49,8 @@ describe.each([
   function caller(token = null) {
     const client = api.createClient();
     client.setToken(token);
-    return async (endpoint, input = {}) => {
-      const answer = await client.call(endpoint, input);
+    return async (endpoint, input = {}, options = {}) => {
+      const answer = await client.call(endpoint, input, options);
       expect(endpoint.answer.parse(answer)).toEqual(answer);
       return answer;
     };

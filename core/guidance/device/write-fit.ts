@@ -7,10 +7,10 @@ import { secondsOf, type DeviceCourse, type PointKind } from "./device-course";
 export const FIT_MEDIA_TYPE = "application/vnd.ant.fit";
 
 // The numbers of messages and of their fields, and the scales, are those of the FIT profile.
-const MESSAGES = { fileId: 0, lap: 19, record: 20, event: 21, course: 31, coursePoint: 32 };
+export const MESSAGES = { fileId: 0, lap: 19, record: 20, event: 21, course: 31, coursePoint: 32 };
 const COURSE_FILE = 6;
 const UNREGISTERED_MAKER = 255;
-const TIMER = { event: 0, start: 0, stopAll: 9 };
+export const TIMER = { event: 0, start: 0, stopAll: 9 };
 const SEMICIRCLES_PER_DEGREE = 2 ** 31 / 180;
 /** A field holds 255 bytes, and a character takes up to four. */
 const MAX_NAME_CHARACTERS = 60;
@@ -35,7 +35,7 @@ const POINT_TYPES: Partial<Record<PointKind, string>> = {
 
 type Field = FitEncoderField;
 
-const byte = (number: number, value: number): Field => ({ number, size: 1, baseType: FitBaseType.Enum, value });
+export const byte = (number: number, value: number): Field => ({ number, size: 1, baseType: FitBaseType.Enum, value });
 
 function uint16(number: number, value: number): Field {
   return { number, size: 2, baseType: FitBaseType.Uint16, value: Math.min(MAX_UINT16, Math.round(value)) };
@@ -45,13 +45,13 @@ function uint32(number: number, value: number): Field {
   return { number, size: 4, baseType: FitBaseType.Uint32, value: Math.round(value) };
 }
 
-const instant = (number: number, time: Date): Field => uint32(number, FitEncoder.toFitTimestamp(time));
+export const instant = (number: number, time: Date): Field => uint32(number, FitEncoder.toFitTimestamp(time));
 const distance = (number: number, metres: number): Field => uint32(number, metres * 100);
 const duration = (number: number, seconds: number): Field => uint32(number, seconds * 1000);
-const height = (number: number, metres: number): Field => uint16(number, (metres + 500) * 5);
+export const height = (number: number, metres: number): Field => uint16(number, (metres + 500) * 5);
 
 /** The longitude always has the number after the latitude's. */
-function position(number: number, { lat, lon }: Point): Field[] {
+export function position(number: number, { lat, lon }: Point): Field[] {
   return [lat, lon].map((degrees, offset) => {
     const value = Math.round(degrees * SEMICIRCLES_PER_DEGREE);
     return { number: number + offset, size: 4, baseType: FitBaseType.Sint32, value };

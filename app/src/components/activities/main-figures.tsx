@@ -17,7 +17,7 @@ export function MainFigures({ figures, more = [] }: Props): ReactElement {
   const { t } = useTranslation(["activities", "planner"]);
   const format = useFormat();
   return (
-    <Row wrap gap={0} style={styles.grid}>
+    <Row wrap gap={SPACE.md} style={styles.grid}>
       <Figure label={t("planner:figures.distance")} value={format.distance(figures.distanceM)} style={styles.cell} />
       <Figure label={t("planner:figures.ascent")} value={format.height(figures.ascentM)} style={styles.cell} />
       <Figure label={t("figures.moving")} value={format.duration(figures.movingSeconds / 60)} style={styles.cell} />
@@ -29,6 +29,6 @@ export function MainFigures({ figures, more = [] }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  grid: { alignItems: "flex-start", rowGap: SPACE.md, columnGap: SPACE.sm },
-  cell: { minWidth: "28%" },
+  grid: { alignItems: "flex-start" },
+  cell: { minWidth: "27%" },
 });

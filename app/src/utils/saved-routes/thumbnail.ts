@@ -19,7 +19,7 @@ export function thumbnailOf(line: readonly Point[], size: number, width: number 
   const pixelOf = (x: number, y: number): Pixel => [(x - corner.x) / corner.perPoint, (y - corner.y) / corner.perPoint];
 
   const [spanX, spanY] = [width * corner.perPoint, size * corner.perPoint];
-  const z = Math.min(RELIEF_ZOOMS.maxzoom, Math.floor(-Math.log2(spanY)));
+  const z = Math.min(RELIEF_ZOOMS.maxzoom, Math.floor(-Math.log2(Math.sqrt(spanX * spanY))));
   const tileSpan = 2 ** -z;
   const indexesOver = (start: number, span: number): number[] => {
     const first = Math.floor(start / tileSpan);

@@ -1,5 +1,6 @@
 import { writeActivityGpx } from "@gratweg/core/activities/gpx-outings";
 import { profileOf } from "@gratweg/core/activities/sports";
+import { partsBetweenPauses } from "@gratweg/core/activities/track";
 import { routeOptionsSchema } from "@gratweg/core/contract/planning";
 import { GPX_MEDIA_TYPE } from "@gratweg/core/contract/saved-routes";
 import { planeDistanceM } from "@gratweg/core/geo/plane";
@@ -31,9 +32,10 @@ export function ReuseSection({ activity, course: { track } }: ActivityProps): Re
   if (activity.distanceM === 0) return null;
 
   function planAgain(): void {
-    const line = thinLine(track, 2 + Math.round(activity.distanceM / PLANNED_STEP_M));
+    const parts = partsBetweenPauses(track).filter(({ length }) => length > 1);
+    const hasGap = parts.slice(1).some(([first], at) => planeDistanceM(parts[at]!.at(-1)!, first!) > MAX_JOINED_GAP_M);
+    const line = thinLine(parts.flat(), 2 + Math.round(activity.distanceM / PLANNED_STEP_M));
     const plan = planAlong(line, { profile: profile!, pace, options: routeOptionsSchema.parse({}) });
-    const hasGap = track.some((fix, at) => fix.resumes && planeDistanceM(track[at - 1]!, fix) > MAX_JOINED_GAP_M);
     // Across a gap the track would be a straight line, so there the trails decide.
     if (hasGap) withWaypoints(plan.waypoints, { profile: plan.profile });
     else withPlan(plan, { name: title, isTrack: true });

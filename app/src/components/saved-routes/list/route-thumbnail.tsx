@@ -23,6 +23,7 @@ export const RouteThumbnail = memo(function RouteThumbnail({ line, size, width =
   const { baseUrl } = useServices().api;
   const { pixels, tiles } = thumbnailOf(line, size, width);
   const stroke = { points: pixels.join(" "), fill: "none", strokeLinecap: "round", strokeLinejoin: "round" } as const;
+  const weight = 1.5 + size / 90;
   const [startX, startY] = pixels[0]!;
 
   return (
@@ -37,9 +38,16 @@ export const RouteThumbnail = memo(function RouteThumbnail({ line, size, width =
         />
       ))}
       <Svg width={width} height={size} style={styles.layer}>
-        <Polyline {...stroke} stroke={colors.surface} strokeWidth={5} />
-        <Polyline {...stroke} stroke={colors.route} strokeWidth={2.5} />
-        <Circle cx={startX} cy={startY} r={3.5} fill={colors.primary} stroke={colors.surface} strokeWidth={1.5} />
+        <Polyline {...stroke} stroke={colors.surface} strokeWidth={weight + 2.5} />
+        <Polyline {...stroke} stroke={colors.route} strokeWidth={weight} />
+        <Circle
+          cx={startX}
+          cy={startY}
+          r={1.5 * weight}
+          fill={colors.primary}
+          stroke={colors.surface}
+          strokeWidth={1.5}
+        />
       </Svg>
     </View>
   );

@@ -1,0 +1,10 @@
+import type { Lift } from "../contract/lifts";
+import { findRides } from "../segments/own-power";
+import type { Track } from "./track";
+
+/** Makes each step of a ride on a mapped lift a pause, so that its fixes stay and count for nothing. */
+export function pauseOnLifts(track: Track, lifts: readonly Lift[]): Track {
+  const rides = findRides(track, lifts);
+  const isRiding = (index: number): boolean => rides.some(({ from, to }) => from <= index - 1 && index <= to);
+  return track.map((fix, index) => (isRiding(index) ? { ...fix, resumes: true } : fix));
+}
