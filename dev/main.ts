@@ -1,8 +1,10 @@
 import { resolve } from "node:path";
+import { findOrCreateAccount } from "@gratweg/backend/account/user-repository";
 import { runCommand, stopOnSignal } from "@gratweg/backend/command";
 import { readSettings } from "@gratweg/backend/config";
 import { printProgress } from "@gratweg/backend/importers/progress";
 import { program } from "commander";
+import { seedOutings } from "./sample-outings/seed-outings";
 import { writeAppForwarder } from "./server/app-forwarder";
 import { DEMO_EMAIL } from "./server/demo-account";
 import { startDevServer } from "./server/dev-server";
@@ -42,7 +44,8 @@ async function develop({ region, fresh = false, lan = false, app }: Options): Pr
   stopOnSignal(async () => {
     await Promise.all([expo?.stop(), server.close()]);
   });
-  await expo?.ready;
+  const demo = await findOrCreateAccount(server.context, DEMO_EMAIL);
+  await Promise.all([expo?.ready, seedOutings(server.context, demo)]);
 
   console.log(
     [

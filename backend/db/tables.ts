@@ -6,6 +6,8 @@ import type { PackTables } from "../packs/pack-repository";
 import type { PhotoTables } from "../photos/photo-store";
 import type { PlaceTables } from "../places/place-repository";
 import type { RouteTables } from "../saved-routes/route-repository";
+import type { PaceTables } from "../pace/sample-repository";
+import type { SegmentTables } from "../segments/segment-tables";
 import type { VisitTables } from "../visits/visit-repository";
 import type { ConditionsTables } from "../conditions/conditions-tables";
 
@@ -14,6 +16,8 @@ export type Tables = PackTables &
   ConditionsTables &
   AccountTables &
   ActivityTables &
+  SegmentTables &
+  PaceTables &
   RouteTables &
   VisitTables &
   PhotoTables &

@@ -11,6 +11,8 @@ import { photosRouter } from "../photos/photos-router";
 import { placesRouter } from "../places/places-router";
 import { routingRouter } from "../routing/routing-router";
 import { savedRoutesRouter } from "../saved-routes/saved-routes-router";
+import { paceRouter } from "../pace/pace-router";
+import { segmentsRouter } from "../segments/segments-router";
 import type { Handler } from "./handler";
 import { healthRouter } from "./health-router";
 import { transitRouter } from "../transit/transit-router";
@@ -42,4 +44,6 @@ export const routers: ((context: ServerContext) => Handler[])[] = [
   activitiesRouter,
   importsRouter,
   conditionsRouter,
+  segmentsRouter,
+  paceRouter,
 ];

@@ -1,4 +1,5 @@
 import { forgetImportsJob, importJob } from "../activities/import/import-job";
 import type { Job } from "./job";
+import { rematchJob } from "../segments/rematch-job";
 
-export const jobs: Job[] = [importJob, forgetImportsJob];
+export const jobs: Job[] = [importJob, forgetImportsJob, rematchJob];

@@ -5,6 +5,7 @@ import { reliefTileTask } from "../map/tiles/relief-tile";
 import { hutsNearTask, placesAlongTask } from "../places/radar-tasks";
 import { planTask } from "../routing/plan-task";
 import { heightsTask } from "../saved-routes/heights-task";
+import { segmentTasks } from "../segments/segment-tasks";
 import type { Task } from "./task";
 import { journeysTask, tripTask } from "../transit/journey-tasks";
 import { tourHutsTask } from "../stages/tour-huts-task";
@@ -27,4 +28,5 @@ export const tasks: Task<unknown, unknown>[] = [
   tripTask,
   ...activityTasks,
   snowTileTask,
+  ...segmentTasks,
 ];

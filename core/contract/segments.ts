@@ -70,6 +70,7 @@ export const findSegmentsAlong = defineEndpoint({
 const outingSchema = z.object({ activityId: idSchema, name: z.string(), startedAt: instantSchema });
 
 export const rivalSchema = outingSchema.extend({
+  elapsedSeconds: z.number().int(),
   /** How much of the activity's way it has in common, from 0 to 1. */
   share: z.number(),
 });

@@ -1,5 +1,6 @@
 import { range } from "d3-array";
 import { secondsInHour } from "date-fns/constants";
+import { heartFigures } from "../activities/figures";
 import type { Track } from "../activities/track";
 import type { Sport } from "../contract/activities";
 import type { Segment } from "../contract/efforts";
@@ -9,7 +10,7 @@ import type { PlaceIndex } from "../places/place-index";
 import type { Graph } from "../routing/graph/graph";
 import { describeSegment } from "./describe-segment";
 import { isLong } from "./listing";
-import { matchSegments, type Match } from "./match";
+import type { Match, MatchedTrack } from "./match";
 import { isHumanlyPossible } from "./own-power";
 import { fixAt, secondsWithin } from "./track-position";
 
@@ -20,11 +21,15 @@ export interface TimedEffort extends Omit<SplitAttempt, "id" | "activityId"> {
   isBeside: boolean;
 }
 
-/** `parts` come from `partsUnderOwnPower`. */
-export function findEfforts(parts: readonly Track[], sport: Sport, graph: Graph, places?: PlaceIndex): TimedEffort[] {
+export function findEfforts(
+  parts: readonly MatchedTrack[],
+  sport: Sport,
+  graph: Graph,
+  places?: PlaceIndex,
+): TimedEffort[] {
   return parts
-    .flatMap((track) =>
-      matchSegments(graph, track).map((match) => timeEffort(track, match, describeSegment(graph, match.chain, places))),
+    .flatMap(({ track, matches }) =>
+      matches.map((match) => timeEffort(track, match, describeSegment(graph, match.chain, places))),
     )
     .filter(({ segment: { lengthM, gainM, lossM }, seconds }) => {
       return seconds > 0 && isHumanlyPossible(sport, lengthM, gainM - lossM, seconds);
@@ -38,7 +43,7 @@ export function climbEfficiency(gainM: number, seconds: number, avgHr: number | 
 function timeEffort(track: Track, match: Match, segment: Segment): TimedEffort {
   const startMs = fixAt(track, match.from).time;
   const seconds = Math.round(secondsWithin(track, match));
-  const avgHr = averageHr(track.slice(Math.floor(match.from), Math.ceil(match.to) + 1));
+  const { avgHr } = heartFigures(track.slice(Math.floor(match.from), Math.ceil(match.to) + 1));
   const shares = match.times.map((_, index) => index / (match.times.length - 1));
   const between = range(1, isLong(segment) ? SPLITS : 1).map((split) =>
     clamp(Math.round((interpolate(shares, match.times, split / SPLITS) - startMs) / 1000), 0, seconds),
@@ -52,15 +57,4 @@ function timeEffort(track: Track, match: Match, segment: Segment): TimedEffort {
     splits: [0, ...between, seconds],
     isBeside: match.isBeside,
   };
-}
-
-function averageHr(fixes: Track): number | null {
-  let [beats, measuredMs] = [0, 0];
-  for (let index = 1; index < fixes.length; index++) {
-    const { hr, time, resumes } = fixes[index]!;
-    const stepMs = hr === null || resumes ? 0 : time - fixes[index - 1]!.time;
-    beats += (hr ?? 0) * stepMs;
-    measuredMs += stepMs;
-  }
-  return measuredMs > 0 ? Math.round(beats / measuredMs) : null;
 }

@@ -1,4 +1,4 @@
-import type { PublicEffort, Segment } from "../contract/efforts";
+import type { PublicEffort, Segment, Standing } from "../contract/efforts";
 
 /** On anything shorter, the error of two fixes is as large as the difference between a good day and a bad one. */
 export const SHORT_BELOW_M = 200;
@@ -16,4 +16,9 @@ export function isListed({ segment, isBeside }: Pick<PublicEffort, "segment" | "
 /** Elsewhere climbing efficiency says nothing. */
 export function isClimb({ gainM, lossM }: Segment): boolean {
   return gainM - lossM >= MIN_CLIMB_M;
+}
+
+/** An only effort is the best, but no record. */
+export function holdsRecord({ isBest, effortCount }: Standing): boolean {
+  return isBest && effortCount > 1;
 }

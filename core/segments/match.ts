@@ -14,8 +14,18 @@ export interface Match extends Traversal {
   isBeside: boolean;
 }
 
+export interface MatchedTrack {
+  track: Track;
+  matches: Match[];
+}
+
+/** `parts` come from `partsUnderOwnPower`. Without a map nothing matches. */
+export function matchParts(parts: readonly Track[], graph?: Graph): MatchedTrack[] {
+  return parts.map((track) => ({ track, matches: graph ? matchSegments(graph, track) : [] }));
+}
+
 /** Every segment that an unbroken track follows from junction to junction, in order. */
-export function matchSegments(graph: Graph, track: Track): Match[] {
+function matchSegments(graph: Graph, track: Track): Match[] {
   const passes = findPasses(track, (bounds) => junctionsWithin(graph, bounds));
   if (passes.size === 0) return [];
 

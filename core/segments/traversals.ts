@@ -12,7 +12,11 @@ const MIN_SHARE_OF_LENGTH = 0.7;
 /** A winding path may come by its own end before it gets there. */
 const MAX_PASSES_OF_THE_END = 4;
 
-export type Traversal = TrackSpan & Fit;
+export interface Traversal extends TrackSpan, Fit {
+  /** The line in even steps. */
+  path: Point3[];
+  lengthM: number;
+}
 
 /** Each time that the track follows the line from one of its passes of the start to one of the end. */
 export function findTraversals(trail: Trail, line: readonly Point3[], starts: Pass[], ends: Pass[]): Traversal[] {
@@ -35,7 +39,7 @@ export function findTraversals(trail: Trail, line: readonly Point3[], starts: Pa
       const fit = fitToPath(samplesWithin(trail, span), path);
       if (!fit) continue;
       if (twin) found.pop();
-      found.push({ ...span, ...fit, endsOffM });
+      found.push({ ...span, ...fit, path, lengthM, endsOffM });
     }
   }
   return found;

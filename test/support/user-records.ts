@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { activityRecords } from "./activity-records";
+import { effortRecords } from "./effort-records";
 import { madeRoute } from "./made-routes";
 import { writeTinyRegion } from "./tiny-region";
 import { photoSpotRecords } from "./photo-spots";
@@ -52,6 +53,7 @@ export const userRecords = {
   },
 
   photoSpots: photoSpotRecords,
+  efforts: effortRecords,
   activities: activityRecords,
 };
 

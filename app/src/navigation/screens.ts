@@ -15,6 +15,10 @@ import { RadarScreen } from "@/components/places/radar/radar-screen";
 import { ProfileScreen } from "@/components/profile/profile-screen";
 import { AboutScreen } from "@/components/profile/about/about-screen";
 import { SettingsScreen } from "@/components/profile/settings/settings-screen";
+import { PredictionsScreen } from "@/components/profile/pace/predictions-screen";
+import { SegmentScreen } from "@/components/segments/detail/segment-screen";
+import { ReplayScreen } from "@/components/segments/replay/replay-screen";
+import { RivalsScreen } from "@/components/segments/replay/rivals-screen";
 import { tab } from "./tab";
 import { SavedRoutesScreen } from "@/components/saved-routes/list/saved-routes-screen";
 import { SavedRouteScreen } from "@/components/saved-routes/route/saved-route-screen";
@@ -62,6 +66,10 @@ export const SCREENS = {
   Stages: { screen: StagesScreen, linking: "stages" },
   Reachability: { screen: ReachabilityScreen, linking: "reachability" },
   SummitLog: { screen: SummitLogScreen, linking: "summit-log" },
+  Segment: { screen: SegmentScreen, linking: "segments/:id/:sport" },
+  Rivals: { screen: RivalsScreen, linking: "activities/:id/rivals" },
+  Replay: { screen: ReplayScreen, linking: "activities/:id/replay/:rivalId" },
+  Predictions: { screen: PredictionsScreen, linking: "predictions" },
   SavedRoutes: { screen: SavedRoutesScreen, linking: "routes" },
   SavedRoute: { screen: SavedRouteScreen, linking: "routes/:id" },
   ShareRoute: { screen: ShareRouteScreen, linking: "routes/:id/share" },

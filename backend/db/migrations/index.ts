@@ -8,6 +8,7 @@ import * as visits from "./420-visits";
 import * as discover from "./450-discover";
 import * as activities from "./700-activities";
 import * as conditions from "./600-conditions";
+import * as segments from "./710-segments";
 
 /** Run in the order of their names. A released migration is never changed or renamed. */
 export const migrations: Record<string, Migration> = {
@@ -20,4 +21,5 @@ export const migrations: Record<string, Migration> = {
   "450-discover": discover,
   "700-activities": activities,
   "600-conditions": conditions,
+  "710-segments": segments,
 };

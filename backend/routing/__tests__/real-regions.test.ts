@@ -14,6 +14,7 @@ import { withImportRun } from "../../importers/import-run";
 import { sortInputFiles } from "../../importers/input-files";
 import { createOsmImporter } from "../../importers/osm/osm-importer";
 import { terrainImporter } from "../../importers/terrain/terrain-importer";
+import { realTrailCases } from "../../segments/__tests__/real-trail-cases";
 import { graphConsumer } from "../graph-consumer";
 import { graphPack } from "../graph-pack";
 
@@ -73,6 +74,8 @@ describe.runIf(hasRealData).each(["liechtenstein", "andorra"])("%s", (region) =>
     const wayIds = paths.flatMap((path) => travelledArcs(graph, path).map((arc) => graph.data.edges.wayIds[arc >> 1]));
     return [...new Set(wayIds)].map((id) => wayTags.get(id));
   }
+
+  describe("simulated walks", () => realTrailCases(() => ({ graph, pairs })));
 
   it("keeps road bikes on paved ways", () => expect(tagsAlong({ profile: "road" }).filter(isUnpaved)).toEqual([]));
 

@@ -3,6 +3,7 @@ import { routeAlong, simulateWalk } from "@gratweg/dev/simulator/walk";
 import { describe, expect, it } from "vitest";
 import { changeSettings, DEFAULT_SETTINGS } from "../../account/settings";
 import { at, NOW } from "../../routing/__tests__/tiny-network";
+import { matchParts } from "../../segments/match";
 import { minutesPerKmAt } from "../gradient-curve";
 import { lessonsFrom } from "../learning/lessons";
 import { samplePace } from "../learning/pace-sample";
@@ -34,7 +35,7 @@ const MOUNTAIN = path([
 
 function outing({ geometry = MOUNTAIN, sport = "hike", pace = {}, ...options } = {}) {
   const route = routeAlong(geometry, { ...DEFAULT_PACE, ...pace }, sport === "run" ? "run" : "hike");
-  return samplePace([simulateWalk(route, { seed: 1, startAt: NOW, everyS: 10, ...options })], sport);
+  return samplePace(matchParts([simulateWalk(route, { seed: 1, startAt: NOW, everyS: 10, ...options })]), sport);
 }
 
 const climbing = (climbRateMh, options) => outing({ pace: { climbRateMh }, ...options });
@@ -87,7 +88,7 @@ describe("the automatic climb rate", () => {
     expectWithin(taught(Array(3).fill(climbing(450, { sport: "run" }))).climbRateMh, 450, 0.01);
     expect(["mtb", "ski", "skitour"].map((sport) => outing({ sport }))).toEqual([null, null, null]);
     const ride = path([[2000, 0.4]]).map((point, index) => ({ ...point, time: index * 5000, hr: null }));
-    expect(samplePace([ride], "hike").bands).toEqual([]);
+    expect(samplePace(matchParts([ride]), "hike")).toMatchObject({ bands: [], gainM: 0 });
   });
 });
 

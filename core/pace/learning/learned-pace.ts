@@ -1,5 +1,4 @@
 import { median } from "d3-array";
-import { secondsInHour } from "date-fns/constants";
 import type { Lessons, TimedExtent } from "../../contract/learned-pace";
 import { CLIMB_RATE_MH, RUN_FACTOR } from "../../contract/planning";
 import { clamp } from "../../math/interpolate";
@@ -18,8 +17,9 @@ export interface Learner extends WalkingPace {
 }
 
 /** The rate that makes the walking formula true for a climb. Gain ÷ time would count its distance twice. */
-export function climbRateOf({ ascentM, distanceM, seconds }: TimedExtent, flatSpeedKmh: number): number {
-  const climbingH = seconds / secondsInHour - distanceM / 1000 / flatSpeedKmh;
+export function climbRateOf({ ascentM, seconds, ...way }: TimedExtent, flatSpeedKmh: number): number {
+  const otherMin = walkingMinutes({ ...way, ascentM: 0 }, { flatSpeedKmh, climbRateMh: Infinity });
+  const climbingH = (seconds / 60 - otherMin) / 60;
   return climbingH > 0 ? clamp(ascentM / climbingH, CLIMB_RATE_MH.min, CLIMB_RATE_MH.max) : CLIMB_RATE_MH.max;
 }
 

@@ -8,8 +8,8 @@ import { totalOf, type PaceSample } from "./pace-sample";
 /** A stroll round the block, or a recording that was started by mistake, teaches nothing. */
 const MIN_DISTANCE_M = 1000;
 
-export function hasClimb({ bands }: PaceSample): boolean {
-  return totalOf(bands).ascentM >= MIN_GAIN_M;
+export function hasClimb({ gainM }: PaceSample): boolean {
+  return gainM >= MIN_GAIN_M;
 }
 
 export function isOutingAs(profile: FootProfile, sample: PaceSample): boolean {

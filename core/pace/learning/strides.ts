@@ -1,11 +1,13 @@
-import { mean, median } from "d3-array";
+import { mean, median, sum } from "d3-array";
 import type { Fix, Track } from "../../activities/track";
 import type { TimedExtent } from "../../contract/learned-pace";
 import { planeDistanceM } from "../../geo/plane";
+import type { MatchedTrack } from "../../segments/match";
 import { isHumanlyPossible } from "../../segments/own-power";
 import { climbAlong, type Extent } from "../climb";
 import { DEFAULT_PACE, type FootProfile } from "../pace";
 import { walkingMinutes } from "../walking-time";
+import { remeasurer } from "./mapped-extent";
 
 /** Up a steep path a walker is slower than the fixes wander, so they are averaged and then taken in long strides. */
 const AVERAGE_OVER_MS = 20_000;
@@ -18,16 +20,34 @@ export function standardSeconds(extent: Extent): number {
   return 60 * walkingMinutes(extent, DEFAULT_PACE);
 }
 
-/** An unbroken track in pieces of about 30 m, each with the time spent moving. What was ridden is left out. */
-export function movingStrides(track: Track, profile: FootProfile): TimedExtent[] {
-  const strides = stridesOf(averaged(track)).filter(({ distanceM, ascentM, descentM, seconds }) =>
-    isHumanlyPossible(profile, distanceM, ascentM - descentM, seconds),
-  );
-  const ratios = strides.map((stride) => stride.seconds / standardSeconds(stride));
-  return strides.map((stride, index) => {
+export interface Stride extends TimedExtent {
+  slope: number;
+}
+
+interface RecordedStride extends Stride {
+  fromTime: number;
+  toTime: number;
+}
+
+/**
+ * An unbroken track in pieces of about 30 m, each with the time spent moving, and the gain that it recorded. What was
+ * too fast to be anything but a ride is left out of both.
+ */
+export function walkedStrides(part: MatchedTrack, profile: FootProfile): { strides: Stride[]; gainM: number } {
+  const isWalked = ({ distanceM, slope, seconds }: Stride): boolean =>
+    isHumanlyPossible(profile, distanceM, slope * distanceM, seconds);
+  const recorded = stridesOf(averaged(part.track));
+  const walked = recorded.filter(isWalked);
+  const ratios = walked.map((stride) => stride.seconds / standardSeconds(stride));
+  const remeasure = remeasurer(part);
+
+  const strides = walked.map((stride, index) => {
     const usual = median(ratios.slice(Math.max(0, index - NEIGHBOURS), index + NEIGHBOURS + 1))!;
-    return ratios[index]! > REST_FROM_RATIO * usual ? { ...stride, seconds: usual * standardSeconds(stride) } : stride;
+    const seconds = ratios[index]! > REST_FROM_RATIO * usual ? usual * standardSeconds(stride) : stride.seconds;
+    return { ...remeasure(stride, stride.fromTime, stride.toTime), slope: stride.slope, seconds };
   });
+  const riddenM = sum(recorded, (stride) => (isWalked(stride) ? 0 : stride.ascentM));
+  return { strides, gainM: climbAlong(part.track).ascentM - riddenM };
 }
 
 function averaged(track: Track): Track {
@@ -44,12 +64,21 @@ function averaged(track: Track): Track {
   return [...averages, track.at(-1)!];
 }
 
-function stridesOf(fixes: Track): TimedExtent[] {
-  const strides: TimedExtent[] = [];
+function stridesOf(fixes: Track): RecordedStride[] {
+  const strides: RecordedStride[] = [];
   for (let from = 0, to = 1; to < fixes.length; to++) {
     const distanceM = planeDistanceM(fixes[from]!, fixes[to]!);
     if (distanceM < STRIDE_M) continue;
-    strides.push({ distanceM, ...climbAlong(fixes, from, to), seconds: (fixes[to]!.time - fixes[from]!.time) / 1000 });
+    const [fromTime, toTime] = [fixes[from]!.time, fixes[to]!.time];
+    const slope = (fixes[to]!.ele - fixes[from]!.ele) / distanceM;
+    strides.push({
+      distanceM,
+      ...climbAlong(fixes, from, to),
+      slope,
+      fromTime,
+      toTime,
+      seconds: (toTime - fromTime) / 1000,
+    });
     from = to;
   }
   return strides;

@@ -3,6 +3,7 @@ import { routeAlong, simulateWalk } from "@gratweg/dev/simulator/walk";
 import { describe, expect, it } from "vitest";
 import { at, line, network, NOW, way } from "../../routing/__tests__/tiny-network";
 import { findEfforts } from "../efforts";
+import { matchParts } from "../match";
 import { partsUnderOwnPower } from "../own-power";
 import { segmentsAlong } from "../route-segments";
 import { judgeWalk } from "./judge-walk";
@@ -15,7 +16,7 @@ const walk = (points, { height, ...options } = {}) =>
 const fixes = (points, everyS, height) =>
   through(points, height).map((point, index) => ({ ...point, time: NOW.getTime() + index * everyS * 1000, hr: null }));
 const effortsOf = ({ graph }, track, sport = "hike", lifts = []) =>
-  findEfforts(partsUnderOwnPower(track, lifts), sport, graph);
+  findEfforts(matchParts(partsUnderOwnPower(track, lifts), graph), sport, graph);
 const secondsOf = (...args) => effortsOf(...args).map(({ seconds }) => seconds);
 
 /** Forks at 0,0 and 900,0, with these ways between them. */

@@ -5,6 +5,7 @@ import { at, line, metresOf, network, NOW, way } from "../../routing/__tests__/t
 import { checkpointsOf } from "../common-way";
 import { findEfforts } from "../efforts";
 import { lineUp } from "../line-up";
+import { matchParts } from "../match";
 import { raceOf } from "../race";
 
 const { graph } = network([
@@ -26,7 +27,7 @@ function walk(points, flatSpeedKmh, options = {}) {
 function race(...tracks) {
   const { own, rival } = lineUp(
     ...tracks,
-    checkpointsOf(...tracks.map((track) => findEfforts([track], "hike", graph))),
+    checkpointsOf(...tracks.map((track) => findEfforts(matchParts([track], graph), "hike", graph))),
   );
   return raceOf(own, rival);
 }

@@ -1,5 +1,6 @@
 import { changeSettings, DEFAULT_SETTINGS } from "@gratweg/core/account/settings";
 import { getMe, updateMe, type LearnedSettings, type User, type UserSettings } from "@gratweg/core/contract/account";
+import { listPastPredictions } from "@gratweg/core/contract/learned-pace";
 import { QueryObserver } from "@tanstack/react-query";
 import { atom } from "jotai";
 import { apiQuery } from "@/api/api-query";
@@ -14,7 +15,7 @@ import type { Store } from "../store";
 import { accountAtom, tokenAtom } from "./session-atom";
 
 export const settingsEdit = endpointEdit(updateMe, {
-  invalidates: [getMe],
+  invalidates: [getMe, listPastPredictions],
   describe: () => i18n.t("profile:settings.title"),
 });
 

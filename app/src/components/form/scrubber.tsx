@@ -16,11 +16,21 @@ interface Props {
   steps?: number;
   value: number | null;
   reading: string;
+  followsHover?: boolean;
   onScrub: (value: number | null) => void;
 }
 
 /** Lies over a chart, and follows a finger or the mouse along it. */
-export function Scrubber({ label, width, length, steps = 10, value, reading, onScrub }: Props): ReactElement {
+export function Scrubber({
+  label,
+  width,
+  length,
+  steps = 10,
+  value,
+  reading,
+  followsHover = true,
+  onScrub,
+}: Props): ReactElement {
   const scrubTo = (next: number): void => onScrub(clamp(next, 0, length));
   const follow = ({ x }: { x: number }): void => scrubTo((x / width) * length);
   const step = (direction: number): void => scrubTo((value ?? 0) + (direction * length) / steps);
@@ -32,6 +42,7 @@ export function Scrubber({ label, width, length, steps = 10, value, reading, onS
     .onUpdate(follow);
   const tap = Gesture.Tap().runOnJS(true).maxDistance(UPRIGHT).onStart(follow);
   const hover = Gesture.Hover()
+    .enabled(followsHover)
     .runOnJS(true)
     .onUpdate(follow)
     .onEnd(() => onScrub(null));

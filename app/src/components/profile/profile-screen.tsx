@@ -9,6 +9,7 @@ import { AccountCard } from "./account-card";
 import { DeletionNotice } from "./deletion-notice";
 import { EraseRow } from "./erase-row";
 import { ExportRow } from "./export-row";
+import { PaceSection } from "./pace/pace-section";
 import { RefusedEdits } from "./refused-edits";
 import { SignOutRow } from "./sign-out-row";
 import { PROFILE_ROWS } from "./wiring/profile-rows";
@@ -23,6 +24,7 @@ export function ProfileScreen(): ReactElement {
       <AccountCard />
       <RefusedEdits />
       <Card rows>{renderEach(PROFILE_ROWS, {})}</Card>
+      {session && <PaceSection />}
       <Section title={t("yourData")}>
         <Card rows>
           {session && <ExportRow />}

@@ -1,5 +1,6 @@
 import type { Activity } from "@gratweg/core/contract/activities";
 import type { ComponentType } from "react";
+import { SegmentsSection } from "@/components/segments/list/segments-section";
 import { ActivityCharts } from "./activity-charts";
 import { ActivityPhotos } from "./activity-photos";
 import type { ActivityProps } from "./activity-props";
@@ -15,6 +16,7 @@ export const ACTIVITY_SECTIONS: ComponentType<ActivityProps>[] = [
   ActivityCharts,
   SummitsSection,
   ActivityPhotos,
+  SegmentsSection,
   SplitsSection,
   ReuseSection,
 ];

@@ -1,0 +1,37 @@
+import type { Sport } from "@gratweg/core/contract/activities";
+import type { Effort, PublicEffort, Segment } from "@gratweg/core/contract/efforts";
+import { isClimb } from "@gratweg/core/segments/listing";
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import type { IconName } from "@/components/display/icon";
+import { ListRow } from "@/components/display/list-row";
+import { useSegmentWords } from "@/hooks/segments/useSegmentWords";
+import { EffortPlate } from "../effort-plate";
+import { EffortTime } from "../effort-time";
+
+interface Props {
+  effort: Effort | PublicEffort;
+  sport: Sport;
+}
+
+function slopeIcon(segment: Segment): IconName {
+  if (isClimb(segment)) return "arrow-top-right";
+  return isClimb({ ...segment, gainM: segment.lossM, lossM: segment.gainM }) ? "arrow-bottom-right" : "arrow-right";
+}
+
+export function EffortRow({ effort, sport }: Props): ReactElement {
+  const navigation = useNavigation();
+  const words = useSegmentWords();
+  const { segment, activityId } = effort;
+  const own = "ownerId" in effort ? effort : undefined;
+
+  return (
+    <ListRow
+      icon={<EffortPlate standing={own} icon={slopeIcon(segment)} />}
+      title={words.name(segment)}
+      subtitle={`${words.extent(segment)}\n${words.strain(segment, effort)}`.trim()}
+      value={<EffortTime seconds={effort.seconds} standing={own} />}
+      onPress={own && (() => navigation.navigate("Segment", { id: segment.id, sport, activityId, effortId: own.id }))}
+    />
+  );
+}
