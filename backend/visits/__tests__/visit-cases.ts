@@ -19,7 +19,7 @@ export function visitCases(server) {
   test("a visit is changed in place, and a deleted one stays deleted", async () => {
     await put({ note: "Sun" }).expect(200);
     expect(await log()).toMatchObject([{ ...visit, note: "Sun", ownerId: user.id, name: "Walkable" }]);
-    for (const _ of [1, 2]) await http.delete(`/visits/${visit.id}`).expect(204);
+    for (const { id } of [visit, visit]) await http.delete(`/visits/${id}`).expect(204);
     await put().expect(410);
     expect(await log()).toEqual([]);
   });
