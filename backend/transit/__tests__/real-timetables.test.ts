@@ -1,7 +1,7 @@
 import { hasRealData, realData } from "@gratweg/test/support/real-data";
 import { startTestServer } from "@gratweg/test/support/test-server";
 import { afterAll, beforeAll, describe, expect, test } from "vitest";
-import { clock, dayAndClock, ridesOf, told } from "./tiny-timetable";
+import { clock, dayAndClock, ridesOf } from "./tiny-timetable";
 
 const VADUZ_POST = { lat: 47.138382, lon: 9.521738 };
 const MALBUN = { lat: 47.100899, lon: 9.610446 };
@@ -37,7 +37,7 @@ describe.runIf(hasRealData)("real timetables", () => {
   });
 
   test("at 23:30 the way back from Malbun is the next morning's first bus", async () => {
-    const { journeys, last, firstNextDay, missedLast } = await search(MALBUN, VADUZ_POST, monday("23:30"));
+    const { journeys, last, firstNextDay } = await search(MALBUN, VADUZ_POST, monday("23:30"));
     expect([journeys, last]).toEqual([[], null]);
     const { items } = (await server.http.get("/stops/nearby").query({ ...MALBUN, at: monday("23:30") })).body;
     expect(firstNextDay.depart).toBe(items[0].departures[0].time);
