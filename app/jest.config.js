@@ -1,3 +1,5 @@
+const { transform } = require("jest-expo/jest-preset");
+
 // Jest must compile these, which are published as ES modules or as source.
 const UNCOMPILED = [
   "react-native",
@@ -29,6 +31,7 @@ module.exports = {
   moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1" },
   setupFiles: ["react-native-gesture-handler/jestSetup"],
   setupFilesAfterEnv: ["<rootDir>/src/test/setup.ts"],
+  transform: { "\\.mjs$": transform["\\.[jt]sx?$"] },
   transformIgnorePatterns: [
     `/node_modules/(?!(${UNCOMPILED.join("|")}))`,
     "/node_modules/react-native-(reanimated|worklets)/plugin/",
