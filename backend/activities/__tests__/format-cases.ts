@@ -1,5 +1,6 @@
 import { toTrack } from "@gratweg/core/activities/track";
 import { Refusal } from "@gratweg/core/contract/refusal";
+import { planeDistanceM } from "@gratweg/core/geo/plane";
 import { writeFitActivity } from "@gratweg/dev/formats/fit-activity";
 import { madeTrack } from "@gratweg/test/support/made-activities";
 import { mutationsOf } from "@gratweg/test/support/mutations";
@@ -28,8 +29,8 @@ export function formatCases({ packs }) {
   const read = async (content) => (await prepareFileTask.run({ content }, packs)).outings.map(({ facts }) => facts);
   const PAUSED_RUN = {
     sport: "run",
-    distanceM: expect.closeTo(1368, -1.3),
-    ascentM: 196,
+    distanceM: expect.closeTo(1400 - planeDistanceM(BEFORE.at(-1), AFTER[0]), -1.3),
+    ascentM: Math.round(200 - (AFTER[0].ele - BEFORE.at(-1).ele)),
     maxHr: Math.max(...TRACK.map(({ hr }) => hr)),
   };
 

@@ -2,7 +2,6 @@ import { HIDDEN_END_M } from "@gratweg/core/activities/hidden-ends";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Badge } from "@/components/display/badge";
 import { Text } from "@/components/display/text";
 import { Row } from "@/components/layout/row";
 import { Notice } from "@/components/status/notice";
@@ -12,6 +11,7 @@ import { useFormat } from "@/hooks/useFormat";
 import { ActivityBadges } from "../activity-badges";
 import { MainFigures } from "../main-figures";
 import { isOwn, type ActivityProps } from "./activity-props";
+import { ActivityWeather } from "./activity-weather";
 
 export function ActivityOverview({ activity }: Pick<ActivityProps, "activity">): ReactElement {
   const { t } = useTranslation(["activities", "planner"]);
@@ -40,7 +40,7 @@ export function ActivityOverview({ activity }: Pick<ActivityProps, "activity">):
       </View>
       {(weather || activity.isSample || activity.visibility === "public") && (
         <Row wrap gap={SPACE.xs}>
-          {weather && <Badge icon="thermometer" label={format.temperature(weather.tempC)} />}
+          {weather && <ActivityWeather weather={weather} />}
           <ActivityBadges activity={activity} />
         </Row>
       )}
