@@ -25,9 +25,13 @@ export async function writeGeoTiff(path: string, contents: GeoTiffContents): Pro
   const { values, width, height, west, north, stepX, stepY, epsg = WGS84, pixelIsPoint, noData } = contents;
   // The library writes no signed arrays, but the same bits can be declared as signed.
   const isSigned = values instanceof Int16Array;
-  const file = writeArrayBuffer(isSigned ? new Uint16Array(values) : values, {
+  // It also takes a microsecond for each value, so it writes the tags and one pixel, and we write the strip.
+  const file = writeArrayBuffer(isSigned ? new Uint16Array(1) : values.slice(0, 1), {
     width,
     height,
+    SamplesPerPixel: 1,
+    BitsPerSample: [8 * values.BYTES_PER_ELEMENT],
+    StripByteCounts: [values.byteLength],
     ModelPixelScale: [stepX, stepY, 0],
     ModelTiepoint: [0, 0, 0, west, north, 0],
     GTRasterTypeGeoKey: pixelIsPoint ? 2 : 1,
@@ -37,7 +41,13 @@ export async function writeGeoTiff(path: string, contents: GeoTiffContents): Pro
     ...(isSigned && { SampleFormat: [2] }),
     ...(noData !== undefined && { GDAL_NODATA: `${noData}\0` }),
   });
-  await writeFile(path, new Uint8Array(file));
+  await writeFile(path, [new Uint8Array(file).subarray(0, -values.BYTES_PER_ELEMENT), bigEndian(values)]);
+}
+
+function bigEndian(values: GeoTiffContents["values"]): Buffer {
+  const bytes = Buffer.copyBytesFrom(values);
+  const swap = ({ 2: "swap16", 4: "swap32", 8: "swap64" } as const)[values.BYTES_PER_ELEMENT];
+  return swap ? bytes[swap]() : bytes;
 }
 
 /** Covers the bounds with heights at whole multiples of the spacing, with NaN as a void. */

@@ -51,7 +51,10 @@ const BULLETINS = [
 ];
 
 /** Two regions side by side, as EAWS outlines, and a CAAML v6 bulletin for each. */
-export async function writeSampleBulletin(folder: string, { bounds, now }: SampleArea): Promise<void> {
+export async function writeSampleBulletin(
+  folder: string,
+  { bounds, now }: Omit<SampleArea, "heightAt">,
+): Promise<void> {
   const [west, south, east, north] = bounds;
   const features = BULLETINS.map(({ regions }, index) => {
     const [left, right] = [index, index + 1].map((edge) => lerp(west, east, edge / BULLETINS.length));

@@ -31,7 +31,11 @@ async function start(options = {}) {
     storage,
     summits: body.items?.map((place) => place.name),
     key: server.context.config.ENCRYPTION_KEY,
-    packVersions: server.context.packs.list().map(({ version }) => version),
+    // The sample snow is made anew at every start.
+    packVersions: server.context.packs
+      .list()
+      .filter((pack) => pack.name !== "snow")
+      .map(({ version }) => version),
   });
 }
 
