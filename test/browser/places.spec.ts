@@ -3,7 +3,7 @@ import { expectAccessible } from "./support/accessibility";
 import { openSignedIn } from "./support/account";
 import { test as base, expect } from "./support/fixtures";
 import { mapIsIdle, mapLink, tapMap } from "./support/map";
-import { figure, planThrough } from "./support/planner";
+import { figure, planThrough, waypointMarker } from "./support/planner";
 
 /** Level, so the hut is 2 h 45 min from the village at 4.5 km/h. */
 const REGION = {
@@ -62,6 +62,8 @@ test("acceptance 6: a hut that closes at 17:00 and is 2 h 45 away at 14:00 gets 
 
   await button(page, "Plan a route here").click();
   await expect(figure(page, "Time")).toContainText("2 h 45 min");
+  // A trial click waits until nothing covers the marker.
+  for (const name of ["Start", "Finish"]) await waypointMarker(page, name).click({ trial: true });
 });
 
 test("the radar judges each place at arrival, from my position or from pasted coordinates", async ({ app, page }) => {

@@ -3,9 +3,11 @@ import type { Bounds } from "@gratweg/core/geo/bounds";
 import { atom } from "jotai";
 import { z } from "zod";
 import type { CameraTarget } from "@/utils/map/map-types";
+import type { Draft } from "@/utils/routes/draft";
 import { persistedAtom } from "./persisted-atom";
 
-export type MapFocus = CameraTarget | { bounds: Bounds };
+/** A draft is kept in view while its route arrives and the sheet grows, until the user edits it or moves the map. */
+export type MapFocus = CameraTarget | { bounds: Bounds } | { draft: Draft };
 
 const viewportSchema = z.object({
   center: pointSchema,

@@ -41,3 +41,8 @@ export function features<Layer extends TileLayer>(
   const isOfKind: Expression = ["match", ["get", "kind"], kinds, true, false];
   return { source: FEATURE_SOURCE, "source-layer": layer, filter: ["all", isOfKind, ...conditions] };
 }
+
+/** A feature's height as a bare number, in a unit of which a metre has `perMetre`. */
+export function heightText(perMetre: number): Expression {
+  return ["case", has("ele"), ["to-string", ["round", ["*", ["get", "ele"], perMetre]]], ""];
+}

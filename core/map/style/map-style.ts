@@ -41,10 +41,12 @@ export interface MapStyleOptions extends MapLook {
   theme: MapTheme;
   /** Puts Google's tiles, lettered in this language, in the place of our own base. */
   googleLanguage?: GoogleLanguage;
+  /** Heights are lettered in a unit of which a metre has this many. */
+  perMetre?: number;
 }
 
 export function buildMapStyle(options: MapStyleOptions): StyleSpecification {
-  const { baseUrl, theme: wantedTheme, googleLanguage, season, showsSnow } = options;
+  const { baseUrl, theme: wantedTheme, googleLanguage, season, showsSnow, perMetre = 1 } = options;
   // Google's terrain map is always light, so what lies on it must be too.
   const theme = googleLanguage ? "light" : wantedTheme;
   const palette = (season === "winter" ? WINTER_PALETTES : MAP_PALETTES)[theme];
@@ -78,31 +80,31 @@ export function buildMapStyle(options: MapStyleOptions): StyleSpecification {
     },
     layers: [
       { id: "paper", type: "background", paint: { "background-color": palette.paper } },
-      ...(googleLanguage ? layersOnGoogle(palette, cover) : ownLayers(palette, cover)),
+      ...(googleLanguage ? layersOnGoogle(palette, cover, perMetre) : ownLayers(palette, cover, perMetre)),
     ],
   };
 }
 
-function ownLayers(palette: MapPalette, cover: LayerSpecification[]): LayerSpecification[] {
+function ownLayers(palette: MapPalette, cover: LayerSpecification[], perMetre: number): LayerSpecification[] {
   return [
     ...groundLayers(palette),
     ...cover,
     markedGlowLayer(palette),
     ...builtLayers(palette),
     ...hikingLayers(palette),
-    ...minorNameLayers(palette),
-    ...placeLayers(palette),
+    ...minorNameLayers(palette, perMetre),
+    ...placeLayers(palette, perMetre),
     settlementNameLayer(palette),
   ];
 }
 
-function layersOnGoogle(palette: MapPalette, cover: LayerSpecification[]): LayerSpecification[] {
+function layersOnGoogle(palette: MapPalette, cover: LayerSpecification[], perMetre: number): LayerSpecification[] {
   return [
     { id: "google", type: "raster", source: GOOGLE_SOURCE },
     ...cover,
     markedGlowLayer(palette),
     ...hikingLayers(palette),
-    ...placeLayers(palette),
+    ...placeLayers(palette, perMetre),
   ];
 }
 

@@ -1,5 +1,5 @@
 import type { LayerSpecification } from "@maplibre/maplibre-gl-style-spec";
-import { byKind, byZoom, features, lacks } from "./expressions";
+import { byKind, byZoom, features, heightText, lacks } from "./expressions";
 import { contours } from "./ground-layers";
 import { FIRST_LABEL_LAYER } from "./layer-ids";
 import { ALONG_LINE, label, type SymbolLayout } from "./layer-makers";
@@ -19,7 +19,7 @@ export function trailNameLayer(palette: MapPalette): LayerSpecification {
 }
 
 /** The names that give way to all others. Of two layers that want the same room, the later gets it. */
-export function minorNameLayers(palette: MapPalette): LayerSpecification[] {
+export function minorNameLayers(palette: MapPalette, perMetre: number): LayerSpecification[] {
   return [
     label("locality-name", features("label", ["locality"]), palette, {
       font: "italic",
@@ -40,7 +40,7 @@ export function minorNameLayers(palette: MapPalette): LayerSpecification[] {
       color: palette.contourText,
       size: { 12: 9, 16: 11 },
       minzoom: 12,
-      layout: { ...ALONG_LINE, "text-field": ["to-string", ["get", "ele"]], "symbol-spacing": 260, "text-padding": 26 },
+      layout: { ...ALONG_LINE, "text-field": heightText(perMetre), "symbol-spacing": 260, "text-padding": 26 },
     }),
     label("waterway-name", features("waterway", ["river", "stream"]), palette, {
       font: "italic",

@@ -1,7 +1,7 @@
 import type { ExpressionSpecification, LayerSpecification } from "@maplibre/maplibre-gl-style-spec";
 import { MAP_FONTS } from "../fonts";
 import type { TileLayers } from "../tile-layers";
-import { byZoom, features, has } from "./expressions";
+import { byZoom, features, has, heightText } from "./expressions";
 import { label } from "./layer-makers";
 import type { MapPalette } from "./palette";
 
@@ -20,17 +20,17 @@ const PLACE_LOOKS: Record<TileLayers["place"], PlaceLook> = {
   hut: { font: "bold", color: "hut", namedFromZoom: 11 },
 };
 
-const NAME_OVER_HEIGHT: ExpressionSpecification = [
+const nameOverHeight = (perMetre: number): ExpressionSpecification => [
   "format",
   ["to-string", ["get", "name"]],
   {},
   ["case", ["all", has("name"), has("ele")], "\n", ""],
   {},
-  ["to-string", ["get", "ele"]],
+  heightText(perMetre),
   { "font-scale": 0.88, "text-font": ["literal", [MAP_FONTS.italic]] },
 ];
 
-export function placeLayers(palette: MapPalette): LayerSpecification[] {
+export function placeLayers(palette: MapPalette, perMetre: number): LayerSpecification[] {
   return Object.entries(PLACE_LOOKS).map(([kind, { font, color, namedFromZoom }]) =>
     label(`place-${kind}`, features("place", [kind as TileLayers["place"]]), palette, {
       font,
@@ -41,7 +41,7 @@ export function placeLayers(palette: MapPalette): LayerSpecification[] {
         "icon-image": kind,
         "icon-size": byZoom({ 9: 0.6, 14: 0.95 }),
         "icon-padding": 1,
-        "text-field": ["step", ["zoom"], ["format", "", {}], namedFromZoom, NAME_OVER_HEIGHT],
+        "text-field": ["step", ["zoom"], ["format", "", {}], namedFromZoom, nameOverHeight(perMetre)],
         "text-variable-anchor": ["bottom", "top", "left", "right"],
         "text-radial-offset": kind === "summit" ? 0.65 : 0.95,
         "text-justify": "auto",

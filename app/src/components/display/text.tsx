@@ -1,7 +1,9 @@
-import type { ReactElement } from "react";
+import { Children, Fragment, type ReactElement, type ReactNode } from "react";
 import { Text as NativeText, type TextProps } from "react-native";
 import type { TYPE_SCALE } from "@/constants/typography";
 import { useTheme } from "@/hooks/useTheme";
+import { HOURS_AND_MINUTES } from "@/utils/format/quantities";
+import { unbroken } from "./unbroken";
 
 export interface Props extends TextProps {
   variant?: Exclude<keyof typeof TYPE_SCALE, "default">;
@@ -9,8 +11,19 @@ export interface Props extends TextProps {
   color?: string;
 }
 
-export function Text({ variant = "bodyMedium", muted = false, color, style, ...text }: Props): ReactElement {
+export function Text({ variant = "bodyMedium", muted = false, color, style, children, ...text }: Props): ReactElement {
   const { colors, fonts } = useTheme();
   const ink = color ?? (muted ? colors.onSurfaceVariant : colors.onSurface);
-  return <NativeText {...text} style={[fonts[variant], { color: ink }, style]} />;
+  return (
+    <NativeText {...text} style={[fonts[variant], { color: ink }, style]}>
+      {Children.map(children, withWholeDurations)}
+    </NativeText>
+  );
+}
+
+function withWholeDurations(child: ReactNode): ReactNode {
+  const parts = typeof child === "string" ? child.split(HOURS_AND_MINUTES) : [];
+  // One that stands alone breaks only where it could not fit at all.
+  if (parts.filter(Boolean).length < 2) return child;
+  return parts.map((part, index) => <Fragment key={index}>{index % 2 ? unbroken(part) : part}</Fragment>);
 }

@@ -1,12 +1,10 @@
 import { planRoute, type RoutePlan } from "@gratweg/core/contract/planning";
-import type { Point } from "@gratweg/core/geo/point";
 import { useNavigation } from "@react-navigation/native";
 import { useQueryClient } from "@tanstack/react-query";
 import { useStore } from "jotai";
 import { changeDraftAtom, draftAtom, lastAnswerAtom } from "@/atoms/draft-atom";
 import { mapFocusAtom } from "@/atoms/home-map-atom";
 import { queryKeys } from "@/constants/query-keys";
-import { boundsAround } from "@/utils/map/camera";
 import { draftOfPlan, freshDraft, requestOf, withOptions, type Draft, type Waypoint } from "@/utils/routes/draft";
 
 interface OpenPlanner {
@@ -21,23 +19,23 @@ export function useOpenPlanner(): OpenPlanner {
   const store = useStore();
   const queryClient = useQueryClient();
 
-  function open(draft: Draft, shown: Point[]): void {
+  function open(draft: Draft): void {
     store.set(changeDraftAtom, () => draft);
-    store.set(mapFocusAtom, { bounds: boundsAround(shown) });
+    store.set(mapFocusAtom, { draft });
     navigation.navigate("Tabs", { screen: "Map" }, { pop: true });
   }
 
   return {
     withWaypoints: (waypoints, { profile, ...options } = {}) => {
       const fresh = freshDraft(store.get(draftAtom));
-      open(withOptions({ ...fresh, waypoints, profile: profile ?? fresh.profile }, options), waypoints);
+      open(withOptions({ ...fresh, waypoints, profile: profile ?? fresh.profile }, options));
     },
     withPlan: (plan, source) => {
       const draft = draftOfPlan(plan, source);
       const request = requestOf(draft, plan.options.gradeLimit);
       queryClient.setQueryData(queryKeys.call(planRoute, request), plan);
       store.set(lastAnswerAtom, { request, plan });
-      open(draft, plan.geometry);
+      open(draft);
     },
   };
 }

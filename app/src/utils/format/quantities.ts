@@ -24,6 +24,9 @@ export interface QuantityFormat {
 const SHORT_UNIT_BELOW = 999.5;
 const DECIMAL_BELOW = 99.95;
 
+/** Finds what `duration` writes. Broken after its "h", it would read as a shorter time. */
+export const HOURS_AND_MINUTES = /(\d+ h \d\d min)/;
+
 function duration(minutes: number): string {
   const whole = Math.round(Math.abs(minutes));
   const sign = minutes < 0 && whole > 0 ? "−" : "";

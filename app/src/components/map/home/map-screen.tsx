@@ -1,6 +1,8 @@
 import type { StaticScreenProps } from "@react-navigation/native";
+import { useSetAtom } from "jotai";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import { mapFocusAtom } from "@/atoms/home-map-atom";
 import { renderEach } from "@/components/layout/render-each";
 import { PlannerPanel } from "@/components/routes/planner/planner-panel";
 import { PlannerSheet } from "@/components/routes/planner/planner-sheet";
@@ -26,6 +28,7 @@ export function MapScreen({ route }: StaticScreenProps<MapLink | undefined>): Re
   const openingView = useOpeningView(route.params);
   const handleViewport = useMapLink(route.params);
   const { place } = useDraftEdits();
+  const setFocus = useSetAtom(mapFocusAtom);
 
   return (
     <View style={styles.screen} onLayout={layout.onLayout}>
@@ -35,6 +38,7 @@ export function MapScreen({ route }: StaticScreenProps<MapLink | undefined>): Re
           look={look}
           covered={layout.covered}
           onPress={place}
+          onUserMove={() => setFocus(null)}
           onViewportChange={handleViewport}
         >
           <FocusFollower covered={layout.covered} />

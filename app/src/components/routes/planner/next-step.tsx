@@ -1,12 +1,13 @@
+import { useStore } from "jotai";
 import { useTransition, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { draftAtom } from "@/atoms/draft-atom";
 import { Button } from "@/components/buttons/button";
 import { Text } from "@/components/display/text";
 import { useHere } from "@/hooks/map/useHere";
 import { useShowOnMap } from "@/hooks/map/useShowOnMap";
 import { useDraftEdits } from "@/hooks/routes/useDraftEdits";
-import { boundsAround } from "@/utils/map/camera";
 import type { Waypoint } from "@/utils/routes/draft";
 
 interface Props {
@@ -17,6 +18,7 @@ interface Props {
 export function NextStep({ waypoint }: Props): ReactElement {
   const { t } = useTranslation("planner");
   const { add } = useDraftEdits();
+  const store = useStore();
   const findHere = useHere();
   const showOnMap = useShowOnMap();
   const [isLocating, startLocating] = useTransition();
@@ -25,7 +27,7 @@ export function NextStep({ waypoint }: Props): ReactElement {
     const here = await findHere();
     if (!here) return;
     add(here.point, 0);
-    showOnMap({ bounds: boundsAround([here.point, waypoint]) });
+    showOnMap({ draft: store.get(draftAtom) });
   }
 
   return (

@@ -4,7 +4,9 @@ import { StyleSheet, View } from "react-native";
 import { captureRef } from "react-native-view-shot";
 import { takeMapPicture } from "@/components/map/map-picture";
 import { useMapInfo } from "@/hooks/map/useMapInfo";
+import { usePreferences } from "@/hooks/usePreferences";
 import { useServices } from "@/hooks/useServices";
+import { UNITS } from "@/utils/format/units";
 import { pictureMap } from "./picture-map";
 import { TourPicture } from "./tour-picture";
 
@@ -20,14 +22,17 @@ interface Props {
 /** Lays the tour's picture out beside the screen, at its full size, and copies it. */
 export function PictureMaker({ route, onMade, onError }: Props): ReactElement | null {
   const { baseUrl } = useServices().api;
+  const perMetre = UNITS[usePreferences().units].short.perMetric;
   const mapInfo = useMapInfo();
   const picture = useRef<View>(null);
   const [mapUri, setMapUri] = useState<string | null>(null);
   const reportError = useEffectEvent(onError);
 
   useEffect(() => {
-    takeMapPicture(pictureMap(baseUrl, route.geometry, route.stretches)).then(setMapUri, (error) => reportError(error));
-  }, [baseUrl, route.geometry, route.stretches]);
+    takeMapPicture(pictureMap(baseUrl, route.geometry, route.stretches, perMetre)).then(setMapUri, (error) =>
+      reportError(error),
+    );
+  }, [baseUrl, route.geometry, route.stretches, perMetre]);
 
   function copy(): void {
     captureRef(picture, { format: "jpg", quality: JPEG_QUALITY, result: "base64" }).then(onMade, onError);

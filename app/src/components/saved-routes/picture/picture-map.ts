@@ -30,8 +30,13 @@ const ENDS_LAYER: LayerSpecification = {
 };
 
 /** Always our own light map: Google's tiles may not be copied. */
-export function pictureMap(baseUrl: string, line: readonly Point[], stretches: readonly Stretch[]): MapPictureOrder {
-  const base = buildMapStyle({ baseUrl, theme: "light" });
+export function pictureMap(
+  baseUrl: string,
+  line: readonly Point[],
+  stretches: readonly Stretch[],
+  perMetre?: number,
+): MapPictureOrder {
+  const base = buildMapStyle({ baseUrl, theme: "light", perMetre });
   const ends = [pointFeature(line.at(-1)!, { color: BRAND.red }), pointFeature(line[0]!, { color: BRAND.yellow })];
   const layers = base.layers.filter((layer) => !competesWithRoute(layer)).map(raiseVillageNames);
   const route = [...rideLayers("route"), ...routeLayers("route", BRAND.red, WHITE)].map((layer) => ({
