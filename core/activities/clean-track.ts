@@ -29,7 +29,9 @@ export function cleanTrack(parts: Outing["parts"], terrain?: Terrain): Track {
   const points = usablePoints(inOrderOfTime(parts));
   const distances = distancesTravelled(points);
   const heights = Float64Array.from(fillHeights(points, Array.from(distances), terrain));
-  const slackM = Math.min(HEIGHT_SLACK_M, HEIGHT_SLACK.leastM + HEIGHT_SLACK.perZigzag * meanZigzagM(heights));
+  // Heights from the terrain swell smoothly as the position drifts across a slope, which no zigzag gives away.
+  const zigzagM = points.every(({ ele }) => ele === null) ? Infinity : meanZigzagM(heights);
+  const slackM = Math.min(HEIGHT_SLACK_M, HEIGHT_SLACK.leastM + HEIGHT_SLACK.perZigzag * zigzagM);
   let from = 0;
   for (const { length } of partsBetweenPauses(points)) {
     pullTaut(distances.subarray(from, from + length), heights.subarray(from, from + length), slackM);

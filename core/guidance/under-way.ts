@@ -21,7 +21,7 @@ export function advance(
   before: UnderWay,
   reading: Reading,
 ): UnderWay & { prompts: Prompt[]; settled: KeptPoint[] } {
-  const { state, prompts } = course ? guide(course, before.guidance, reading) : { state: before.guidance, prompts: [] };
+  const { state, prompts } = guide(course, before.guidance, reading);
   const recorded = course && isRiding(course, state) ? breakOff(before.recorder) : record(before.recorder, reading);
-  return { guidance: state, prompts, ...recorded };
+  return { guidance: state, prompts: course ? prompts : [], ...recorded };
 }

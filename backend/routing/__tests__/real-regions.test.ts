@@ -10,6 +10,7 @@ import { costsFor } from "@gratweg/core/routing/profiles/traveller-costs";
 import { createScratchStorage } from "@gratweg/dev/server/scratch-storage";
 import { hasRealData, realData } from "@gratweg/test/support/real-data";
 import { beforeAll, describe, expect, it } from "vitest";
+import { realWalkCases } from "../../guidance/__tests__/real-walk-cases";
 import { withImportRun } from "../../importers/import-run";
 import { sortInputFiles } from "../../importers/input-files";
 import { createOsmImporter } from "../../importers/osm/osm-importer";
@@ -76,6 +77,7 @@ describe.runIf(hasRealData).each(["liechtenstein", "andorra"])("%s", (region) =>
   }
 
   describe("simulated walks", () => realTrailCases(() => ({ graph, pairs })));
+  if (region === "liechtenstein") realWalkCases(() => graph);
 
   it("keeps road bikes on paved ways", () => expect(tagsAlong({ profile: "road" }).filter(isUnpaved)).toEqual([]));
 

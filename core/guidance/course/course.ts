@@ -9,7 +9,8 @@ import { findManoeuvres, type MeasuredRoute } from "./manoeuvres";
 import { Marks } from "./marks";
 
 /** A caution comes at least this far before its section. */
-export const CAUTION_AHEAD_M = 50;
+const CAUTION_AHEAD_M = 50;
+const SPEED_OVER_M = 40;
 
 export interface Announcement {
   cue: Cue;
@@ -49,6 +50,12 @@ export function buildCourse(guided: GuidedRoute): Course {
 /** As planned, without breaks. */
 export function plannedMinutes({ timeline: { distancesM, elapsedMin } }: Course, fromM: number, toM: number): number {
   return interpolate(distancesM, elapsedMin, toM) - interpolate(distancesM, elapsedMin, fromM);
+}
+
+/** Just ahead of a point. */
+export function plannedSpeedMs(course: Course, atM: number): number {
+  const fromM = Math.min(atM, course.lengthM - SPEED_OVER_M);
+  return SPEED_OVER_M / Math.max(1, plannedMinutes(course, fromM, fromM + SPEED_OVER_M) * 60);
 }
 
 export function knowsJunctions({ guide }: GuidedRoute): boolean {

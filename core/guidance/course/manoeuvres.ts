@@ -1,4 +1,4 @@
-import { least } from "d3-array";
+import { bisector, least } from "d3-array";
 import type { Landmark } from "../../contract/guidance";
 import type { Stretch } from "../../contract/planning";
 import { bearingDeg } from "../../geo/bearing";
@@ -83,7 +83,8 @@ function liftStations(route: MeasuredRoute): Manoeuvre[] {
 }
 
 function stretchAt({ plan, timeline }: MeasuredRoute, atM: number): Stretch | undefined {
-  return plan.stretches.find(({ toIdx }) => timeline.distancesM[toIdx]! > atM);
+  const byEnd = bisector(({ toIdx }: Stretch) => timeline.distancesM[toIdx]!);
+  return plan.stretches[byEnd.right(plan.stretches, atM)];
 }
 
 function signposted({ guide }: MeasuredRoute): Landmark[] {

@@ -1,5 +1,5 @@
 import { planeDistanceM } from "../../geo/plane";
-import { plannedMinutes, type Course } from "../course/course";
+import { plannedSpeedMs, type Course } from "../course/course";
 import { destinationOf, pointAt } from "../course/manoeuvres";
 import { MARK_SPACING_M } from "../course/marks";
 import type { UsableReading } from "../reading";
@@ -13,7 +13,6 @@ import { likeliest, track, type Tracker } from "./tracker";
 
 /** Progress is plausible up to this multiple of the planned speed, or of the measured one. */
 const SPEED_HEADROOM = { planned: 2, measured: 1.3 };
-const PLANNED_SPEED_OVER_M = 40;
 const RETRACED_M = 30;
 
 /** For a walker whose place on the route is known. */
@@ -46,9 +45,7 @@ export function follow(
 }
 
 function topSpeedMs(course: Course, { alongM, speedMs }: GuidanceState): number {
-  const fromM = Math.min(alongM, course.lengthM - PLANNED_SPEED_OVER_M);
-  const plannedS = Math.max(1, plannedMinutes(course, fromM, fromM + PLANNED_SPEED_OVER_M) * 60);
-  return Math.max((PLANNED_SPEED_OVER_M / plannedS) * SPEED_HEADROOM.planned, speedMs * SPEED_HEADROOM.measured);
+  return Math.max(plannedSpeedMs(course, alongM) * SPEED_HEADROOM.planned, speedMs * SPEED_HEADROOM.measured);
 }
 
 function hasArrived(course: Course, alongM: number, reading: UsableReading): boolean {

@@ -9,13 +9,14 @@ export const SIGNAL_LOST_AFTER_S = 45;
 /** Speed is measured over this time, or sooner once the distance is many times the accuracy. */
 const SPEED_OVER = { seconds: 60, accuracies: 5, leastS: 4 };
 
-/** The guidance engine: from a state and a fix to the next state and what to say. */
-export function guide(course: Course, before: GuidanceState, reading: Reading): Guided {
+/** From a state and a fix to the next state and what to say. Without a course, it only minds the signal. */
+export function guide(course: Course | null, before: GuidanceState, reading: Reading): Guided {
   const { last, tracker, status } = before;
   if (status === "arrived" || (last && reading.time <= last.time)) return { state: before, prompts: [] };
   if (!isUsable(reading)) return checkSignal(before, reading.time);
 
   const state = { ...before, ...measureSpeed(before, reading), last: reading, hasSignal: true };
+  if (!course) return { state, prompts: [] };
   const guided =
     tracker && last
       ? follow(course, state, tracker, reading, secondsBetween(last, reading))

@@ -1,7 +1,6 @@
 import type { Course } from "../course/course";
-import { headingAt, wayOnAt } from "../course/manoeuvres";
 import type { UsableReading } from "../reading";
-import { promptsFor } from "./announce";
+import { promptsFor, wayOnPrompt } from "./announce";
 import type { GuidanceState, Guided } from "./state";
 import { toleranceM } from "./tolerances";
 import { trackFrom } from "./tracker";
@@ -28,7 +27,7 @@ export function join(
 ): Guided {
   // Left and right hold only for someone who comes along the route. Whoever comes back to a junction from the wrong
   // branch is given the compass direction of the way on, and not the turn.
-  const unsureToM = atM + (kind === "rejoined" ? toleranceM("moved", reading) : 0);
+  const unsureToM = atM + (kind === "rejoined" || state.search?.hasLeftLine ? toleranceM("onRoute", reading) : 0);
   const here = course.manoeuvres.filter((cue) => cue.kind === "turn" && cue.atM >= atM && cue.atM <= unsureToM);
   const fromM = here[0]?.atM ?? atM;
 
@@ -36,7 +35,7 @@ export function join(
   return {
     state: { ...catchUp(course, state, reading, atM), nextAnnouncement: due.length },
     prompts: [
-      kind === "turnedBack" ? { kind } : { kind, headingDeg: headingAt(course, fromM), ...wayOnAt(course, fromM) },
+      kind === "turnedBack" ? { kind } : wayOnPrompt(course, kind, fromM),
       ...due.filter(({ cue }) => cue.kind !== "turn").flatMap((announcement) => promptsFor(announcement, atM)),
     ],
   };

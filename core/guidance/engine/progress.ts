@@ -59,9 +59,10 @@ export function joinableUpToM(course: Course, { alongM }: GuidanceState): number
   return isRoundTrip && !hasBegun ? Math.max(lengthM / 2, lengthM - ROUND_TRIP.homeStretchM) : lengthM;
 }
 
-/** The nearest point of the route, as the crow flies. */
+/** Where to take up the route, as the crow flies. */
 export function pointerToRoute(course: Course, state: GuidanceState, from: Point): Pointer & { point: Point } {
-  const { atM, offRouteM } = course.marks.nearest(from, joinableUpToM(course, state));
+  const atM =
+    state.status === "returning" ? state.alongM : course.marks.nearest(from, joinableUpToM(course, state)).atM;
   const point = pointAt(course, atM);
-  return { point, distanceM: offRouteM, headingDeg: bearingDeg(from, point) };
+  return { point, distanceM: planeDistanceM(from, point), headingDeg: bearingDeg(from, point) };
 }

@@ -15,7 +15,7 @@ export type CuePrompt = Cue & {
 export type Prompt =
   | CuePrompt
   | ({ kind: "start" | "rejoined"; headingDeg: number } & WayOn)
-  | ({ kind: "approach" | "offRoute" | "stillOffRoute" } & Pointer)
+  | ({ kind: "approach" | "offRoute" | "stillOffRoute" | "returning" } & Pointer)
   | { kind: "remaining"; distanceM: number; ascentM: number; minutes: number }
   | { kind: "arrived"; place: string | null }
   | { kind: "noJunctions" | "wrongWay" | "turnedBack" | "signalLost" | "signalBack" };

@@ -20,7 +20,7 @@ const NEARNESS_WEIGHT = 10;
 const WINDING = 4;
 const REMINDER = { afterS: 120, furtherByM: 100 };
 
-const JUST_BEGUN: Search = { away: null, met: null, told: null };
+const JUST_BEGUN: Search = { away: null, met: null, told: null, hasLeftLine: false };
 
 /** For a fix that does not fit the known place on the route: the walker is on another part of it, or on none. */
 export function search(course: Course, state: GuidanceState, reading: UsableReading): Guided {
@@ -44,11 +44,16 @@ export function search(course: Course, state: GuidanceState, reading: UsableRead
   const followed = passes.filter(({ atM }) =>
     origins.some((origin) => atM - origin.atM > movedM / 2 && atM - origin.atM < movedM * WINDING),
   );
-  if (followed.length > 0) return resume(course, { ...state, status: "offRoute" }, reading, followed);
-  return {
-    state: { ...state, status: "wrongWay", tracker: null, search: { ...JUST_BEGUN, met: { ...met, point: reading } } },
-    prompts: state.status === "wrongWay" ? [] : [{ kind: "wrongWay" }],
-  };
+  const wentWrong = state.status === "wrongWay" || state.status === "returning";
+  if (followed.length > 0 && (known.hasLeftLine || !wentWrong)) {
+    return resume(course, { ...state, status: "offRoute" }, reading, followed);
+  }
+
+  const status = followed.length > 0 ? "returning" : "wrongWay";
+  const afresh = { ...known, away: null, told: null, met: { ...met, point: reading } };
+  const next: GuidanceState = { ...state, status, tracker: null, alongTime: reading.time, search: afresh };
+  const { distanceM, headingDeg } = pointerToRoute(course, next, reading);
+  return { state: next, prompts: status === state.status ? [] : [{ kind: status, distanceM, headingDeg }] };
 }
 
 function passesNear(course: Course, state: GuidanceState, point: Point, reachM: number): Pass[] {
@@ -83,7 +88,7 @@ function stray(course: Course, state: GuidanceState, reading: UsableReading, kno
   const isSure = away.count >= OFF_ROUTE.fixes && secondsBetween(away, reading) >= OFF_ROUTE.seconds;
   const isNews =
     !told || (secondsBetween(told, reading) >= REMINDER.afterS && distanceM > told.distanceM + REMINDER.furtherByM);
-  if (!isSure || !isNews) return { state: { ...state, search: { away, met: null, told } }, prompts: [] };
+  if (!isSure || !isNews) return { state: { ...state, search: { ...known, away, met: null } }, prompts: [] };
 
   const isApproaching = state.status === "approaching";
   return {
@@ -91,7 +96,7 @@ function stray(course: Course, state: GuidanceState, reading: UsableReading, kno
       ...state,
       status: isApproaching ? "approaching" : "offRoute",
       tracker: null,
-      search: { away, met: null, told: { time: reading.time, distanceM } },
+      search: { away, met: null, hasLeftLine: true, told: { time: reading.time, distanceM } },
     },
     prompts: [{ kind: isApproaching ? "approach" : told ? "stillOffRoute" : "offRoute", distanceM, headingDeg }],
   };

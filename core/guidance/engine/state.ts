@@ -4,7 +4,8 @@ import type { Prompt } from "./prompt";
 import { UNTIMED, type TodaysPace } from "./todays-pace";
 import type { Tracker } from "./tracker";
 
-export type GuidanceStatus = "approaching" | "onRoute" | "wrongWay" | "offRoute" | "arrived";
+/** `returning` is on the way back from a wrong branch that is itself a later part of the route. */
+export type GuidanceStatus = "approaching" | "onRoute" | "wrongWay" | "returning" | "offRoute" | "arrived";
 
 /** What is known while the fixes do not fit the place on the route at which the walker was last seen. */
 export interface Search {
@@ -12,6 +13,8 @@ export interface Search {
   away: { count: number; time: number } | null;
   /** Fixes in a row that lie on some part of it, and where they began. */
   met: { count: number; point: Point } | null;
+  /** False while the walker has only gone from one part of the route straight onto another. */
+  hasLeftLine: boolean;
   /** When, and how far from the route, the walker was last told where it is. */
   told: { time: number; distanceM: number } | null;
 }

@@ -9,7 +9,7 @@ const TOLERANCES = {
   wrongWay: [35, 3],
   arrival: [10, 1],
   /** How far before a turn it is announced, at a standstill. */
-  lead: [25, 2],
+  lead: [25, 2.5],
 } as const;
 
 export function toleranceM(kind: keyof typeof TOLERANCES, { accuracyM }: UsableReading): number {

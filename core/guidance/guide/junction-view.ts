@@ -12,6 +12,7 @@ export const SIGHT_M = 15;
 const ONE_JUNCTION_M = 7;
 /** A waypoint set a few steps up a side way makes a spur that nobody walks. There and back. */
 export const IDLE_SPUR_M = 30;
+const SPUR_JUNCTIONS = 10;
 
 export interface Branch {
   /** Degrees to the right of straight on. */
@@ -33,7 +34,9 @@ export function viewJunctions(graph: Graph, crossings: readonly Crossing[], dist
   for (const crossing of crossings) {
     const group = groups.at(-1) ?? [];
     const sinceM = ({ idx }: Crossing): number => distancesM[crossing.idx]! - distancesM[idx]!;
-    const endsSpur = group.some((other) => other.onward === crossing.back && sinceM(other) < IDLE_SPUR_M);
+    const endsSpur = group
+      .slice(-SPUR_JUNCTIONS)
+      .some((other) => other.onward === crossing.back && sinceM(other) < IDLE_SPUR_M);
     if (endsSpur || (group[0] && sinceM(group[0]) < ONE_JUNCTION_M)) group.push(crossing);
     else groups.push([crossing]);
   }

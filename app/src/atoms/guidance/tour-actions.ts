@@ -1,11 +1,14 @@
 import type { Sport } from "@gratweg/core/contract/activities";
 import type { RouteState } from "@gratweg/core/contract/saved-routes";
 import { recordedM } from "@gratweg/core/guidance/recording/recorder";
+import { Platform } from "react-native";
+import { i18n } from "@/i18n/i18n";
 import type { LiveTour, TourRoute } from "@/services/guidance/live-tour";
 import { newId } from "@/utils/new-id";
 import { queueEdit } from "../offline/outbox-atom";
 import { queueLabels } from "../saved-routes/route-edit";
 import { savedRoutesAtom } from "../saved-routes/saved-routes-atom";
+import { snackbarAtom } from "../snackbar-atom";
 import type { Store } from "../store";
 import { recordingEdit, recordingOf } from "./recording-edit";
 import { nextDaysAtom, tourSessionAtom } from "./tour-atom";
@@ -24,6 +27,7 @@ export async function beginTour(store: Store, sport: Sport, route: TourRoute | n
     await Promise.all([session.switchRoute(route), session.resume()]);
     await leaveRoute(store, before.head.route, before.state.guidance.status === "arrived");
   } else await session.start({ id: newId(), sport, route });
+  if (Platform.OS === "web") store.set(snackbarAtom, { text: i18n.t("guidance:controls.browser") });
   await markRoute(store, route, "navigating");
 }
 

@@ -29,14 +29,8 @@ export class Announcer {
     return writeValue(this.services.storage, VOICE_KEY, voice);
   }
 
-  /** Fixes can come late and in a batch. A cue is said with its distance from `alongM`, and not at all once passed. */
-  sayPrompts(prompts: readonly Prompt[], alongM: number): Banner[] {
-    const current = prompts.flatMap((prompt): Prompt[] => {
-      if (!("inM" in prompt)) return [prompt];
-      const isPassed = alongM > ("toM" in prompt ? prompt.toM : prompt.atM);
-      return isPassed ? [] : [{ ...prompt, inM: Math.max(0, prompt.atM - alongM) }];
-    });
-    return this.say(current.map(lineOf));
+  sayPrompts(prompts: readonly Prompt[]): Banner[] {
+    return this.say(prompts.map(lineOf));
   }
 
   say(lines: readonly Line[]): Banner[] {

@@ -82,7 +82,8 @@ export class Journal {
 
   private inTurn(work: () => Promise<void>): Promise<void> {
     const turn = this.lastTurn.then(work);
-    this.lastTurn = turn.catch(() => {});
+    // After a failed write the log has a gap, which only a checkpoint closes.
+    this.lastTurn = turn.catch(() => (this.looseFixes = FIXES_PER_CHECKPOINT));
     return turn;
   }
 }

@@ -1,10 +1,10 @@
 import type { Sport } from "@gratweg/core/contract/activities";
-import type { Course } from "@gratweg/core/guidance/course/course";
+import { buildCourse, type Course } from "@gratweg/core/guidance/course/course";
 import type { GuidedRoute } from "@gratweg/core/guidance/course/guided-route";
 import type { Prompt } from "@gratweg/core/guidance/engine/prompt";
 import { isUsable, type Reading, type UsableReading } from "@gratweg/core/guidance/reading";
 import type { KeptPoint } from "@gratweg/core/guidance/recording/stay";
-import { advance, type UnderWay } from "@gratweg/core/guidance/under-way";
+import { advance, SETTING_OUT, type UnderWay } from "@gratweg/core/guidance/under-way";
 
 export interface TourRoute extends GuidedRoute {
   name: string | null;
@@ -40,6 +40,19 @@ export interface LiveTour {
   state: TourState;
   /** The settled points. One array, which grows in place. */
   track: KeptPoint[];
+}
+
+export function newTour(head: TourHead, time: number): LiveTour {
+  const state: TourState = {
+    ...SETTING_OUT,
+    phase: "running",
+    startedAt: time,
+    time,
+    runningMs: 0,
+    position: null,
+    notes: {},
+  };
+  return { head, course: head.route && buildCourse(head.route), state, track: [] };
 }
 
 /** A fix from before the start is the position that the system last knew, which may be anywhere. */

@@ -1,17 +1,16 @@
 import type { RouteGuide } from "@gratweg/core/contract/guidance";
 import { buildCourse } from "@gratweg/core/guidance/course/course";
 import { checkSignal } from "@gratweg/core/guidance/engine/guide";
-import type { Prompt } from "@gratweg/core/guidance/engine/prompt";
-import { NOT_STARTED, settingOutAgain, type GuidanceState } from "@gratweg/core/guidance/engine/state";
+import { stillCurrent } from "@gratweg/core/guidance/engine/late-fixes";
+import { NOT_STARTED, settingOutAgain, type GuidanceState, type Guided } from "@gratweg/core/guidance/engine/state";
 import type { Reading } from "@gratweg/core/guidance/reading";
 import { breakOff } from "@gratweg/core/guidance/recording/recorder";
-import { SETTING_OUT } from "@gratweg/core/guidance/under-way";
 import { millisecondsInHour } from "date-fns/constants";
 import type { Line } from "@/utils/guidance/prompt-lines";
 import type { Voice } from "@/utils/guidance/wording";
 import { Announcer, type Banner } from "./announcer";
 import { Journal } from "./journal";
-import { applyFix, isNews, type LiveTour, type TourHead, type TourRoute, type TourState } from "./live-tour";
+import { applyFix, isNews, newTour, type LiveTour, type TourHead, type TourRoute, type TourState } from "./live-tour";
 import type { TourServices, TrackingFault } from "./tour-services";
 
 /** After a shorter absence the tour simply goes on. After a longer one it is offered back. */
@@ -34,6 +33,7 @@ export class TourSession {
   private readonly journal: Journal;
   private readonly announcer: Announcer;
   private readonly listeners = new Set<() => void>();
+  private lastTakenAt: number | undefined;
   private restoring: Promise<void> | undefined;
 
   constructor(private readonly services: TourServices) {
@@ -60,18 +60,8 @@ export class TourSession {
   async start(head: TourHead): Promise<void> {
     await this.restored();
     if (this.view.tour) return;
-    const time = this.now;
-    const state: TourState = {
-      ...SETTING_OUT,
-      phase: "running",
-      startedAt: time,
-      time,
-      runningMs: 0,
-      position: null,
-      notes: {},
-    };
     void this.keep(this.journal.clear());
-    await this.commit({ head, course: head.route && buildCourse(head.route), state, track: [] });
+    await this.commit(newTour(head, this.now));
     await this.resume();
   }
 
@@ -124,27 +114,30 @@ export class TourSession {
 
   checkSignal(): void {
     const tour = this.running;
-    if (!tour?.course) return;
-    const { state: guidance, prompts } = checkSignal(tour.state.guidance, this.now);
+    if (!tour) return;
+    // Fixes carry the satellites' time, from which a clock that was set by hand differs.
+    const time = this.lastTakenAt === undefined ? this.now : tour.state.time + this.now - this.lastTakenAt;
+    const { state: guidance, prompts } = checkSignal(tour.state.guidance, time);
     if (prompts.length === 0) return;
     void this.change(() => ({ guidance }));
-    this.show({ banners: this.announcer.sayPrompts(prompts, guidance.alongM) });
+    if (tour.course) this.show({ banners: this.announcer.sayPrompts(prompts) });
   }
 
   private async take(readings: readonly Reading[]): Promise<void> {
     await this.restored();
     let tour = this.running;
     if (!tour) return this.wake();
-    const prompts: Prompt[] = [];
+    const steps: Guided[] = [];
     const writes: Promise<void>[] = [];
     for (const reading of readings) {
       if (!isNews(tour, reading)) continue;
       const applied = applyFix(tour, reading);
       tour = applied.tour;
-      prompts.push(...applied.prompts);
+      this.lastTakenAt = this.now;
+      steps.push({ state: tour.state.guidance, prompts: applied.prompts });
       writes.push(this.journal.addFix(reading, tour));
     }
-    const banners = this.announcer.sayPrompts(prompts, tour.state.guidance.alongM);
+    const banners = this.announcer.sayPrompts(tour.course ? stillCurrent(tour.course, steps) : []);
     this.show({ tour, ...(banners.length > 0 && { banners }) });
     if (writes.length > 0) await this.keep(Promise.all(writes));
   }

@@ -26,6 +26,7 @@ const TONES: Record<Prompt["kind"], Line["tone"]> = {
   harder: "caution",
   hazard: "caution",
   noJunctions: "caution",
+  returning: "info",
   turnedBack: "caution",
   offRoute: "danger",
   stillOffRoute: "danger",
@@ -48,13 +49,17 @@ function promptText(wording: Wording, prompt: Prompt): string {
     case "rejoined":
       return t(`say.${prompt.kind}`, { heading: headingWords(wording, prompt) });
     case "approach":
+    case "returning":
     case "offRoute":
     case "stillOffRoute": {
       const direction = directionWord(wording, prompt.headingDeg);
       return t(`say.${prompt.kind}`, { distance: format.distance(prompt.distanceM), direction });
     }
     case "remaining": {
-      const figures = { distance: format.distance(prompt.distanceM), time: format.duration(prompt.minutes) };
+      const figures = {
+        distance: format.distance(prompt.distanceM),
+        time: format.duration(Math.ceil(prompt.minutes / 5) * 5),
+      };
       if (prompt.ascentM < NOTABLE_ASCENT_M) return t("say.remaining", figures);
       return t("say.remainingUphill", { ...figures, ascent: format.height(Math.round(prompt.ascentM / 10) * 10) });
     }

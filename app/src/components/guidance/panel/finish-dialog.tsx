@@ -75,7 +75,7 @@ export function FinishDialog({ tour, onDismiss }: Props): ReactElement {
   const saved = head.route?.saved;
   return (
     <Dialog {...frame} confirm={{ label: t("finish.save"), busy: isPending, onPress: save }}>
-      <RecordedFigures state={state} size="medium" />
+      <RecordedFigures state={state} compact />
       {saved && (
         <SwitchRow
           label={t(saved.dayIndex + 1 < saved.dayCount ? "finish.dayDone" : "finish.completed")}

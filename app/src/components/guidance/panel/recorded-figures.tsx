@@ -6,22 +6,24 @@ import { Figure } from "@/components/display/figure";
 import { Row } from "@/components/layout/row";
 import { useFormat } from "@/hooks/useFormat";
 import type { TourState } from "@/services/guidance/live-tour";
+import { TourFigure } from "./tour-figure";
 
 interface Props {
   state: TourState;
-  size: "medium" | "large";
+  compact?: boolean;
 }
 
-export function RecordedFigures({ state: { recorder, runningMs }, size }: Props): ReactElement {
+export function RecordedFigures({ state: { recorder, runningMs }, compact }: Props): ReactElement {
   const { t } = useTranslation("guidance", { keyPrefix: "figures" });
   const format = useFormat();
   const distanceM = recordedM(recorder);
   const kmh = runningMs && distanceM / 1000 / (runningMs / millisecondsInHour);
+  const Shown = compact ? Figure : TourFigure;
   return (
     <Row wrap spread>
-      <Figure size={size} label={t("distance")} value={format.distance(distanceM)} />
-      <Figure size={size} label={t("time")} value={format.duration(runningMs / millisecondsInMinute)} />
-      <Figure size={size} label={t("average")} value={format.speed(kmh)} />
+      <Shown label={t("distance")} value={format.distance(distanceM)} />
+      <Shown label={t("time")} value={format.duration(runningMs / millisecondsInMinute)} />
+      <Shown label={t("average")} value={format.speed(kmh)} />
     </Row>
   );
 }

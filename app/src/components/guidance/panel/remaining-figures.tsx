@@ -5,11 +5,11 @@ import { recordedM } from "@gratweg/core/guidance/recording/recorder";
 import { minutesAfter } from "@gratweg/core/pace/tour-days";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Figure } from "@/components/display/figure";
 import { Row } from "@/components/layout/row";
 import { useFormat } from "@/hooks/useFormat";
 import { useNow } from "@/hooks/useNow";
 import type { TourState } from "@/services/guidance/live-tour";
+import { TourFigure } from "./tour-figure";
 
 interface Props {
   course: Course;
@@ -23,21 +23,18 @@ export function RemainingFigures({ course, state: { guidance, recorder, time } }
   const { distanceM, minutes, ascentM } = remainingOf(course, guidance);
   const height = format.height(pointAt(course, guidance.alongM).ele);
   return (
-    <Row wrap spread style={{ alignItems: "flex-start" }}>
-      <Figure
-        size="large"
+    <Row wrap spread>
+      <TourFigure
         label={t("distanceLeft")}
         value={format.distance(distanceM)}
         note={t("done", { distance: format.distance(recordedM(recorder)) })}
       />
-      <Figure
-        size="large"
+      <TourFigure
         label={t("timeLeft")}
         value={format.duration(minutes)}
         note={t("arrival", { time: format.clock(minutesAfter(now, minutes)) })}
       />
-      <Figure
-        size="large"
+      <TourFigure
         label={t("ascentLeft")}
         value={format.height(ascentM)}
         note={guidance.status === "onRoute" ? t("atHeight", { height }) : undefined}

@@ -48,7 +48,7 @@ export function TourPanel({ tour }: TourProps): ReactElement {
             />
           </>
         ) : (
-          <RecordedFigures state={state} size="large" />
+          <RecordedFigures state={state} />
         )}
       </ScrollView>
       <Row style={styles.content}>

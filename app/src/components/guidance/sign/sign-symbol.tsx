@@ -16,7 +16,7 @@ const ICONS: Record<Exclude<Sign["symbol"]["kind"], "turn">, IconName> = {
   searching: "crosshairs-question",
   noSignal: "satellite-variant",
   recording: "record-circle-outline",
-  away: "map-marker-distance",
+  away: "map-marker-alert",
   wrongWay: "minus-circle",
 };
 
