@@ -28,6 +28,9 @@ export interface RouteTables {
   deletedRoutes: { id: string; ownerId: string };
 }
 
+/** A page of whole routes ends with the one that passes this size. */
+const FULL_PAGE_BYTES = 8_000_000;
+
 const summaryLabel = (id: string): string => `route summary ${id}`;
 const contentLabel = (id: string): string => `route content ${id}`;
 
@@ -66,6 +69,16 @@ export async function listSummaries(db: Db, owner: Account, request: PageRequest
     ...page,
     items: page.items.map(({ id, sealedSummary }) => owner.vault.open(summaryLabel(id), sealedSummary)),
   };
+}
+
+export async function listWholeRoutes(db: Db, owner: Account, request: PageRequest): Promise<List<Route>> {
+  const own = db.selectFrom("routes").where("ownerId", "=", owner.id);
+  const sizes = own.select(({ fn }) => ["id", "updatedAt", fn<number>("octet_length", ["sealedContent"]).as("bytes")]);
+  let total = 0;
+  const { items } = await selectPage(sizes, "updatedAt", request);
+  const limit = items.findIndex(({ bytes }) => (total += bytes) > FULL_PAGE_BYTES) + 1 || request.limit;
+  const page = await selectPage(own.selectAll(), "updatedAt", { ...request, limit });
+  return { ...page, items: page.items.map((row) => openRoute(owner, row)) };
 }
 
 export async function listRevisions(db: Db, owner: Account): Promise<Record<string, number>> {

@@ -7,9 +7,11 @@ import {
   getRouteRevisions,
   getSharedRoute,
   listRoutes,
+  listRouteSummaries,
   saveRoute,
 } from "@gratweg/core/contract/saved-routes";
 import type { AnswerOf } from "@gratweg/core/contract/endpoint";
+import { findWays } from "@gratweg/core/contract/ways";
 import { writeGpx } from "@gratweg/core/gpx/write-gpx";
 import { paceOf } from "@gratweg/core/pace/pace";
 import { completeContent } from "@gratweg/core/saved-routes/complete-content";
@@ -21,7 +23,8 @@ import { hashToken } from "../encryption/tokens";
 import { handle, type Handler } from "../http/handler";
 import { heightsTask } from "./heights-task";
 import { editRoute, removeRoute } from "./route-edits";
-import { findOwnRoute, listRevisions, listSummaries, requirePublicRoute } from "./route-repository";
+import { findOwnRoute, listRevisions, listSummaries, listWholeRoutes, requirePublicRoute } from "./route-repository";
+import { waysTask } from "./ways-task";
 
 export function savedRoutesRouter(context: ServerContext): Handler[] {
   const { db, workers } = context;
@@ -37,7 +40,8 @@ export function savedRoutesRouter(context: ServerContext): Handler[] {
     ),
     handle(changeRoute, async ({ input, user }) => summaryOf(await editRoute(context, user, input))),
     handle(deleteRoute, ({ input, user }) => removeRoute(db, user, input.id)),
-    handle(listRoutes, ({ input, user }) => listSummaries(db, user, input)),
+    handle(listRoutes, ({ input, user }) => listWholeRoutes(db, user, input)),
+    handle(listRouteSummaries, ({ input, user }) => listSummaries(db, user, input)),
     handle(getRouteRevisions, ({ user }) => listRevisions(db, user)),
     handle(getRoute, ({ input, user }) => routeAsSeenBy(user, input.id)),
     handle(getRouteGpx, async ({ input, user, response }) => {
@@ -50,5 +54,6 @@ export function savedRoutesRouter(context: ServerContext): Handler[] {
       return sharedViewOf(await requirePublicRoute(context, { shareTokenHash: hashToken(input.token) }));
     }),
     handle(findHeights, async ({ input }) => ({ heights: await workers.run(heightsTask, input.points) })),
+    handle(findWays, async ({ input }) => ({ stretches: await workers.run(waysTask, input) })),
   ];
 }

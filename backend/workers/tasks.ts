@@ -5,6 +5,7 @@ import { reliefTileTask } from "../map/tiles/relief-tile";
 import { hutsNearTask, placesAlongTask } from "../places/radar-tasks";
 import { planTask } from "../routing/plan-task";
 import { heightsTask } from "../saved-routes/heights-task";
+import { waysTask } from "../saved-routes/ways-task";
 import { segmentTasks } from "../segments/segment-tasks";
 import type { Task } from "./task";
 import { journeysTask, tripTask } from "../transit/journey-tasks";
@@ -21,6 +22,7 @@ export const tasks: Task<unknown, unknown>[] = [
   reliefTileTask,
   contourTileTask,
   heightsTask,
+  waysTask,
   tourHutsTask,
   reachabilityTask,
   ...sightTasks,

@@ -35,7 +35,7 @@ export type Pace = z.infer<typeof paceSchema>;
 export const surfaceSchema = z.enum(["paved", "gravel", "ground", "rock", "ice", "unknown"]);
 export type Surface = z.infer<typeof surfaceSchema>;
 
-/** `unknown` is for a line that came from a file. */
+/** `unknown` is for a line from a file, where it follows no mapped way. */
 export const wayTypeSchema = z.enum([
   "road",
   "street",
@@ -127,6 +127,8 @@ export const stretchSchema = spanSchema.extend({
   /** The way's or signed route's name or number. */
   name: textSchema(255).nullable(),
   warnings: z.array(warningKindSchema),
+  /** The line came from a file and was found to follow this way, whoever may use it. */
+  matched: z.boolean().optional(),
   /** Set on a lift. Its `lengthM` is 0, so that no sum of lengths counts it. */
   ride: rideSchema.optional(),
 });

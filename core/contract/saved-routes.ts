@@ -116,9 +116,16 @@ export const changeRoute = defineEndpoint({
 export const listRoutes = defineEndpoint({
   method: "GET",
   path: "/routes",
-  summary: "The user's routes, last changed first",
+  summary: "The user's routes, last changed first; a page of very long ones ends before its limit",
   access: "user",
   input: pageRequestSchema,
+  answer: listOf(routeSchema),
+});
+
+export const listRouteSummaries = defineEndpoint({
+  ...listRoutes,
+  path: "/routes/summaries",
+  summary: "The user's routes with only what a list shows of them, last changed first",
   answer: listOf(routeSummarySchema),
 });
 

@@ -5,6 +5,7 @@ import {
   getRouteRevisions,
   getSharedRoute,
   listRoutes,
+  listRouteSummaries,
   saveRoute,
 } from "@gratweg/core/contract/saved-routes";
 import { expect, onTestFinished, test } from "vitest";
@@ -47,6 +48,13 @@ export function savedRouteCases({ visitor, signIn, refusalOf, clock }) {
     expect(pages.map(({ items }) => items.length)).toEqual([2, 2, 1]);
     expect(listed.map(({ id }) => id).sort()).toEqual(routes.map(({ id }) => id).sort());
     expect(listed[0]).toMatchObject({ id: routes[1].id, state: "completed", distanceM: routes[1].distanceM });
+  });
+
+  test("a listed route is whole, so that saving it again loses nothing", async () => {
+    const hiker = await signIn();
+    const route = await hiker(saveRoute, madeRoute({ points: 200 }));
+    expect((await hiker(listRoutes)).items).toEqual([route]);
+    expect((await hiker(listRouteSummaries)).items[0].geometry.length).toBeLessThanOrEqual(48);
   });
 
   test("a link opens a public route without its owner or start time, and stays dead once revoked", async () => {

@@ -8,6 +8,7 @@ import {
   getRouteRevisions,
   getSharedRoute,
   listRoutes,
+  listRouteSummaries,
   saveRoute,
 } from "@gratweg/core/contract/saved-routes";
 import { paceOf } from "@gratweg/core/pace/pace";
@@ -47,12 +48,12 @@ export function fakeSavedRoutes({ clock }) {
     return editOnce(store, { editId: randomUUID(), ...input, content }, occasion);
   }
 
-  function list({ input: { cursor, limit }, user }) {
+  function list({ input: { cursor, limit }, user }, view) {
     const last = cursor && readCursor(cursor);
     const rest = allOf(user)
       .filter((route) => !last || positionOf(route) < positionOf({ ...last, updatedAt: last.time.toISOString() }))
       .sort((a, b) => (positionOf(a) < positionOf(b) ? 1 : -1));
-    return toPage(rest.map(summaryOf), limit, ({ updatedAt }) => new Date(updatedAt));
+    return toPage(rest.map(view), limit, ({ updatedAt }) => new Date(updatedAt));
   }
 
   function remove({ input: { id }, user }) {
@@ -68,7 +69,8 @@ export function fakeSavedRoutes({ clock }) {
     [saveRoute, ({ input, user }) => edit(user, input, completeContent(input, paceOf(user)))],
     [changeRoute, async ({ input, user }) => summaryOf(await edit(user, input))],
     [deleteRoute, remove],
-    [listRoutes, list],
+    [listRoutes, (call) => list(call, (route) => route)],
+    [listRouteSummaries, (call) => list(call, summaryOf)],
     [getRouteRevisions, ({ user }) => Object.fromEntries(allOf(user).map(({ id, revision }) => [id, revision]))],
     [getRoute, read],
     [getSharedRoute, ({ input }) => viewPublic(({ shareToken }) => shareToken === input.token)],

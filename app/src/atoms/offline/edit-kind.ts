@@ -17,6 +17,8 @@ export interface EditKind<Input> {
   send(input: Input, context: SendContext): Promise<unknown>;
   /** Names the edit to its user, should the server refuse it. */
   describe(input: Input): string;
+  /** Offered in the place of a retry, for a refused edit that can only be kept in another form. */
+  rescue?(input: Input, store: Store): { label: string; run(): Promise<unknown> } | undefined;
   /** Read again before the edit leaves the outbox, so that no screen flickers back to the old state. */
   invalidates?: Endpoint[];
 }

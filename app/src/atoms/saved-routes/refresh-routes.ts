@@ -1,6 +1,6 @@
 import { PAGE_SIZE } from "@gratweg/core/contract/paging";
 import { signInNeeded } from "@gratweg/core/contract/refusal";
-import { getRouteRevisions, listRoutes, type RouteSummary } from "@gratweg/core/contract/saved-routes";
+import { getRouteRevisions, listRouteSummaries, type RouteSummary } from "@gratweg/core/contract/saved-routes";
 import { clamp } from "@gratweg/core/math/interpolate";
 import type { UseQueryOptions } from "@tanstack/react-query";
 import { queryMeta } from "@/api/api-query";
@@ -32,7 +32,7 @@ async function refreshRoutes({ get, set }: Store, signal: AbortSignal): Promise<
   const fetched: RouteSummary[] = [];
   for (let cursor: string | undefined; outdated.size > 0;) {
     const limit = clamp(outdated.size, PAGE_SIZE.default, PAGE_SIZE.max);
-    const page = await api.call(listRoutes, { cursor, limit }, { signal });
+    const page = await api.call(listRouteSummaries, { cursor, limit }, { signal });
     fetched.push(...page.items.filter(({ id }) => outdated.delete(id)));
     if (!(cursor = page.nextCursor)) break;
   }

@@ -37,10 +37,13 @@ export const routeEdit: EditKind<RouteChange> = {
     } catch (error) {
       if (!(error instanceof Refusal && error.code === ROUTE_DELETED_CODE)) throw error;
       forget(store, change.id);
-      if (change.type !== "save") return;
-      const action = { label: i18n.t("routes:gone.keep"), onPress: () => void queueSave(store, change.route, name) };
-      store.set(snackbarAtom, { text: i18n.t("routes:gone.message", { name }), action });
+      // A changed line is work that exists nowhere else, so it is set aside until its user decides.
+      if (change.type === "save" && change.base) throw error;
     }
+  },
+  rescue(change, store) {
+    if (change.type !== "save" || !change.base || change.id in store.get(syncedRoutesAtom)) return undefined;
+    return { label: i18n.t("routes:save.asNew"), run: () => queueSave(store, change.route, change.route.name) };
   },
 };
 

@@ -13,7 +13,7 @@ import { snackbarAtom } from "../../snackbar-atom";
 import { MAPS_FETCHED_UNASKED } from "../keep-routes";
 import { loadContent } from "../load-content";
 import { refreshRoutesQuery } from "../refresh-routes";
-import { queueSave } from "../route-edit";
+import { queueSave, routeEdit } from "../route-edit";
 import { savedRoutesAtom } from "../saved-routes-atom";
 import { CONTENT_PREFIX } from "../synced-routes";
 
@@ -106,16 +106,19 @@ test("after a conflict the phone holds both lines, each under its own route", as
   expect(phone.store.get(snackbarAtom).text).toMatch(/Both versions are kept/);
 });
 
-test("a route deleted elsewhere stays deleted, and the edit to it can be kept as a new one", async () => {
+test("a route deleted elsewhere stays deleted, and the edit to it can be kept as a new one after a restart", async () => {
   const { id } = await elsewhere.call(saveRoute, madeRoute({ name: "Tour" }));
   const phone = await startPhone();
   await elsewhere.call(deleteRoute, { id });
   await queueSave(phone.store, line(5), "Tour", await phone.open());
   await settle();
-  const left = [phone.routes(), phone.store.get(outboxAtom), phone.store.get(offlineMapsAtom)];
+  const left = [phone.routes(), phone.store.get(offlineMapsAtom)];
   expect([...left, await phone.services.storage.keys(CONTENT_PREFIX), await onServer()].flat()).toEqual([]);
 
-  phone.store.get(snackbarAtom).action.onPress();
+  await phone.restart();
+  const [{ input, refusal }] = phone.store.get(outboxAtom);
+  expect(refusal).toMatch(/deleted on another device/);
+  await routeEdit.rescue(input, phone.store).run();
   await settle();
   expect(await onServer()).toEqual(["Tour 5 r1"]);
 });

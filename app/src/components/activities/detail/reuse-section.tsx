@@ -15,6 +15,7 @@ import { Card } from "@/components/layout/card";
 import { useActivityWords } from "@/hooks/activities/useActivityWords";
 import { useOpenPlanner } from "@/hooks/routes/useOpenPlanner";
 import { usePace } from "@/hooks/routes/usePace";
+import { useMatchWays } from "@/hooks/saved-routes/useMatchWays";
 import { useServices } from "@/hooks/useServices";
 import { useSnackbar } from "@/hooks/useSnackbar";
 import type { ActivityProps } from "./activity-props";
@@ -28,6 +29,7 @@ export function ReuseSection({ activity, course: { track } }: ActivityProps): Re
   const { withPlan, withWaypoints } = useOpenPlanner();
   const { title } = useActivityWords(activity);
   const pace = usePace();
+  const matchWays = useMatchWays();
   const profile = profileOf(activity.sport);
   if (activity.distanceM === 0) return null;
 
@@ -38,7 +40,7 @@ export function ReuseSection({ activity, course: { track } }: ActivityProps): Re
     const plan = planAlong(line, { profile: profile!, pace, options: routeOptionsSchema.parse({}) });
     // Across a gap the track would be a straight line, so there the trails decide.
     if (hasGap) withWaypoints(plan.waypoints, { profile: plan.profile });
-    else withPlan(plan, { name: title, isTrack: true });
+    else void matchWays(plan).then((matched) => withPlan(matched, { name: title, isTrack: true }));
   }
 
   function exportGpx(): void {

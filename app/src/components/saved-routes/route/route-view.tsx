@@ -1,5 +1,4 @@
 import type { SharedRoute } from "@gratweg/core/contract/saved-routes";
-import { hasUnknownWays } from "@gratweg/core/saved-routes/unknown-ways";
 import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
@@ -13,11 +12,11 @@ import { ShortcutOffer } from "@/components/routes/planner/shortcut-offer";
 import { PLAN_NOTICES } from "@/components/routes/planner/wiring/plan-notices";
 import { STORED_SECTIONS } from "@/components/routes/planner/wiring/plan-sections";
 import { PROFILE_ICONS } from "@/components/routes/route-icons";
-import { Notice } from "@/components/status/notice";
 import { CONTENT_MAX_WIDTH, SPACE } from "@/constants/layout";
 import { useOwnTiming } from "@/hooks/saved-routes/useOwnTiming";
 import { useFormat } from "@/hooks/useFormat";
 import { useTheme } from "@/hooks/useTheme";
+import { DrawnLineNotice } from "./drawn-line-notice";
 import { RouteMap } from "./route-map";
 
 const SUMMARY = [PlanSummary];
@@ -59,9 +58,7 @@ export function RouteView({ route, badges, notices, children }: Props): ReactEle
             </Row>
             <PlanParts parts={SUMMARY} plan={plan} />
             {notices}
-            {hasUnknownWays(plan) && (
-              <Notice tone="caution" title={t("unknownWays.title")} message={t("unknownWays.message")} />
-            )}
+            <DrawnLineNotice plan={plan} />
             <PlanParts parts={OVERVIEW} plan={plan} />
           </View>
           <PlanParts parts={STORED_SECTIONS} plan={plan} />
