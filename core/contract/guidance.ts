@@ -32,6 +32,7 @@ export const routeGuideSchema = z.object({
   landmarks: z.array(landmarkSchema),
   /** False where the line leaves the mapped ways, as one from a file does: turns are then missing. */
   knowsAllJunctions: z.boolean(),
+  groundM: z.array(z.number().nullable()).optional().describe("The unfiltered height of the terrain at each point"),
 });
 export type RouteGuide = z.infer<typeof routeGuideSchema>;
 

@@ -4,7 +4,7 @@ import { describe, expect, it } from "vitest";
 import { offsetPoint } from "../../geo/plane";
 import { DEFAULT_PACE } from "../../pace/pace";
 import { retime } from "../../pace/route-time";
-import { at, HIKING_ROUTE, way } from "../../routing/__tests__/tiny-network";
+import { at, HIKING_ROUTE, metresOf, way } from "../../routing/__tests__/tiny-network";
 import { planAlong } from "../../saved-routes/plan-along";
 import { buildCourse } from "../course/course";
 import { guidedDay } from "../course/guided-route";
@@ -117,6 +117,16 @@ describe("cautions", () => {
     expect(steepOn([300, 500, 0.35], [600, 800, 0.35], [1400, 1600, -0.4]).map(({ slope }) => slope)).toEqual([
       "up",
       "down",
+    ]);
+  });
+
+  it("finds a short ramp of 30 % that the height filter has flattened", () => {
+    const height = ramps([900, 1010, 0.3]);
+    const { plan, guide, cautions } = courseOn(STRAIGHT, "0,0 0,2000", { height });
+    const groundM = plan.geometry.map((point) => height(...metresOf(point)));
+    expect(cautions).toEqual([]);
+    expect(buildCourse({ plan, guide: { ...guide, groundM } }).cautions).toMatchObject([
+      { kind: "steep", slope: "up" },
     ]);
   });
 

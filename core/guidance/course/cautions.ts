@@ -1,11 +1,17 @@
 import { max } from "d3-array";
 import type { RoutePlan } from "../../contract/planning";
 import { pointAlong } from "../../geo/line";
+import type { Point3 } from "../../geo/point";
+import { clamp } from "../../math/interpolate";
 import type { Timeline } from "../../pace/timeline";
+import { HEIGHT_SLACK_M } from "../../routing/build/taut-string";
 import { gradeRank } from "../../routing/grade";
 import type { Caution } from "./cue";
+import type { MeasuredRoute } from "./manoeuvres";
 
-export const STEEP = { percent: 25, overM: 50 };
+const STEEP = { percent: 25, overM: 50 };
+/** The height filter takes metres off both ends of a short ramp. The bare terrain keeps them, but needs a longer run. */
+const UNFILTERED_OVER_M = 100;
 const SAMPLE_M = 5;
 /** Heights are stored in decimetres, so a slope right at the limit can read this much higher. */
 const ROUNDING_M = 0.1;
@@ -14,24 +20,37 @@ const MERGE_GAP_M = 150;
 /** A grade is news when nothing as hard lies this far behind. */
 const GRADE_MEMORY_M = 1000;
 
-export function findCautions(plan: RoutePlan, timeline: Timeline): Caution[] {
+export function findCautions({ plan, guide, timeline }: MeasuredRoute): Caution[] {
   const { distancesM } = timeline;
   const hazards = plan.warnings.map(({ kind, fromIdx, toIdx }): Caution => {
     return { kind: "hazard", hazard: kind, atM: distancesM[fromIdx]!, toM: distancesM[toIdx]! };
   });
-  const found = [...harderGrades(plan, distancesM), ...hazards, ...steepWindows(plan, timeline)];
+  const ground = guide?.groundM && unfiltered(plan.geometry, guide.groundM);
+  const found = [
+    ...harderGrades(plan, distancesM),
+    ...hazards,
+    ...steepWindows(plan.geometry, STEEP.overM, timeline),
+    ...(ground ? steepWindows(ground, UNFILTERED_OVER_M, timeline) : []),
+  ];
   return mergeNear(found.sort((a, b) => a.atM - b.atM));
 }
 
-function steepWindows({ geometry }: RoutePlan, { distancesM, rides }: Timeline): Caution[] {
+/** No further from the line than the filter can have moved it: any more is a tunnel or a bridge. */
+function unfiltered(line: readonly Point3[], groundM: readonly (number | null)[]): Point3[] {
+  return line.map(({ lat, lon, ele }, idx) => {
+    return { lat, lon, ele: clamp(groundM[idx] ?? ele, ele - HEIGHT_SLACK_M, ele + HEIGHT_SLACK_M) };
+  });
+}
+
+function steepWindows(geometry: readonly Point3[], overM: number, { distancesM, rides }: Timeline): Caution[] {
   const heightAt = (atM: number): number => pointAlong(geometry, distancesM, atM).ele;
   const windows: Caution[] = [];
-  for (let atM = 0; atM + STEEP.overM <= distancesM[distancesM.length - 1]!; atM += SAMPLE_M) {
-    const toM = atM + STEEP.overM;
+  for (let atM = 0; atM + overM <= distancesM[distancesM.length - 1]!; atM += SAMPLE_M) {
+    const toM = atM + overM;
     const riseM = heightAt(toM) - heightAt(atM);
-    if (((Math.abs(riseM) - ROUNDING_M) / STEEP.overM) * 100 <= STEEP.percent) continue;
+    if (((Math.abs(riseM) - ROUNDING_M) / overM) * 100 <= STEEP.percent) continue;
     if (rides.some((ride) => ride.fromM < toM && atM < ride.toM)) continue;
-    const percent = Math.round((Math.abs(riseM) / STEEP.overM) * 100);
+    const percent = Math.round((Math.abs(riseM) / overM) * 100);
     windows.push({ kind: "steep", slope: riseM > 0 ? "up" : "down", percent, atM, toM });
   }
   return windows;

@@ -36,7 +36,7 @@ export function buildCourse(guided: GuidedRoute): Course {
   const timeline = buildTimeline(plan, { startAt: new Date(0), curve });
   const route = { ...guided, timeline, lengthM: timeline.distancesM[plan.geometry.length - 1]! };
   const manoeuvres = findManoeuvres(route);
-  const cautions = findCautions(plan, timeline);
+  const cautions = findCautions(route);
   const announcements = [
     ...cautions.map((cue) => ({ cue, byM: cue.atM - CAUTION_AHEAD_M, previousM: null })),
     ...manoeuvres.slice(0, -1).map((cue, at) => ({ cue, byM: cue.atM, previousM: manoeuvres[at - 1]?.atM ?? null })),

@@ -24,6 +24,7 @@ export function guidedDay(tour: GuidedRoute, dayIndex: number): GuidedRoute {
     plan: dayPlans(plan, timeline)[dayIndex]!,
     guide: guide && {
       ...guide,
+      groundM: guide.groundM?.slice(stage.fromIdx, stage.toIdx + 1),
       choices: guide.choices
         .filter(({ fromIdx, toIdx }) => fromIdx > stage.fromIdx && toIdx < stage.toIdx)
         .map((choice) => ({ ...choice, fromIdx: choice.fromIdx - stage.fromIdx, toIdx: choice.toIdx - stage.fromIdx })),

@@ -3,6 +3,7 @@ import { RADIANS_PER_DEGREE, type Point } from "@gratweg/core/geo/point";
 import { headingAt } from "@gratweg/core/guidance/course/manoeuvres";
 import type { Reading } from "@gratweg/core/guidance/reading";
 import { clamp } from "@gratweg/core/math/interpolate";
+import { VILLAGES } from "@gratweg/dev/sample-valley/landmarks/villages";
 import type { LiveTour } from "@/services/guidance/live-tour";
 import type { Tracking } from "@/services/guidance/tour-services";
 import type { TourSession } from "@/services/guidance/tour-session";
@@ -58,8 +59,8 @@ export function createWalker(location: LocationService): Walker {
       deliverTo: (take) => void (deliver = take),
       askPermission: async () => {},
       async start() {
-        const here = await location.locate();
-        if (!here) return "refused";
+        if (!(await location.isPermitted())) return "refused";
+        const here = (await location.locate()) ?? VILLAGES.valdrun.point;
         timer ??= setInterval(() => void tick(here), TICK_MS);
         return null;
       },

@@ -17,11 +17,15 @@ const PREFIX = `${ACCOUNT_PREFIX}guides/`;
 
 export type MaybeSaved = RoutePlan & { contentVersion?: string };
 
+export async function storedGuide({ get }: Store, { contentVersion }: MaybeSaved): Promise<RouteGuide | undefined> {
+  return contentVersion ? readValue(get(servicesAtom).storage, PREFIX + contentVersion) : undefined;
+}
+
 /** From the device, or else from the server. That of a saved route then stays on the device. */
 export async function loadGuide(store: Store, plan: MaybeSaved): Promise<RouteGuide> {
   const { api, storage } = store.get(servicesAtom);
   const key = PREFIX + plan.contentVersion;
-  const stored = plan.contentVersion && (await readValue<RouteGuide>(storage, key));
+  const stored = await storedGuide(store, plan);
   if (stored) return stored;
   const guide = await fetchGuide(api, plan);
   if (wantedKeys(store).has(key)) await writeValue(storage, key, guide);

@@ -8,7 +8,7 @@ import { useMutation } from "@tanstack/react-query";
 import { useStore } from "jotai";
 import { useTranslation } from "react-i18next";
 import { nameWithSuffix } from "@gratweg/core/saved-routes/names";
-import { loadGuide, type MaybeSaved } from "@/atoms/guidance/route-guides";
+import { loadGuide, storedGuide, type MaybeSaved } from "@/atoms/guidance/route-guides";
 import { beginTour } from "@/atoms/guidance/tour-actions";
 import { usePace } from "../routes/usePace";
 import { usePreferences } from "../usePreferences";
@@ -33,10 +33,12 @@ export function useStartTour({ options }: RoutePlan): TourStarter {
   const { curves } = usePreferences().lessons;
 
   async function begin([route, dayIndex]: [StartableRoute, number]): Promise<void> {
-    const guide = await Promise.race([
-      loadGuide(store, route).catch(() => null),
-      new Promise<null>((resolve) => setTimeout(() => resolve(null), GUIDE_WAIT_MS)),
-    ]);
+    const guide =
+      (await storedGuide(store, route)) ??
+      (await Promise.race([
+        loadGuide(store, route).catch(() => null),
+        new Promise<null>((resolve) => setTimeout(() => resolve(null), GUIDE_WAIT_MS)),
+      ]));
     const { id, contentVersion, name, profile, stages } = route;
     const curve = isOnFoot(profile) ? curves[profile] : undefined;
     const suffix = stages.length > 0 ? `– ${t("start.day", { day: dayIndex + 1 })}` : "";

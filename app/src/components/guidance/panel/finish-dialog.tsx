@@ -44,6 +44,7 @@ export function FinishDialog({ tour, onDismiss }: Props): ReactElement {
     isError,
   } = useMutation({
     mutationFn: (saves: boolean) => finishTour(store, { saves, isDone }),
+    onError: (error) => console.error(error),
     onSuccess(_, saves) {
       if (!saves) return goBack();
       navigation.navigate("Tabs", { screen: "Feed" }, { pop: true });
