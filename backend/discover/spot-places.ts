@@ -2,6 +2,7 @@ import { photoSpotSchema, type PhotoSpot } from "@gratweg/core/contract/discover
 import type { Place } from "@gratweg/core/contract/places";
 import { planeDistanceM } from "@gratweg/core/geo/plane";
 import { foldName } from "@gratweg/core/places/search/fold";
+import { groundHeight } from "@gratweg/core/terrain/terrain";
 import type { ServerContext } from "../context";
 import { terrainPack } from "../map/terrain-pack";
 import { describeFromFacts } from "../places/describe-place";
@@ -42,10 +43,9 @@ export const sunSpotPlaces: PlaceSource = {
 };
 
 function placeOfSpot({ packs }: ServerContext, { id, name, description, lat, lon }: PhotoSpot): Place {
-  const heightM = packs.find(terrainPack)?.heightAt(lat, lon) ?? NaN;
   const facts = {
     ...{ id, type: "photospot" as const, name, lat, lon, locality: localityAt(packs, { lat, lon }) },
-    ele: Number.isNaN(heightM) ? null : Math.round(heightM),
+    ele: groundHeight(packs.find(terrainPack), { lat, lon }),
     ...{ grade: null, gradeIsMinimum: false, untested: false, unstaffed: false, isSample: false },
     ...{ beds: null, phone: null, email: null, website: null, openingHours: null, statusOverride: null },
   };

@@ -44,7 +44,7 @@ test("planning at 23:30 after the last bus shows the next morning's first depart
   await button(page, "Later").click();
   await expect(journeys(page).nth(3)).toContainText("09:06");
   await button(page, "Earlier").click();
-  await expect(journeys(page).nth(2)).toContainText(/Last.*20:06/);
+  await expect(journeys(page).nth(2)).toContainText(/has left.*Last.*20:06/);
 });
 
 test("a board counts down and marks the last departures, and a departure or an inn gives the whole trip", async ({

@@ -155,6 +155,36 @@ describe("changes", () => {
   });
 });
 
+test("a train that two feeds time differently must be reached by the earlier time, even where only one goes on", async () => {
+  const train = (calls) => ({ line: "S2", calls, type: 2 });
+  const { search } = await timetableOf(
+    {
+      trips: [
+        "A 07:00, B 07:30",
+        "A 07:30, B 08:02",
+        ...["08", "09"].map((h) => train(`B ${h}:05, C ${h}:35, D ${h}:50`)),
+      ],
+    },
+    {
+      fileName: "abroad.zip",
+      operator: "Bahn",
+      stops: { X: [10_040, 0, { stop_name: "B Bahnhof" }], Y: [20_040, 0, { stop_name: "C Bahnhof" }] },
+      trips: ["X 08:00, Y 08:34", "X 09:00, Y 09:34"].map(train),
+    },
+  );
+  const both = ["A 07:00 B 07:30, B 08:00 D 08:50", "A 07:30 B 08:02, B 09:00 D 09:50"];
+  expect(search("A", "D", "06:00").journeys.map(told)).toEqual(both);
+  expect(search("A", "D", "10:00", "arriveBy").journeys.map(told)).toEqual(both);
+  expect(search("B", "D", "08:01").journeys.map(told)).toEqual(["B 09:00 D 09:50"]);
+  expect(search("B", "D", "09:01").last).toBeNull();
+});
+
+test("a night train is found behind a quicker journey that waits all night", async () => {
+  const { search } = await timetableOf({ trips: ["A 20:00, C 31:00", "A 21:00, B 22:00", "B 05:00, C 06:30"] });
+  const { journeys, last } = search("A", "C", "19:00");
+  expect([...journeys, last].map(told)).toEqual(["A 20:00 C 07:00", "A 20:00 C 07:00"]);
+});
+
 test("an express overtakes a slow bus of its own line", async () => {
   const { search } = await timetableOf({ trips: ["A 08:00, B 09:00, C 10:00", "A 08:10, B 08:40, C 09:10"] });
   expect(search("A", "C", "07:00").journeys.map(told)).toEqual(["A 08:10 C 09:10"]);

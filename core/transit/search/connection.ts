@@ -6,6 +6,7 @@ import { Corridor } from "./corridor";
 import { raptorOf } from "./raptor";
 import { FORWARD, opposite, type Sense } from "./sense";
 import { MAX_WAIT_SECONDS, type Access, type Sweep } from "./sweep";
+import { atEarliestTimes } from "./twin-leads";
 
 /** Most journeys take no longer. Trying that span first keeps a search off the lines that run only hours later. */
 const LIKELY = { seconds: 2 * secondsInHour, metresPerSecond: 12 };
@@ -33,12 +34,14 @@ export function bestConnection(relation: Relation, sense: Sense, time: Seconds, 
   // An early arrival can make a wait too long, so a search that limits waits may not drop later ones. Searching
   // without the limit and checking afterwards is far quicker, and never sends anyone in circles to pass the time.
   let wayRound: Connection | null = null;
-  for (let [from, until] = [time, limit]; ;) {
-    const quickest = tightest(relation, sense, from, until, false);
+  const until = (): Seconds => (wayRound ? nearEnd(wayRound, opposite(sense)) : limit);
+  for (let from = time; ;) {
+    const quickest = tightest(relation, sense, from, until(), false);
     if (!quickest || !waitsTooLong(quickest)) return quickest ?? wayRound;
+    // A through service, such as a night train, has no wait at all.
+    if (from === time) wayRound = tightest({ ...relation, maxRides: 1 }, sense, time, limit, false);
     if (travelDayOf(quickest.depart) === travelDayOf(quickest.arrive)) {
-      wayRound = findWayRound(relation, sense, from, until, nearEnd(quickest, sense)) ?? wayRound;
-      if (wayRound) until = nearEnd(wayRound, opposite(sense));
+      wayRound = findWayRound(relation, sense, from, until(), nearEnd(quickest, sense)) ?? wayRound;
     }
     from = nearEnd(quickest, sense) + sense;
   }
@@ -98,7 +101,8 @@ function sweep(
 ): Connection | null {
   const [sources, targets] = sense === FORWARD ? [starts, ends] : [ends, starts];
   const order = { sources, targets, maxRides, time, limit, isImpatient, corridor, fence };
-  const rides = raptorOf(timetable, sense).search(order);
+  const raptor = raptorOf(timetable, sense);
+  const rides = atEarliestTimes(raptor.search(order), (leads) => raptor.search({ ...order, leads }));
   const [first, last] = [rides[0], rides.at(-1)];
   if (!first || !last) return null;
   return {

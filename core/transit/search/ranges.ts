@@ -1,5 +1,5 @@
 import { secondsInDay, secondsInHour } from "date-fns/constants";
-import { isSameService, TWIN_WITHIN_SECONDS } from "../twins";
+import { isSameService } from "../twins";
 import { LOOK_AHEAD_DAYS, travelDayStart, type Day, type Seconds } from "../transit-day";
 import { bestConnection, nearEnd, type Connection, type Relation } from "./connection";
 import { BACKWARD, FORWARD, type Sense } from "./sense";
@@ -41,10 +41,7 @@ export function lastConnection(relation: Relation, day: Day): Connection | null 
   const latest = nightEnd + MAX_OVERNIGHT_SECONDS;
   let last = bestConnection(relation, FORWARD, nightEnd, latest) ?? bestConnection(relation, BACKWARD, latest, start);
   while (last && last.depart >= nightEnd) last = bestConnection(relation, BACKWARD, last.arrive - 1, start);
-  if (!last || relation.timetable.data.feeds.length === 1) return last;
-  // Where two feeds time the same train differently, the earlier time is the one to be there for.
-  const before = bestConnection(relation, BACKWARD, last.arrive - 1, last.depart - TWIN_WITHIN_SECONDS);
-  return before && startAlike(before, last) ? before : last;
+  return last;
 }
 
 /** One with fewer changes that takes little longer, and stays between two times. */

@@ -35,6 +35,7 @@ export class Raptor {
   private isImpatient = false;
   private corridor: Sweep["corridor"];
   private fence: Sweep["fence"];
+  private leads: Sweep["leads"];
 
   constructor(
     private readonly timetable: Timetable,
@@ -54,13 +55,15 @@ export class Raptor {
   }
 
   /** The fewest rides that reach a target soonest, in the order of travel. None if no target is reached. */
-  search({ sources, targets, time, limit, maxRides = MAX_RIDES, isImpatient = false, corridor, fence }: Sweep): Ride[] {
+  search(sweep: Sweep): Ride[] {
+    const { sources, targets, time, limit, maxRides = MAX_RIDES, isImpatient = false, corridor, fence, leads } = sweep;
     const { queue } = this;
     this.clear();
     this.limit = this.sense * limit;
     this.isImpatient = isImpatient;
     this.corridor = corridor;
     this.fence = fence;
+    this.leads = leads;
     for (const { stop, seconds } of targets) this.secondsToTarget[stop] = seconds;
     for (const { stop, seconds } of sources) this.mark(stop, this.sense * time + seconds, NO_RIDE, 0);
     for (let round = 0; round < maxRides && this.marked.length > 0; round++) {
@@ -118,6 +121,7 @@ export class Raptor {
     const side = entrySide(sense);
     const noEntry = sense === FORWARD ? CALL.noPickUp : CALL.noDropOff;
     const noExit = sense === FORWARD ? CALL.noDropOff : CALL.noPickUp;
+    const leads = this.leads?.patterns.has(pattern) ? this.leads : undefined;
     let trip = NONE;
     let dayIndex = 0;
     let start = 0;
@@ -131,7 +135,8 @@ export class Raptor {
       const own = callStops[firstCall + position]!;
       const flags = callFlags[firstCall + position]!;
       const stop = firstStop + own;
-      const time = trip === NONE ? Infinity : sense * (start + offsets[timing + 2 * position + 1 - side]!);
+      let time = trip === NONE ? Infinity : sense * (start + offsets[timing + 2 * position + 1 - side]!);
+      if (leads && sense === BACKWARD) time += leads.at(pattern, position, -time);
       if (time > this.limit) {
         if (sense === FORWARD ? position > finalMark : position < finalMark) return;
       } else if (time < arrived[stop]! && !(flags & noExit)) {
@@ -143,7 +148,7 @@ export class Raptor {
       if (!isMarked[stop] || flags & noEntry) continue;
       const onBoard = trip === NONE ? Infinity : sense * (start + offsets[timing + 2 * position + side]!);
       let wait = onBoard - ready[stop]!;
-      if (wait < 0) continue;
+      if (wait < 0 || (leads && this.hasTwinLeft(pattern, position, stop, onBoard))) continue;
       if (trip === NONE || this.isRuled[stop] || this.isImpatient || wait >= cursor.headwayBefore(trip, position)) {
         if (!this.catchRun(pattern, position, stop, Math.min(onBoard, this.limit))) continue;
         if (cursor.trip !== trip || cursor.dayIndex !== dayIndex) spare = -1;
@@ -164,6 +169,7 @@ export class Raptor {
   private catchRun(pattern: number, position: number, stop: Stop, latest: number): boolean {
     const { cursor } = this;
     if (!cursor.seek(position, this.ready[stop]!, latest)) return false;
+    while (this.hasTwinLeft(pattern, position, stop, cursor.time)) if (!cursor.advance(latest)) return false;
     if (this.readyBy[stop] === NO_RIDE || !(this.isRuled[stop] || this.isImpatient)) return true;
     const before = this.log.rideAt(this.readyBy[stop]!);
     const isForward = this.sense === FORWARD;
@@ -178,6 +184,11 @@ export class Raptor {
       if (wait >= needed) return true;
     } while (cursor.advance(latest));
     return false;
+  }
+
+  private hasTwinLeft(pattern: number, position: number, stop: Stop, time: number): boolean {
+    if (!this.leads || this.sense === BACKWARD) return false;
+    return time - this.leads.at(pattern, position, time) < this.ready[stop]!;
   }
 
   private arrive(stop: Stop, time: number, ride: number): void {

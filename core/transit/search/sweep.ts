@@ -2,6 +2,7 @@ import { secondsInHour } from "date-fns/constants";
 import type { Stop } from "../timetable-data";
 import type { Seconds } from "../transit-day";
 import type { Corridor } from "./corridor";
+import type { TwinLeads } from "./twin-leads";
 
 export const MAX_WAIT_SECONDS = 3 * secondsInHour;
 export const MAX_RIDES = 10;
@@ -26,4 +27,5 @@ export interface Sweep {
   corridor?: Corridor;
   /** The times of the opposite search between the same ends. A stop is of use only where the two meet. */
   fence?: { ready: Float64Array; arrived: Float64Array };
+  leads?: TwinLeads;
 }

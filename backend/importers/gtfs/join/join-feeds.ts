@@ -1,7 +1,7 @@
 import type { PlaceSummary } from "@gratweg/core/contract/places";
 import { buildPlaceIndex } from "@gratweg/core/places/place-index";
 import { buildNameIndex, type NamedEntry } from "@gratweg/core/places/search/name-index";
-import type { Terrain } from "@gratweg/core/terrain/terrain";
+import { groundHeight, type Terrain } from "@gratweg/core/terrain/terrain";
 import type { FeedData, TimetableData } from "@gratweg/core/transit/timetable-data";
 import { cumsum } from "d3-array";
 import { groupIndexes } from "../group-indexes";
@@ -12,7 +12,7 @@ import { joinSites } from "./stations";
 /** In search, a stop ranks below the village that it is named after, and a busy one above a quiet one. */
 const FAME = { most: 0.4, fromTrips: 1_000 };
 
-/** Makes one network of the feeds. The terrain adds the climb to walks between stops. */
+/** Makes one network of the feeds. The terrain gives stops their height, and walks between them their climb. */
 export function joinFeeds(feeds: FeedData[], terrain?: Terrain): TimetableData {
   const firstsOf = (count: (feed: FeedData) => number): Uint32Array =>
     new Uint32Array(cumsum([0, ...feeds.map(count)]));
@@ -49,7 +49,7 @@ export function joinFeeds(feeds: FeedData[], terrain?: Terrain): TimetableData {
     patternFeeds,
     visits,
     siteStations,
-    stations: buildPlaceIndex(stations.map(placeOf)),
+    stations: buildPlaceIndex(stations.map(([site]) => placeOf(site!, terrain))),
     stationNames: buildNameIndex(stations.map(namesOf)),
     stationStops: { firsts: byStation.firsts, stops: byStation.indexes.map((index) => served[index]!.stop) },
     ...buildChanges(numbering, served, terrain),
@@ -85,10 +85,9 @@ function listVisits(
   };
 }
 
-function placeOf([site]: Site[]): PlaceSummary {
-  const { id, name, lat, lon } = site!;
-  const unknown = { ele: null, grade: null, gradeIsMinimum: false, untested: false, unstaffed: false };
-  return { id, type: "stop", name, lat, lon, ...unknown };
+function placeOf({ id, name, lat, lon }: Site, terrain?: Terrain): PlaceSummary {
+  const unknown = { grade: null, gradeIsMinimum: false, untested: false, unstaffed: false };
+  return { id, type: "stop", name, lat, lon, ele: groundHeight(terrain, { lat, lon }), ...unknown };
 }
 
 function namesOf(sites: Site[]): NamedEntry {

@@ -35,7 +35,8 @@ export function JourneyCard({ journey, isShown, isOpen, isChosen, isLast, onPres
   const { tones } = useTheme();
   const words = useTransitWords();
   const rides = ridesOf(journey);
-  const day = words.day(rides[0].depart, useNow());
+  const now = useNow();
+  const day = words.day(rides[0].depart, now);
   const facts = [
     t("journey.ride", { time: words.minutes(journey.rideMin) }),
     journey.changes === 0 ? t("journey.direct") : t("journey.changes", { count: journey.changes }),
@@ -51,6 +52,7 @@ export function JourneyCard({ journey, isShown, isOpen, isChosen, isLast, onPres
               <LineBadge key={index} service={ride} />
             ))}
             {day && <Badge tone="info" label={day} />}
+            {minutesUntil(rides[0].depart, now) < 0 && <Badge tone="danger" label={t("journey.hasLeft")} />}
             {isLast && <Badge tone="info" icon="weather-night" label={t("board.isLast")} />}
             {isChosen && <Badge tone="good" icon="check" label={t("choice.chosen")} />}
             {rides.some(({ booking }) => booking === "bookAhead") && <BookingBadge booking="bookAhead" />}
