@@ -2,7 +2,10 @@ import { getMe, requestCode, updateMe, verifyCode } from "@gratweg/core/contract
 import { Unreachable } from "@gratweg/core/contract/client";
 import { planRoute } from "@gratweg/core/contract/planning";
 import { Refusal } from "@gratweg/core/contract/refusal";
+import { DEFAULT_PACE } from "@gratweg/core/pace/pace";
+import { completeContent } from "@gratweg/core/saved-routes/complete-content";
 import { createFakeApi } from "@gratweg/test/fake/fake-api";
+import { madeRoute } from "@gratweg/test/support/made-routes";
 import { startTestStore } from "@/test/start-test-store";
 import { eraseEverything } from "../account/erase";
 import { farewellsAtom } from "../account/farewells";
@@ -13,6 +16,7 @@ import { isOnlineAtom } from "../offline/connection-atom";
 import { keepMapAtom, offlineMapsAtom } from "../offline/offline-maps-atom";
 import { markEditAtom, outboxAtom } from "../offline/outbox-atom";
 import { preferencesAtom } from "../preferences-atom";
+import { queueSave } from "../saved-routes/route-edit";
 import { servicesAtom } from "../services-atom";
 
 jest.useFakeTimers();
@@ -162,18 +166,14 @@ test("a deletion that the server turns away is not taken for done", async () => 
 test("a route's map is fetched once there is a connection, and leaves with the account", async () => {
   let phone = await annasPhone();
   const { offlineMap } = phone.services;
-  const line = [
-    { lat: 47.1, lon: 9.6 },
-    { lat: 47.11, lon: 9.61 },
-  ];
   offlineMap.download.mockRejectedValue(new Error("No signal"));
-  phone.store.set(keepMapAtom, "route", line);
+  const { id, geometry } = await queueSave(phone.store, completeContent(madeRoute(), DEFAULT_PACE), "Tour");
   phone = await restart(phone);
   expect(phone.store.get(offlineMapsAtom)).toMatchObject([{ isStored: false }]);
 
   offlineMap.download.mockResolvedValue(undefined);
   await settle();
-  phone.store.set(keepMapAtom, "route", line);
+  phone.store.set(keepMapAtom, id, geometry);
   expect(phone.store.get(offlineMapsAtom)).toMatchObject([{ isStored: true }]);
 
   await endSession(phone.store);
