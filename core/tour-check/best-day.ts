@@ -12,7 +12,7 @@ import { checkTour, type TourCheck, type TourFacts } from "./check-tour";
 import { marginsOf } from "./day-findings";
 import type { Margin } from "./deadline";
 import type { Finding, Level } from "./finding";
-import { AVALANCHE_DANGER_FROM, isOpenOnPassing } from "./route-findings";
+import { isOpenOnPassing } from "./route-findings";
 
 const OWN_START_HOURS = range(6, 19);
 /** More margin than this makes a start no better. */
@@ -68,8 +68,10 @@ export function rankDays(
     const timeline = buildTimeline(plan, { startAt, breaksMin: plan.options.breaksMin, curve: facts.curve });
     const wayHome = wayHomeOn(returnDayOf(timeline.endAt));
     const check = checkTour({ ...plan, journeys: [] }, timeline, { ...facts, wayHome }, now);
-    // These two are the same on every day.
-    const findings = check.findings.filter(({ topic }) => topic !== "ways" && topic !== "snow");
+    // These two are the same on every day, so only their warnings are repeated.
+    const findings = check.findings.filter(
+      ({ topic, level }) => level === "caution" || (topic !== "ways" && topic !== "snow"),
+    );
     const margin = least(check.days.flatMap(marginsOf), ({ marginMin }) => marginMin);
     return {
       ...start,
@@ -77,7 +79,7 @@ export function rankDays(
       findings,
       timeline,
       margin,
-      level: levelOf(findings),
+      level: levelOf(check),
       points: pointsOf(check, margin),
     };
   });
@@ -85,17 +87,16 @@ export function rankDays(
   return groups(rated, ({ day }) => day).map(([, [best]]) => best!);
 }
 
-function levelOf(findings: readonly Finding[]): Level {
+function levelOf({ findings, days }: TourCheck): Level {
   if (findings.some(({ level }) => level === "danger")) return "danger";
-  if (findings.some(isOpenQuestion)) return "unknown";
+  if (findings.some(isOpenQuestion) || days.some(({ weather }) => weather?.status !== "current")) return "unknown";
   return findings.some(({ level }) => level === "caution") ? "caution" : "ok";
 }
 
 /** A day must not win because no forecast, or no successor to an alarming bulletin, reaches it. */
 function isOpenQuestion(finding: Finding): boolean {
-  if (finding.level !== "unknown") return false;
-  if (finding.topic !== "avalanche") return finding.topic === "weather";
-  return finding.avalanche?.status === "notYet" && (finding.avalanche.bulletin?.level ?? 0) >= AVALANCHE_DANGER_FROM;
+  if (finding.topic === "avalanche") return finding.level === "caution" && !finding.avalanche?.level;
+  return finding.topic === "weather" && finding.level === "unknown";
 }
 
 function tierOf({ level }: RatedStart): number {

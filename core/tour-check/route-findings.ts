@@ -11,7 +11,7 @@ import { urgencyOf, type Urgency } from "./deadline";
 import type { Finding, Level } from "./finding";
 
 /** "Considerable" on the European scale. */
-export const AVALANCHE_DANGER_FROM = 3;
+const AVALANCHE_DANGER_FROM = 3;
 const LEVEL_OF_URGENCY: Record<Urgency, Level> = { gone: "danger", tight: "caution", ample: "ok" };
 
 export function snowFinding(snow: RouteSnow | undefined): Finding<"snow"> {
@@ -21,9 +21,10 @@ export function snowFinding(snow: RouteSnow | undefined): Finding<"snow"> {
 
 /** Routing ignores avalanche terrain, so even the lowest level is a caution. */
 export function avalancheFinding(avalanche: RouteDanger | undefined): Finding<"avalanche"> {
-  const rating = avalanche?.level;
-  const level = !rating ? "unknown" : rating >= AVALANCHE_DANGER_FROM ? "danger" : "caution";
-  return { topic: "avalanche", level, avalanche };
+  const about = { topic: "avalanche", avalanche } as const;
+  const isHigh = (avalanche?.bulletin?.level ?? 0) >= AVALANCHE_DANGER_FROM;
+  if (avalanche?.level) return { ...about, level: isHigh ? "danger" : "caution" };
+  return { ...about, level: isHigh && avalanche?.status === "notYet" ? "caution" : "unknown" };
 }
 
 export function waysFinding(plan: RoutePlan, endsOnSummit: boolean): Finding<"ways"> {

@@ -20,6 +20,8 @@ export interface TurnBack extends Margin {
   late: LateAdvice | null;
   /** With it, the tightest deadline that can still be met. */
   next: Margin | null;
+  /** To every deadline ahead, tightest first. */
+  margins: Margin[];
 }
 
 /** Null where no deadline lies ahead. */
@@ -31,7 +33,14 @@ export function turnBack(walk: DayWalk, deadlines: readonly Deadline[], headway:
   const [tightest] = margins;
   if (!tightest) return null;
   const urgency = urgencyOf(tightest.marginMin);
-  const inTime = { ...tightest, urgency, leave: leaveFor(tightest.deadline, walk, headway), late: null, next: null };
+  const inTime = {
+    ...tightest,
+    margins,
+    urgency,
+    leave: leaveFor(tightest.deadline, walk, headway),
+    late: null,
+    next: null,
+  };
   if (urgency !== "gone") return inTime;
   const ahead = margins.map(({ deadline }) => deadline);
   const next = margins.find(({ marginMin }) => marginMin >= 0) ?? null;

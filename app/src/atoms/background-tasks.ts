@@ -2,6 +2,7 @@ import { farewellsAtom, sendFarewells } from "./account/farewells";
 import { followSettings } from "./account/settings-sync";
 import { workOnChange } from "./background-work";
 import { keepHutStatus } from "./keep-hut-status";
+import { keepLiftHours } from "./keep-lift-hours";
 import { isOnlineAtom } from "./offline/connection-atom";
 import { storeOfflineMaps } from "./offline/offline-maps-atom";
 import { sendOutbox } from "./offline/send-outbox";
@@ -12,6 +13,7 @@ import { keepTimetables } from "./transit/keep-timetables";
 import { followTour } from "./guidance/follow-tour";
 import { keepGuides } from "./guidance/route-guides";
 import { keepConditions } from "./keep-conditions";
+import { keepDeadlines } from "./tour-check/keep-deadlines";
 
 /** Work that needs no screen. Each starts once the device's data is loaded, and returns the function that stops it. */
 export const BACKGROUND_TASKS: ((store: Store) => () => void)[] = [
@@ -25,5 +27,7 @@ export const BACKGROUND_TASKS: ((store: Store) => () => void)[] = [
   keepTimetables,
   keepGuides,
   followTour,
+  keepDeadlines,
+  keepLiftHours,
   keepConditions,
 ];

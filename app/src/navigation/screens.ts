@@ -34,6 +34,7 @@ import { TransitScreen } from "@/components/transit/board/transit-screen";
 import { JourneyScreen } from "@/components/transit/journey/journey-screen";
 import { TripScreen } from "@/components/transit/journey/trip-screen";
 import { NavigationScreen } from "@/components/guidance/navigation-screen";
+import { BestDayScreen } from "@/components/tour-check/best-day/best-day-screen";
 
 /** In the bar's order: Map, Feed, Discover, Weather, Profile. */
 export const TABS = {
@@ -61,6 +62,7 @@ export const SCREENS = {
   Journey: { screen: JourneyScreen, linking: "journey" },
   WeatherPoint: { screen: WeatherPointScreen, linking: "weather/point" },
   Bulletin: { screen: BulletinScreen, linking: "avalanche/:id" },
+  BestDay: { screen: BestDayScreen, linking: "best-day" },
   Radar: { screen: RadarScreen, linking: "radar" },
   Navigation: { screen: NavigationScreen, linking: "navigation" },
   Stages: { screen: StagesScreen, linking: "stages" },

@@ -1,10 +1,9 @@
-import { getLift } from "@gratweg/core/contract/lifts";
 import type { RoutePlan } from "@gratweg/core/contract/planning";
 import { checkRide, type RideCheck } from "@gratweg/core/lifts/ride-check";
 import { ridesIn } from "@gratweg/core/lifts/rides";
 import type { Timeline } from "@gratweg/core/pace/timeline";
 import { useQueries } from "@tanstack/react-query";
-import { apiQuery } from "@/api/api-query";
+import { liftQuery } from "@/api/lifts";
 import { useServices } from "@/hooks/useServices";
 
 export interface LiftCheck extends RideCheck {
@@ -18,7 +17,7 @@ export function useLiftChecks(plan: RoutePlan, timeline: Timeline): LiftCheck[] 
   const rides = ridesIn(plan.stretches);
   const ids = [...new Set(rides.map(({ ride }) => ride.liftId))];
   const queries = useQueries({
-    queries: ids.map((id) => apiQuery(api, getLift, { id, at: plan.options.startAt }, { keep: true })),
+    queries: ids.map((id) => liftQuery(api, id, plan)),
   });
   return rides.map((stretch) => {
     const query = queries[ids.indexOf(stretch.ride.liftId)]!;

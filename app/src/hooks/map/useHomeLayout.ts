@@ -8,7 +8,7 @@ import type { Padding } from "@/utils/map/map-types";
 export const PANEL_WIDTH = 400;
 const PANEL_FROM_WIDTH = 760;
 /** The most of the screen that the planner's sheet takes before the user pulls it up. */
-const RESTING_SHEET_SHARE = 0.52;
+const RESTING_SHEET_SHARE = 0.62;
 
 export interface HomeLayout {
   planner: "closed" | "sheet" | "panel";

@@ -15,3 +15,4 @@ export { default as segments } from "./segments.json";
 export { default as tours } from "./tours.json";
 export { default as transit } from "./transit.json";
 export { default as guidance } from "./guidance.json";
+export { default as check } from "./check.json";

@@ -2,9 +2,10 @@ import type { Services } from "../services";
 import type { Tracking } from "./tour-services";
 import { TourSession } from "./tour-session";
 import { watchSignal } from "./watch-signal";
+import { watchMargin } from "../tour-check/watch-margin";
 
 /** What follows every tour, also while the app has no screen and no store. */
-const COMPANIONS: ((session: TourSession, services: Services) => void)[] = [watchSignal];
+const COMPANIONS: ((session: TourSession, services: Services) => void)[] = [watchMargin, watchSignal];
 
 const sessions = new WeakMap<Tracking, TourSession>();
 

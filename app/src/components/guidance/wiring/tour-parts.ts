@@ -8,11 +8,12 @@ import { JunctionsNotice } from "../panel/junctions-notice";
 import { LocationNotice } from "../panel/location-notice";
 import { StorageNotice } from "../panel/storage-notice";
 import type { TourProps } from "../tour-props";
+import { MarginNotice } from "@/components/tour-check/margin-notice";
 
 // Each part renders at every fix, and renders null when it has nothing to show.
 
 /** Above the figures. Each costs map. */
-export const TOUR_NOTICES: ComponentType<TourProps>[] = [LocationNotice, StorageNotice, JunctionsNotice];
+export const TOUR_NOTICES: ComponentType<TourProps>[] = [LocationNotice, StorageNotice, JunctionsNotice, MarginNotice];
 
 /** `MapButton`s under the compass. */
 export const TOUR_CONTROLS: ComponentType<TourProps>[] = [MuteButton, AwakeButton];

@@ -4,7 +4,6 @@ import { roundToNearestMinutes } from "date-fns/roundToNearestMinutes";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Badge } from "@/components/display/badge";
 import { GradeBadge } from "@/components/display/grade-badge";
 import { Text } from "@/components/display/text";
 import { Row } from "@/components/layout/row";
@@ -19,7 +18,6 @@ export function PlanSummary({ plan, timeline }: PlanProps): ReactElement {
   const clockOrDay = useClockOrDay();
   const { maxGrade, ungradedM } = plan;
   const onFoot = isOnFoot(plan.profile);
-  const cautions = new Set(plan.warnings.map(({ kind }) => kind)).size + plan.gaps.length;
 
   function ways(): string {
     if (!onFoot) {
@@ -51,11 +49,6 @@ export function PlanSummary({ plan, timeline }: PlanProps): ReactElement {
         {(onFoot || gradeRank(maxGrade) > 1) && (
           <Row role="group" aria-label={t("figures.grade")}>
             <GradeBadge grade={maxGrade} atLeast={ungradedM > 0} />
-          </Row>
-        )}
-        {cautions > 0 && (
-          <Row accessible role="img" aria-label={t("summary.cautions", { count: cautions })}>
-            <Badge tone="caution" icon="alert-outline" label={String(cautions)} />
           </Row>
         )}
         <Text variant="bodySmall" muted style={styles.ways}>

@@ -1,11 +1,12 @@
 import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
-import { useEffect, useMemo, useState, type ReactElement } from "react";
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { FloatingCard } from "@/components/map/floating-card";
 import { SPACE } from "@/constants/layout";
 import { useTheme } from "@/hooks/useTheme";
 import { PlannerContent } from "./planner-content";
+import { RaiseSheetContext } from "./raise-sheet";
 import { HANDLE_HEIGHT, SheetHandle } from "./sheet-handle";
 
 const USUAL_HEAD_HEIGHT = 160;
@@ -26,6 +27,12 @@ export function PlannerSheet({ screenHeight, maxRestingHeight, onRest }: Props):
   const [openingStop] = useState(screenHeight < OVERVIEW_FROM_HEIGHT ? 0 : 1);
   const [stop, setStop] = useState(openingStop);
 
+  const sheet = useRef<BottomSheet>(null);
+  const raise = useCallback(
+    (isRaised: boolean) => (isRaised ? sheet.current?.expand() : sheet.current?.snapToIndex(openingStop)),
+    [openingStop],
+  );
+
   const stops = useMemo(() => {
     const low = Math.min(HANDLE_HEIGHT + headHeight, fullHeight - 2);
     // Stops must differ, even while there is no overview to show.
@@ -40,6 +47,7 @@ export function PlannerSheet({ screenHeight, maxRestingHeight, onRest }: Props):
 
   return (
     <BottomSheet
+      ref={sheet}
       index={openingStop}
       snapPoints={stops}
       enableDynamicSizing={false}
@@ -51,7 +59,9 @@ export function PlannerSheet({ screenHeight, maxRestingHeight, onRest }: Props):
       onChange={setStop}
     >
       <BottomSheetScrollView>
-        <PlannerContent onHeadHeight={setHeadHeight} onOverviewHeight={setOverviewHeight} />
+        <RaiseSheetContext value={raise}>
+          <PlannerContent onHeadHeight={setHeadHeight} onOverviewHeight={setOverviewHeight} />
+        </RaiseSheetContext>
       </BottomSheetScrollView>
     </BottomSheet>
   );

@@ -11,16 +11,17 @@ import { RouteOuting, type JourneyChoice } from "./route-outing";
 
 interface Props {
   opensWith?: Direction;
+  Chooser?: typeof RouteOuting;
 }
 
-export function DraftOuting({ opensWith }: Props): ReactElement {
+export function DraftOuting({ opensWith, Chooser = RouteOuting }: Props): ReactElement {
   const { t } = useTranslation("transit");
   const { plan, isPending, error, retry } = useCurrentPlan();
   const { change } = useDraftEdits();
   const choose = ({ journeys, startAt }: JourneyChoice): void =>
     change((draft) => withOptions({ ...draft, journeys }, { startAt }));
 
-  if (plan) return <RouteOuting plan={plan} opensWith={opensWith} onChoose={choose} />;
+  if (plan) return <Chooser plan={plan} opensWith={opensWith} onChoose={choose} />;
   return (
     <Screen title={t("journey.title")}>
       <QueryState query={{ data: isPending || error ? undefined : null, error, isFetching: isPending, refetch: retry }}>

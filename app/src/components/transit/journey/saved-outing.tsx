@@ -7,11 +7,12 @@ import { RouteOuting, type JourneyChoice } from "./route-outing";
 
 interface Props extends RouteProps {
   opensWith?: Direction;
+  Chooser?: typeof RouteOuting;
 }
 
-export function SavedOuting({ route, opensWith }: Props): ReactElement {
+export function SavedOuting({ route, opensWith, Chooser = RouteOuting }: Props): ReactElement {
   const { save } = useRouteChanges();
   const choose = ({ journeys, startAt }: JourneyChoice): void =>
     void save({ ...route, journeys, options: { ...route.options, startAt } }, route.name, route);
-  return <RouteOuting plan={useOwnTiming(route)} opensWith={opensWith} onChoose={choose} />;
+  return <Chooser plan={useOwnTiming(route)} opensWith={opensWith} onChoose={choose} />;
 }

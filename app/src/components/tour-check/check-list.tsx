@@ -1,0 +1,56 @@
+import type { RoutePlan } from "@gratweg/core/contract/planning";
+import type { Finding } from "@gratweg/core/tour-check/finding";
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Text } from "@/components/display/text";
+import { Card } from "@/components/layout/card";
+import { useRouteIdFor } from "@/hooks/routes/useRouteIdFor";
+import { useOpenJourney } from "@/hooks/transit/useOpenJourney";
+import type { CheckProps } from "./check-props";
+import { CheckRow } from "./check-row";
+import { LevelMark } from "./level-mark";
+
+interface Props extends CheckProps {
+  plan: RoutePlan;
+}
+
+export function CheckList({ plan, check: { findings, days }, wordsOf, turnBacks }: Props): ReactElement {
+  const { t } = useTranslation("check");
+  const navigation = useNavigation();
+  const routeIdFor = useRouteIdFor();
+  const openJourney = useOpenJourney();
+
+  function actionFor(finding: Finding): (() => void) | undefined {
+    if (finding.topic === "journey") return () => openJourney(plan, finding.direction);
+    return finding.topic === "wayHome" ? () => openJourney(plan, "back") : undefined;
+  }
+
+  return (
+    <>
+      <Card rows>
+        {turnBacks.map((line, index) => (
+          <CheckRow key={index} icon="timer-sand" line={line} />
+        ))}
+        <CheckRow
+          icon="calendar-star"
+          line={{ title: t("bestDay.find") }}
+          onPress={() => navigation.navigate("BestDay", { routeId: routeIdFor(plan) })}
+        />
+      </Card>
+      <Card rows>
+        {findings.map((finding, index) => (
+          <CheckRow
+            key={index}
+            icon={<LevelMark level={finding.level} />}
+            line={wordsOf(finding, days)}
+            onPress={actionFor(finding)}
+          />
+        ))}
+      </Card>
+      <Text variant="bodySmall" muted>
+        {t("limits")}
+      </Text>
+    </>
+  );
+}

@@ -1,0 +1,36 @@
+import { listPlaces } from "@gratweg/core/contract/places";
+import type { RoutePlan } from "@gratweg/core/contract/planning";
+import type { Point } from "@gratweg/core/geo/point";
+import type { Timeline } from "@gratweg/core/pace/timeline";
+import { checkTour, type TourCheck } from "@gratweg/core/tour-check/check-tour";
+import { highEndOf, ON_SUMMIT_M, turningPointOf } from "@gratweg/core/tour-check/turning-point";
+import { returnDayOf, walkEndSeenAt } from "@gratweg/core/transit/way-home";
+import { useMemo } from "react";
+import { useApiQuery } from "../api/useApiQuery";
+import { useWayHome } from "../transit/useWayHome";
+import { useNow } from "../useNow";
+import { useTourFacts, type KnownFacts } from "./useTourFacts";
+
+export interface CheckedTour extends TourCheck, Omit<KnownFacts, "facts"> {
+  turnsOnSummit: boolean;
+}
+
+export function useTourCheck(plan: RoutePlan, timeline: Timeline): CheckedTour {
+  const now = useNow();
+  const { geometry, stages } = plan;
+  const { facts, ...status } = useTourFacts(plan, timeline);
+  const wayHome = useWayHome(geometry.at(-1)!, returnDayOf(walkEndSeenAt(timeline.endAt, now))).data;
+  const turn = useMemo(() => (stages.length === 0 ? turningPointOf(geometry) : null), [geometry, stages]);
+  const turnsOnSummit = useIsSummit(turn?.point);
+  const endsOnSummit = useIsSummit(highEndOf(geometry));
+  const check = useMemo(
+    () => checkTour(plan, timeline, { ...facts, wayHome, endsOnSummit }, now),
+    [plan, timeline, facts, wayHome, endsOnSummit, now],
+  );
+  return { ...check, ...status, turnsOnSummit };
+}
+
+function useIsSummit(point: Point | undefined): boolean {
+  const near = point && { type: "summit" as const, lat: point.lat, lon: point.lon, radiusM: ON_SUMMIT_M, limit: 1 };
+  return Boolean(useApiQuery(listPlaces, near ?? null, { keep: true }).data?.items.length);
+}
