@@ -4,6 +4,7 @@ import type { Allowance } from "@gratweg/core/routing/search/allowance";
 import { liftsPack } from "../lifts/lifts-pack";
 import type { Packs } from "../packs/packs";
 import { placeNameAt } from "../places/place-name";
+import { requireHuts } from "../stages/require-huts";
 import type { Task } from "../workers/task";
 import { graphPack } from "./graph-pack";
 import { writePlanJson } from "./plan-json";
@@ -15,6 +16,7 @@ export interface PlanOrder {
 }
 
 export function planFromPacks({ request, now, allowance }: PlanOrder, packs: Packs): RoutePlan {
+  requireHuts(packs, request.waypoints);
   return planOnGraph(packs.require(graphPack), request, {
     now,
     allowance,

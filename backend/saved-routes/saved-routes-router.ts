@@ -21,13 +21,14 @@ import type { Account } from "../account/user-repository";
 import type { ServerContext } from "../context";
 import { hashToken } from "../encryption/tokens";
 import { handle, type Handler } from "../http/handler";
+import { requireHuts } from "../stages/require-huts";
 import { heightsTask } from "./heights-task";
 import { editRoute, removeRoute } from "./route-edits";
 import { findOwnRoute, listRevisions, listSummaries, listWholeRoutes, requirePublicRoute } from "./route-repository";
 import { waysTask } from "./ways-task";
 
 export function savedRoutesRouter(context: ServerContext): Handler[] {
-  const { db, workers } = context;
+  const { db, packs, workers } = context;
 
   async function routeAsSeenBy(user: Account | null, id: string): Promise<AnswerOf<typeof getRoute>> {
     const own = user && (await findOwnRoute(db, user, id));
@@ -35,9 +36,12 @@ export function savedRoutesRouter(context: ServerContext): Handler[] {
   }
 
   return [
-    handle(saveRoute, ({ input, user }) =>
-      editRoute(context, user, input, completeContent(input, paceOf(user.settings))),
-    ),
+    handle(saveRoute, async ({ input, user }) => {
+      if (input.waypoints.some(({ night }) => night)) {
+        requireHuts(packs, input.waypoints, (await findOwnRoute(db, user, input.id))?.waypoints);
+      }
+      return editRoute(context, user, input, completeContent(input, paceOf(user.settings)));
+    }),
     handle(changeRoute, async ({ input, user }) => summaryOf(await editRoute(context, user, input))),
     handle(deleteRoute, ({ input, user }) => removeRoute(db, user, input.id)),
     handle(listRoutes, ({ input, user }) => listWholeRoutes(db, user, input)),

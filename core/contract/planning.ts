@@ -136,6 +136,9 @@ export type Stretch = z.infer<typeof stretchSchema>;
 
 /** One day of a tour, from 0. It is saved within its route. */
 export const stageSchema = z.object({
+  id: textSchema(64),
+  /** Null in a draft, and behind a share link. */
+  routeId: z.guid().nullable(),
   dayIndex: indexSchema,
   fromIdx: indexSchema,
   toIdx: indexSchema,

@@ -69,6 +69,14 @@ export function distanceAtTime({ startAt, knots }: Timeline, time: Date): number
   return interpolate(knots.elapsedMin, knots.atM, minutesBetween(startAt, time));
 }
 
+/** From one distance to another, without the nights on the way. */
+export function daytimeMinutes(timeline: Timeline, { fromM, toM }: DistanceSpan): number {
+  const [from, to] = [timeAtDistance(timeline, fromM), timeAtDistance(timeline, toM)];
+  const shareOf = ({ startAt, endAt }: DayTimes): number =>
+    Math.max(0, minutesBetween(startAt > from ? startAt : from, endAt < to ? endAt : to));
+  return timeline.days.reduce((sum, day) => sum + shareOf(day), 0);
+}
+
 function minutesBetween(from: Date, to: Date): number {
   return (to.getTime() - from.getTime()) / millisecondsInMinute;
 }

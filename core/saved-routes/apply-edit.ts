@@ -1,6 +1,6 @@
 import { notFound } from "../contract/refusal";
 import type { Route, RouteContent, RouteEdit, RouteLabels } from "../contract/saved-routes";
-import { tiedTo } from "../transit/journey/chosen";
+import { stagesTiedTo } from "../stages/stages";
 import { contentOf } from "./views";
 
 export interface Edit extends RouteEdit {
@@ -46,19 +46,21 @@ export function applyEdit(current: Route | undefined, edit: Edit, occasion: Occa
     return { route, copy: { ...createRoute({ ...edit, id: edit.editId }, version, occasion), conflictOf: current.id } };
   }
   if (name !== current.name) Object.assign(route, { name, conflictOf: null });
-  if (edit.content)
-    Object.assign(route, edit.content, {
-      contentVersion: edit.editId,
-      journeys: tiedTo(route.id, edit.content.journeys),
-    });
+  if (edit.content) Object.assign(route, tiedTo(route.id, edit.content), { contentVersion: edit.editId });
   return { route };
+}
+
+/** Stages and journeys are made before a draft has an id, and copied along with a route. */
+function tiedTo<Content extends RouteContent>(routeId: string, content: Content): Content {
+  const journeys = content.journeys?.map((journey) => ({ ...journey, routeId }));
+  return { ...content, stages: stagesTiedTo(routeId, content.stages), journeys };
 }
 
 function isConflict(current: Route, { base, content }: Edit, name: string): boolean {
   if (!base) return false;
   if (current.name !== base.name && current.name !== name) return true;
   if (!content || current.contentVersion === base.contentVersion) return false;
-  return JSON.stringify(contentOf(content)) !== JSON.stringify(contentOf(current));
+  return JSON.stringify(contentOf(tiedTo(current.id, content))) !== JSON.stringify(contentOf(current));
 }
 
 function createRoute({ id, editId }: Edit, version: RouteContent & RouteLabels, occasion: Occasion): Route {
@@ -71,7 +73,6 @@ function createRoute({ id, editId }: Edit, version: RouteContent & RouteLabels, 
     conflictOf: null,
     createdAt: occasion.now,
     updatedAt: occasion.now,
-    ...version,
-    journeys: tiedTo(id, version.journeys),
+    ...tiedTo(id, version),
   };
 }

@@ -11,6 +11,7 @@ import {
   type SharedRoute,
 } from "../contract/saved-routes";
 import { thinLine } from "../geo/thin-line";
+import { stagesTiedTo } from "../stages/stages";
 
 const THUMBNAIL_POINTS = 48;
 
@@ -34,5 +35,5 @@ export function summaryOf(route: Route): RouteSummary {
 /** Holds no id, which would outlive a revoked link, and does not say who will be on the route or when. */
 export function sharedViewOf(route: Route): SharedRoute {
   const { startAt, ...options } = route.options;
-  return fieldsOf(sharedRouteSchema, { ...route, options });
+  return fieldsOf(sharedRouteSchema, { ...route, options, stages: stagesTiedTo(null, route.stages) });
 }

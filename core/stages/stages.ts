@@ -10,6 +10,14 @@ export function dayBounds({ waypoints }: Pick<PlanLegs, "waypoints">): [from: nu
   return ends.map((to, day) => [ends[day - 1] ?? 0, to]);
 }
 
+function stageIds(routeId: string | null, dayIndex: number): Pick<Stage, "id" | "routeId"> {
+  return { id: `${routeId ?? "draft"}:${dayIndex}`, routeId };
+}
+
+export function stagesTiedTo(routeId: string | null, stages: readonly Stage[]): Stage[] {
+  return stages.map((stage) => ({ ...stage, ...stageIds(routeId, stage.dayIndex) }));
+}
+
 /** None for a tour without a night: stages need at least two days. */
 export function stagesOf(legs: PlanLegs): Stage[] {
   const days = dayBounds(legs);
@@ -17,6 +25,7 @@ export function stagesOf(legs: PlanLegs): Stage[] {
   return days.map(([from, to], dayIndex) => {
     const night = dayIndex < days.length - 1 ? legs.waypoints[to]!.night : undefined;
     return {
+      ...stageIds(null, dayIndex),
       dayIndex,
       fromIdx: legs.waypointIdx[from]!,
       toIdx: legs.waypointIdx[to]!,

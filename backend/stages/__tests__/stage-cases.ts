@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { retime } from "@gratweg/core/pace/route-time";
-import { buildTimeline, distanceAtTime, timeAtDistance } from "@gratweg/core/pace/timeline";
+import { buildTimeline, daytimeMinutes, distanceAtTime, timeAtDistance } from "@gratweg/core/pace/timeline";
 import { replan } from "@gratweg/core/routing/plan/replan";
 import { dayPlans } from "@gratweg/core/stages/day-plan";
 import { withNights, withoutNights } from "@gratweg/core/stages/nights";
@@ -76,6 +76,7 @@ export function stageCases(server) {
     expect(timeAtDistance(timeline, hutM)).toEqual(timeline.days[0].endAt);
     expect(+timeAtDistance(timeline, hutM + 75)).toBeCloseTo(+inJuly(15, "08:01"), -4);
     expect(distanceAtTime(timeline, inJuly(15, "03:00"))).toBeCloseTo(hutM, -1);
+    expect(daytimeMinutes(timeline, { fromM: hutM - 750, toM: hutM + 1500 })).toBeCloseTo(30, 0);
 
     const slow = retime(plan, { ...plan.pace, flatSpeedKmh: 3 });
     const backwards = buildTimeline(slow, { arriveAt: inJuly(17, "17:00"), breaksMin: 30 });
@@ -92,8 +93,23 @@ export function stageCases(server) {
     const id = randomUUID();
     await http
       .put("/routes")
-      .send({ ...plan, id, name: "Four days", stages: [] })
+      .send({ ...plan, id, name: "Four days", visibility: "public", stages: [] })
       .expect(200);
-    expect((await http.get(`/routes/${id}`)).body).toMatchObject({ stages: plan.stages, waypoints: plan.waypoints });
+    const { body: saved } = await http.get(`/routes/${id}`);
+    const stages = plan.stages.map((stage, day) => ({ ...stage, id: `${id}:${day}`, routeId: id }));
+    expect(saved).toMatchObject({ stages, waypoints: plan.waypoints });
+    expect((await server.http.get(`/shared-routes/${saved.shareToken}`).expect(200)).text).not.toContain(id);
+  });
+
+  test("a stage that ends away from its hut, or at no hut, is neither planned nor saved", async () => {
+    const { plan } = await split(server, TRAIL, { days: 4 });
+    const { http } = await signIn(server);
+    for (const night of [plan.waypoints[3].night, { placeId: "n0", name: "Meadow" }]) {
+      const waypoints = plan.waypoints.with(1, { ...plan.waypoints[1], night });
+      const planned = await http.post("/routes/route").send({ profile: "hike", waypoints });
+      const saved = await http.put("/routes").send({ ...plan, waypoints, id: randomUUID(), name: "Four days" });
+      const refusal = { status: 422, body: { code: "stage_needs_hut", message: expect.stringContaining(night.name) } };
+      expect([planned, saved]).toMatchObject([refusal, refusal]);
+    }
   });
 }

@@ -29,8 +29,3 @@ export function toggleJourney(chosen: readonly Journey[] = [], journey: Journey)
   const others = chosen.filter(({ direction }) => direction !== journey.direction);
   return chosen.some(({ id }) => id === journey.id) ? others : [...others, journey];
 }
-
-/** Journeys are chosen before a draft has an id, and copied along with a route. */
-export function tiedTo(routeId: string, journeys: Journey[] | undefined): Journey[] | undefined {
-  return journeys?.map((journey) => ({ ...journey, routeId }));
-}

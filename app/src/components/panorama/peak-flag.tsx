@@ -11,15 +11,18 @@ import { STRIP_WIDTH, type Projection } from "@/utils/panorama/projection";
 
 const DOT = 6;
 
+export type FlagWords = "all" | "name" | "nothing";
+
 interface Props {
   label: PeakLabel;
   projection: Projection;
   height: number;
   isChosen: boolean;
+  shows: FlagWords;
 }
 
 /** A summit's label on a pole. */
-export const PeakFlag = memo(function PeakFlag({ label, projection, height, isChosen }: Props): ReactElement {
+export const PeakFlag = memo(function PeakFlag({ label, projection, height, isChosen, shows }: Props): ReactElement {
   const { colors } = useTheme();
   const format = useFormat();
   const [fill, ink] = isChosen ? [colors.accent, colors.onAccent] : [colors.surface, colors.onSurface];
@@ -33,21 +36,27 @@ export const PeakFlag = memo(function PeakFlag({ label, projection, height, isCh
   return (
     <View style={[styles.pole, pole]}>
       <View style={[styles.line, { backgroundColor: colors.onSurface }]} />
-      <View style={[styles.dot, { backgroundColor: fill, borderColor: colors.onSurface }]} />
-      <View style={[styles.arm, { top: -height / 2 }]}>
-        <Row
-          testID="peak-label"
-          gap={6}
-          style={[styles.flag, { height, borderRadius: height / 2, backgroundColor: fill }]}
-        >
-          <Text {...text} variant="labelMedium" style={styles.name}>
-            {label.name}
-          </Text>
-          <Text {...text} variant="labelSmall" style={styles.figures}>
-            {`${format.height(label.ele)} · ${format.distance(label.distanceM)}`}
-          </Text>
-        </Row>
-      </View>
+      <View
+        style={[styles.dot, isChosen && styles.chosenDot, { backgroundColor: fill, borderColor: colors.onSurface }]}
+      />
+      {shows !== "nothing" && (
+        <View style={[styles.arm, { top: -height / 2 }]}>
+          <Row
+            testID="peak-label"
+            gap={6}
+            style={[styles.flag, { height, borderRadius: height / 2, backgroundColor: fill }]}
+          >
+            <Text {...text} variant="labelMedium" style={styles.name}>
+              {label.name}
+            </Text>
+            {shows === "all" && (
+              <Text {...text} variant="labelSmall" style={styles.figures}>
+                {`${format.height(label.ele)} · ${format.distance(label.distanceM)}`}
+              </Text>
+            )}
+          </Row>
+        </View>
+      )}
     </View>
   );
 });
@@ -64,6 +73,7 @@ const styles = StyleSheet.create({
     borderRadius: DOT / 2,
     borderWidth: 1,
   },
+  chosenDot: { transform: [{ scale: 1.7 }] },
   arm: {
     position: "absolute",
     width: LABEL.maxLength,

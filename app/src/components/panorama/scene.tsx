@@ -4,11 +4,11 @@ import { useMemo, type ReactElement } from "react";
 import { StyleSheet, useWindowDimensions, View, type LayoutRectangle } from "react-native";
 import type { Heading } from "@/hooks/discover/useHeading";
 import { useSunTrack } from "@/hooks/discover/useSunTrack";
-import { LABEL, nearestPeak, placeLabels } from "@/utils/panorama/labels";
+import { hasRoomForFigures, LABEL, nearestPeak, placeLabels, type PeakLabel } from "@/utils/panorama/labels";
 import { project, STRIP_WIDTH, stripsInView } from "@/utils/panorama/projection";
 import { CompassRuler } from "./compass-ruler";
 import { GroundStrip } from "./ground-strip";
-import { PeakFlag } from "./peak-flag";
+import { PeakFlag, type FlagWords } from "./peak-flag";
 import { SceneGestures } from "./scene-gestures";
 import { Sky } from "./sky";
 
@@ -31,6 +31,11 @@ export function Scene({ point, panorama, size, scale, heading, onZoom }: Props):
   );
   const sun = useSunTrack(point, labels, projection);
   const chosen = nearestPeak(panorama.peaks, heading.targetDeg);
+  // The chosen peak is marked even where its label found no room.
+  const bare = chosen &&
+    !labels.some(({ id }) => id === chosen.id) && { ...chosen, y: projection.yOf(chosen.altitudeDeg) };
+  const wordsOf = (label: PeakLabel): FlagWords =>
+    label === bare ? "nothing" : hasRoomForFigures(label, heading.shownDeg, scale, size.width) ? "all" : "name";
   const translateY = -projection.viewTopAt(heading.shownDeg);
 
   const inEachStrip = (render: (index: number) => ReactElement | ReactElement[]): ReactElement[] =>
@@ -47,7 +52,7 @@ export function Scene({ point, panorama, size, scale, heading, onZoom }: Props):
         <GroundStrip panorama={panorama} projection={projection} index={index} sun={sun} />
       ))}
       {inEachStrip((index) =>
-        labels
+        (bare ? [...labels, bare] : labels)
           .filter(({ azimuthDeg }) => Math.floor((azimuthDeg * scale) / STRIP_WIDTH) === index)
           .map((label) => (
             <PeakFlag
@@ -56,6 +61,7 @@ export function Scene({ point, panorama, size, scale, heading, onZoom }: Props):
               projection={projection}
               height={labelHeight}
               isChosen={label.id === chosen?.id}
+              shows={wordsOf(label)}
             />
           )),
       )}

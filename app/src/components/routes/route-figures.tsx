@@ -7,6 +7,9 @@ import { Row } from "@/components/layout/row";
 import { SPACE } from "@/constants/layout";
 import { useFormat } from "@/hooks/useFormat";
 
+/** With more, as on a tour of several days, the four figures run together on a small phone. */
+const ROOMY_CHARACTERS = 29;
+
 interface Props {
   figures: Extent & { durationMin: number };
   /** What kind of time it is. By default a planned one, "without breaks". */
@@ -17,17 +20,24 @@ interface Props {
 export function RouteFigures({ figures, timeNote, size }: Props): ReactElement {
   const { t } = useTranslation("planner");
   const format = useFormat();
+  const values = [
+    ["time", format.duration(figures.durationMin)],
+    ["distance", format.distance(figures.distanceM)],
+    ["ascent", format.height(figures.ascentM)],
+    ["descent", format.height(figures.descentM)],
+  ] as const;
+  const isCrowded = values.map(([, value]) => value).join("").length > ROOMY_CHARACTERS;
   return (
     <Row spread wrap gap={SPACE.xs} style={styles.figures}>
-      <Figure
-        size={size}
-        label={t("figures.time")}
-        value={format.duration(figures.durationMin)}
-        note={timeNote ?? t("figures.withoutBreaks")}
-      />
-      <Figure size={size} label={t("figures.distance")} value={format.distance(figures.distanceM)} />
-      <Figure size={size} label={t("figures.ascent")} value={format.height(figures.ascentM)} />
-      <Figure size={size} label={t("figures.descent")} value={format.height(figures.descentM)} />
+      {values.map(([name, value]) => (
+        <Figure
+          key={name}
+          size={isCrowded ? "small" : size}
+          label={t(`figures.${name}`)}
+          value={value}
+          note={name === "time" ? (timeNote ?? t("figures.withoutBreaks")) : undefined}
+        />
+      ))}
     </Row>
   );
 }

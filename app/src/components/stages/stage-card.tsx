@@ -1,6 +1,7 @@
 import type { RoutePlan } from "@gratweg/core/contract/planning";
 import { isOnFoot } from "@gratweg/core/pace/pace";
 import { useNavigation } from "@react-navigation/native";
+import { roundToNearestMinutes } from "date-fns/roundToNearestMinutes";
 import { useMemo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -35,7 +36,7 @@ export function StageCard({ dayIndex, day, night, onChangeHut }: Props): ReactEl
   const { startAt, endAt, distancesM, rides } = useTimeline(day);
   const strip = useMemo(() => routeStrip(day, distancesM), [day, distancesM]);
   const title = t("stages.day", { number: dayIndex + 1 });
-  const arrival = t("planner:summary.arrival", { time: format.clock(endAt) });
+  const arrival = t("planner:summary.arrival", { time: format.clock(roundToNearestMinutes(endAt)) });
   const { ele, beds } = night?.place ?? {};
 
   return (

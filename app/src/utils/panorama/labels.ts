@@ -10,6 +10,9 @@ const ABOVE_SKYLINE = 28;
 /** A label starts above the highest ground this far to either side, which lines neighbours up. */
 const LEVEL_WITHIN = 110;
 
+/** A label with a usual name and its figures leans this far to the right. */
+const USUAL_LEAN = 110;
+
 const SINE = Math.sin(LABEL.slantDeg * RADIANS_PER_DEGREE);
 const COSINE = Math.cos(LABEL.slantDeg * RADIANS_PER_DEGREE);
 
@@ -44,6 +47,11 @@ export function placeLabels(peaks: readonly Peak[], projection: Projection, labe
     if (hasRoom) labels.push(label);
   }
   return labels;
+}
+
+/** Nearer to the view's right edge a label gives only its name, so that no figure is cut in two. */
+export function hasRoomForFigures({ azimuthDeg }: Anchor, headingDeg: number, scale: number, width: number): boolean {
+  return turnDegrees(headingDeg, azimuthDeg) * scale + USUAL_LEAN <= width / 2;
 }
 
 export function isClearOfLabels(point: Anchor, labels: readonly PeakLabel[], scale: number, margin: number): boolean {

@@ -1,7 +1,6 @@
 import type { PlacesAlong } from "@gratweg/core/contract/places";
 import { distanceWithoutRides, lengthWithoutRides } from "@gratweg/core/lifts/rides";
-import { timeAtDistance, type Timeline } from "@gratweg/core/pace/timeline";
-import { differenceInMinutes } from "date-fns/differenceInMinutes";
+import { daytimeMinutes, timeAtDistance, type Timeline } from "@gratweg/core/pace/timeline";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Badge } from "@/components/display/badge";
@@ -24,9 +23,7 @@ export function WaterList({ along: { water, longestDry }, timeline }: Props): Re
   const format = useFormat();
   const clockOrDay = useClockOrDay();
   const { fromM, toM } = longestDry;
-  const dryMin = differenceInMinutes(timeAtDistance(timeline, toM), timeAtDistance(timeline, fromM), {
-    roundingMethod: "round",
-  });
+  const dryMin = daytimeMinutes(timeline, longestDry);
   const distanceTo = (atM: number): string => format.distance(distanceWithoutRides(atM, timeline.rides));
   const passes = water.flatMap((source) => source.passesM.map((atM) => ({ ...source, atM })));
 

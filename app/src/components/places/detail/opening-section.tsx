@@ -17,12 +17,11 @@ export function OpeningSection({ place }: PlaceProps): ReactElement | null {
   const { opening, openingHours } = place;
   if (!opening) return null;
 
+  const source = t(`opening.sources.${opening.source}`);
   const notes = [
     place.type === "hut" && !place.unstaffed && t("opening.noBed"),
     openingHours && t("opening.asWritten", { hours: openingHours }),
-    [t(`opening.sources.${opening.source}`), opening.sourceAt && format.date(opening.sourceAt)]
-      .filter(Boolean)
-      .join(", "),
+    opening.sourceAt ? t("opening.asOf", { source, date: format.date(opening.sourceAt) }) : source,
   ];
 
   return (
