@@ -3,7 +3,8 @@ import type { Profile } from "../contract/planning";
 import { Refusal } from "../contract/refusal";
 import { planeDistanceM } from "../geo/plane";
 import { nameWithSuffix } from "../saved-routes/names";
-import type { Gpx, GpxLine, GpxPoint } from "./read-gpx";
+import { segmentsWithRides, type CoursePoint } from "./gpx-rides";
+import type { Gpx, GpxLine } from "./read-gpx";
 
 export const MAX_ROUTES_PER_FILE = 100;
 // Segments further apart than this are separate routes: joining them would draw a straight line across country.
@@ -23,7 +24,7 @@ export const PROFILE_WORDS: [Profile, RegExp][] = [
 export interface Course {
   name: string;
   profile: Profile;
-  points: GpxPoint[];
+  points: CoursePoint[];
 }
 
 export function coursesOf(gpx: Gpx, fileName: string): Course[] {
@@ -48,9 +49,9 @@ export function coursesOf(gpx: Gpx, fileName: string): Course[] {
   return courses;
 }
 
-function unbrokenParts({ segments }: GpxLine): GpxPoint[][] {
-  const parts: GpxPoint[][] = [];
-  for (const segment of segments) {
+function unbrokenParts(line: GpxLine): CoursePoint[][] {
+  const parts: CoursePoint[][] = [];
+  for (const segment of segmentsWithRides(line)) {
     segment.forEach((point, index) => {
       const last = parts.at(-1)?.at(-1);
       const stepM = last ? planeDistanceM(last, point) : Infinity;

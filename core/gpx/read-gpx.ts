@@ -13,6 +13,8 @@ export interface GpxLine {
   name: string | null;
   type: string | null;
   segments: GpxPoint[][];
+  /** The attributes of each lift ride that Gratweg noted. */
+  rides?: Record<string, string>[];
 }
 
 export interface Gpx {
@@ -41,6 +43,8 @@ export function createGpxReader(): GpxReader {
         gpx.creator = attributes.creator ?? null;
       } else if (path.length === 1 && (name === "trk" || name === "rte")) {
         gpx.lines.push((line = { kind: name === "trk" ? "track" : "route", name: null, type: null, segments: [[]] }));
+      } else if (name === "ride" && line) {
+        (line.rides ??= []).push(attributes);
       } else if (name === "trkseg") {
         line?.segments.push([]);
       } else if (name === "trkpt" || name === "rtept") {

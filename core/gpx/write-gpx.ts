@@ -3,6 +3,7 @@ import type { Profile, Stretch } from "../contract/planning";
 import type { Point3 } from "../geo/point";
 import { linesBetweenRides, ridesIn } from "../lifts/rides";
 import { hasUnknownWays } from "../saved-routes/unknown-ways";
+import { rideAttributes } from "./gpx-rides";
 
 export const GPX_CREATOR = "Gratweg";
 const MAP_CREDIT =
@@ -32,20 +33,33 @@ export interface GpxSource {
 /** A track and not a GPX route, which devices would calculate anew on their own maps. Without times, it is no outing. */
 export function writeGpx({ name, profile, geometry, stretches }: GpxSource): string {
   // A lift ride is a gap between two segments, so that it is not read as a climb.
-  const lines = linesBetweenRides(geometry, ridesIn(stretches ?? []));
-  return writeGpxTrack(name, GPX_TYPES[profile], lines, stretches && !hasUnknownWays({ stretches }) ? MAP_CREDIT : "");
+  const rides = ridesIn(stretches ?? []);
+  const credit = stretches && !hasUnknownWays({ stretches }) ? MAP_CREDIT : "";
+  const extensions = rideAttributes(geometry, rides).map(writeRide).join("");
+  return writeGpxTrack(name, GPX_TYPES[profile], linesBetweenRides(geometry, rides), credit, extensions);
+}
+
+function writeRide(attributes: Record<string, string>): string {
+  const written = Object.entries(attributes).map(([key, value]) => `${key}="${xmlText(value)}"`);
+  return `<ride xmlns="urn:gratweg:gpx:1" ${written.join(" ")}/>`;
 }
 
 type WrittenLine = readonly (Point3 & { t?: string; hr?: number | null })[];
 
-export function writeGpxTrack(name: string, type: string, lines: WrittenLine[], credit: string = ""): string {
+export function writeGpxTrack(
+  name: string,
+  type: string,
+  lines: WrittenLine[],
+  credit: string = "",
+  extensions: string = "",
+): string {
   const nameElement = `<name>${xmlText(name)}</name>`;
   return `<?xml version="1.0" encoding="UTF-8"?>
 <gpx version="1.1" creator="${GPX_CREATOR}" xmlns="${SCHEMA}" xmlns:gpxtpx="${HEART_SCHEMA}" xmlns:xsi="http://www.w3.org/2001/XMLSchema-instance" xsi:schemaLocation="${SCHEMA} ${SCHEMA}/gpx.xsd">
   <metadata>${nameElement}${credit}</metadata>
   <trk>
     ${nameElement}
-    <type>${type}</type>
+    <type>${type}</type>${extensions && `<extensions>${extensions}</extensions>`}
     ${lines.map(writeSegment).join("\n    ")}
   </trk>
 </gpx>

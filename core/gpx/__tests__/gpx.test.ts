@@ -4,8 +4,10 @@ import { madeRoute } from "@gratweg/test/support/made-routes";
 import { hasRealData, realData } from "@gratweg/test/support/real-data";
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
+import { routeOptionsSchema } from "../../contract/planning";
 import { routeContentSchema, routeNameSchema } from "../../contract/saved-routes";
 import { DEFAULT_PACE } from "../../pace/pace";
+import { planAlong } from "../../saved-routes/plan-along";
 import { readGpxRoutes } from "../gpx-routes";
 import { createGpxReader } from "../read-gpx";
 import { GPX_TYPES, writeGpx } from "../write-gpx";
@@ -40,6 +42,22 @@ describe("writing", () => {
     expect((await open(writeGpx(madeRoute({ profile }))))[0].plan.profile).toBe(profile);
   });
 
+  test.each([[[3]], [[1]], [[7]], [[1, 2, 5, 7]]])(
+    "lift rides to the points %j come back, in one route",
+    async (ends) => {
+      const byLift = { name: NAMES[0], ride: { liftId: "w1", kind: "chair", from: "bottom", durationMin: 7.5 } };
+      const line = Array.from({ length: 8 }, (_, at) => ({
+        lat: (4700 + at) / 100,
+        lon: 9.5,
+        ele: 1000 + 100 * at,
+        ...(ends.includes(at) && { byLift }),
+      }));
+      const plan = planAlong(line, { profile: "hike", pace: DEFAULT_PACE, options: routeOptionsSchema.parse({}) });
+      expect(plan).toMatchObject({ ascentM: 700 - 100 * ends.length, liftLegIds: ends.map(() => "w1") });
+      expect(await open(writeGpx({ ...plan, name: "Up" }))).toEqual([{ name: "Up", plan }]);
+    },
+  );
+
   test("any text makes a readable file and a valid name", async () => {
     const unit = fc.oneof(fc.nat(0x40), fc.nat(0xffff)).map((code) => String.fromCharCode(code));
     const property = fc.asyncProperty(fc.string({ unit, maxLength: 200, size: "max" }), async (name) => {
@@ -51,7 +69,8 @@ describe("writing", () => {
 
   test.runIf(hasRealData).each([...NAMES, "\u0001\uffff"])("%j validates against the GPX 1.1 schema", (name) => {
     const geometry = [{ lat: 1e-9, lon: -1e-9, ele: 1e-9 }, ...madeRoute().geometry];
-    const input = writeGpx(madeRoute({ name, geometry, stretches: [{ wayType: "path" }] }));
+    const lift = { fromIdx: 1, toIdx: 2, name, ride: { liftId: "w1", durationMin: 5 } };
+    const input = writeGpx(madeRoute({ name, geometry, stretches: [{ wayType: "path" }, lift] }));
     const lint = spawnSync("xmllint", ["--noout", "--schema", realData("schemas", "gpx11.xsd"), "-"], { input });
     expect(String(lint.error ?? lint.stderr)).toBe("- validates\n");
   });
