@@ -43,8 +43,15 @@ async function openWithThreeAscents(fixtures) {
   return id;
 }
 
-test("an activity leads to a segment's history and to a replay", async ({ app, page, server }) => {
-  await app.open(`activities/${await openWithThreeAscents({ app, page, server })}`);
+test("three ascents teach a pace, fill a segment's history and can be replayed", async ({ app, page, server }) => {
+  const id = await openWithThreeAscents({ app, page, server });
+  await expect(figure(page, "Climbing")).toContainText(/(49|50)\d m\/h.*From 3 climbs/);
+  await expect(page.getByRole("img", { name: "Your speed by slope" })).toBeVisible();
+  await page.getByRole("button", { name: /^Past predictions/ }).click();
+  await expect(page.getByRole("button", { name: /Predicted .*Took/s })).toHaveCount(3);
+  await expectAccessible(page);
+
+  await app.open(`activities/${id}`);
   await expect(page.getByText(/^Your best time on \d+ segments$/)).toBeVisible();
   await page
     .getByRole("button", { name: /efficiency.*Best time/s })
@@ -77,13 +84,4 @@ test("an activity leads to a segment's history and to a replay", async ({ app, p
   await page.getByRole("button", { name: /^Head-to-head/ }).click();
   await page.getByRole("button", { name: /^1 Aug 2024/ }).click();
   await expect(figure(page, "Gap")).toContainText("Level");
-});
-
-test("three climbs teach the pace that Profile draws", async ({ app, page, server }) => {
-  await openWithThreeAscents({ app, page, server });
-  await expect(figure(page, "Climbing")).toContainText(/(49|50)\d m\/h.*From 3 climbs/);
-  await expect(page.getByRole("img", { name: "Your speed by slope" })).toBeVisible();
-  await page.getByRole("button", { name: /^Past predictions/ }).click();
-  await expect(page.getByRole("button", { name: /Predicted .*Took/s })).toHaveCount(3);
-  await expectAccessible(page);
 });
