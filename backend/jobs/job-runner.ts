@@ -29,6 +29,8 @@ export async function startJobs(server: ServerContext, pgPool: pg.Pool): Promise
     pgPool,
     concurrency: JOBS_AT_ONCE,
     noHandleSignals: true,
+    // Only in a batch is a job's outcome retried. Written singly, a lost connection at that moment ends the process.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     logger: new Logger(() => (level, message) => {
       context.log[`${level}` === "error" && !stopping.signal.aborted ? "error" : "debug"](message);
     }),
