@@ -22,6 +22,8 @@ import { reachabilityRouter } from "../reachability/reachability-router";
 import { visitsRouter } from "../visits/visits-router";
 import { conditionsRouter } from "../conditions/conditions-router";
 import { guidanceRouter } from "../guidance/guidance-router";
+import { carFreeRouter } from "../car-free/car-free-router";
+import { escapeRouter } from "../escape/escape-router";
 
 export const routers: ((context: ServerContext) => Handler[])[] = [
   healthRouter,
@@ -35,6 +37,8 @@ export const routers: ((context: ServerContext) => Handler[])[] = [
   stagesRouter,
   liftsRouter,
   reachabilityRouter,
+  carFreeRouter,
+  escapeRouter,
   visitsRouter,
   photosRouter,
   photoSpotsRouter,

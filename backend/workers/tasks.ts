@@ -13,6 +13,8 @@ import { tourHutsTask } from "../stages/tour-huts-task";
 import { reachabilityTask } from "../reachability/reachability-task";
 import { snowTileTask } from "../conditions/snow/snow-tile-task";
 import { guideTask } from "../guidance/guide-task";
+import { carFreeTask } from "../car-free/car-free-task";
+import { escapeTask } from "../escape/escape-task";
 
 export const tasks: Task<unknown, unknown>[] = [
   planTask,
@@ -25,6 +27,8 @@ export const tasks: Task<unknown, unknown>[] = [
   waysTask,
   tourHutsTask,
   reachabilityTask,
+  carFreeTask,
+  escapeTask,
   ...sightTasks,
   journeysTask,
   tripTask,

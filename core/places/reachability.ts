@@ -36,17 +36,19 @@ export function reachableSummits(
 }
 
 /** Nobody is faster than on level asphalt. */
-function farthestM(query: TripQuery): number {
+export function farthestM(query: TripQuery): number {
   const metre = { distanceM: 1, ascentM: 0, descentM: 0 };
   const minutesPerM = stretchMinutes(metre, { surface: "paved", warnings: [] }, query.profile, paceOf(query));
   return query.budgetMin / 2 / minutesPerM + MAX_SNAP_M + STATED_GAP_M;
 }
 
-function isFitToSuggest({ out, back }: RoundTrip): boolean {
+export type UpAndDown = Pick<RoundTrip, "out" | "back">;
+
+export function isFitToSuggest({ out, back }: UpAndDown): boolean {
   return out.gapM <= STATED_GAP_M && !out.steepUngraded && !back.steepUngraded;
 }
 
-function figuresOf({ out, back }: RoundTrip): Omit<SummitTrip, "placeId" | "snow"> {
+export function figuresOf({ out, back }: UpAndDown): Omit<SummitTrip, "placeId" | "snow"> {
   return {
     durationMin: out.durationMin + back.durationMin,
     distanceM: out.distanceM + back.distanceM,

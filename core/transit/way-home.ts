@@ -34,7 +34,10 @@ export type ReturnVerdict =
   | { state: "none" | "unknown" | "withinWalk" };
 
 /** Takes the answer to `wayHomeRequest`. */
-export function judgeReturn({ last, coverage, problem }: JourneyOptions, walkEndsAt: Date): ReturnVerdict {
+export function judgeReturn(
+  { last, coverage, problem }: Pick<JourneyOptions, "last" | "coverage" | "problem">,
+  walkEndsAt: Date,
+): ReturnVerdict {
   if (problem === "withinWalk") return { state: problem };
   if (!last) return { state: coverage === "covered" ? "none" : "unknown" };
   const endBy = new Date(Date.parse(last.depart) - RETURN_MARGIN_MIN * 60_000);

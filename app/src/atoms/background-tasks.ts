@@ -1,6 +1,7 @@
 import { farewellsAtom, sendFarewells } from "./account/farewells";
 import { followSettings } from "./account/settings-sync";
 import { workOnChange } from "./background-work";
+import { keepEscapeKits } from "./escape/keep-kits";
 import { keepHutStatus } from "./keep-hut-status";
 import { keepLiftHours } from "./keep-lift-hours";
 import { isOnlineAtom } from "./offline/connection-atom";
@@ -26,6 +27,7 @@ export const BACKGROUND_TASKS: ((store: Store) => () => void)[] = [
   keepHutStatus,
   keepTimetables,
   keepGuides,
+  keepEscapeKits,
   followTour,
   keepDeadlines,
   keepLiftHours,

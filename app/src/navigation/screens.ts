@@ -8,6 +8,7 @@ import { WeatherScreen } from "@/components/conditions/weather/weather-screen";
 import { DiscoverScreen } from "@/components/discover/discover-screen";
 import { AddSpotScreen } from "@/components/discover/photo-spots/add-spot-screen";
 import { RaceScreen } from "@/components/discover/races/race-screen";
+import { EscapeScreen } from "@/components/escape/escape-screen";
 import { MapScreen } from "@/components/map/home/map-screen";
 import { PanoramaScreen } from "@/components/panorama/panorama-screen";
 import { PlaceScreen } from "@/components/places/detail/place-screen";
@@ -65,6 +66,7 @@ export const SCREENS = {
   BestDay: { screen: BestDayScreen, linking: "best-day" },
   Radar: { screen: RadarScreen, linking: "radar" },
   Navigation: { screen: NavigationScreen, linking: "navigation" },
+  Escape: { screen: EscapeScreen, linking: "navigation/escape" },
   Stages: { screen: StagesScreen, linking: "stages" },
   Reachability: { screen: ReachabilityScreen, linking: "reachability" },
   SummitLog: { screen: SummitLogScreen, linking: "summit-log" },

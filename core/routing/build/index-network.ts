@@ -6,14 +6,19 @@ import { LANDMARK_SETS } from "../profiles/profiles";
 import { costsFor, landmarkKey } from "../profiles/traveller-costs";
 import { measureLandmarks } from "../search/landmarks";
 
-/** Adds what the search needs. It serves a whole region at import, and on a phone a cut-out made by `selectEdges`. */
-export function indexNetwork(network: Network, progress?: (fraction: number) => void): GraphData {
-  const data: GraphData = {
+/** Adds what every search needs, which is enough for a cut-out on a phone. */
+export function indexWithoutLandmarks(network: Network): GraphData {
+  return {
     ...network,
     ...listArcs(network.edges.junctions, network.junctionIds.length),
     tree: new Uint8Array(indexEdges(network)?.data ?? new ArrayBuffer(0)),
     landmarks: [],
   };
+}
+
+/** Also adds the landmarks that speed up long searches. */
+export function indexNetwork(network: Network, progress?: (fraction: number) => void): GraphData {
+  const data = indexWithoutLandmarks(network);
   const graph = new Graph(data);
   const landmarks = LANDMARK_SETS.map(({ profiles, count }, done) => {
     progress?.(done / LANDMARK_SETS.length);

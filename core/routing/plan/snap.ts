@@ -10,7 +10,7 @@ import { exclusionOf, type Traveller } from "../profiles/exclusion";
 import { costsFor } from "../profiles/traveller-costs";
 
 /** A tap this near to a way means that way. */
-const ON_WAY_M = 25;
+export const ON_WAY_M = 25;
 /** From a way that it means but may not use, a tap moves no further than this. */
 const MAX_JUMP_M = 100;
 export const MAX_SNAP_M = 500;
@@ -29,6 +29,12 @@ export function snapPoint(graph: Graph, point: Point, traveller: Traveller): Sna
   // With nothing else in reach a stray fragment is taken after all, rather than deny a way that the map shows.
   const snap = snapAmong(graph, point, traveller, false) ?? snapAmong(graph, point, traveller, true);
   return snap ?? (graph.hasEdgesWithin(around(point, REGION_MARGIN_M)) ? "noWay" : "outsideRegion");
+}
+
+/** Where a place counts as reached. Null if no usable way comes that near. */
+export function positionAtPlace(graph: Graph, place: Point, traveller: Traveller): Position | null {
+  const snap = graph.hasEdgesWithin(around(place, STATED_GAP_M)) && snapPoint(graph, place, traveller);
+  return typeof snap === "object" && snap.gapM <= STATED_GAP_M ? snap.position : null;
 }
 
 function snapAmong(graph: Graph, point: Point, traveller: Traveller, strays: boolean): Snap | NoRouteCause | null {

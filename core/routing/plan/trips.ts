@@ -117,7 +117,7 @@ function searchesAround(graph: Graph, root: Point, others: readonly Point[], que
   };
 }
 
-function timeBudget(graph: Graph, traveller: Traveller, query: TripQuery): Budget {
+export function timeBudget(graph: Graph, traveller: Traveller, query: TripQuery): Budget {
   const pace = paceOf(query);
   const describe = describerFor(graph, traveller);
   return {

@@ -8,7 +8,7 @@ import { frontiersOf, OUTWARD, type Sense } from "./frontier";
 /** A second measure of paths, such as time. It bounds the search, but has no say in which path is best. */
 export interface Budget {
   most: number;
-  spentOn(arc: Arc, measure: Measure): number;
+  spentOn: (arc: Arc, measure: Measure) => number;
 }
 
 /**

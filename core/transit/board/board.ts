@@ -38,19 +38,28 @@ export function boardAt(timetable: Timetable, station: Station, at: Date, limit:
   }
 
   const until = travelDayStart(day, zone);
-  const calling = new Set(timetable.visitsAt(station).map(({ pattern }) => timetable.vehicleOf(pattern)));
-  const timetables = timetable.notesAt(timetable.stopsOf(station));
+  const facts = factsOfStation(timetable, station);
   return {
-    id,
-    name: timetable.nameOf(station),
-    ...timetable.stations.pointAt(station),
-    vehicles: VEHICLES.filter((vehicle) => calling.has(vehicle)),
+    ...facts,
     from: instantOf(since),
     departures,
     completeUntil: instantOf(firstLeftOut ?? until),
     until: instantOf(until),
-    coverage: coverageOn(timetables, today),
-    timetables,
+    coverage: coverageOn(facts.timetables, today),
+  };
+}
+
+export function factsOfStation(
+  timetable: Timetable,
+  station: Station,
+): Point & Pick<Board, "id" | "name" | "vehicles" | "timetables"> {
+  const calling = new Set(timetable.visitsAt(station).map(({ pattern }) => timetable.vehicleOf(pattern)));
+  return {
+    id: timetable.stations.idAt(station),
+    name: timetable.nameOf(station),
+    ...timetable.stations.pointAt(station),
+    vehicles: VEHICLES.filter((vehicle) => calling.has(vehicle)),
+    timetables: timetable.notesAt(timetable.stopsOf(station)),
   };
 }
 

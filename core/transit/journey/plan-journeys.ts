@@ -5,32 +5,15 @@ import {
   type JourneyProblem,
   type JourneyRequest,
 } from "../../contract/journeys";
-import { planeDistanceM } from "../../geo/plane";
 import { coverageOn, worseCoverage } from "../coverage";
 import type { Connection, Relation } from "../search/connection";
 import { firstConnection, lastConnection } from "../search/ranges";
 import { BACKWARD, FORWARD } from "../search/sense";
 import type { Timetable } from "../timetable";
 import { secondsOf, travelDayOf, type Day } from "../transit-day";
-import { journeyOf } from "./legs";
 import { pageOfConnections } from "./page";
-import { Walks, type Network, type Walk } from "./walks";
-
-/** How much longer than to the nearest stop one walks to another, and at most what share of the whole way. */
-const USUAL_WALK = { extraMin: 20, share: 1 / 4 };
-/** Where that gives no connection all day, such as beside a stop that is served only in summer. */
-const LONG_WALK = { extraMin: 120, share: 1 / 2 };
-const WALKS_TO_TRY = [
-  [USUAL_WALK, USUAL_WALK],
-  [LONG_WALK, USUAL_WALK],
-  [USUAL_WALK, LONG_WALK],
-  [LONG_WALK, LONG_WALK],
-] as const;
-
-interface WalkedRelation extends Relation {
-  starts: Walk[];
-  ends: Walk[];
-}
+import { journeyOn, relationBetween, WALKS_TO_TRY, type WalkedRelation, type WalkLengths } from "./relation";
+import { Walks, type Network } from "./walks";
 
 export function noJourneys(problem: JourneyProblem): JourneyOptions {
   return {
@@ -50,14 +33,8 @@ export function planJourneys(network: Network, request: JourneyRequest): Journey
   const at = new Date((departAt ?? arriveBy)!);
   const time = secondsOf(at);
   const [setOut, getIn] = [new Walks(network, from, "start", request, at), new Walks(network, to, "end", request, at)];
-  const wholeWayMin = setOut.minutesOnTheLevel(planeDistanceM(from, to));
-  const relate = ([atStart, atEnd]: (typeof WALKS_TO_TRY)[number]): WalkedRelation => ({
-    timetable,
-    starts: setOut.within(Math.min(atStart.extraMin, atStart.share * wholeWayMin)),
-    ends: getIn.within(Math.min(atEnd.extraMin, atEnd.share * wholeWayMin)),
-  });
-  const describe = ({ starts, ends }: WalkedRelation, { rides }: Connection): Journey =>
-    journeyOf(rides, { walks: setOut, usable: starts }, { walks: getIn, usable: ends }, request);
+  const relate = (walks: WalkLengths): WalkedRelation => relationBetween(timetable, setOut, getIn, walks);
+  const describe = (relation: WalkedRelation, found: Connection): Journey => journeyOn(relation, found, request);
 
   function withLeastWalking(
     search: (relation: Relation) => Connection | null,

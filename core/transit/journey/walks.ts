@@ -47,7 +47,7 @@ export class Walks {
 
   constructor(
     private readonly network: Network,
-    private readonly point: Point,
+    readonly point: Point,
     private readonly end: "start" | "end",
     { gradeLimit, flatSpeedKmh, climbRateMh }: Walker,
     private readonly at: Date,

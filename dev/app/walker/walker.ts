@@ -48,7 +48,7 @@ export function createWalker(location: LocationService): Walker {
   async function tick(here: Point): Promise<void> {
     const { tour } = session.view;
     if (!tour) return;
-    if (walk?.head !== tour.head) walk = planWalk(tour, here, standInClock.now());
+    if (walk?.head !== tour.head) [walk, asideM] = [planWalk(tour, here, standInClock.now()), 0];
     dueFixes += (walkerSettings().speed * TICK_MS) / 1000 / FIX_EVERY_S;
     for (; dueFixes >= 1; dueFixes--) await step(tour, walk);
   }

@@ -15,6 +15,7 @@ import { QueryState } from "@/components/status/query-state";
 import { SkeletonRows } from "@/components/status/skeleton-rows";
 import { useApiQuery } from "@/hooks/api/useApiQuery";
 import { useTravel } from "@/hooks/places/useTravel";
+import { useClockOrDay } from "@/hooks/routes/useClockOrDay";
 import { noRouteOf } from "@/hooks/routes/useCurrentPlan";
 import { useOpenPlanner } from "@/hooks/routes/useOpenPlanner";
 import { useFormat } from "@/hooks/useFormat";
@@ -36,6 +37,7 @@ export function ReachableSummits({ from, hours, profile, startAt }: Props): Reac
   const { t } = useTranslation(["tours", "planner"]);
   const format = useFormat();
   const now = useNow();
+  const clockOrDay = useClockOrDay();
   const travel = useTravel();
   const planner = useOpenPlanner();
   const query = useApiQuery(
@@ -71,14 +73,15 @@ export function ReachableSummits({ from, hours, profile, startAt }: Props): Reac
                 }
               >
                 <GrowingRows items={items}>
-                  {(summit) => (
-                    <SummitRow
-                      key={summit.place.id}
-                      summit={summit}
-                      {...returnAfter(summit.durationMin)}
-                      onPress={() => open(summit)}
-                    />
-                  )}
+                  {(summit) => {
+                    const { returnAt, afterDusk } = returnAfter(summit.durationMin);
+                    const back = { duration: format.duration(summit.durationMin), time: clockOrDay(returnAt) };
+                    return (
+                      <SummitRow key={summit.place.id} summit={{ ...summit, afterDusk }} onPress={() => open(summit)}>
+                        <Text variant="labelLarge">{t("reach.back", back)}</Text>
+                      </SummitRow>
+                    );
+                  }}
                 </GrowingRows>
               </Section>
               {isOnFoot(profile) && (

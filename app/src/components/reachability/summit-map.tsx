@@ -20,13 +20,15 @@ const CLUSTER = { ...MARKER_CLUSTER, radius: 24 };
 /** Names hang below their markers. */
 const PADDING = { ...FIT_PADDING, bottom: 64 };
 
-interface Props {
+type Shown = Pick<ReachableSummit, "place" | "durationMin">;
+
+interface Props<Summit> {
   from: Point;
-  summits: ReachableSummit[];
-  onPress: (summit: ReachableSummit) => void;
+  summits: Summit[];
+  onPress: (summit: Summit) => void;
 }
 
-export function SummitMap({ from, summits, onPress }: Props): ReactElement {
+export function SummitMap<Summit extends Shown>({ from, summits, onPress }: Props<Summit>): ReactElement {
   const { dark, colors } = useTheme();
   const format = useFormat();
   const data = useMemo(

@@ -1,16 +1,13 @@
 import type { ReachableSummit, TripSnow } from "@gratweg/core/contract/reachability";
-import type { ReturnTime } from "@gratweg/core/places/return-time";
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Badge } from "@/components/display/badge";
 import { GradeBadge } from "@/components/display/grade-badge";
 import { ListRow } from "@/components/display/list-row";
-import { Text } from "@/components/display/text";
 import { Row } from "@/components/layout/row";
 import { SPACE } from "@/constants/layout";
 import type { Tone } from "@/constants/theme";
-import { useClockOrDay } from "@/hooks/routes/useClockOrDay";
 import { useFormat } from "@/hooks/useFormat";
 
 const SNOW_TONES: Record<TripSnow, Tone> = {
@@ -20,16 +17,18 @@ const SNOW_TONES: Record<TripSnow, Tone> = {
   "no snow data": "neutral",
 };
 
-interface Props extends ReturnTime {
-  summit: ReachableSummit;
+interface Props {
+  summit: Omit<ReachableSummit, "returnAt">;
+  /** When one is back. */
+  children: ReactNode;
+  badges?: ReactNode;
   onPress: () => void;
 }
 
-export function SummitRow({ summit, returnAt, afterDusk, onPress }: Props): ReactElement {
+export function SummitRow({ summit, children, badges, onPress }: Props): ReactElement {
   const { t } = useTranslation(["tours", "places"]);
   const format = useFormat();
-  const clockOrDay = useClockOrDay();
-  const { place, snow } = summit;
+  const { place, snow, afterDusk } = summit;
   const facts = [
     place.ele !== null && format.height(place.ele),
     format.distance(summit.distanceM),
@@ -37,13 +36,12 @@ export function SummitRow({ summit, returnAt, afterDusk, onPress }: Props): Reac
   ];
   return (
     <ListRow title={place.name} subtitle={facts.filter(Boolean).join(" · ")} onPress={onPress}>
-      <Text variant="labelLarge">
-        {t("reach.back", { duration: format.duration(summit.durationMin), time: clockOrDay(returnAt) })}
-      </Text>
+      {children}
       <Row wrap gap={6} style={styles.badges}>
         <GradeBadge grade={summit.maxGrade} atLeast={summit.ungradedM > 0} />
         <Badge icon="snowflake" tone={SNOW_TONES[snow]} label={t(`reach.snow.${snow}`)} />
         {afterDusk && <Badge icon="weather-night" tone="caution" label={t("reach.afterDusk")} />}
+        {badges}
       </Row>
     </ListRow>
   );

@@ -8,7 +8,10 @@ import { queryKeys } from "@/constants/query-keys";
 import { draftOfPlan, freshDraft, requestOf, withOptions, type Draft, type Waypoint } from "@/utils/routes/draft";
 
 interface OpenPlanner {
-  withWaypoints: (waypoints: Waypoint[], choices?: Partial<Pick<Draft, "profile"> & Draft["options"]>) => void;
+  withWaypoints: (
+    waypoints: Waypoint[],
+    choices?: Partial<Pick<Draft, "profile" | "journeys"> & Draft["options"]>,
+  ) => void;
   /** Shows the plan at once, also offline. With a source, its line stays as it is until it is edited. */
   withPlan: (plan: RoutePlan, source?: Draft["source"]) => void;
 }
@@ -26,9 +29,9 @@ export function useOpenPlanner(): OpenPlanner {
   }
 
   return {
-    withWaypoints: (waypoints, { profile, ...options } = {}) => {
+    withWaypoints: (waypoints, { profile, journeys, ...options } = {}) => {
       const fresh = freshDraft(store.get(draftAtom));
-      open(withOptions({ ...fresh, waypoints, profile: profile ?? fresh.profile }, options));
+      open(withOptions({ ...fresh, waypoints, journeys, profile: profile ?? fresh.profile }, options));
     },
     withPlan: (plan, source) => {
       const draft = draftOfPlan(plan, source);

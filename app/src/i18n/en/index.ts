@@ -16,3 +16,5 @@ export { default as tours } from "./tours.json";
 export { default as transit } from "./transit.json";
 export { default as guidance } from "./guidance.json";
 export { default as check } from "./check.json";
+export { default as carFree } from "./car-free.json";
+export { default as escape } from "./escape.json";

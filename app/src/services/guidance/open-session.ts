@@ -1,11 +1,12 @@
 import type { Services } from "../services";
+import { rejoinRoute } from "./rejoin-route";
 import type { Tracking } from "./tour-services";
 import { TourSession } from "./tour-session";
 import { watchSignal } from "./watch-signal";
 import { watchMargin } from "../tour-check/watch-margin";
 
 /** What follows every tour, also while the app has no screen and no store. */
-const COMPANIONS: ((session: TourSession, services: Services) => void)[] = [watchMargin, watchSignal];
+const COMPANIONS: ((session: TourSession, services: Services) => void)[] = [rejoinRoute, watchMargin, watchSignal];
 
 const sessions = new WeakMap<Tracking, TourSession>();
 

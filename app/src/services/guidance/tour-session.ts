@@ -82,8 +82,8 @@ export class TourSession {
   }
 
   /** Guides along another route from here on, or along none. The recording and today's pace go on. */
-  switchRoute(route: TourRoute | null): Promise<void> {
-    return this.guideAlong(route, ({ pace }) => ({ ...NOT_STARTED, pace }));
+  switchRoute(route: TourRoute | null, alongM: number = 0): Promise<void> {
+    return this.guideAlong(route, ({ pace }) => ({ ...NOT_STARTED, pace, alongM }));
   }
 
   /** For junctions that could be fetched only after the start. */

@@ -25,6 +25,10 @@ export function waypointAt({ lat, lon, name }: Spot): Waypoint {
 }
 
 /** To about a metre, and with a decimal point in every language, as rescue services and other apps take it. */
+export function degreesText(degrees: number): string {
+  return degrees.toFixed(5);
+}
+
 export function coordinatesText({ lat, lon }: Point): string {
-  return `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
+  return `${degreesText(lat)}, ${degreesText(lon)}`;
 }

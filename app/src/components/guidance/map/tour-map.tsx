@@ -2,6 +2,7 @@ import { useEffect, useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { MapButton } from "@/components/buttons/map-button";
+import { EscapeButton } from "@/components/escape/escape-button";
 import { renderEach } from "@/components/layout/render-each";
 import { TrailMap } from "@/components/map/trail-map";
 import { SPACE, TOUCH_TARGET } from "@/constants/layout";
@@ -88,6 +89,7 @@ export function TourMap({ tour, banners }: Props): ReactElement {
           {renderEach(TOUR_CONTROLS, { tour })}
         </View>
       </View>
+      <EscapeButton />
     </View>
   );
 }

@@ -2,11 +2,10 @@ import type { Place } from "@gratweg/core/contract/places";
 import { dialAddress } from "@gratweg/core/places/contact";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Linking } from "react-native";
 import { ListRow } from "@/components/display/list-row";
 import { Card } from "@/components/layout/card";
 import { Section } from "@/components/layout/section";
-import { useSnackbar } from "@/hooks/useSnackbar";
+import { useOpenAddress } from "@/hooks/useOpenAddress";
 
 interface Props {
   place: Pick<Place, "phone" | "email" | "website">;
@@ -14,10 +13,8 @@ interface Props {
 
 export function ContactSection({ place: { phone, email, website } }: Props): ReactElement | null {
   const { t } = useTranslation("places");
-  const snackbar = useSnackbar();
+  const open = useOpenAddress();
   if (!phone && !email && !website) return null;
-
-  const open = (address: string) => () => void Linking.openURL(address).catch(() => snackbar.show(t("detail.noApp")));
 
   return (
     <Section title={t("detail.contact")}>

@@ -6,12 +6,13 @@ import { SegmentedChoice } from "@/components/form/segmented-choice";
 import { useNow } from "@/hooks/useNow";
 
 interface Props {
+  label?: string;
   /** Left out, the tour starts now. */
   value: string | undefined;
   onChange: (startAt: string | undefined) => void;
 }
 
-export function StartTimeField({ value, onChange }: Props): ReactElement {
+export function StartTimeField({ label, value, onChange }: Props): ReactElement {
   const { t } = useTranslation("planner");
   const now = useNow();
   return (
@@ -27,7 +28,7 @@ export function StartTimeField({ value, onChange }: Props): ReactElement {
       />
       {value !== undefined && (
         <DateTimeField
-          label={t("timing.start")}
+          label={label ?? t("timing.start")}
           mode="datetime"
           value={new Date(value)}
           hint={new Date(value) < now ? t("timing.past") : undefined}

@@ -1,6 +1,7 @@
 import type { StaticScreenProps } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { EscapeBadge } from "@/components/escape/escape-badge";
 import { GuideBadge } from "@/components/guidance/start/guide-badge";
 import { Screen } from "@/components/layout/screen";
 import { RouteBadges } from "../route-badges";
@@ -24,6 +25,7 @@ export function SavedRouteScreen({ route: { params } }: StaticScreenProps<{ id: 
               <>
                 <OfflineBadge route={route} />
                 <GuideBadge route={route} />
+                <EscapeBadge route={route} />
                 <RouteBadges route={route} />
               </>
             }

@@ -1,0 +1,105 @@
+import { secondsInHour } from "date-fns/constants";
+import { MAX_APPROACH_HOURS } from "../contract/car-free";
+import type { Journey, Walker } from "../contract/journeys";
+import { onceForEach } from "../functions/once-for-each";
+import type { Point } from "../geo/point";
+import { journeyOn, relationBetween, USUAL_WALK, type WalkedRelation } from "../transit/journey/relation";
+import { Walks, type Network, type Walk } from "../transit/journey/walks";
+import { bestConnection, type Connection } from "../transit/search/connection";
+import { lastConnection } from "../transit/search/ranges";
+import { earliestArrivals, latestDepartures } from "../transit/search/reach";
+import { BACKWARD, FORWARD } from "../transit/search/sense";
+import type { Station, Stop } from "../transit/timetable-data";
+import { secondsOf, travelDayOf, travelDayStart, type Day, type Seconds } from "../transit/transit-day";
+
+/** A connection whose journey is written out only if it is offered. */
+export interface Link extends Connection {
+  journey: () => Journey;
+}
+
+/** One day's connections between a home and the stations that it reaches, as the journey search finds them. */
+export class HomeLinks {
+  readonly day: Day;
+  readonly stopsAtHome: Walk[];
+  private readonly since: Seconds;
+  private readonly homeBy: Seconds;
+  private readonly relationOut: (station: Station) => WalkedRelation;
+  private readonly relationBack: (station: Station) => WalkedRelation;
+  private readonly walksHome: Walks;
+  private readonly foundBack = onceForEach((_: Station): { askedFor: Seconds; link: Link | null }[] => []);
+
+  constructor(
+    private readonly network: Network,
+    home: Point,
+    walker: Walker,
+    departAt: Date,
+  ) {
+    const { timetable } = network;
+    const walks = (point: Point, end: "start" | "end"): Walks => new Walks(network, point, end, walker, departAt);
+    const walksOut = walks(home, "start");
+    this.walksHome = walks(home, "end");
+    this.stopsAtHome = walksOut.within(USUAL_WALK.extraMin);
+    this.since = secondsOf(departAt);
+    this.day = travelDayOf(this.since);
+    this.homeBy = travelDayStart(this.day + 1);
+    this.relationOut = onceForEach((station) =>
+      relationBetween(timetable, walksOut, walks(timetable.stations.pointAt(station), "end")),
+    );
+    this.relationBack = onceForEach((station) =>
+      relationBetween(timetable, walks(timetable.stations.pointAt(station), "start"), this.walksHome),
+    );
+  }
+
+  /** The earliest that a ride gets to each station. */
+  arrivals(): Map<Station, Seconds> {
+    const until = this.since + MAX_APPROACH_HOURS * secondsInHour;
+    return this.byStation(earliestArrivals(this.network.timetable, this.stopsAtHome, this.since, until), Math.min);
+  }
+
+  /** The latest that a ride leaves each station and still gets home before the night ends. */
+  departures(): Map<Station, Seconds> {
+    const ends = this.walksHome.within(USUAL_WALK.extraMin);
+    return this.byStation(latestDepartures(this.network.timetable, ends, this.homeBy, this.since), Math.max);
+  }
+
+  /** The first there, or if that is too early, the last that is not late. */
+  out(station: Station, notBefore: Seconds): Link | null {
+    const relation = this.relationOut(station);
+    const first = bestConnection(relation, FORWARD, this.since, this.homeBy);
+    const isEarly = first !== null && first.arrive < notBefore;
+    return linkOf(relation, isEarly ? bestConnection(relation, BACKWARD, notBefore, this.since) : first, "out");
+  }
+
+  back(station: Station, time: Seconds): Link | null {
+    // An answer holds from the time that was asked for until it leaves.
+    const found = this.foundBack(station);
+    const known = found.find(({ askedFor, link }) => askedFor <= time && time <= (link?.depart ?? Infinity));
+    if (known) return known.link;
+    const relation = this.relationBack(station);
+    const next = bestConnection(relation, FORWARD, time, this.homeBy);
+    const link = found.find((other) => other.link?.depart === next?.depart)?.link ?? linkOf(relation, next, "back");
+    found.push({ askedFor: time, link });
+    return link;
+  }
+
+  readonly last = onceForEach((station: Station): Journey | null => {
+    const relation = this.relationBack(station);
+    return linkOf(relation, lastConnection(relation, this.day), "back")?.journey() ?? null;
+  });
+
+  /** Leaves out the station at home, to which there is no journey. */
+  private byStation(times: Map<Stop, Seconds>, best: (a: Seconds, b: Seconds) => Seconds): Map<Station, Seconds> {
+    const { timetable } = this.network;
+    const byStation = new Map<Station, Seconds>();
+    for (const [stop, time] of times) {
+      const station = timetable.stationOf(stop);
+      byStation.set(station, best(time, byStation.get(station) ?? time));
+    }
+    byStation.delete(timetable.stationOf(this.stopsAtHome[0]!.stop));
+    return byStation;
+  }
+}
+
+function linkOf(relation: WalkedRelation, found: Connection | null, direction: Journey["direction"]): Link | null {
+  return found && { ...found, journey: () => journeyOn(relation, found, { direction }) };
+}

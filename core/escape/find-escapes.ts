@@ -1,0 +1,94 @@
+import { least, min } from "d3-array";
+import type { EscapeStop } from "../contract/escape";
+import type { PlaceDetail } from "../contract/places";
+import type { RoutePlan } from "../contract/planning";
+import { planeDistanceM } from "../geo/plane";
+import { ridesIn } from "../lifts/rides";
+import { judgeArrival, type Reach } from "../places/reach-in-time";
+import type { Path } from "../routing/graph/position";
+import { mostSensibleEffort } from "./easiest-way";
+import { spacedPoints } from "./spaced-points";
+import { serviceOnArrival, type StopService } from "./stop-service";
+import type { EscapeArea, WayOut, WaysOut } from "./ways-out";
+
+const MOST_SHOWN = { confirmed: 3, unconfirmed: 2 };
+/** A long tour's kit holds hundreds, and a phone must answer at once. */
+const MOST_JUDGED = 20;
+/** Ways that leave hard ground by about as little of it count as equal. */
+const HARD_TOLERANCE = 1.2;
+const REJOIN = { stepM: 25, mostTried: 400 };
+
+export type Escape = WayOut &
+  ({ kind: "hut"; hut: PlaceDetail; reach: Reach } | { kind: "stop"; stop: EscapeStop; service: StopService });
+
+/** Each list has the easiest first. */
+export interface Escapes {
+  /** Huts that are open on arrival, and stops that are still served. */
+  confirmed: Escape[];
+  /** Of which that is not known, or a stop that is at least on a road. Only those easier than any confirmed one. */
+  unconfirmed: Escape[];
+}
+
+export function findEscapes({ huts, stops }: EscapeArea, ways: WaysOut): Escapes {
+  const paths = ways.pathsTo([...huts, ...stops]);
+  const toHuts = easiest(huts, paths, ways).flatMap(([hut, way]): Escape[] =>
+    hut.opening ? [{ ...way, kind: "hut", hut, reach: judgeArrival(hut.opening, way.arrival) }] : [],
+  );
+  const toStops = easiest(stops, paths.slice(huts.length), ways).map(([stop, way]): Escape => ({
+    ...way,
+    kind: "stop",
+    stop,
+    service: serviceOnArrival(stop, way.arrival),
+  }));
+  const useful = [...toHuts, ...toStops].filter((escape) => isConfirmed(escape) || isWorthKnowing(escape));
+
+  // An open door is no reason to cross more hard ground than it takes to get off the mountain.
+  const sure = useful.filter((escape) => isConfirmed(escape) || escape.kind === "stop");
+  const leastHard = min(sure.length > 0 ? sure : useful, ({ hard }) => hard.cost) ?? 0;
+  const gentle = useful.filter(({ hard }) => hard.cost <= leastHard * HARD_TOLERANCE).sort(byEffort);
+  const mostEffort = mostSensibleEffort(gentle.find(({ kind }) => kind === "stop")?.effort ?? Infinity);
+  const offered = gentle.filter(({ effort }) => effort <= mostEffort);
+
+  const confirmed = withEachKind(offered.filter(isConfirmed), MOST_SHOWN.confirmed);
+  const easier = offered.filter(({ effort }) => effort < (confirmed[0]?.effort ?? Infinity));
+  return { confirmed, unconfirmed: withEachKind(easier, MOST_SHOWN.unconfirmed) };
+}
+
+/** To wherever the route is easiest to get back to. */
+export function findWayBack({ geometry, stretches }: RoutePlan, ways: WaysOut): WayOut | null {
+  const here = ways.start.position.point;
+  const nearest = spacedPoints(geometry, ridesIn(stretches), REJOIN.stepM)
+    .map((point) => ({ ...point, apartM: planeDistanceM(here, point) }))
+    .sort((a, b) => a.apartM - b.apartM)
+    .slice(0, REJOIN.mostTried);
+  const path = least(ways.pathsTo(nearest), (found) => found?.cost ?? Infinity);
+  return path ? ways.describe(path) : null;
+}
+
+function easiest<Goal>(goals: readonly Goal[], paths: (Path | null)[], { describe }: WaysOut): [Goal, WayOut][] {
+  return goals
+    .flatMap((goal, at) => (paths[at] ? { goal, path: paths[at] } : []))
+    .sort((a, b) => a.path.cost - b.path.cost)
+    .slice(0, MOST_JUDGED)
+    .map(({ goal, path }) => [goal, describe(path)]);
+}
+
+function isConfirmed(escape: Escape): boolean {
+  return escape.kind === "hut" ? escape.reach.status.state === "open" : escape.service.state === "served";
+}
+
+/** An inn that may be shut offers no roof, and a lift that has stopped leaves one on the mountain. */
+function isWorthKnowing(escape: Escape): boolean {
+  if (escape.kind === "hut") return escape.hut.type === "hut" && escape.reach.verdict === "unknown";
+  return escape.stop.vehicles.some((vehicle) => vehicle !== "cableCar" && vehicle !== "funicular");
+}
+
+/** The first few, among them the first hut and the first stop. */
+function withEachKind(escapes: Escape[], most: number): Escape[] {
+  const firsts = escapes.filter((escape) => escape === escapes.find(({ kind }) => kind === escape.kind));
+  return [...new Set([...firsts, ...escapes])].slice(0, most).sort(byEffort);
+}
+
+function byEffort(a: Escape, b: Escape): number {
+  return a.effort - b.effort;
+}

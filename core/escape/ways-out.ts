@@ -1,0 +1,99 @@
+import { sum } from "d3-array";
+import type { EscapeKit } from "../contract/escape";
+import type { RouteGuide } from "../contract/guidance";
+import type { RoutePlan } from "../contract/planning";
+import type { Point } from "../geo/point";
+import { guideAlong } from "../guidance/guide/route-guide";
+import { buildTimeline } from "../pace/timeline";
+import { buildPlaceIndex, PlaceIndex } from "../places/place-index";
+import type { Surroundings } from "../places/radar";
+import { measureStep, type Path } from "../routing/graph/position";
+import type { Snap } from "../routing/plan/snap";
+import { summarise, type PlanSettings } from "../routing/plan/summarise";
+import { tracePaths } from "../routing/plan/trace";
+import { travellerOf } from "../routing/plan/wishes";
+import { OUTWARD } from "../routing/search/frontier";
+import { findPaths, type Budget } from "../routing/search/path-tree";
+import { doorOf, easiestCosts, isHardGround, waryOf, wayUnderfoot } from "./easiest-way";
+import { unpackGraph } from "./kit/pack-network";
+
+/** So dear that hard ground is crossed only where no way leads round it. */
+const HARD_FACTOR = 1_000;
+/** In choosing between goals, a metre up counts as this many on the level. */
+const ASCENT_EFFORT = 8;
+const ANY_LENGTH: Budget = { most: 0, spentOn: () => 0 };
+
+/** A kit made ready for searching. */
+export type EscapeArea = EscapeKit & Surroundings;
+
+export function openKit(kit: EscapeKit): EscapeArea {
+  return { ...kit, graph: unpackGraph(kit.network), places: new PlaceIndex(buildPlaceIndex(kit.huts)) };
+}
+
+export interface Predicament extends PlanSettings {
+  from: Point;
+  now: Date;
+  /** Today's time as a multiple of the planned one. */
+  paceFactor: number;
+}
+
+export interface WayOut {
+  plan: RoutePlan;
+  /** At today's pace. */
+  minutes: number;
+  arrival: Date;
+  effort: number;
+  /** The length and the cost of the hard ground that it cannot avoid. */
+  hard: { lengthM: number; cost: number };
+  guide: () => RouteGuide;
+}
+
+export interface WaysOut {
+  start: Snap;
+  /** The easiest path to each goal, by one search. */
+  pathsTo: (goals: readonly Point[]) => (Path | null)[];
+  describe: (path: Path) => WayOut;
+}
+
+/** Null where the area has no way near the position. */
+export function waysOut(area: EscapeArea, { from, now, paceFactor, ...settings }: Predicament): WaysOut | null {
+  const { graph } = area;
+  const options = { ...settings.options, startAt: undefined, breaksMin: 0 };
+  const traveller = waryOf(travellerOf({ ...options, profile: settings.profile }, now));
+  const costs = easiestCosts(graph, traveller, HARD_FACTOR);
+  const start = wayUnderfoot(graph, from, traveller);
+
+  function describe(path: Path): WayOut {
+    const legs = { ...tracePaths({ graph, traveller }, [path]), gaps: [], shortcuts: [] };
+    const plan = summarise({ ...settings, options }, { ...legs, waypoints: [path.from.point, path.to.point] });
+    const minutes = plan.durationMin * paceFactor;
+    const hardSteps = path.arcs.flatMap((arc, step) =>
+      isHardGround(graph.factsOf(arc >> 1), traveller) ? { arc, measure: measureStep(graph, path, step) } : [],
+    );
+    return {
+      plan,
+      minutes,
+      arrival: buildTimeline({ ...plan, durationMin: minutes }, { startAt: now }).endAt,
+      effort: path.cost / 10 + ASCENT_EFFORT * plan.ascentM,
+      hard: {
+        lengthM: sum(hardSteps, ({ measure }) => measure.lengthCm) / 100,
+        cost: sum(hardSteps, ({ arc, measure }) => costs.ofPart(arc, measure)),
+      },
+      guide: () => ({
+        ...guideAlong(area, plan),
+        knowsAllJunctions: path.arcs.slice(1).every((arc) => graph.startOf(arc) < area.network.wholeJunctions),
+      }),
+    };
+  }
+
+  return (
+    start && {
+      start,
+      describe,
+      pathsTo(goals) {
+        const doors = goals.map((goal) => doorOf(graph, goal, traveller));
+        return findPaths(graph, costs, start.position, doors, { sense: OUTWARD, budget: ANY_LENGTH });
+      },
+    }
+  );
+}
