@@ -2,6 +2,7 @@ import { exportActivities } from "../activities/write-activity";
 import { exportPhotoSpots } from "../discover/photo-spot-service";
 import { exportPhotos } from "../photos/export-photos";
 import { exportRoutes } from "../saved-routes/export-routes";
+import { exportWatches } from "../watch/export-watches";
 import { exportAccount, type ExportPart } from "./data-export";
 import { exportVisits } from "../visits/visit-service";
 
@@ -10,6 +11,7 @@ export const exportParts: ExportPart[] = [
   exportAccount,
   exportRoutes,
   exportVisits,
+  exportWatches,
   exportPhotos,
   exportPhotoSpots,
   exportActivities,

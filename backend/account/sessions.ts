@@ -2,17 +2,27 @@ import { signInNeeded } from "@gratweg/core/contract/refusal";
 import { subDays } from "date-fns/subDays";
 import type { ServerContext } from "../context";
 import { hashToken, newToken } from "../encryption/tokens";
+import type { Sealed } from "../encryption/vault";
 import { toAccount, type Account } from "./user-repository";
 
 /** Long enough that last summer's hiker is not asked for a code at a trailhead without signal. */
 export const SESSION_IDLE_DAYS = 365;
 
 export interface SessionTables {
-  sessions: { tokenHash: Buffer; ownerId: string; createdAt: Date; updatedAt: Date };
+  sessions: {
+    tokenHash: Buffer;
+    ownerId: string;
+    watchId: string | null;
+    sealedWatchName: Sealed<string> | null;
+    createdAt: Date;
+    updatedAt: Date;
+  };
 }
 
 export interface SignedInUser extends Account {
   tokenHash: Buffer;
+  /** Set when the caller is a linked watch. */
+  watchId: string | null;
 }
 
 /** Returns the session's token, which is stored only as a hash. */
@@ -32,7 +42,7 @@ export async function resumeSession({ db, keys, services }: ServerContext, token
     .selectFrom("sessions")
     .innerJoin("users", "users.id", "sessions.ownerId")
     .selectAll("users")
-    .select("sessions.updatedAt")
+    .select(["sessions.updatedAt", "watchId"])
     .where("tokenHash", "=", tokenHash)
     .where("sessions.updatedAt", ">", subDays(now, SESSION_IDLE_DAYS))
     .executeTakeFirstOrThrow(() => signInNeeded());
@@ -40,7 +50,7 @@ export async function resumeSession({ db, keys, services }: ServerContext, token
   if (row.updatedAt < subDays(now, 1)) {
     await db.updateTable("sessions").set({ updatedAt: now }).where("tokenHash", "=", tokenHash).execute();
   }
-  return { ...toAccount(keys, row), tokenHash };
+  return { ...toAccount(keys, row), tokenHash, watchId: row.watchId };
 }
 
 export async function endSessions({ db }: ServerContext, user: SignedInUser, everywhere: boolean): Promise<void> {

@@ -8,6 +8,8 @@ import type { PlaceTables } from "../places/place-repository";
 import type { RouteTables } from "../saved-routes/route-repository";
 import type { PaceTables } from "../pace/sample-repository";
 import type { SegmentTables } from "../segments/segment-tables";
+import type { LinkCodeTables } from "../watch/link-codes";
+import type { SentRouteTables } from "../watch/sent-routes";
 import type { VisitTables } from "../visits/visit-repository";
 import type { ConditionsTables } from "../conditions/conditions-tables";
 
@@ -20,6 +22,8 @@ export type Tables = PackTables &
   PaceTables &
   RouteTables &
   VisitTables &
+  LinkCodeTables &
+  SentRouteTables &
   PhotoTables &
   PhotoSpotTables &
   RaceTables;

@@ -6,6 +6,7 @@ import { parseInput, signInNeeded } from "@gratweg/core/contract/refusal";
 import express, { type Express, type Request, type Response } from "express";
 import { resumeSession, type SignedInUser } from "../account/sessions";
 import type { ServerContext } from "../context";
+import { requireWatchCall, requireWatchInput } from "../watch/watch-scope";
 import { WrittenJson, type Handler } from "./handler";
 import { withUpload } from "./upload";
 
@@ -20,11 +21,13 @@ export function mountHandlers(app: Express, context: ServerContext, handlers: Ha
     const method = endpoint.method.toLowerCase() as Lowercase<Endpoint["method"]>;
     app[method](endpoint.path, async (request, response) => {
       const user = await identify(context, endpoint, request);
+      if (user?.watchId) requireWatchCall(endpoint);
       await readJson(request, response);
       try {
-        const answer = await withUpload(context, endpoint, { user, request, response }, (upload) => {
+        const answer = await withUpload(context, endpoint, { user, request, response }, async (upload) => {
           const fields = (hasBody(endpoint) ? request.body : request.query) as object;
           const input = parseInput(endpoint, { ...fields, ...request.params });
+          if (user?.watchId) await requireWatchInput(context.db, user, endpoint, input);
           return handler.respond({ input, user, upload, request, response });
         });
         await send(response, endpoint, answer);

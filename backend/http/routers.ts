@@ -13,6 +13,7 @@ import { routingRouter } from "../routing/routing-router";
 import { savedRoutesRouter } from "../saved-routes/saved-routes-router";
 import { paceRouter } from "../pace/pace-router";
 import { segmentsRouter } from "../segments/segments-router";
+import { watchRouter } from "../watch/watch-router";
 import type { Handler } from "./handler";
 import { healthRouter } from "./health-router";
 import { transitRouter } from "../transit/transit-router";
@@ -28,6 +29,7 @@ import { escapeRouter } from "../escape/escape-router";
 export const routers: ((context: ServerContext) => Handler[])[] = [
   healthRouter,
   accountRouter,
+  watchRouter,
   placesRouter,
   routingRouter,
   guidanceRouter,

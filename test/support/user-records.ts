@@ -3,6 +3,7 @@ import { activityRecords } from "./activity-records";
 import { effortRecords } from "./effort-records";
 import { madeRoute } from "./made-routes";
 import { writeTinyRegion } from "./tiny-region";
+import { watchRecords } from "./watches";
 import { photoSpotRecords } from "./photo-spots";
 
 /**
@@ -52,6 +53,7 @@ export const userRecords = {
     };
   },
 
+  watches: watchRecords,
   photoSpots: photoSpotRecords,
   efforts: effortRecords,
   activities: activityRecords,

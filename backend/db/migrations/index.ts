@@ -9,6 +9,7 @@ import * as discover from "./450-discover";
 import * as activities from "./700-activities";
 import * as conditions from "./600-conditions";
 import * as segments from "./710-segments";
+import * as watch from "./810-watch";
 
 /** Run in the order of their names. A released migration is never changed or renamed. */
 export const migrations: Record<string, Migration> = {
@@ -22,4 +23,5 @@ export const migrations: Record<string, Migration> = {
   "700-activities": activities,
   "600-conditions": conditions,
   "710-segments": segments,
+  "810-watch": watch,
 };
