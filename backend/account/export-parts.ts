@@ -1,5 +1,6 @@
 import { exportActivities } from "../activities/write-activity";
 import { exportPhotoSpots } from "../discover/photo-spot-service";
+import { exportLiveShares } from "../live/live-repository";
 import { exportPhotos } from "../photos/export-photos";
 import { exportRoutes } from "../saved-routes/export-routes";
 import { exportWatches } from "../watch/export-watches";
@@ -12,6 +13,7 @@ export const exportParts: ExportPart[] = [
   exportRoutes,
   exportVisits,
   exportWatches,
+  exportLiveShares,
   exportPhotos,
   exportPhotoSpots,
   exportActivities,

@@ -2,6 +2,7 @@ import type { AccountTables } from "../account/account-tables";
 import type { ActivityTables } from "../activities/activity-tables";
 import type { PhotoSpotTables } from "../discover/photo-spot-repository";
 import type { RaceTables } from "../discover/race-repository";
+import type { LiveTables } from "../live/live-repository";
 import type { PackTables } from "../packs/pack-repository";
 import type { PhotoTables } from "../photos/photo-store";
 import type { PlaceTables } from "../places/place-repository";
@@ -20,6 +21,7 @@ export type Tables = PackTables &
   ActivityTables &
   SegmentTables &
   PaceTables &
+  LiveTables &
   RouteTables &
   VisitTables &
   LinkCodeTables &

@@ -25,6 +25,7 @@ import { conditionsRouter } from "../conditions/conditions-router";
 import { guidanceRouter } from "../guidance/guidance-router";
 import { carFreeRouter } from "../car-free/car-free-router";
 import { escapeRouter } from "../escape/escape-router";
+import { liveRouter } from "../live/live-router";
 
 export const routers: ((context: ServerContext) => Handler[])[] = [
   healthRouter,
@@ -33,6 +34,7 @@ export const routers: ((context: ServerContext) => Handler[])[] = [
   placesRouter,
   routingRouter,
   guidanceRouter,
+  liveRouter,
   mapRouter,
   googleRouter,
   savedRoutesRouter,

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { activityRecords } from "./activity-records";
 import { effortRecords } from "./effort-records";
+import { liveRecords } from "./live-shares";
 import { madeRoute } from "./made-routes";
 import { writeTinyRegion } from "./tiny-region";
 import { watchRecords } from "./watches";
@@ -54,6 +55,7 @@ export const userRecords = {
   },
 
   watches: watchRecords,
+  live: liveRecords,
   photoSpots: photoSpotRecords,
   efforts: effortRecords,
   activities: activityRecords,

@@ -10,6 +10,7 @@ import * as activities from "./700-activities";
 import * as conditions from "./600-conditions";
 import * as segments from "./710-segments";
 import * as watch from "./810-watch";
+import * as live from "./800-live";
 
 /** Run in the order of their names. A released migration is never changed or renamed. */
 export const migrations: Record<string, Migration> = {
@@ -24,4 +25,5 @@ export const migrations: Record<string, Migration> = {
   "600-conditions": conditions,
   "710-segments": segments,
   "810-watch": watch,
+  "800-live": live,
 };

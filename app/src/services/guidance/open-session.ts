@@ -1,3 +1,4 @@
+import { shareLive } from "../live/live-share";
 import type { Services } from "../services";
 import { rejoinRoute } from "./rejoin-route";
 import type { Tracking } from "./tour-services";
@@ -6,7 +7,12 @@ import { watchSignal } from "./watch-signal";
 import { watchMargin } from "../tour-check/watch-margin";
 
 /** What follows every tour, also while the app has no screen and no store. */
-const COMPANIONS: ((session: TourSession, services: Services) => void)[] = [rejoinRoute, watchMargin, watchSignal];
+const COMPANIONS: ((session: TourSession, services: Services) => void)[] = [
+  rejoinRoute,
+  watchMargin,
+  watchSignal,
+  shareLive,
+];
 
 const sessions = new WeakMap<Tracking, TourSession>();
 

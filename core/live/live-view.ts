@@ -1,0 +1,96 @@
+import { millisecondsInMinute } from "date-fns/constants";
+import { HIDDEN_END_M, hideStart, type LinePoint } from "../activities/hidden-ends";
+import { MAX_LIVE_POINTS, type LiveRoute, type LiveStatus } from "../contract/live";
+import type { RouteSegment } from "../contract/segments";
+import type { Point } from "../geo/point";
+import type { Course } from "../guidance/course/course";
+import { minutesToday } from "../guidance/engine/progress";
+import type { GuidanceState, GuidanceStatus } from "../guidance/engine/state";
+import type { UsableReading } from "../guidance/reading";
+import { lengthWithoutRides } from "../lifts/rides";
+
+/** The rest of the limit is room for the points on both sides of each hidden part. */
+const ROUTE_POINTS = MAX_LIVE_POINTS / 2;
+
+const STATES: Record<GuidanceStatus, LiveStatus["state"]> = {
+  approaching: "moving",
+  onRoute: "moving",
+  wrongWay: "offRoute",
+  returning: "offRoute",
+  offRoute: "offRoute",
+  arrived: "arrived",
+};
+
+export const NO_FIX: LiveStatus = {
+  state: "locating",
+  fixAt: null,
+  position: null,
+  remaining: null,
+  segment: null,
+  climbEfficiency: null,
+};
+
+export interface SharedTour {
+  walked: readonly LinePoint[];
+  position: UsableReading | null;
+  isPaused: boolean;
+  course: Course | null;
+  guidance: GuidanceState;
+  effort: (Pick<RouteSegment, "segment" | "fromM"> & Pick<LiveStatus, "climbEfficiency">) | null;
+}
+
+/** All that leaves the device of a shared tour. Its start is hidden by the rule of public activities. */
+export function liveViewOf(tour: SharedTour): { status: LiveStatus; route: LiveRoute } {
+  const { position, course, guidance, effort, isPaused } = tour;
+  if (!position) return { status: NO_FIX, route: [] };
+  const hidden: LiveStatus = { ...NO_FIX, state: "hidden", fixAt: new Date(position.time).toISOString() };
+  const walked = hideStart(tour.walked);
+  // Until the start is behind, a jump of the receiver can still move it onto a part of the route.
+  if (walked.shown.length === 0) return { status: hidden, route: [] };
+
+  const planned = hideStart(course?.plan.geometry.map(({ lat, lon }, index) => ({ lat, lon, index })) ?? []);
+  const line = planned.shown.filter((point) => !walked.hides(point));
+  const route = thinned(line);
+  if (walked.hides(position)) return { status: hidden, route };
+
+  const isShown = (point: Point): boolean => !walked.hides(point) && !planned.hides(point);
+  const { segment, climbEfficiency } =
+    effort && effort.fromM > HIDDEN_END_M && [effort.segment.fromJunction, effort.segment.toJunction].every(isShown)
+      ? effort
+      : NO_FIX;
+  // A round trip's full remainder would measure the way to its hidden start.
+  const end = guidance.status === "onRoute" && !isPaused ? line.at(-1) : undefined;
+  const remaining = course && end ? remainingTo(course, guidance, end.index, position.time) : null;
+  const status: LiveStatus = {
+    state: isPaused ? "paused" : STATES[guidance.status],
+    fixAt: hidden.fixAt,
+    position: { ...rounded(position), accuracyM: Math.ceil(position.accuracyM) },
+    remaining,
+    segment,
+    climbEfficiency,
+  };
+  return { status, route };
+}
+
+function remainingTo(course: Course, guidance: GuidanceState, index: number, time: number): LiveStatus["remaining"] {
+  const fromM = guidance.alongM;
+  const toM = Math.max(fromM, course.timeline.distancesM[index]!);
+  return {
+    distanceM: Math.round(lengthWithoutRides({ fromM, toM }, course.timeline.rides)),
+    arriveAt: new Date(time + minutesToday(course, guidance, fromM, toM) * millisecondsInMinute).toISOString(),
+  };
+}
+
+/** Only drops points, since one that was placed between two others could fall into the hidden part. */
+function thinned(line: (Point & { index: number })[]): LiveRoute {
+  const stride = Math.ceil(line.length / ROUTE_POINTS);
+  return line.flatMap((point, at) => {
+    const [begins, ends] = [-1, 1].map((step) => line[at + step]?.index !== point.index + step);
+    if (begins && at > 0) return { ...rounded(point), resumes: true };
+    return ends || at % stride === 0 ? rounded(point) : [];
+  });
+}
+
+function rounded({ lat, lon }: Point): Point {
+  return { lat: Number(lat.toFixed(5)), lon: Number(lon.toFixed(5)) };
+}
