@@ -100,7 +100,7 @@ test("a route is coloured by temperature and warns of snow, without waiting for 
   await button(page, "Use").press("Enter");
   await toggleCheck();
   await expect(notices).not.toContainText("Thunder from");
-  await expect(notices).toContainText("No avalanche bulletin for that time");
+  await expect(notices).toContainText("No avalanche bulletin yet; the last gave level 3");
 });
 
 test("the winter map opens runs, lifts, trails and the bulletin, and none of them stays good when old", async ({

@@ -28,7 +28,8 @@ export function keepDeadlines(store: Store): () => void {
     clearTimeout(timer);
     const { tour } = session.view;
     const route = tour?.head.route;
-    if (!route) return;
+    // A way back to the route ends in mid-tour, so its own deadlines would promise too much margin.
+    if (!route || route.escape?.rejoins) return;
     timer = setTimeout(wake, RENEW_EVERY_MS);
     const { plan, curve } = route;
     const now = store.get(servicesAtom).clock.now();
