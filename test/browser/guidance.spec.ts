@@ -46,7 +46,8 @@ async function openSaved({ app, page, server }, waypoints) {
   const route = await saveByApi(hiker, { name: "Rotspitz tour", waypoints });
   await openSignedIn({ app, page, server }, hiker.user.email);
   await app.open(`routes/${route.id}`);
-  await page.getByText("Turns offline").waitFor();
+  // The first call starts the server's worker threads.
+  await page.getByText("Turns offline").waitFor({ timeout: 60_000 });
   return { hiker, route };
 }
 
@@ -63,14 +64,12 @@ test("acceptance 11: over a 30 % section, a steep warning is spoken before the s
   await walkTo(page, STEEP_FROM_M - 50);
 
   const warnings = () => heard.filter(({ text }) => /steep/.test(text));
-  await expect
-    .poll(warnings)
-    .toMatchObject([
-      {
-        lang: "en-GB",
-        text: expect.stringMatching(/^In \d+ metres: steep climb for 3[05]0 metres, up to 3[01] percent\.$/),
-      },
-    ]);
+  await expect.poll(warnings).toMatchObject([
+    {
+      lang: "en-GB",
+      text: expect.stringMatching(/^In \d+ metres: steep climb for 3[05]0 metres, up to 3[01] percent\.$/),
+    },
+  ]);
   await walkTo(page, 1760);
   expect(warnings()).toHaveLength(1);
   await expect(signOf(page)).toContainText(/[345]0 m.*Turn left.*onto Gratsteig, towards Rotspitz/);

@@ -52,10 +52,13 @@ export function plannedMinutes({ timeline: { distancesM, elapsedMin } }: Course,
   return interpolate(distancesM, elapsedMin, toM) - interpolate(distancesM, elapsedMin, fromM);
 }
 
-/** Just ahead of a point. */
+/** The highest just ahead of a point: a cyclist who crawls up to a crest is ten times as fast beyond it. */
 export function plannedSpeedMs(course: Course, atM: number): number {
-  const fromM = Math.min(atM, course.lengthM - SPEED_OVER_M);
-  return SPEED_OVER_M / Math.max(1, plannedMinutes(course, fromM, fromM + SPEED_OVER_M) * 60);
+  const speeds = [0, 1, 2].map((step) => {
+    const fromM = Math.min(atM + step * SPEED_OVER_M, course.lengthM - SPEED_OVER_M);
+    return SPEED_OVER_M / Math.max(1, plannedMinutes(course, fromM, fromM + SPEED_OVER_M) * 60);
+  });
+  return Math.max(...speeds);
 }
 
 export function knowsJunctions({ guide }: GuidedRoute): boolean {

@@ -6,9 +6,12 @@ import { comingUp, PASSED_M, remainingOf } from "./progress";
 import type { Prompt } from "./prompt";
 import type { GuidanceState, Guided } from "./state";
 import { toleranceM } from "./tolerances";
+import { furthestPlausible } from "./tracker";
 
 /** Time to hear a sentence out and to brake. */
 const LEAD_S = 8;
+/** The share of the lead that is kept from a place that is possible, but not the likeliest. */
+const DOUBTFUL_LEAD = 0.8;
 const SUMMARY_EVERY_MS = 30 * millisecondsInMinute;
 const NO_SUMMARY_WITHIN_M = 300;
 
@@ -17,7 +20,9 @@ export function announce(course: Course, state: GuidanceState, reading: UsableRe
   const { alongM } = state;
   // The measured speed is as the crow flies, and so too low in bends.
   const speedMs = Math.max(state.speedMs, plannedSpeedMs(course, alongM));
-  const horizonM = alongM + toleranceM("lead", reading) + speedMs * LEAD_S;
+  const mayBeAtM = state.tracker ? course.marks.alongM(furthestPlausible(state.tracker)) : alongM;
+  const leadM = toleranceM("lead", reading);
+  const horizonM = Math.max(alongM + leadM, mayBeAtM + leadM * DOUBTFUL_LEAD) + speedMs * LEAD_S;
   let { nextAnnouncement, summaryTime } = state;
   while ((course.announcements[nextAnnouncement]?.byM ?? Infinity) <= horizonM) nextAnnouncement++;
   const due = course.announcements.slice(state.nextAnnouncement, nextAnnouncement);

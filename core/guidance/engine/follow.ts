@@ -2,7 +2,7 @@ import { planeDistanceM } from "../../geo/plane";
 import { plannedSpeedMs, type Course } from "../course/course";
 import { destinationOf, pointAt } from "../course/manoeuvres";
 import { MARK_SPACING_M } from "../course/marks";
-import type { UsableReading } from "../reading";
+import { secondsBetween, type UsableReading } from "../reading";
 import { announce } from "./announce";
 import { join } from "./join";
 import { search } from "./search";
@@ -13,6 +13,7 @@ import { likeliest, track, type Tracker } from "./tracker";
 
 /** Progress is plausible up to this multiple of the planned speed, or of the measured one. */
 const SPEED_HEADROOM = { planned: 2, measured: 1.3 };
+const WRONG_WAY_AFTER_S = 10;
 const RETRACED_M = 30;
 
 /** For a walker whose place on the route is known. */
@@ -30,13 +31,14 @@ export function follow(
   }
 
   const alongM = course.marks.alongM(mark);
-  const state = { ...before, tracker, alongM, alongTime: reading.time, search: null };
+  const retreat = retreatM > toleranceM("wrongWay", reading) ? (before.retreat ?? { time: reading.time }) : null;
+  const state = { ...before, tracker, retreat, alongM, alongTime: reading.time, search: null };
   if (state.status === "wrongWay") {
     const hasTurned = alongM - state.lowestM > toleranceM("moved", reading);
     if (hasTurned) return join(course, state, reading, { atM: alongM, kind: "rejoined" });
     return { state: { ...state, lowestM: Math.min(state.lowestM, alongM) }, prompts: [] };
   }
-  if (retreatM > toleranceM("wrongWay", reading)) return turnRound(course, state, reading);
+  if (retreat && secondsBetween(retreat, reading) >= WRONG_WAY_AFTER_S) return turnRound(course, state, reading);
   if (hasArrived(course, alongM, reading)) {
     const arrived: GuidanceState = { ...state, status: "arrived", alongM: course.lengthM, tracker: null };
     return { state: arrived, prompts: [{ kind: "arrived", place: destinationOf(course) }] };

@@ -29,6 +29,8 @@ export interface GuidanceState {
   tracker: Tracker | null;
   search: Search | null;
   nextAnnouncement: number;
+  /** Since when the walker has seemed to be going backwards. */
+  retreat: { time: number } | null;
   /** While going the wrong way, the furthest point back. */
   lowestM: number;
   /** The walker turned round before the far end of an out-and-back. */
@@ -55,6 +57,7 @@ export const NOT_STARTED: GuidanceState = {
   tracker: null,
   search: null,
   nextAnnouncement: 0,
+  retreat: null,
   lowestM: 0,
   isCutShort: false,
   last: null,

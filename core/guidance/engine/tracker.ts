@@ -15,6 +15,7 @@ const SIGMAS_PER_ACCURACY = 1.5;
 /** Mapped trails are themselves some metres out. */
 const MAP_ERROR_M = 5;
 const OUTLIER_SIGMAS = 3;
+const PLAUSIBLE_WITHIN_COST = 2;
 
 export interface Tracker {
   firstMark: number;
@@ -42,6 +43,12 @@ export function trackFrom(marks: Marks, atM: number): Tracker {
 export function likeliest({ firstMark, costs, furthest }: Tracker): { mark: number; retreatM: number } {
   const best = minIndex(costs);
   return { mark: firstMark + best, retreatM: (furthest[best]! - firstMark - best) * MARK_SPACING_M };
+}
+
+/** In tight bends many marks fit almost equally well. */
+export function furthestPlausible({ firstMark, costs }: Tracker): number {
+  const limit = Math.min(...costs) + PLAUSIBLE_WITHIN_COST;
+  return firstMark + costs.reduce((furthest, cost, at) => (cost <= limit ? at : furthest), 0);
 }
 
 export function track(marks: Marks, before: Tracker, { reading, seconds, allowedM }: Step): Tracker {

@@ -6,7 +6,7 @@ import { beginStay, extendStay, towards, type KeptPoint, type Stay } from "./sta
 /** Faster than any descent on a bike or on skis. */
 const TOP_SPEED_MS = 40;
 /** Fixes are averaged over this long for each metre of inaccuracy, so good ones are hardly touched. */
-const SMOOTHING_S_PER_M = 1.8;
+const SMOOTHING_S_PER_M = 1.4;
 
 /** Plain data of a bounded size. The points that it has settled are kept by its caller. */
 export interface Recorder {

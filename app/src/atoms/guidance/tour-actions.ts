@@ -31,14 +31,22 @@ export async function beginTour(store: Store, sport: Sport, route: TourRoute | n
   await markRoute(store, route, "navigating");
 }
 
+interface Ending {
+  saves: boolean;
+  isDone: boolean;
+  /** Called just before the tour goes, so that its screen can be left while it still has something to show. */
+  onSafe?: () => void;
+}
+
 /** The recording is in the outbox before the tour is removed, and saving it twice gives one activity. */
-export async function finishTour(store: Store, { saves, isDone }: { saves: boolean; isDone: boolean }): Promise<void> {
+export async function finishTour(store: Store, { saves, isDone, onSafe }: Ending): Promise<void> {
   const session = store.get(tourSessionAtom);
   await session.pause();
   const { tour } = session.view;
   if (!tour) return;
   if (saves && hasRecording(tour)) await queueEdit(store, recordingEdit, recordingOf(tour));
   await leaveRoute(store, tour.head.route, isDone);
+  onSafe?.();
   await session.end();
 }
 

@@ -43,14 +43,13 @@ export function FinishDialog({ tour, onDismiss }: Props): ReactElement {
     isPending,
     isError,
   } = useMutation({
-    mutationFn: (saves: boolean) => finishTour(store, { saves, isDone }),
-    onError: (error) => console.error(error),
-    onSuccess(_, saves) {
-      if (!saves) return goBack();
-      navigation.navigate("Tabs", { screen: "Feed" }, { pop: true });
-      snackbar.show(t(isOnline ? "finish.saved" : "finish.queued"));
-    },
+    mutationFn: (saves: boolean) => finishTour(store, { saves, isDone, onSafe: saves ? showFeed : goBack }),
   });
+
+  function showFeed(): void {
+    navigation.navigate("Tabs", { screen: "Feed" }, { pop: true });
+    snackbar.show(t(isOnline ? "finish.saved" : "finish.queued"));
+  }
 
   function save(): void {
     // Signing in may have to wait for a signal, and the ride home is no part of the tour.
