@@ -57,5 +57,5 @@ export async function removeFeeds(run: ImportRun, names: string[]): Promise<stri
     run,
     feeds.filter((feed) => !removed.includes(feed)),
   );
-  return removed.map(({ facts }) => `Removed ${facts.id} (${facts.fileName}).`);
+  return [...new Set(removed)].map(({ facts }) => `Removed ${facts.id} (${facts.fileName}).`);
 }
