@@ -24,18 +24,19 @@ const MAY_IMPORT = {
   core: [],
   backend: ["core"],
   app: [...APP_LAYERS, "core"],
+  watch: [...APP_LAYERS.filter((layer) => layer !== "navigation"), "core"],
   ...Object.fromEntries(APP_LAYERS.map((layer, index) => [layer, [...APP_LAYERS.slice(index + 1), "core"]])),
 };
 
 const ELEMENTS = [
   ...APP_LAYERS.map((layer) => ({ type: layer, pattern: `app/src/${layer}` })),
-  ...["core", "backend", "app", "dev", "test", "bench"].map((folder) => ({ type: folder, pattern: folder })),
+  ...["core", "backend", "app", "watch", "dev", "test", "bench"].map((folder) => ({ type: folder, pattern: folder })),
 ];
 
 export default defineConfig([
   globalIgnores(["**/dist", "**/.expo", "**/public", ".data", "test-results", "playwright-report"]),
   {
-    files: ["{app,dev/app}/**/*.{js,mjs,ts,tsx}"],
+    files: ["{app,watch,dev/app,dev/watch}/**/*.{js,mjs,ts,tsx}"],
     extends: [expo],
     // tsc checks imports, and these rules would parse every library again.
     rules: Object.fromEntries(
@@ -71,7 +72,7 @@ export default defineConfig([
     },
   },
   {
-    files: ["{core,backend,app}/**/*.{ts,tsx}"],
+    files: ["{core,backend,app,watch}/**/*.{ts,tsx}"],
     ignores: TESTS,
     plugins: { boundaries },
     settings: {

@@ -22,7 +22,7 @@ interface Options {
 }
 
 async function develop({ region, fresh = false, lan = false, app }: Options): Promise<void> {
-  const { DEV_DATABASE, PORT, EXPO_PORT, ...settings } = readSettings(devSettings, process.env);
+  const { DEV_DATABASE, PORT, EXPO_PORT, WATCH_PORT, ...settings } = readSettings(devSettings, process.env);
   await requireFreePorts(app ? { PORT, EXPO_PORT } : { PORT });
   const host = lan ? networkAddress() : "localhost";
   const apiUrl = `http://${host}:${PORT}`;
@@ -54,6 +54,7 @@ async function develop({ region, fresh = false, lan = false, app }: Options): Pr
       ...(app ? [`  Open:    ${appUrl}`] : []),
       `  API:     ${apiUrl}/openapi.json`,
       `  Sign in: as ${DEMO_EMAIL} or any other address; the code shows here and at ${server.inbox.pageUrl}`,
+      `  Watch:   run "npm run dev:watch" beside this, and open http://${host}:${WATCH_PORT}`,
       ...(app && !lan ? ["  Phone:   start with --lan to reach it from a development build"] : []),
       "",
     ].join("\n"),

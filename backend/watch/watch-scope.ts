@@ -2,6 +2,7 @@ import { getMe, signOut } from "@gratweg/core/contract/account";
 import { saveRecording } from "@gratweg/core/contract/activities";
 import type { Endpoint } from "@gratweg/core/contract/endpoint";
 import { searchJourneys } from "@gratweg/core/contract/journeys";
+import { startLiveShare } from "@gratweg/core/contract/live";
 import { findPlacesAlong } from "@gratweg/core/contract/places";
 import { notFound, Refusal } from "@gratweg/core/contract/refusal";
 import { changeRoute, getRoute } from "@gratweg/core/contract/saved-routes";
@@ -22,6 +23,7 @@ const WATCH_CALLS = new Set<Endpoint>([
   findSegmentsAlong,
   searchJourneys,
   saveRecording,
+  startLiveShare,
 ]);
 
 function notForWatch(): Refusal {

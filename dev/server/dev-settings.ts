@@ -11,6 +11,7 @@ export const devSettings = z.object({
     .default("gratweg_dev"),
   PORT: port.default(3000),
   EXPO_PORT: port.default(8081),
+  WATCH_PORT: port.default(8082),
   GOOGLE_MAPS_API_KEY: z.string().optional(),
   LOG_LEVEL: z.string().default("warn"),
 });

@@ -4,24 +4,24 @@ import { fileURLToPath } from "node:url";
 import { writePublicFiles } from "../../app/scripts/public-files";
 import { startListeningProcess, type ListeningProcess } from "./listening-process";
 
-const DEV_APP_DIRECTORY = fileURLToPath(new URL("../app/", import.meta.url));
-
 interface ExpoOptions {
+  project?: "app" | "watch";
   port: number;
   apiUrl: string;
   lan: boolean;
 }
 
 /** One Metro serves the browser and development builds. */
-export function startExpo({ port, apiUrl, lan }: ExpoOptions): ListeningProcess {
+export function startExpo({ project = "app", port, apiUrl, lan }: ExpoOptions): ListeningProcess {
+  const directory = fileURLToPath(new URL(`../${project}/`, import.meta.url));
   // Unlike an export, Metro serves public/ at the root and not under the app's base path.
-  writePublicFiles(join(DEV_APP_DIRECTORY, "public/app"));
-  const cli = createRequire(DEV_APP_DIRECTORY).resolve("expo/bin/cli");
+  if (project === "app") writePublicFiles(join(directory, "public/app"));
+  const cli = createRequire(directory).resolve("expo/bin/cli");
   const expo = startListeningProcess({
     title: "Expo",
     args: [cli, "start", "--dev-client", "--port", String(port), lan ? "--lan" : "--localhost"],
     readyUrl: `http://localhost:${port}/status`,
-    cwd: DEV_APP_DIRECTORY,
+    cwd: directory,
     env: { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", EXPO_NO_QR_CODE: String(!lan), EXPO_PUBLIC_API_URL: apiUrl },
   });
   // In a terminal Expo reads the keys itself, so Ctrl-C reaches this process only as Expo's exit.

@@ -2,22 +2,37 @@ import { execFileSync } from "node:child_process";
 import { createRequire } from "node:module";
 import { expect, it } from "vitest";
 
-const APP = new URL("../../app/", import.meta.url);
-
-it("gives the native projects what a tour needs with the screen off, and no microphone", () => {
-  const command = [createRequire(APP).resolve("expo/bin/cli"), "config", "--type", "introspect", "--json"];
+function nativeSettingsOf(project) {
+  const cwd = new URL(`../../${project}/`, import.meta.url);
+  const command = [createRequire(cwd).resolve("expo/bin/cli"), "config", "--type", "introspect", "--json"];
   const env = { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" };
-  const { ios, android } = JSON.parse(execFileSync(process.execPath, command, { cwd: APP, env }))._internal.modResults;
+  return JSON.parse(execFileSync(process.execPath, command, { cwd, env }))._internal.modResults;
+}
 
-  expect(ios.infoPlist.UIBackgroundModes).toEqual(expect.arrayContaining(["audio", "location"]));
-  expect(ios.infoPlist.NSLocationWhenInUseUsageDescription).toContain("with the screen off");
-  expect(ios.infoPlist).not.toHaveProperty("NSMicrophoneUsageDescription");
-
-  const permissions = android.manifest.manifest["uses-permission"]
+function expectTourPermissions({ manifest }) {
+  const permissions = manifest["uses-permission"]
     .filter(({ $ }) => $["tools:node"] !== "remove")
     .map(({ $ }) => $["android:name"].replace("android.permission.", ""));
   const needed =
     "ACCESS_FINE_LOCATION FOREGROUND_SERVICE FOREGROUND_SERVICE_LOCATION POST_NOTIFICATIONS RECEIVE_BOOT_COMPLETED VIBRATE";
   expect(permissions).toEqual(expect.arrayContaining(needed.split(" ")));
   expect(permissions.filter((name) => /RECORD_AUDIO|BACKGROUND_LOCATION/.test(name))).toEqual([]);
+}
+
+it("marks the watch app as one for Wear OS that needs no phone", () => {
+  const { android } = nativeSettingsOf("watch");
+  const { "uses-feature": features, application } = android.manifest.manifest;
+  expect(features).toEqual([{ $: { "android:name": "android.hardware.type.watch", "android:required": "true" } }]);
+  expect(application[0]["meta-data"]).toContainEqual({
+    $: { "android:name": "com.google.android.wearable.standalone", "android:value": "true" },
+  });
+  expectTourPermissions(android.manifest);
+});
+
+it("gives the native projects what a tour needs with the screen off, and no microphone", () => {
+  const { ios, android } = nativeSettingsOf("app");
+  expect(ios.infoPlist.UIBackgroundModes).toEqual(expect.arrayContaining(["audio", "location"]));
+  expect(ios.infoPlist.NSLocationWhenInUseUsageDescription).toContain("with the screen off");
+  expect(ios.infoPlist).not.toHaveProperty("NSMicrophoneUsageDescription");
+  expectTourPermissions(android.manifest);
 });

@@ -17,7 +17,9 @@ import { keepConditions } from "./keep-conditions";
 import { keepDeadlines } from "./tour-check/keep-deadlines";
 
 /** Work that needs no screen. Each starts once the device's data is loaded, and returns the function that stops it. */
-export const BACKGROUND_TASKS: ((store: Store) => () => void)[] = [
+export type BackgroundTask = (store: Store) => () => void;
+
+export const BACKGROUND_TASKS: BackgroundTask[] = [
   followLanguage,
   followSettings,
   sendOutbox,

@@ -25,7 +25,7 @@ function untilSpent(store: Store, storage: Storage): Storage {
 }
 
 /** Loads what the device holds and starts the work that needs no screen. Resolves to the function that stops it. */
-export async function startStore(store: Store, services: Services): Promise<() => void> {
+export async function startStore(store: Store, services: Services, tasks = BACKGROUND_TASKS): Promise<() => void> {
   const storage = untilSpent(store, services.storage);
   store.set(servicesAtom, { ...services, storage });
   services.files.clearCopies();
@@ -42,7 +42,7 @@ export async function startStore(store: Store, services: Services): Promise<() =
 
   const connection = watchConnection(store, services);
   store.set(servicesAtom, { ...services, storage, api: guardSession(store, connection.api) });
-  const stop = stopAll([stopKeeping, connection.stop, ...BACKGROUND_TASKS.map((start) => start(store))]);
+  const stop = stopAll([stopKeeping, connection.stop, ...tasks.map((start) => start(store))]);
   if (erased) store.set(snackbarAtom, { text: i18n.t("profile:erase.done") });
   return stop;
 }

@@ -1,6 +1,7 @@
 import { createStore } from "jotai";
 import { useCallback, useEffect, useState } from "react";
 import { isSpentAtom } from "@/atoms/account/erase";
+import type { BackgroundTask } from "@/atoms/background-tasks";
 import { startStore } from "@/atoms/start-store";
 import type { Store } from "@/atoms/store";
 import type { Services } from "@/services/services";
@@ -12,7 +13,7 @@ interface Startup {
 }
 
 /** When the device's storage cannot be read, the app does not start empty: it would write over what is there. */
-export function useStartup(services: Services): Startup {
+export function useStartup(services: Services, tasks?: BackgroundTask[]): Startup {
   const [store, setStore] = useState(createStore);
   const [status, setStatus] = useState<Startup["status"]>("starting");
 
@@ -24,7 +25,7 @@ export function useStartup(services: Services): Startup {
   useEffect(() => store.sub(isSpentAtom, restart), [store, restart]);
 
   useEffect(() => {
-    const starting = startStore(store, services);
+    const starting = startStore(store, services, tasks);
     starting.then(
       () => setStatus("ready"),
       (error: unknown) => {
@@ -37,7 +38,7 @@ export function useStartup(services: Services): Startup {
         (stop) => stop(),
         () => {},
       );
-  }, [store, services]);
+  }, [store, services, tasks]);
 
   return { store, status, restart };
 }

@@ -20,6 +20,7 @@ import { PredictionsScreen } from "@/components/profile/pace/predictions-screen"
 import { SegmentScreen } from "@/components/segments/detail/segment-screen";
 import { ReplayScreen } from "@/components/segments/replay/replay-screen";
 import { RivalsScreen } from "@/components/segments/replay/rivals-screen";
+import { WatchLinkScreen } from "@/components/watch/watch-link-screen";
 import { tab } from "./tab";
 import { SavedRoutesScreen } from "@/components/saved-routes/list/saved-routes-screen";
 import { SavedRouteScreen } from "@/components/saved-routes/route/saved-route-screen";
@@ -50,6 +51,7 @@ export const TABS = {
 export const SCREENS = {
   SignIn: { screen: SignInScreen, linking: "sign-in" },
   Settings: { screen: SettingsScreen, linking: "settings" },
+  WatchLink: { screen: WatchLinkScreen, linking: "watch" },
   About: { screen: AboutScreen, linking: "about" },
   Activity: { screen: ActivityScreen, linking: ACTIVITY_PATH },
   Import: { screen: ImportScreen, linking: "import" },

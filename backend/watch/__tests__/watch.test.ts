@@ -78,6 +78,7 @@ describe("a watch's token", () => {
       "GET /watch-routes",
       "PATCH /routes/:id",
       "POST /journeys/search",
+      "POST /live",
       "POST /places/along",
       "POST /segments/along",
       "PUT /activities",

@@ -21,7 +21,7 @@ export interface Walker {
 }
 
 /** Stands in for the satellites: it walks whatever route is being navigated, and takes the clock along. */
-export function createWalker(location: LocationService): Walker {
+export function createWalker(location: LocationService, hasHeartRate: boolean): Walker {
   let session: TourSession;
   let deliver: (readings: Reading[]) => Promise<void>;
   let timer: ReturnType<typeof setInterval> | undefined;
@@ -41,8 +41,9 @@ export function createWalker(location: LocationService): Walker {
     standIns.walkedM = fix.alongM;
     const radians = current.asideDeg * RADIANS_PER_DEGREE;
     const point = offsetPoint(fix, asideM * Math.sin(radians), asideM * Math.cos(radians));
+    const hr = hasHeartRate ? fix.hr : undefined;
     // The step does not wait for the fix to be stored, or storage would set the top speed.
-    if (hasSignal) void deliver([{ ...point, ele: fix.ele, accuracyM: fix.accuracyM, time: current.time }]);
+    if (hasSignal) void deliver([{ ...point, ele: fix.ele, accuracyM: fix.accuracyM, hr, time: current.time }]);
   }
 
   async function tick(here: Point): Promise<void> {

@@ -9,32 +9,31 @@ import { glob } from "tinyglobby";
 import { writePublicFiles } from "../../../app/scripts/public-files";
 
 const ROOT = fileURLToPath(new URL("../../../", import.meta.url));
-const PROJECT = join(ROOT, "dev/app/");
-const OUTPUT = join(PROJECT, "dist");
-const STAMP = join(OUTPUT, ".sources");
 
-async function fingerprintSources() {
-  const paths = await glob(["{app,core,dev/app}/**", "package-lock.json"], {
+async function fingerprintSources(name) {
+  const paths = await glob(["{app,core,dev/app}/**", `{${name},dev/${name}}/**`, "package-lock.json"], {
     cwd: ROOT,
-    ignore: ["**/{node_modules,__tests__}/**", "{app,dev/app}/{dist,public,ios,android}/**", "app/src/test/**"],
+    ignore: ["**/{node_modules,__tests__}/**", "{app,watch,dev/*}/{dist,public,ios,android}/**", "app/src/test/**"],
   });
   const hash = createHash("sha256");
   for (const path of paths.sort()) hash.update(path).update(await readFile(join(ROOT, path)));
   return hash.digest("hex");
 }
 
-/** The folder with the web build of the app's dev entry, exported again only when a source has changed. */
-export async function exportWebApp() {
-  const sources = await fingerprintSources();
-  if (sources === (await readFile(STAMP, "utf8").catch(() => null))) return OUTPUT;
+/** The folder with the web build of the app's or the watch's dev entry, exported again only when a source has changed. */
+export async function exportWebApp(name = "app") {
+  const project = join(ROOT, `dev/${name}/`);
+  const [output, stamp] = [join(project, "dist"), join(project, "dist/.sources")];
+  const sources = await fingerprintSources(name);
+  if (sources === (await readFile(stamp, "utf8").catch(() => null))) return output;
 
-  console.log("Exporting the web app");
-  writePublicFiles(join(PROJECT, "public"));
+  console.log(`Exporting the ${name} for the web`);
+  if (name === "app") writePublicFiles(join(project, "public"));
   await promisify(execFile)(
     process.execPath,
-    [createRequire(PROJECT).resolve("expo/bin/cli"), "export", "--platform", "web"],
+    [createRequire(project).resolve("expo/bin/cli"), "export", "--platform", "web"],
     {
-      cwd: PROJECT,
+      cwd: project,
       env: {
         ...process.env,
         EXPO_OFFLINE: "1",
@@ -44,6 +43,6 @@ export async function exportWebApp() {
       },
     },
   );
-  await writeFile(STAMP, sources);
-  return OUTPUT;
+  await writeFile(stamp, sources);
+  return output;
 }

@@ -3,7 +3,15 @@ import { activityEdit } from "../activities/activity-edit";
 import type { EditKind } from "./edit-kind";
 import { routeEdit } from "../saved-routes/route-edit";
 import { visitEdit } from "../visit-edit";
+import { watchRouteEdit } from "../watch-route-edit";
 import { recordingEdit } from "../guidance/recording-edit";
 
 /** Every kind of edit, so that the outbox can send those that it finds after a restart. */
-export const EDIT_KINDS: EditKind<unknown>[] = [settingsEdit, routeEdit, visitEdit, activityEdit, recordingEdit];
+export const EDIT_KINDS: EditKind<unknown>[] = [
+  settingsEdit,
+  routeEdit,
+  watchRouteEdit,
+  visitEdit,
+  activityEdit,
+  recordingEdit,
+];

@@ -4,9 +4,9 @@ import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { FONT } from "@/constants/typography";
 import { useRequestCode, useVerifyCode } from "@/hooks/account/useSignIn";
 import { Button } from "../buttons/button";
+import { CODE_INPUT } from "../form/code-input";
 import { TextField } from "../form/text-field";
 import { Row } from "../layout/row";
 import { CallStatus } from "../status/call-status";
@@ -51,7 +51,7 @@ export function CodeForm({ email, onChangeEmail }: Props): ReactElement {
           autoComplete="one-time-code"
           autoFocus
           onChangeText={submitWhenComplete}
-          style={styles.code}
+          style={CODE_INPUT}
         />
         <CallStatus call={verify} onRetry={submit} />
         <CallStatus call={request} onRetry={resend} />
@@ -67,13 +67,5 @@ export function CodeForm({ email, onChangeEmail }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  code: {
-    minHeight: 56,
-    fontFamily: FONT.semibold,
-    fontSize: 26,
-    letterSpacing: 8,
-    textAlign: "center",
-    fontVariant: ["tabular-nums"],
-  },
   others: { justifyContent: "center" },
 });

@@ -1,4 +1,4 @@
-import { Component, type ReactNode } from "react";
+import { Component, type ComponentType, type ReactNode } from "react";
 import { CrashView } from "./crash-view";
 
 interface State {
@@ -6,7 +6,10 @@ interface State {
 }
 
 /** A fault in one screen must not close the app on a mountain. Drafts and queued edits live above it. */
-export class CrashBoundary extends Component<{ children: ReactNode }, State> {
+export class CrashBoundary extends Component<
+  { children: ReactNode; fallback?: ComponentType<{ onRetry: () => void }> },
+  State
+> {
   override state = { crashed: false };
 
   static getDerivedStateFromError(): State {
@@ -14,6 +17,7 @@ export class CrashBoundary extends Component<{ children: ReactNode }, State> {
   }
 
   override render(): ReactNode {
-    return this.state.crashed ? <CrashView onRetry={() => this.setState({ crashed: false })} /> : this.props.children;
+    const { fallback: Fallback = CrashView } = this.props;
+    return this.state.crashed ? <Fallback onRetry={() => this.setState({ crashed: false })} /> : this.props.children;
   }
 }

@@ -1,42 +1,28 @@
-import type { Urgency } from "@gratweg/core/tour-check/deadline";
-import { useAtomValue } from "jotai";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { turnBackAtom } from "@/atoms/tour-check/turn-back-atom";
 import { Icon } from "@/components/display/icon";
 import { Text } from "@/components/display/text";
 import { Row } from "@/components/layout/row";
 import { RADIUS, SPACE } from "@/constants/layout";
-import type { Tone } from "@/constants/theme";
-import { useCheckWording } from "@/hooks/tour-check/useCheckWording";
+import { useMarginLines } from "@/hooks/tour-check/useMarginLines";
 import { useTheme } from "@/hooks/useTheme";
-import { dotted } from "@/utils/tour-check/finding-line";
-import { adviceWords, deadlineWords, marginWords, uncountedWords } from "@/utils/tour-check/turn-back-words";
-
-const TONES: Record<Urgency, Tone> = { ample: "neutral", tight: "caution", gone: "danger" };
 
 /** No `Notice`: as an alert, it would be read out again at each change of a minute. */
 export function MarginNotice(): ReactElement | null {
-  const wording = useCheckWording();
+  const { t } = useTranslation("check");
   const { tones } = useTheme();
-  const live = useAtomValue(turnBackAtom);
-  if (!live) return null;
-  const { t } = wording;
-  const { deadline, marginMin, urgency, next } = live.turn;
-  const { fill, text } = tones[TONES[urgency]];
-  const advice = adviceWords(wording, live);
-  const smallPrint = dotted(
-    next && t("margin.next", { deadline: deadlineWords(wording, next.deadline) }),
-    uncountedWords(wording, live.uncounted),
-    deadline.doubt && t(`doubt.${deadline.doubt}`),
-  );
+  const lines = useMarginLines();
+  if (!lines) return null;
+  const { tone, title, advice, smallPrint } = lines;
+  const { fill, text } = tones[tone];
 
   return (
     <Row role="group" aria-label={t("turnBack")} gap={10} style={[styles.notice, { backgroundColor: fill }]}>
-      <Icon name={urgency === "ample" ? "timer-sand" : "clock-alert-outline"} size={22} color={text} />
+      <Icon name={tone === "neutral" ? "timer-sand" : "clock-alert-outline"} size={22} color={text} />
       <View style={styles.texts}>
         <Text variant="titleSmall" color={text}>
-          {`${marginWords(wording, marginMin)}: ${deadlineWords(wording, deadline)}`}
+          {title}
         </Text>
         {advice ? <Text color={text}>{advice}</Text> : null}
         {smallPrint ? (

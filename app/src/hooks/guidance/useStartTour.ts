@@ -3,7 +3,6 @@ import { isOnFoot } from "@gratweg/core/pace/pace";
 import { retime } from "@gratweg/core/pace/route-time";
 import type { RoutePlan } from "@gratweg/core/contract/planning";
 import { contentOf } from "@gratweg/core/saved-routes/views";
-import { useNavigation } from "@react-navigation/native";
 import { useMutation } from "@tanstack/react-query";
 import { useStore } from "jotai";
 import { useTranslation } from "react-i18next";
@@ -24,10 +23,9 @@ interface TourStarter {
   isStarting: boolean;
 }
 
-export function useStartTour({ options }: RoutePlan): TourStarter {
+export function useStartTour({ options }: RoutePlan, onStarted: () => void): TourStarter {
   const { t } = useTranslation("guidance");
   const store = useStore();
-  const navigation = useNavigation();
   const { showError } = useSnackbar();
   const pace = usePace(options.bikeLevel);
   const { curves } = usePreferences().lessons;
@@ -51,7 +49,7 @@ export function useStartTour({ options }: RoutePlan): TourStarter {
 
   const { mutate, isPending } = useMutation({
     mutationFn: begin,
-    onSuccess: () => navigation.navigate("Navigation"),
+    onSuccess: onStarted,
     onError: (error) => showError(error),
   });
   return { start: (route, dayIndex) => mutate([route, dayIndex]), isStarting: isPending };

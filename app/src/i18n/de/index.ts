@@ -13,6 +13,7 @@ export { default as profile } from "./profile.json";
 export { default as routes } from "./routes.json";
 export { default as segments } from "./segments.json";
 export { default as tours } from "./tours.json";
+export { default as watch } from "./watch.json";
 export { default as transit } from "./transit.json";
 export { default as guidance } from "./guidance.json";
 export { default as check } from "./check.json";

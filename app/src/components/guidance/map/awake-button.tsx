@@ -6,7 +6,7 @@ import { keepsAwakeAtom } from "@/atoms/guidance/tour-atom";
 import { MapButton } from "@/components/buttons/map-button";
 import { useSnackbar } from "@/hooks/useSnackbar";
 
-function KeepAwake(): null {
+export function KeepAwake(): null {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   return null;
 }

@@ -4,7 +4,7 @@ import { useStore } from "jotai";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { finishTour, hasRecording } from "@/atoms/guidance/tour-actions";
+import { finishTour, hasRecording, isNearlyDone } from "@/atoms/guidance/tour-actions";
 import { tourSessionAtom } from "@/atoms/guidance/tour-atom";
 import { Button } from "@/components/buttons/button";
 import { Dialog } from "@/components/dialog/dialog";
@@ -16,9 +16,6 @@ import { useGoBack } from "@/hooks/useGoBack";
 import { useSnackbar } from "@/hooks/useSnackbar";
 import type { TourProps } from "../tour-props";
 import { RecordedFigures } from "./recorded-figures";
-
-/** People finish at the bus stop or the inn, and not at the last metre. */
-const DONE_WITHIN_M = 500;
 
 interface Props extends TourProps {
   onDismiss: () => void;
@@ -32,10 +29,8 @@ export function FinishDialog({ tour, onDismiss }: Props): ReactElement {
   const snackbar = useSnackbar();
   const isOnline = useIsOnline();
   const requireAccount = useRequireAccount();
-  const { head, course, state } = tour;
-  const [isDone, setDone] = useState(
-    course !== null && course.lengthM - state.guidance.alongM < Math.min(DONE_WITHIN_M, course.lengthM / 2),
-  );
+  const { head, state } = tour;
+  const [isDone, setDone] = useState(isNearlyDone(tour));
   const [isDiscarding, setDiscarding] = useState(false);
 
   const {

@@ -19,7 +19,7 @@ export function StartFlow({ plan, children }: Props): ReactElement {
   const { t } = useTranslation("guidance");
   const navigation = useNavigation();
   const head = useAtomValue(tourHeadAtom);
-  const { start, isStarting } = useStartTour(plan);
+  const { start, isStarting } = useStartTour(plan, () => navigation.navigate("Navigation"));
   const [asked, setAsked] = useState<{ question: "switch" | "day"; route: StartableRoute } | null>(null);
   const dismiss = (): void => setAsked(null);
 

@@ -7,6 +7,7 @@ import { Dialog } from "@/components/dialog/dialog";
 import { ListRow } from "@/components/display/list-row";
 import { SwitchRow } from "@/components/form/switch-row";
 import { Card } from "@/components/layout/card";
+import { SendToWatchRow } from "@/components/watch/send-row";
 import { useRouteChanges } from "@/hooks/saved-routes/useRouteChanges";
 import { useGoBack } from "@/hooks/useGoBack";
 import { useSnackbar } from "@/hooks/useSnackbar";
@@ -41,6 +42,7 @@ export function ManageRows({ route }: RouteProps): ReactElement {
   return (
     <>
       <Card rows style={styles.rows}>
+        <SendToWatchRow route={route} />
         <SwitchRow
           icon="flag-checkered"
           label={t("state.completed")}
