@@ -1,11 +1,16 @@
+import { reloadAppAsync } from "expo";
 import { setAudioModeAsync, setIsAudioActiveAsync } from "expo-audio";
 import { speak, stop } from "expo-speech";
 import { Platform } from "react-native";
 import type { Speech } from "./tour-services";
 
 const VOICES = { en: "en-GB", de: "de-DE" };
+/** No sentence takes this long. A phone call can halt the voice without a word of it, and all later ones would wait. */
+const STUCK_AFTER_MS = 30_000;
 
 let unfinished = 0;
+let movedOnAt = 0;
+let hadScreen = false;
 let lastTurn = Promise.resolve();
 
 /** In order, so that no sentence overtakes another. A device without speech stays silent, and the banners still show. */
@@ -24,13 +29,15 @@ async function holdAudio(isHeld: boolean): Promise<void> {
 
 function onFinished(): void {
   unfinished = Math.max(0, unfinished - 1);
+  movedOnAt = performance.now();
   inTurn(() => (unfinished === 0 ? holdAudio(false) : undefined));
 }
 
 export const deviceSpeech: Speech = {
   say(text, language) {
     if (Platform.OS === "web" && !("speechSynthesis" in globalThis)) return;
-    unfinished++;
+    if (unfinished > 0 && performance.now() - movedOnAt > STUCK_AFTER_MS) deviceSpeech.stop();
+    if (unfinished++ === 0) movedOnAt = performance.now();
     inTurn(() => holdAudio(true));
     inTurn(() => speak(text, { language: VOICES[language], onDone: onFinished, onError: onFinished }));
   },
@@ -40,3 +47,12 @@ export const deviceSpeech: Speech = {
     onFinished();
   },
 };
+
+/**
+ * For each time that the app gets a screen. On Android, expo-speech shuts its engine down with the first one and never
+ * starts another, while a tour keeps the process alive. Only a reload makes the module anew; the tour is stored.
+ */
+export function reviveSpeech(): void {
+  if (Platform.OS === "android" && hadScreen) reloadAppAsync("The speech engine was shut down").catch(() => {});
+  hadScreen = true;
+}

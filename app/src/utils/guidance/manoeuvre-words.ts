@@ -4,6 +4,8 @@ import type { Wording } from "./wording";
 
 /** "66", "E5" or "12a", as on a waymark. */
 const TRAIL_NUMBER = /^[A-Z]{0,3} ?\d+[a-z]?$/i;
+/** "Malbun - Täli - Steg": a route named after its stops, in either direction. */
+const LIST_OF_STOPS = / [-–—] /;
 
 export function directionWord({ t }: Wording, headingDeg: number): string {
   return t(`compass.${compassPoint(headingDeg)}`);
@@ -49,7 +51,15 @@ export function headingWords(wording: Wording, way: WayOn & { headingDeg: number
   return `${heading} ${wayWords(wording, way, "on")}`.trim();
 }
 
-function wayWords({ t }: Wording, { name, wayType, towards }: WayOn, relation: "on" | "onto"): string {
+/** Heard at every turn, a list of stops buries the one place that matters. It stays on the screen. */
+function nameWorthGiving({ name, towards }: WayOn, manner: Wording["manner"]): WayOn["name"] | null {
+  if (!name || !towards) return name;
+  return name === towards || (manner === "spoken" && LIST_OF_STOPS.test(name)) ? null : name;
+}
+
+function wayWords({ t, manner }: Wording, way: WayOn, relation: "on" | "onto"): string {
+  const { wayType, towards } = way;
+  const name = nameWorthGiving(way, manner);
   const title = name && TRAIL_NUMBER.test(name) ? t("way.number", { name }) : name;
   const unnamed = relation === "onto" && wayType !== "lift" && wayType !== "unknown" && t(`ontoKind.${wayType}`);
   return [title ? t(`way.${relation}`, { name: title }) : unnamed, towards && t("way.towards", { place: towards })]

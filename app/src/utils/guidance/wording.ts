@@ -19,11 +19,12 @@ export interface Voice {
 export interface Wording {
   t: TFunction<"guidance">;
   language: Language;
+  manner: "spoken" | "written";
   /** For speech, with its units spelled out: voices read "m" as a letter, or as miles. */
   format: Format;
 }
 
-export function createWording({ language, units }: Omit<Voice, "isMuted">, manner: "spoken" | "written"): Wording {
+export function createWording({ language, units }: Omit<Voice, "isMuted">, manner: Wording["manner"]): Wording {
   const t = i18n.getFixedT(language, "guidance");
   const written = createFormat(language, units);
   const { short, long } = UNITS[units];
@@ -37,7 +38,7 @@ export function createWording({ language, units }: Omit<Voice, "isMuted">, manne
   if (manner === "written") {
     const distance = (metres: number): string =>
       written.distance((inShortUnits(metres) ?? metres * short.perMetric) / short.perMetric);
-    return { t, language, format: { ...written, distance } };
+    return { t, language, manner, format: { ...written, distance } };
   }
 
   function distance(metres: number): string {
@@ -56,5 +57,5 @@ export function createWording({ language, units }: Omit<Voice, "isMuted">, manne
   }
 
   const height = (metres: number): string => t(`units.${units}.short`, { count: Math.round(metres * short.perMetric) });
-  return { t, language, format: { ...written, distance, duration, height } };
+  return { t, language, manner, format: { ...written, distance, duration, height } };
 }
