@@ -53,6 +53,7 @@ export async function storeActivity(
     ...facts,
     summits: survey.summits,
     locality: survey.locality,
+    timeZone: survey.timeZone,
     weather: await pastWeather(db, survey.highPoint, new Date(survey.highPoint.time)),
     photoIds: [],
     visibility: "private",

@@ -5,6 +5,7 @@ import { samplePace, type PaceSample } from "@gratweg/core/pace/learning/pace-sa
 import { findEfforts } from "@gratweg/core/segments/efforts";
 import { matchParts } from "@gratweg/core/segments/match";
 import { partsUnderOwnPower } from "@gratweg/core/segments/own-power";
+import timeZoneAt from "@photostructure/tz-lookup";
 import { liftsPack } from "../lifts/lifts-pack";
 import type { Packs } from "../packs/packs";
 import { placesPack } from "../places/places-pack";
@@ -14,6 +15,7 @@ import { mapIdOf } from "../segments/map-edition";
 
 /** What the map says of a track. */
 export interface Survey extends Surroundings, FoundEfforts {
+  timeZone: string;
   paceSample: PaceSample | null;
 }
 
@@ -21,8 +23,10 @@ export interface Survey extends Surroundings, FoundEfforts {
 export function surveyTrack(track: Track, sport: Sport, packs: Packs): Survey {
   const [graph, places] = [packs.find(graphPack), packs.find(placesPack)];
   const parts = matchParts(partsUnderOwnPower(track, packs.find(liftsPack)?.all ?? []), graph);
+  const surroundings = surroundingsOf(track, places);
   return {
-    ...surroundingsOf(track, places),
+    ...surroundings,
+    timeZone: timeZoneAt(surroundings.highPoint.lat, surroundings.highPoint.lon),
     efforts: graph ? findEfforts(parts, sport, graph, places) : [],
     mapId: mapIdOf(packs),
     paceSample: samplePace(parts, sport),

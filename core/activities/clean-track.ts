@@ -14,6 +14,8 @@ const RECORDED_TIMES = { min: Date.UTC(1990, 0, 2), max: Date.UTC(2100, 0) };
 const SILENCE = { minMs: 180_000, intervals: 10 };
 // Nobody moves like this: the receiver was wrong before the jump or after it.
 const JUMP = { minM: 200, minKmh: 300 };
+// A receiver often starts with the last position it knew, and leaps from there to the true one.
+const STALE_START = { minKmh: 50, timesNextSpeed: 8 };
 // A barometer's heights are smooth, and their small ups and downs are real. GPS heights zigzag from fix to fix.
 const HEIGHT_SLACK = { leastM: 0.4, perZigzag: 6 };
 const HEART_RATES = { min: 25, max: 250 };
@@ -26,7 +28,7 @@ interface TimedPoint extends GpxPoint {
 
 /** Orders the points, finds the pauses, and fills and filters the heights. */
 export function cleanTrack(parts: Outing["parts"], terrain?: Terrain): Track {
-  const points = usablePoints(inOrderOfTime(parts));
+  const points = usablePoints(withoutStaleStart(inOrderOfTime(parts)));
   const distances = distancesTravelled(points);
   const heights = Float64Array.from(fillHeights(points, Array.from(distances), terrain));
   // Heights from the terrain swell smoothly as the position drifts across a slope, which no zigzag gives away.
@@ -75,6 +77,13 @@ function inOrderOfTime(parts: Outing["parts"]): TimedPoint[] {
     .filter(({ time }, at) => at === 0 || time > timed[at - 1]!.time);
   if (ordered.length < 2) throw refusalFor("no_times");
   return ordered;
+}
+
+function withoutStaleStart(points: TimedPoint[]): TimedPoint[] {
+  if (points.length < 3) return points;
+  const kmhTo = (at: number): number =>
+    (3600 * planeDistanceM(points[at - 1]!, points[at]!)) / (points[at]!.time - points[at - 1]!.time);
+  return kmhTo(1) > Math.max(STALE_START.minKmh, STALE_START.timesNextSpeed * kmhTo(2)) ? points.slice(1) : points;
 }
 
 /** Marks each pause, and drops a lone point between two of them. */

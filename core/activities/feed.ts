@@ -1,6 +1,6 @@
 import { sportSchema, type ActivityFilter, type Sport, type Totals, type YearTotals } from "../contract/activities";
 import { foldName, foldWords } from "../places/search/fold";
-import { alpineDayOf } from "../time/day";
+import { dayInZone } from "../time/day";
 import type { ActivityRecord } from "./activity-record";
 import { nameOf } from "./names";
 
@@ -12,7 +12,7 @@ export interface FeedKey {
 /** Enough to order, find and add up activities. */
 export interface FeedEntry extends FeedKey, Omit<Totals, "count"> {
   endMs: number;
-  /** In the Alps, as 2027-07-31. */
+  /** Where it took place, as 2027-07-31. */
   day: string;
   sport: Sport;
   words: string;
@@ -26,7 +26,7 @@ export function entryOf(record: ActivityRecord): FeedEntry {
     id,
     startMs,
     endMs: startMs + record.elapsedSeconds * 1000,
-    day: alpineDayOf(new Date(startMs)),
+    day: dayInZone(new Date(startMs), record.timeZone),
     sport,
     words: [...new Set(names.map(foldName))].join(" "),
     distanceM,

@@ -7,6 +7,7 @@ import { hideEnds } from "./hidden-ends";
 import { partsBetweenPauses, toTrackPoints, type Track } from "./track";
 
 const publicFactsSchema = publicActivitySchema.omit({ track: true, efforts: true });
+const NO_PLACE = { locality: null, timeZone: undefined, weather: null };
 
 /**
  * All that anyone but the owner gets of an activity. Full totals would give the hidden start away, so every figure is
@@ -20,7 +21,7 @@ export function publicViewOf(record: ActivityRecord, track: Track, efforts: Effo
     parts.some((part) => part[0]!.time <= Date.parse(from) && Date.parse(from) + seconds * 1000 <= part.at(-1)!.time);
 
   const summits = record.summits.filter((summit) => isShown(summit.reachedAt) && !ends.hides(summit));
-  const facts = shown.length > 0 ? measureTrack(shown) : { ...noFigures(record), locality: null, weather: null };
+  const facts = shown.length > 0 ? measureTrack(shown) : { ...noFigures(record), ...NO_PLACE };
   return {
     ...publicFactsSchema.parse(summaryOf({ ...record, ...facts, summits }, baseUrl)),
     track: toTrackPoints(shown),

@@ -14,6 +14,8 @@ const CAUSES = {
   track_too_large: `It is larger than ${LIMITS.trackMb} MB when unpacked.`,
   too_many_points: "It holds more records than can be read at once.",
   archive_damaged: "The zip archive is damaged, cut off or protected by a password.",
+  list_unreadable:
+    "The list of activities cannot be read, so names and sports come from the track files. Its columns are unknown, or it is not in UTF-8.",
   archive_empty: "The archive holds no GPX, TCX or FIT file.",
   archive_too_large: `The archive holds more than ${LIMITS.archiveGb} GB of tracks. Split it and import the parts.`,
   too_many_files: `The archive holds more than ${LIMITS.files.toLocaleString("en")} files. Split it and import the parts.`,

@@ -72,6 +72,8 @@ const sharedFactsSchema = trackFiguresSchema.extend({
   summits: z.array(passedSummitSchema),
   /** A place on the way, never at one of the ends. */
   locality: z.string().nullable(),
+  /** The place's, such as Europe/Zurich. Others do not get it when they see nothing of the track. */
+  timeZone: z.string().optional(),
   /** The last forecast for its high point at that hour. */
   weather: z.object({ tempC: z.number(), condition: conditionSchema, isSample: z.boolean() }).nullable(),
   photoIds: z.array(z.string()),

@@ -15,6 +15,12 @@ export const loadPersistedAtom = atom(null, async (get, set) => {
   set(loadedValuesAtom, await readValues(get(servicesAtom).storage, PREFIX));
 });
 
+/** Stores what a persisted atom is about to be set to, for a value that must not show before it would survive a restart. */
+export const persistAheadAtom = atom(null, (get, _set, name: string, value: unknown) =>
+  // Setting the atom writes once more, and tells the user of a failure.
+  writeValue(get(servicesAtom).storage, PREFIX + name, value).catch(() => undefined),
+);
+
 const forgottenPrefixesAtom = atom<string[]>([]);
 
 /** Puts the persisted atoms whose names start with a prefix back to their initial values. */

@@ -30,6 +30,20 @@ export function archiveCases(server) {
     expect(await hiker.feed()).toMatchObject([{ externalId: "strava:4711", name: "Früh los", sport: "road" }]);
   });
 
+  test("Strava's columns are found by their headers, and a list that cannot be read is reported", async () => {
+    const hiker = await newHiker(server);
+    const upload = async (header, day) => {
+      const list = `${header}\nRun,activities/9.gpx,Tôt,,${day}`;
+      return hiker.upload("export.zip", await zipOf({ "activities.csv": list, "activities/9.gpx": onDay(day) }));
+    };
+    await upload("Type d'activité,Nom du fichier,Nom de l'activité,Type,ID de l'activité", 1);
+    expect(await hiker.feed()).toMatchObject([{ externalId: "strava:1", name: "Tôt", sport: "run" }]);
+    expect(await upload("a,b,c,d,e", 2)).toMatchObject({
+      imported: 1,
+      skipped: [{ file: "activities.csv", code: "list_unreadable" }],
+    });
+  });
+
   test("zips inside a zip are read, and what is broken or too deep is reported beside the rest", async () => {
     const hiker = await newHiker(server);
     const part = await zipOf({ "1.gpx": onDay(1), "2.fit": "?", "deep.zip": await zipOf({ "3.gpx": onDay(3) }) });

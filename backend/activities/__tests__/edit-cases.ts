@@ -1,5 +1,6 @@
 import { planeDistanceM } from "@gratweg/core/geo/plane";
 import { createGpxReader } from "@gratweg/core/gpx/read-gpx";
+import { forecastFile } from "@gratweg/test/support/condition-files";
 import { madeRecording, TRAILHEAD } from "@gratweg/test/support/made-activities";
 import { cameraPhoto } from "@gratweg/test/support/photo-spots";
 import { expect, test } from "vitest";
@@ -16,6 +17,29 @@ export function editCases(server) {
     await hiker.http.delete(`/activities/${recording.id}`).expect(204);
     await hiker.http.put("/activities").send(recording).expect(410);
     expect(await hiker.feed()).toEqual([]);
+  });
+
+  test("an outing abroad has the place's time zone, and counts in the year that it was there", async () => {
+    const hiker = await newHiker(server);
+    const line = [-43.72, -43.71].map((lat) => ({ lat, lon: 170.09, ele: 800 }));
+    await hiker.record(madeRecording({ line, startAt: "2025-12-31T19:00:00Z" }));
+    expect(await hiker.feed({ year: 2026 })).toMatchObject([{ timeZone: "Pacific/Auckland" }]);
+  });
+
+  test("its weather is the forecast for its high point, and there is none where no forecast was held", async () => {
+    await server.import(
+      await forecastFile([{ ...TRAILHEAD, ele: 770, tempC: 20 }], {
+        issuedAt: server.clock.now().toISOString().replace(/:.*/, ":00:00Z"),
+      }),
+    );
+    const hiker = await newHiker(server);
+    const startAt = new Date(server.clock.now().getTime() + 2 * 3_600_000).toISOString();
+    expect((await hiker.record(madeRecording({ startAt }))).weather).toEqual({
+      tempC: 13.5,
+      condition: "clear",
+      isSample: false,
+    });
+    expect((await hiker.record(madeRecording({ startAt: "2020-07-04T06:00:00Z" }))).weather).toBeNull();
   });
 
   test("a visitor gets a public one without its ends, as JSON and GPX, and its photos only as long", async () => {

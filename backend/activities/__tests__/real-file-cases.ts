@@ -21,13 +21,14 @@ const IMPORTED = {
   "garmin-triathlon.fit": [
     ["run", true, 4_492, 29],
     ["road", true, 13_518, 107],
-    ["swim", true],
+    ["swim", true, 513, 0],
   ],
   "komoot-andorra-planned.gpx": [["run", false]],
   "mytrails-oisans.gpx": [["run", false]],
   "polar-v800.tcx.gz": [["run", true]],
   "strava-android-run.gpx": [["run", true]],
-  "strava-bulk-export.zip": [["run", false]],
+  // The watch's ascent. Strava's list says 62 m, from heights that are not the file's.
+  "strava-bulk-export.zip": [["run", false, 3_323, 109]],
   "strava-vercors-bom.gpx": [["run", false]],
   "suunto-vertical2-run.fit": [["run", true, 12_253, 345]],
   "suunto-xc-ski.fit": [["xc", true]],
@@ -54,7 +55,6 @@ export function realFileCases(server) {
       const [sport, hasHeartRate, distanceM, ascentM] = expected[index];
       expect([activity.sport, activity.avgHr !== null]).toEqual([sport, hasHeartRate]);
       if (!distanceM) continue;
-      console.log("FIG", name, activity.distanceM, distanceM, activity.ascentM, ascentM);
       expect(Math.abs(activity.distanceM / distanceM - 1)).toBeLessThanOrEqual(0.03);
       expect(Math.abs(activity.ascentM - ascentM)).toBeLessThanOrEqual(Math.max(30, 0.15 * ascentM));
     }

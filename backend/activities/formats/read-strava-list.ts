@@ -1,37 +1,57 @@
+import { refusalFor } from "@gratweg/core/activities/refusals";
 import { sportNamed } from "@gratweg/core/activities/sports";
 import type { Outing } from "@gratweg/core/activities/track";
+import { foldName } from "@gratweg/core/places/search/fold";
 
 const FILE_CELL = /^activities\/[^/]+\.(gpx|tcx|fit)(\.gz)?$/i;
-// A spreadsheet program may have saved it anew.
-const DELIMITERS = [",", ";", "\t"];
+const DIGITS = /^\d+$/;
+const CLOCK_TIME = /\d:\d\d/;
+
+/** Headers follow the account's language: "Activity Name", "Name der Aktivität", "Nom de l'activité", "Nome attività". */
+const ACTIVITY = "(activity|aktivitats?|activite|attivita|actividad)";
+const titleOf = (words: string): RegExp => new RegExp(`^(${ACTIVITY}(${words})|(${words})(d[a-z]{0,3})?${ACTIVITY})$`);
+const TITLES = { id: titleOf("id"), name: titleOf("name|nom|nome|nombre"), sport: titleOf("type|typ|art|tipo") };
+
+type Columns = Record<keyof typeof TITLES, number>;
+const AS_EXPORTED = { id: 0, date: 1, name: 2, sport: 3 };
 
 export interface ListedActivity extends Pick<Outing, "name" | "sport"> {
   id?: string;
 }
 
-/** Strava's activities.csv by file path. Its headers follow the account's language, so columns go by position. */
+/** Strava's activities.csv by file path, also after a spreadsheet program has saved it anew. */
 export async function readStravaList(content: Uint8Array): Promise<Map<string, ListedActivity>> {
-  const { parse } = await import("csv-parse/sync");
-  const listed = new Map<string, ListedActivity>();
+  const { DELIMITERS, NO_VALUE, isMisdecoded, parseRecords } = await import("../../files/csv");
   for (const delimiter of DELIMITERS) {
-    const options = {
-      delimiter,
-      bom: true,
-      relax_column_count: true,
-      relax_quotes: true,
-      skip_records_with_error: true,
-    };
-    for (const row of parse(Buffer.from(content), options)) {
-      const [id = "", , name, type, ...rest] = row.map((cell) => cell.trim());
-      const path = rest.findLast((cell) => FILE_CELL.test(cell));
-      if (path)
-        listed.set(path.toLowerCase(), {
-          id: /^\d+$/.test(id) ? id : undefined,
-          name: name || null,
-          sport: sportNamed(type),
-        });
-    }
-    if (listed.size > 0) break;
+    const records = parseRecords(Buffer.from(content), delimiter, { skip_records_with_error: true });
+    const rows = records.filter(pathIn);
+    if (!rows[0]) continue;
+    const columns = findColumns(records.slice(0, records.indexOf(rows[0])), rows[0]);
+    if (!columns || rows.some((row) => isMisdecoded(row[columns.name] ?? ""))) break;
+    return new Map(
+      rows.map((row) => {
+        const [id = "", name = "", sport] = [row[columns.id], row[columns.name], row[columns.sport]];
+        return [
+          pathIn(row)!,
+          { id: DIGITS.test(id) ? id : undefined, name: NO_VALUE.test(name) ? null : name, sport: sportNamed(sport) },
+        ];
+      }),
+    );
   }
-  return listed;
+  throw refusalFor("list_unreadable");
+}
+
+function pathIn(row: string[]): string | undefined {
+  return row.findLast((cell) => FILE_CELL.test(cell))?.toLowerCase();
+}
+
+/** By the header, or in any other language by position, if the row begins as Strava writes it. */
+function findColumns(rowsAbove: string[][], firstRow: string[]): Columns | undefined {
+  for (const row of rowsAbove) {
+    const find = (pattern: RegExp): number => row.findIndex((title) => pattern.test(foldName(title)));
+    const columns = { id: find(TITLES.id), name: find(TITLES.name), sport: find(TITLES.sport) };
+    if (!Object.values(columns).includes(-1)) return columns;
+  }
+  const isAsExported = DIGITS.test(firstRow[AS_EXPORTED.id]!) && CLOCK_TIME.test(firstRow[AS_EXPORTED.date] ?? "");
+  return isAsExported ? AS_EXPORTED : undefined;
 }

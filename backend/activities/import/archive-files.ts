@@ -10,6 +10,7 @@ import { healthRecordsTask, stravaListTask } from "./import-tasks";
 import { CHOSEN_FILE, unreadableFile, type TrackFile } from "./track-file";
 
 export const TRACK_NAME = /\.(gpx|tcx|fit)(\.gz)?$/i;
+const STRAVA_TRACK = /(^|\/)activities\/[^/]+$/;
 const HEALTH_ROUTE = /(^|\/)workout-routes\/[^/]+$/;
 
 /** The track files among an archive's members, each with what a Strava or Apple Health export says of it. */
@@ -27,7 +28,8 @@ export async function trackFilesOf(members: ZipMember[], prefix: string, workers
     }
   }
 
-  const list = members.find(({ name }) => name === "activities.csv");
+  const hasStravaTracks = members.some(({ path }) => STRAVA_TRACK.test(path));
+  const list = members.find(({ name }) => hasStravaTracks && name.toLowerCase() === "activities.csv");
   const listed = await readIndex(list, async (member) => workers.run(stravaListTask, await readMember(member)));
   const workouts = await readIndex(findHealthRecords(members), async (member) => {
     if (member.bytes > IMPORT_LIMITS.healthRecordsGb * 1e9) throw refusalFor("too_many_points");
@@ -40,7 +42,7 @@ export async function trackFilesOf(members: ZipMember[], prefix: string, workers
     .map((member): TrackFile => {
       const file = { path: prefix + member.path, read: () => readMember(member) };
       const activity = listed?.get(`activities/${member.name.toLowerCase()}`);
-      if (activity && /(^|\/)activities\//.test(member.path)) {
+      if (activity && STRAVA_TRACK.test(member.path)) {
         return { ...file, origin: { ...CHOSEN_FILE, provider: "strava", id: activity.id }, known: activity };
       }
       if (HEALTH_ROUTE.test(member.path)) {

@@ -2,23 +2,13 @@ import { createReadStream } from "node:fs";
 import { readFile } from "node:fs/promises";
 import { buffer } from "node:stream/consumers";
 import { foldName } from "@gratweg/core/places/search/fold";
-import { parse, type Options } from "csv-parse/sync";
+import { DELIMITERS, isMisdecoded, NO_VALUE, parseRecords } from "../../files/csv";
 import { BadFile, reading, type InputFile } from "../importer";
 import { BadCell, type CellReader } from "./cells";
 
 const MAX_SHEET_MB = 50;
 const HEADER_WITHIN_ROWS = 30;
 const HEADER_WITHIN_BYTES = 1 << 16;
-const DELIMITERS = [",", ";", "\t", "|"];
-const CSV_OPTIONS: Options = {
-  bom: true,
-  ltrim: true,
-  relax_column_count: true,
-  relax_quotes: true,
-  record_delimiter: ["\r\n", "\n", "\r"],
-};
-/** What people and spreadsheets put where they have nothing to say. */
-const NO_VALUE = /^([-–—]|#?n\/a|null)?$/i;
 
 export interface Column<Value> {
   /** Other spellings of its header. Case, accents, spaces and punctuation never matter. */
@@ -65,7 +55,7 @@ export async function readSheet<C extends Columns>(file: InputFile, kind: SheetK
     .filter(({ cells }) => cells.some(Boolean) && cells.join() !== titles.join());
 
   for (const { cells, row } of rows) {
-    if (cells.some((cell) => cell.includes("\ufffd"))) throw badRow(file, row, 'is not UTF-8. Save as "CSV UTF-8".');
+    if (cells.some(isMisdecoded)) throw badRow(file, row, 'is not UTF-8. Save as "CSV UTF-8".');
     if (cells.slice(titles.length).some(Boolean)) {
       throw badRow(file, row, `has more cells than the header. Put quotes round a value with "${header.delimiter}".`);
     }
@@ -120,10 +110,4 @@ async function findHeader<C extends Columns>(file: InputFile, kind: SheetKind<C>
     }
   }
   return undefined;
-}
-
-function parseRecords(bytes: Buffer, delimiter: string, options?: Options): string[][] {
-  return parse(bytes, { ...CSV_OPTIONS, ...options, delimiter }).map((cells) =>
-    cells.map((cell) => cell.normalize().replace(/\s+/g, " ").trim()),
-  );
 }

@@ -53,6 +53,10 @@ describe("figures", () => {
     expect(measure([[...points, points[10]]])).toMatchObject({ distanceM: 980, ascentM: 98, elapsedSeconds: 1000 });
   });
 
+  test("the leap from a stale first position is no distance", () => {
+    expect(measure([[walk({ eastM: -20, afterS: -1 })[0], ...walk()]]).distanceM).toBe(1000);
+  });
+
   test("zigzagging heights are no ascent, and gentle rollers are", () => {
     const ascentOf = (heightAt) =>
       measure([walk().map((point, at) => ({ ...point, ele: 500 + heightAt(at) }))]).ascentM;

@@ -43,9 +43,13 @@ function connect() {
   return { ...client, call };
 }
 
-async function signIn({ store, services: { api } }, email) {
+async function enterCode({ store, services: { api } }, email) {
   await api.call(requestCode, { email });
   await beginSession(store, await api.call(verifyCode, { email, code: server.mailedCode(email) }));
+}
+
+async function signIn(phone, email) {
+  await enterCode(phone, email);
   await settle();
 }
 
@@ -66,6 +70,18 @@ async function setSpeeds({ store }, ...speeds) {
   for (const flatSpeedKmh of speeds) store.set(changePreferencesAtom, { flatSpeedKmh });
   await settle();
 }
+
+test("a session shows only once a restart would find it", async () => {
+  const phone = await startTestStore({ api: connect() });
+  const { storage } = phone.services;
+  const write = storage.write.bind(storage);
+  storage.write = (...args) => new Promise((resolve) => setTimeout(() => resolve(write(...args)), 1000));
+  void enterCode(phone, "anna@example.org");
+  while (!phone.store.get(tokenAtom)) await jest.advanceTimersByTimeAsync(100);
+  phone.stop();
+  const { store } = await startTestStore({ ...phone.services, api: connect() });
+  expect(store.get(sessionAtom)).toMatchObject({ email: "anna@example.org", isExpired: false });
+});
 
 test("offline edits arrive in order across restarts, and only the one whose answer was lost is repeated", async () => {
   let phone = await annasPhone();

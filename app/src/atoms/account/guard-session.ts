@@ -1,7 +1,7 @@
 import type { ApiClient } from "@gratweg/core/contract/client";
 import { Refusal } from "@gratweg/core/contract/refusal";
 import type { Store } from "../store";
-import { saveCredentialAtom, signInRequestAtom, tokenAtom } from "./session-atom";
+import { dropCredentialAtom, signInRequestAtom, tokenAtom } from "./session-atom";
 
 /** A client on which a 401 drops the token and shows sign-in, and touches nothing else. */
 export function guardSession(store: Store, api: ApiClient): ApiClient {
@@ -13,7 +13,7 @@ export function guardSession(store: Store, api: ApiClient): ApiClient {
       if (!(error instanceof Refusal) || error.status !== 401 || token === null) throw error;
       // A late answer to an old token says nothing about a new one.
       if (token === store.get(tokenAtom)) {
-        await store.set(saveCredentialAtom, null);
+        await store.set(dropCredentialAtom);
         store.set(signInRequestAtom, {});
       }
       if (endpoint.access === "user" || options?.token) throw error;

@@ -1,7 +1,7 @@
 import { atom } from "jotai";
 import { z } from "zod";
 import { readValue, writeValue } from "@/services/storage/stored-values";
-import { persistedAtom } from "../persisted-atom";
+import { persistAheadAtom, persistedAtom } from "../persisted-atom";
 import { servicesAtom } from "../services-atom";
 
 export interface Session {
@@ -16,9 +16,11 @@ interface Credential {
   token: string;
 }
 
+const ACCOUNT_NAME = "signed-in";
+
 /** Whose data the device holds. */
 export const accountAtom = persistedAtom(
-  "signed-in",
+  ACCOUNT_NAME,
   z.object({ userId: z.string(), email: z.string() }).nullable(),
   null,
 );
@@ -42,11 +44,25 @@ export const loadCredentialAtom = atom(null, async (get, set) => {
   api.setToken(get(tokenAtom));
 });
 
-export const saveCredentialAtom = atom(null, async (get, set, credential: Credential | null) => {
+/** The session shows only once it is stored, so a restart right after signing in finds it. */
+export const saveSessionAtom = atom(
+  null,
+  async (get, set, { userId, token, email }: Credential & { email: string }) => {
+    const { api, secrets } = get(servicesAtom);
+    await set(persistAheadAtom, ACCOUNT_NAME, { userId, email });
+    await writeValue(secrets, "session", { userId, token });
+    // Both at once, or screens would take the moment between for an expired session.
+    api.setToken(token);
+    set(credentialAtom, { userId, token });
+    set(accountAtom, { userId, email });
+  },
+);
+
+export const dropCredentialAtom = atom(null, async (get, set) => {
   const { api, secrets } = get(servicesAtom);
-  api.setToken(credential?.token ?? null);
-  set(credentialAtom, credential);
-  await (credential ? writeValue(secrets, "session", credential) : secrets.remove("session"));
+  api.setToken(null);
+  set(credentialAtom, null);
+  await secrets.remove("session");
 });
 
 export interface SignInRequest {

@@ -7,7 +7,7 @@ import { preferencesAtom } from "../preferences-atom";
 import { queryClientAtom, servicesAtom } from "../services-atom";
 import type { Store } from "../store";
 import { farewellsAtom } from "./farewells";
-import { accountAtom, saveCredentialAtom, tokenAtom } from "./session-atom";
+import { accountAtom, dropCredentialAtom, saveSessionAtom, tokenAtom } from "./session-atom";
 import { offerPreferences } from "./settings-sync";
 import { finishTour } from "../guidance/tour-actions";
 
@@ -19,7 +19,7 @@ async function forgetAccount(store: Store): Promise<void> {
   // A tour under way becomes one of those edits, so that it is neither lost nor shown to the next user.
   await finishTour(store, { saves: true, isDone: false });
   const queryClient = get(queryClientAtom);
-  await set(saveCredentialAtom, null);
+  await set(dropCredentialAtom);
   await queryClient.cancelQueries(PERSONAL);
   await set(forgetPersistedAtom, ACCOUNT_PREFIX);
   await removeAll(get(servicesAtom).storage, ACCOUNT_PREFIX);
@@ -32,10 +32,8 @@ async function forgetAccount(store: Store): Promise<void> {
 export async function beginSession(store: Store, { token, user }: { token: string; user: User }): Promise<void> {
   const before = store.get(accountAtom);
   if (before && before.userId !== user.id) await forgetAccount(store);
-  // Both at once, or screens would take the moment between for an expired session.
-  const saving = store.set(saveCredentialAtom, { userId: user.id, token });
-  store.set(accountAtom, { userId: user.id, email: user.email });
-  await Promise.all([saving, offerPreferences(store, user)]);
+  await store.set(saveSessionAtom, { userId: user.id, email: user.email, token });
+  await offerPreferences(store, user);
   void store.get(queryClientAtom).invalidateQueries(PERSONAL);
 }
 

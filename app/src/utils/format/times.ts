@@ -24,8 +24,8 @@ const PATTERNS = {
 
 export type TimeFormat = Record<keyof typeof PATTERNS, (moment: Moment) => string>;
 
-export function timeFormat(language: Language): TimeFormat {
-  const options = { ...IN_THE_ALPS, locale: LOCALES[language] };
+export function timeFormat(language: Language, timeZone: string = ALPINE_TIME_ZONE): TimeFormat {
+  const options = { in: tz(timeZone), locale: LOCALES[language] };
   const entries = Object.entries(PATTERNS).map(([name, patterns]) => [
     name,
     (moment: Moment) => format(new Date(moment), patterns[language], options),

@@ -14,7 +14,7 @@ import { HeartChart } from "./heart-chart";
 export function ActivityCharts({ activity, course }: ActivityProps): ReactElement | null {
   const { t } = useTranslation("activities");
   const { colors, tones } = useTheme();
-  const format = useFormat();
+  const format = useFormat().inZone(activity.timeZone);
   const { track, distancesM } = course;
   const [cursorM, setCursorM] = useAtom(activityCursorAtom);
   useEffect(() => () => setCursorM(null), [setCursorM]);

@@ -1,5 +1,5 @@
 import type { PassedSummit } from "@gratweg/core/contract/activities";
-import { alpineDayOf } from "@gratweg/core/time/day";
+import { dayInZone } from "@gratweg/core/time/day";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -22,7 +22,7 @@ export function SummitsSection({ activity }: ActivityProps): ReactElement | null
   if (activity.summits.length === 0) return null;
 
   function renderRow({ id: placeId, name, ele, reachedAt }: PassedSummit): ReactElement {
-    const date = alpineDayOf(new Date(reachedAt));
+    const date = dayInZone(new Date(reachedAt), activity.timeZone);
     const isLogged = isOwn(activity) && visits.some((visit) => visit.placeId === placeId && visit.date === date);
     const log = (): void => void add({ placeId, name, ele }, { date, note: "" });
     return (
@@ -30,7 +30,9 @@ export function SummitsSection({ activity }: ActivityProps): ReactElement | null
         key={placeId}
         icon="image-filter-hdr"
         title={name}
-        subtitle={[ele !== null && format.height(ele), format.clock(reachedAt)].filter(Boolean).join(" · ")}
+        subtitle={[ele !== null && format.height(ele), format.inZone(activity.timeZone).clock(reachedAt)]
+          .filter(Boolean)
+          .join(" · ")}
         value={isLogged && <Badge tone="good" icon="check" label={t("summits.logged")} />}
         action={
           isOwn(activity) &&
