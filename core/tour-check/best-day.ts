@@ -60,7 +60,7 @@ export function rankDays(
   plan: RoutePlan,
   starts: readonly Start[],
   facts: TourFacts,
-  wayHomeOn: (day: Day) => JourneyOptions | undefined,
+  wayHomeOn: (day: Day) => TourFacts["wayHome"],
   now: Date,
 ): RatedStart[] {
   const rated = starts.map((start): RatedStart => {

@@ -21,7 +21,7 @@ import { isRoundTrip, SAME_PLACE_M } from "./turning-point";
 export interface DayFacts {
   /** Measured from the day's start. */
   spots?: readonly RouteSpot[];
-  huts?: readonly HutAlong[];
+  huts?: readonly Pick<HutAlong, "place">[];
   lifts: readonly LiftDetail[];
   /** The answer to `wayHomeRequest`, or null for a day after which one does not go home. */
   wayHome?: JourneyOptions | null;
@@ -52,7 +52,7 @@ export function checkDay(walk: DayWalk, facts: DayFacts, now: Date): DayCheck {
   const weather = facts.spots?.length ? routeWeather(facts.spots, timeline, now) : undefined;
   const liftOf = (id: string): LiftDetail | undefined => facts.lifts.find((lift) => lift.id === id);
   const rides = ridesIn(plan.stretches).map((stretch) => checkRide(stretch, liftOf(stretch.ride.liftId), timeline));
-  const shelter = shelterOf(walk, facts.huts ?? []);
+  const shelter = shelterOf(walk, facts.huts);
 
   const found: Found[] = [
     ...rides.map(lastRide),
@@ -70,7 +70,7 @@ export function checkDay(walk: DayWalk, facts: DayFacts, now: Date): DayCheck {
   return { walk, daylight, weather, rides, shelter, deadlines, uncounted };
 }
 
-function shelterOf({ plan }: DayWalk, huts: readonly HutAlong[]): Shelter | null {
+function shelterOf({ plan }: DayWalk, huts: DayFacts["huts"] = []): Shelter | null {
   const end = plan.waypoints.at(-1)!;
   const { night } = end;
   const places = huts.map(({ place }) => place);

@@ -3,6 +3,7 @@ import type { RouteSpot } from "../conditions/route-weather";
 import { snowAlong } from "../conditions/snow";
 import type { RouteConditions } from "../contract/conditions";
 import type { JourneyOptions } from "../contract/journeys";
+import type { HutAlong } from "../contract/places";
 import type { RouteContent } from "../contract/saved-routes";
 import type { GradientCurve } from "../pace/gradient-curve";
 import type { Timeline } from "../pace/timeline";
@@ -18,7 +19,9 @@ import { avalancheFinding, hutsFinding, snowFinding, wayHomeFinding, waysFinding
 
 export interface TourFacts extends DayFacts {
   conditions?: RouteConditions;
-  wayHome?: JourneyOptions;
+  huts?: readonly HutAlong[];
+  /** Null for someone who needs no connection. The turn-back time then still says that none is counted. */
+  wayHome?: JourneyOptions | null;
   curve?: GradientCurve;
   endsOnSummit?: boolean;
 }
@@ -33,7 +36,7 @@ export function checkTour(plan: RouteContent, timeline: Timeline, facts: TourFac
   const { conditions, huts, wayHome } = facts;
   const days = dayWalks(plan, timeline, facts.curve).map((walk, index, { length }) => {
     const spots = facts.spots && spotsOfDay(facts.spots, plan, timeline, index);
-    return checkDay(walk, { ...facts, spots, wayHome: index === length - 1 ? wayHome : null }, now);
+    return checkDay(walk, { ...facts, spots, wayHome: index === length - 1 ? (wayHome ?? undefined) : null }, now);
   });
   const toCome = daysToCome(days, now);
   const misfit = plan.options.startAt && plan.journeys?.find((journey) => !meetsRoute(journey, plan, timeline));
@@ -47,7 +50,7 @@ export function checkTour(plan: RouteContent, timeline: Timeline, facts: TourFac
     ...toCome.flatMap(shelterFindings),
     ...toCome.flatMap(({ rides }) => rides.map(liftFinding)),
     worstFirst(toCome.map(daylightFinding))[0]!,
-    wayHomeFinding(wayHome, walkEndSeenAt(timeline.endAt, now)),
+    ...(wayHome === null ? [] : [wayHomeFinding(wayHome, walkEndSeenAt(timeline.endAt, now))]),
     ...(misfit ? [{ topic: "journey", level: "caution", direction: misfit.direction } as const] : []),
     hutsFinding(huts && hutVisits(huts, timeline)),
   ];

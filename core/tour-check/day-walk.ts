@@ -1,11 +1,14 @@
+import { least } from "d3-array";
 import { millisecondsInMinute } from "date-fns/constants";
 import type { RoutePlan } from "../contract/planning";
 import type { Course } from "../guidance/course/course";
-import { minutesToday } from "../guidance/engine/progress";
+import { minutesToday, remainingOf } from "../guidance/engine/progress";
 import type { GuidanceState } from "../guidance/engine/state";
 import { paceFactor } from "../guidance/engine/todays-pace";
 import type { GradientCurve } from "../pace/gradient-curve";
 import { buildTimeline, timeAtDistance, type Timeline } from "../pace/timeline";
+import { minutesAfter } from "../pace/tour-days";
+import { ON_WAY_M } from "../routing/plan/snap";
 import { dayPlans } from "../stages/day-plan";
 
 /** One day of a tour, as a route of its own. A guidance `Course` is one too. */
@@ -51,4 +54,17 @@ export function asWalked(course: Course, state: GuidanceState, now: Date): Headw
     slowness: paceFactor(state.pace),
     timeAt: (atM) => now.getTime() + minutesToday(course, state, state.alongM, atM) * millisecondsInMinute,
   };
+}
+
+/** For someone on a way back to `course`, which they left at `leftAtM`: from where and when they will reach it. */
+export function asRejoining(
+  course: Course,
+  leftAtM: number,
+  wayBack: Course,
+  state: GuidanceState,
+  now: Date,
+): Headway {
+  const passes = course.marks.passes(wayBack.plan.geometry.at(-1)!, ON_WAY_M);
+  const alongM = least(passes, ({ atM }) => Math.abs(atM - leftAtM))?.atM ?? leftAtM;
+  return asWalked(course, { ...state, alongM }, minutesAfter(now, remainingOf(wayBack, state).minutes));
 }

@@ -2,7 +2,7 @@ import { millisecondsInMinute } from "date-fns/constants";
 import { startOfMinute } from "date-fns/startOfMinute";
 import { lengthOf, type DayWalk, type Headway } from "./day-walk";
 import { marginsTo, type Deadline } from "./deadline";
-import { retreatOf } from "./retreat";
+import { hasFerrataBetween, lastRideBefore, retreatOf } from "./retreat";
 import { SAME_PLACE_M } from "./turning-point";
 
 const LOOK_EVERY_M = 20;
@@ -17,6 +17,8 @@ export type LateAdvice =
   | { kind: "turnNow"; savedMin: number; marginMin: number }
   /** Where the walk began is nearer than where it ends. `onMin` is null where the way on needs a lift that is missed. */
   | { kind: "back"; to: "start" | "lift"; backMin: number; onMin: number | null }
+  /** That way back would climb down a via ferrata. */
+  | { kind: "ferrataBehind" }
   | { kind: "goOn"; onMin: number }
   /** For someone who has not set out. */
   | { kind: "tooLate" };
@@ -31,7 +33,7 @@ export function lateAdvice(walk: DayWalk, deadlines: readonly Deadline[], headwa
   if (atM <= SAME_PLACE_M) return { kind: "tooLate" };
 
   const turn = turnAt(atM, walk, deadlines, headway);
-  const lastRide = walk.timeline.rides.filter(({ fromM }) => fromM < atM).at(-1);
+  const lastRide = lastRideBefore(walk, atM);
   const onMin = (timeAt(lengthOf(walk)) - timeAt(atM)) / millisecondsInMinute;
   if (lastRide && atM < lastRide.toM) return { kind: "goOn", onMin };
 
@@ -41,8 +43,9 @@ export function lateAdvice(walk: DayWalk, deadlines: readonly Deadline[], headwa
   const isStartNearer = !lastRide && backMin + SAME_TIME_MIN < onMin - (turn?.savedMin ?? 0);
   if (turn && (turn.marginMin >= 0 || !isStartNearer)) return { kind: "turnNow", ...turn };
   const missesLift = deadlines.some((deadline) => deadline.kind === "lift" && timeAt(deadline.atM) > deadline.by);
-  if (missesLift) return { ...back, onMin: null };
-  return backMin < onMin ? { ...back, onMin } : { kind: "goOn", onMin };
+  if (!missesLift && backMin >= onMin) return { kind: "goOn", onMin };
+  if (hasFerrataBetween(walk, lastRide?.toM ?? 0, atM)) return { kind: "ferrataBehind" };
+  return { ...back, onMin: missesLift ? null : onMin };
 }
 
 function lastTurnInTime(walk: DayWalk, deadlines: readonly Deadline[], headway: Headway): number | undefined {

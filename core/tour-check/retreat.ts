@@ -3,7 +3,7 @@ import type { Point } from "../geo/point";
 import { linesBetweenRides, ridesIn } from "../lifts/rides";
 import { interpolate, lastIndexAtMost } from "../math/interpolate";
 import { retime } from "../pace/route-time";
-import { buildTimeline } from "../pace/timeline";
+import { buildTimeline, type Timeline } from "../pace/timeline";
 import { lengthOf, type DayWalk } from "./day-walk";
 import { isRoundTrip } from "./turning-point";
 
@@ -30,6 +30,16 @@ export function retreatOf(walk: DayWalk): Retreat {
   let retreat = retreats.get(walk);
   if (!retreat) retreats.set(walk, (retreat = measure(walk)));
   return retreat;
+}
+
+export function lastRideBefore({ timeline }: DayWalk, atM: number): Timeline["rides"][number] | undefined {
+  return timeline.rides.filter(({ fromM }) => fromM < atM).at(-1);
+}
+
+export function hasFerrataBetween({ plan, timeline: { distancesM } }: DayWalk, fromM: number, toM: number): boolean {
+  return plan.warnings.some(
+    ({ kind, fromIdx, toIdx }) => kind === "ferrata" && distancesM[fromIdx]! < toM && distancesM[toIdx]! > fromM,
+  );
 }
 
 function measure(walk: DayWalk): Retreat {

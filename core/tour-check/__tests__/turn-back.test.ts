@@ -78,6 +78,12 @@ describe("too late for the whole route", () => {
     expect(advice(CROSSING, 5000, "16:00").kind).toBe("goOn");
   });
 
+  test("nobody is told how near the start is when a via ferrata lies between", () => {
+    const plan = { ...CROSSING, warnings: [{ kind: "ferrata", fromIdx: 10, toIdx: 15, lengthM: 450 }] };
+    expect(advice(plan, 800, "15:00").kind).toBe("back");
+    expect(advice(plan, 2250, "15:00")).toEqual({ kind: "ferrataBehind" });
+  });
+
   test("nearer is by time: nobody is sent back up", () => {
     expect(advice(tour([0, 0, 1500], [6000, 0, 0]), 2800, "16:30").kind).toBe("goOn");
   });

@@ -4,16 +4,15 @@ import type { RouteSummary } from "@gratweg/core/contract/saved-routes";
 import { ridesIn } from "@gratweg/core/lifts/rides";
 import { z } from "zod";
 import { queryKeys } from "@/constants/query-keys";
+import { KIT_PREFIX, kitKeyOf, plannedRouteOf, storedKit } from "@/services/guidance/tour-kit";
 import { ACCOUNT_PREFIX } from "@/services/storage/storage";
-import { readValue, writeValue } from "@/services/storage/stored-values";
+import { writeValue } from "@/services/storage/stored-values";
 import { tourSessionAtom } from "../guidance/tour-atom";
 import { persistedAtom } from "../persisted-atom";
 import { loadContent } from "../saved-routes/load-content";
 import { savedRoutesAtom } from "../saved-routes/saved-routes-atom";
 import { queryClientAtom, servicesAtom } from "../services-atom";
 import type { Store } from "../store";
-
-const PREFIX = `${ACCOUNT_PREFIX}escape-kits/`;
 
 /** When each stored kit was fetched. The kits themselves are large, and are read only for an escape. */
 export const storedKitsAtom = persistedAtom(`${ACCOUNT_PREFIX}escape-kits`, z.record(z.string(), z.number()), {});
@@ -32,14 +31,14 @@ export function savedSubject(store: Store, route: RouteSummary): KitSubject {
 export function tourSubject(store: Store): KitSubject | null {
   const head = store.get(tourSessionAtom).view.tour?.head;
   if (!head?.route) return null;
-  const { saved, plan } = head.route.escape?.left?.route ?? head.route;
+  const { saved, plan } = plannedRouteOf(head.route);
   const whole = store.get(savedRoutesAtom).find(({ contentVersion }) => contentVersion === saved?.contentVersion);
   if (whole) return savedSubject(store, whole);
-  return { key: saved?.contentVersion ?? `${head.id}-${plan.geometry.length}`, loadPlan: () => Promise.resolve(plan) };
+  return { key: kitKeyOf(head.id, head.route), loadPlan: () => Promise.resolve(plan) };
 }
 
-export async function readKit({ get }: Store, { key }: KitSubject): Promise<EscapeKit | null> {
-  return (await readValue<EscapeKit>(get(servicesAtom).storage, PREFIX + key)) ?? null;
+export function readKit({ get }: Store, { key }: KitSubject): Promise<EscapeKit | null> {
+  return storedKit(get(servicesAtom).storage, key);
 }
 
 export async function renewKit(store: Store, { key, loadPlan }: KitSubject, maxAgeMs: number): Promise<void> {
@@ -56,14 +55,14 @@ export async function renewKit(store: Store, { key, loadPlan }: KitSubject, maxA
   });
   // Meanwhile the route may have been deleted, or its owner signed out.
   if (!wantedKeys(store).has(key)) return;
-  await writeValue(storage, PREFIX + key, kit);
+  await writeValue(storage, KIT_PREFIX + key, kit);
   store.set(storedKitsAtom, (stored) => ({ ...stored, [key]: now }));
 }
 
 export async function dropUnwantedKits(store: Store): Promise<void> {
   const wanted = wantedKeys(store);
   for (const key of Object.keys(store.get(storedKitsAtom)).filter((stored) => !wanted.has(stored))) {
-    await store.get(servicesAtom).storage.remove(PREFIX + key);
+    await store.get(servicesAtom).storage.remove(KIT_PREFIX + key);
     store.set(storedKitsAtom, ({ [key]: dropped, ...others }) => others);
   }
 }

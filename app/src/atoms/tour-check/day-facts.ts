@@ -1,8 +1,10 @@
 import { routeSpots } from "@gratweg/core/conditions/route-weather";
 import { searchJourneys, type JourneyOptions } from "@gratweg/core/contract/journeys";
 import type { RoutePlan } from "@gratweg/core/contract/planning";
+import { planeDistanceM } from "@gratweg/core/geo/plane";
 import type { DayFacts } from "@gratweg/core/tour-check/check-day";
 import type { DayWalk } from "@gratweg/core/tour-check/day-walk";
+import { SAME_PLACE_M } from "@gratweg/core/tour-check/turning-point";
 import { returnDayOf, wayHomeRequest } from "@gratweg/core/transit/way-home";
 import { hashKey, type FetchQueryOptions } from "@tanstack/react-query";
 import { apiQuery } from "@/api/api-query";
@@ -14,6 +16,7 @@ import { queryClientAtom, servicesAtom } from "../services-atom";
 import type { Store } from "../store";
 import { readSnapshots } from "../transit/keep-timetables";
 import { walkerAtom } from "../transit/walker-atom";
+import { hasOwnWayHome, ownWayHomeAtom } from "./own-way-home-atom";
 
 /** On a weak signal, what the device has kept serves. */
 const ANSWER_WAIT_MS = 4000;
@@ -37,7 +40,9 @@ export async function loadDayFacts(store: Store, tour: RoutePlan, walk: DayWalk)
   }
   async function loadWayHome(): Promise<JourneyOptions | undefined> {
     const { home } = store.get(preferencesAtom);
-    if (!home) return undefined;
+    // An escape that ends elsewhere does not end at the car.
+    const endsAsPlanned = planeDistanceM(walk.plan.geometry.at(-1)!, tour.geometry.at(-1)!) <= SAME_PLACE_M;
+    if (!home || (endsAsPlanned && hasOwnWayHome(store.get(ownWayHomeAtom), tour))) return undefined;
     const day = returnDayOf(walk.timeline.endAt);
     const asked = wayHomeRequest(walk.plan.geometry.at(-1)!, home, day, store.get(walkerAtom));
     const fresh = await answer(apiQuery(api, searchJourneys, asked, { keep: true }));

@@ -3,9 +3,9 @@ import { buildTimeline } from "@gratweg/core/pace/timeline";
 import { checkDay } from "@gratweg/core/tour-check/check-day";
 import { focusManager } from "@tanstack/react-query";
 import { millisecondsInMinute } from "date-fns/constants";
-import { lineKey } from "@/api/line-key";
 import type { TourRoute } from "@/services/guidance/live-tour";
-import { DEADLINES_NOTE, type DeadlinesNote } from "@/services/tour-check/live-turn-back";
+import { kitKeyOf, plannedRouteOf, storedKit } from "@/services/guidance/tour-kit";
+import { rememberDeadlines, timedRouteOf } from "@/services/tour-check/live-turn-back";
 import { retryingWork, stopAll } from "../background-work";
 import { tourHeadAtom, tourSessionAtom } from "../guidance/tour-atom";
 import { isOnlineAtom } from "../offline/connection-atom";
@@ -15,6 +15,7 @@ import { savedRoutesAtom } from "../saved-routes/saved-routes-atom";
 import { servicesAtom } from "../services-atom";
 import type { Store } from "../store";
 import { loadDayFacts } from "./day-facts";
+import { ownWayHomeAtom } from "./own-way-home-atom";
 
 /** A new forecast may bring the thunder forward. */
 const RENEW_EVERY_MS = 10 * millisecondsInMinute;
@@ -28,21 +29,25 @@ export function keepDeadlines(store: Store): () => void {
     clearTimeout(timer);
     const { tour } = session.view;
     const route = tour?.head.route;
-    // A way back to the route ends in mid-tour, so its own deadlines would promise too much margin.
-    if (!route || route.escape?.rejoins) return;
+    if (!route) return;
     timer = setTimeout(wake, RENEW_EVERY_MS);
-    const { plan, curve } = route;
-    const now = store.get(servicesAtom).clock.now();
-    const timeline = buildTimeline(plan, { arriveAt: now, atM: tour.state.guidance.alongM, curve });
+    const timed = timedRouteOf(route);
+    const { plan, curve } = timed;
+    const { alongM } = timed === route ? tour.state.guidance : route.escape!.left!;
+    const { clock, storage } = store.get(servicesAtom);
+    const now = clock.now();
+    const timeline = buildTimeline(plan, { arriveAt: now, atM: alongM, curve });
     const walk = { plan, curve, timeline };
-    const facts = await loadDayFacts(store, await wholeTour(store, route), walk);
+    const facts = await loadDayFacts(store, await wholeTour(store, plannedRouteOf(route)), walk);
+    // An escape may end at a hut far from the route.
+    const kit = timed.escape && (await storedKit(storage, kitKeyOf(tour.head.id, route)));
+    if (kit) facts.huts = [...(facts.huts ?? []), ...kit.huts.map((place) => ({ place }))];
     if (session.view.tour?.head.route !== route) return;
-    const { deadlines, uncounted } = checkDay(walk, facts, now);
-    await session.remember(DEADLINES_NOTE, { line: lineKey(plan), deadlines, uncounted } satisfies DeadlinesNote);
+    await rememberDeadlines(session, timed, checkDay(walk, facts, now));
   });
 
   wake();
-  const changes = [tourHeadAtom, isOnlineAtom, preferencesAtom].map((atom) => store.sub(atom, wake));
+  const changes = [tourHeadAtom, isOnlineAtom, preferencesAtom, ownWayHomeAtom].map((atom) => store.sub(atom, wake));
   return stopAll([stop, () => clearTimeout(timer), focusManager.subscribe(wake), ...changes]);
 }
 

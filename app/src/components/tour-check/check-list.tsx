@@ -10,6 +10,7 @@ import { useOpenJourney } from "@/hooks/transit/useOpenJourney";
 import type { CheckProps } from "./check-props";
 import { CheckRow } from "./check-row";
 import { LevelMark } from "./level-mark";
+import { OwnWayHomeSwitch } from "./own-way-home-switch";
 
 interface Props extends CheckProps {
   plan: RoutePlan;
@@ -48,6 +49,7 @@ export function CheckList({ plan, check: { findings, days }, wordsOf, turnBacks 
           />
         ))}
       </Card>
+      <OwnWayHomeSwitch plan={plan} />
       <Text variant="bodySmall" muted>
         {t("limits")}
       </Text>

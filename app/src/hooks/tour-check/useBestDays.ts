@@ -18,6 +18,7 @@ import { useTimeline } from "../routes/useTimeline";
 import { useNow } from "../useNow";
 import { usePreferences } from "../usePreferences";
 import { useServices } from "../useServices";
+import { useOwnWayHome } from "./useOwnWayHome";
 import { answersOf, useTourFacts, type KnownFacts } from "./useTourFacts";
 
 interface BestDays extends Pick<KnownFacts, "query"> {
@@ -29,7 +30,9 @@ interface BestDays extends Pick<KnownFacts, "query"> {
 export function useBestDays(route: RoutePlan): BestDays {
   const now = useNow();
   const [openedAt] = useState(now);
-  const { home } = usePreferences();
+  const preferences = usePreferences();
+  const hasOwnWay = useOwnWayHome(route);
+  const home = hasOwnWay ? null : preferences.home;
   const walker = useAtomValue(walkerAtom);
   const plan = useMemo(() => startingNow(route), [route]);
   const days = useMemo(() => comingDays(openedAt), [openedAt]);
@@ -53,8 +56,14 @@ export function useBestDays(route: RoutePlan): BestDays {
   const ranked = useMemo(() => {
     if (isPending) return undefined;
     const starts = days.flatMap((day, index) => startsOn(day, out.data[index], now));
-    return rankDays(plan, starts, known.facts, (day) => back.data[days.indexOf(day - nights)], now);
-  }, [isPending, days, out.data, back.data, plan, known.facts, nights, now]);
+    return rankDays(
+      plan,
+      starts,
+      known.facts,
+      (day) => (hasOwnWay ? null : back.data[days.indexOf(day - nights)]),
+      now,
+    );
+  }, [isPending, days, out.data, back.data, plan, known.facts, nights, hasOwnWay, now]);
   return { days, ranked, query: known.query };
 }
 

@@ -9,6 +9,7 @@ import { useMemo } from "react";
 import { useApiQuery } from "../api/useApiQuery";
 import { useWayHome } from "../transit/useWayHome";
 import { useNow } from "../useNow";
+import { useOwnWayHome } from "./useOwnWayHome";
 import { useTourFacts, type KnownFacts } from "./useTourFacts";
 
 export interface CheckedTour extends TourCheck, Omit<KnownFacts, "facts"> {
@@ -19,7 +20,8 @@ export function useTourCheck(plan: RoutePlan, timeline: Timeline): CheckedTour {
   const now = useNow();
   const { geometry, stages } = plan;
   const { facts, ...status } = useTourFacts(plan, timeline);
-  const wayHome = useWayHome(geometry.at(-1)!, returnDayOf(walkEndSeenAt(timeline.endAt, now))).data;
+  const connections = useWayHome(geometry.at(-1)!, returnDayOf(walkEndSeenAt(timeline.endAt, now))).data;
+  const wayHome = useOwnWayHome(plan) ? null : connections;
   const turn = useMemo(() => (stages.length === 0 ? turningPointOf(geometry) : null), [geometry, stages]);
   const turnsOnSummit = useIsSummit(turn?.point);
   const endsOnSummit = useIsSummit(highEndOf(geometry));

@@ -4,11 +4,13 @@ import { rejoinRoute } from "./rejoin-route";
 import type { Tracking } from "./tour-services";
 import { TourSession } from "./tour-session";
 import { watchSignal } from "./watch-signal";
+import { followRetreat } from "../tour-check/follow-retreat";
 import { watchMargin } from "../tour-check/watch-margin";
 
 /** What follows every tour, also while the app has no screen and no store. */
 const COMPANIONS: ((session: TourSession, services: Services) => void)[] = [
   rejoinRoute,
+  followRetreat,
   watchMargin,
   watchSignal,
   shareLive,

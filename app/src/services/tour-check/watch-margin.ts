@@ -5,7 +5,7 @@ import { spokenWarning } from "@/utils/tour-check/turn-back-words";
 import type { TourState } from "../guidance/live-tour";
 import type { TourServices } from "../guidance/tour-services";
 import type { TourSession } from "../guidance/tour-session";
-import { liveTurnBack } from "./live-turn-back";
+import { liveTurnBack, timedRouteOf } from "./live-turn-back";
 
 const SAID_NOTE = "margin said";
 /** A rest uses up the margin too, and brings no fixes. */
@@ -30,7 +30,7 @@ export function watchMargin(session: TourSession, { clock }: TourServices): void
     // A bus that is missed for good must not silence the warning of dusk.
     for (const margin of live.turn.margins) {
       const { kind, atM } = margin.deadline;
-      const key = [tour.course?.lengthM, kind, kind === "lift" && atM].join();
+      const key = [timedRouteOf(tour.head.route!).plan.distanceM, kind, kind === "lift" && atM].join();
       const urgency = urgencyOf(margin.marginMin);
       if (urgency === "ample" || said[key] === urgency || said[key] === "gone") continue;
       said[key] = urgency;

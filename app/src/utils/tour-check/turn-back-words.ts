@@ -80,7 +80,8 @@ function lateWords({ t, format }: CheckWording, advice: LateAdvice, span: (minut
     }
     case "goOn":
       return t("late.goOn", { span: span(advice.onMin) });
+    case "ferrataBehind":
     case "tooLate":
-      return t("late.tooLate");
+      return t(`late.${advice.kind}`);
   }
 }

@@ -13,10 +13,12 @@ import { HomeRow } from "@/components/transit/home-row";
 import type { JourneyChoice } from "@/components/transit/journey/route-outing";
 import { useBestDays } from "@/hooks/tour-check/useBestDays";
 import { useFindingLines } from "@/hooks/tour-check/useFindingLines";
+import { useOwnWayHome } from "@/hooks/tour-check/useOwnWayHome";
 import { useFormat } from "@/hooks/useFormat";
 import { useGoBack } from "@/hooks/useGoBack";
 import { usePreferences } from "@/hooks/usePreferences";
 import { useSnackbar } from "@/hooks/useSnackbar";
+import { OwnWayHomeSwitch } from "../own-way-home-switch";
 import { DayCard } from "./day-card";
 
 interface Props {
@@ -30,6 +32,7 @@ export function DayRanking({ plan, onChoose }: Props): ReactElement {
   const goBack = useGoBack();
   const snackbar = useSnackbar();
   const { home } = usePreferences();
+  const hasOwnWay = useOwnWayHome(plan);
   const wordsOf = useFindingLines(plan);
   const { days, ranked, query } = useBestDays(plan);
   const hasBest = ranked?.[0]?.level === "ok" || ranked?.[0]?.level === "caution";
@@ -43,13 +46,16 @@ export function DayRanking({ plan, onChoose }: Props): ReactElement {
 
   return (
     <Screen title={t("bestDay.title")}>
-      <Card rows>
-        {home ? (
-          <HomeRow title={t("bestDay.fromHome", { name: home.name })} />
-        ) : (
-          <HomeRow subtitle={t("bestDay.noHome")} />
-        )}
-      </Card>
+      {!hasOwnWay && (
+        <Card rows>
+          {home ? (
+            <HomeRow title={t("bestDay.fromHome", { name: home.name })} />
+          ) : (
+            <HomeRow subtitle={t("bestDay.noHome")} />
+          )}
+        </Card>
+      )}
+      <OwnWayHomeSwitch plan={plan} />
       <OfflineLabel query={query} />
       {!ranked && <Loading />}
       {ranked && !hasBest && <Notice tone="caution" title={t("bestDay.noneGood")} message={t("bestDay.noneGoodWhy")} />}
