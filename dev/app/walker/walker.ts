@@ -26,12 +26,13 @@ export function createWalker(location: LocationService, hasHeartRate: boolean): 
   let deliver: (readings: Reading[]) => Promise<void>;
   let timer: ReturnType<typeof setInterval> | undefined;
   let walk: Walk | undefined;
-  let [dueFixes, asideM] = [0, 0];
+  let [dueFixes, asideM, unstored] = [0, 0, 0];
 
   async function step(tour: LiveTour, current: Walk): Promise<void> {
     const { stopAtM, strayM, hasSignal } = walkerSettings();
     const fix = current.fixes[current.next];
-    if (!fix || (fix.alongM > (stopAtM ?? Infinity) && asideM === strayM)) return void (standIns.isWalking = false);
+    if (!fix || (fix.alongM > (stopAtM ?? Infinity) && asideM === strayM))
+      return void (standIns.isWalking = unstored > 0);
     if (fix.alongM <= (stopAtM ?? Infinity)) current.next++;
     asideM += clamp(strayM - asideM, -STRAY_STEP_M, STRAY_STEP_M);
     if (Math.abs(asideM) <= STRAY_STEP_M && tour.course) current.asideDeg = headingAt(tour.course, fix.alongM) + 90;
@@ -42,8 +43,12 @@ export function createWalker(location: LocationService, hasHeartRate: boolean): 
     const radians = current.asideDeg * RADIANS_PER_DEGREE;
     const point = offsetPoint(fix, asideM * Math.sin(radians), asideM * Math.cos(radians));
     const hr = hasHeartRate ? fix.hr : undefined;
+    if (!hasSignal) return;
+    unstored++;
     // The step does not wait for the fix to be stored, or storage would set the top speed.
-    if (hasSignal) void deliver([{ ...point, ele: fix.ele, accuracyM: fix.accuracyM, hr, time: current.time }]);
+    void deliver([{ ...point, ele: fix.ele, accuracyM: fix.accuracyM, hr, time: current.time }]).finally(
+      () => unstored--,
+    );
   }
 
   async function tick(here: Point): Promise<void> {

@@ -28,6 +28,7 @@ interface TrackEntry {
 export class Journal {
   private stored: { head?: TourHead; headSlot: number; trackLength: number } = { headSlot: 0, trackLength: 0 };
   private looseFixes = 0;
+  private checkpoints = 0;
   private lastTurn: Promise<unknown> = Promise.resolve();
 
   constructor(private readonly storage: Storage) {}
@@ -50,13 +51,14 @@ export class Journal {
   /** `tour` is the result of the fix. */
   addFix(reading: Reading, tour: LiveTour): Promise<void> {
     if (++this.looseFixes >= FIXES_PER_CHECKPOINT) return this.save(tour);
-    return this.inTurn(() => this.storage.append(KEYS.fixes, JSON.stringify(reading)));
+    return this.unlessOvertaken(() => this.storage.append(KEYS.fixes, JSON.stringify(reading)));
   }
 
   save({ head, state, track }: LiveTour): Promise<void> {
     const trackLength = track.length;
     this.looseFixes = 0;
-    return this.inTurn(async () => {
+    this.checkpoints++;
+    return this.unlessOvertaken(async () => {
       const { storage, stored } = this;
       const headSlot = head === stored.head ? stored.headSlot : 1 - stored.headSlot;
       if (head !== stored.head) await writeValue(storage, headKey(headSlot), head);
@@ -78,6 +80,12 @@ export class Journal {
 
   private async entries<Entry>(key: string): Promise<Entry[]> {
     return (await this.storage.readLog(key)).map((entry) => JSON.parse(entry) as Entry);
+  }
+
+  /** A later checkpoint holds all that still waits before it, so a slow storage never falls further behind than one. */
+  private unlessOvertaken(write: () => Promise<void>): Promise<void> {
+    const { checkpoints } = this;
+    return this.inTurn(async () => (checkpoints === this.checkpoints ? write() : undefined));
   }
 
   private inTurn(work: () => Promise<void>): Promise<void> {
