@@ -11,6 +11,23 @@ const GERMAN_REASONS = {
   NSLocationAlwaysAndWhenInUseUsageDescription: GERMAN_LOCATION_REASON,
 };
 
+const WIDGET = { name: "Departures", description: "The next and the last departures at your nearest stop." };
+const ANDROID_WIDGET = {
+  ...WIDGET,
+  minWidth: "250dp",
+  minHeight: "110dp",
+  targetCellWidth: 4,
+  targetCellHeight: 2,
+  resizeMode: "horizontal|vertical",
+  // The shortest that Android allows.
+  updatePeriodMillis: 30 * 60_000,
+};
+const IOS_WIDGET = {
+  ...WIDGET,
+  displayName: WIDGET.name,
+  ios: { supportedFamilies: ["systemSmall", "systemMedium", "systemLarge"] },
+};
+
 export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
   // Other entry points share this config from a folder of their own.
   const image = (name: string): string => `./${relative(projectRoot, resolve(__dirname, "src/assets/images", name))}`;
@@ -59,6 +76,12 @@ export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
       ],
       ["expo-secure-store", { faceIDPermission: false }],
       ["expo-splash-screen", { image: image("adaptive-icon.png"), imageWidth: 260, backgroundColor: brand.spruce }],
+      "expo-background-task",
+      [
+        "expo-widgets",
+        { bundleIdentifier: "app.gratweg.widgets", groupIdentifier: "group.app.gratweg", widgets: [IOS_WIDGET] },
+      ],
+      ["react-native-android-widget", { widgets: [ANDROID_WIDGET] }],
     ],
   };
 }

@@ -62,6 +62,8 @@ export const getLive = defineEndpoint({
   answer: liveStatusSchema.extend({ routeRevision: z.number().int(), at: instantSchema }),
 });
 
+export type Live = z.infer<typeof getLive.answer>;
+
 export const getLiveRoute = defineEndpoint({
   method: "GET",
   path: "/live/:token/route",

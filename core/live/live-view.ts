@@ -2,6 +2,7 @@ import { millisecondsInMinute } from "date-fns/constants";
 import { HIDDEN_END_M, hideStart, type LinePoint } from "../activities/hidden-ends";
 import { MAX_LIVE_POINTS, type LiveRoute, type LiveStatus } from "../contract/live";
 import type { RouteSegment } from "../contract/segments";
+import { planeDistanceM } from "../geo/plane";
 import type { Point } from "../geo/point";
 import type { Course } from "../guidance/course/course";
 import { minutesToday } from "../guidance/engine/progress";
@@ -11,6 +12,7 @@ import { lengthWithoutRides } from "../lifts/rides";
 
 /** The rest of the limit is room for the points on both sides of each hidden part. */
 const ROUTE_POINTS = MAX_LIVE_POINTS / 2;
+const JUMP_M = 100;
 
 const STATES: Record<GuidanceStatus, LiveStatus["state"]> = {
   approaching: "moving",
@@ -44,7 +46,7 @@ export function liveViewOf(tour: SharedTour): { status: LiveStatus; route: LiveR
   const { position, course, guidance, effort, isPaused } = tour;
   if (!position) return { status: NO_FIX, route: [] };
   const hidden: LiveStatus = { ...NO_FIX, state: "hidden", fixAt: new Date(position.time).toISOString() };
-  const walked = hideStart(tour.walked);
+  const walked = hideStart(withJumps(tour.walked));
   // Until the start is behind, a jump of the receiver can still move it onto a part of the route.
   if (walked.shown.length === 0) return { status: hidden, route: [] };
 
@@ -72,12 +74,20 @@ export function liveViewOf(tour: SharedTour): { status: LiveStatus; route: LiveR
   return { status, route };
 }
 
+/** A jump from where the receiver was last used is no way walked. */
+function withJumps(points: readonly LinePoint[]): LinePoint[] {
+  return points.map((point, index) =>
+    index > 0 && planeDistanceM(points[index - 1]!, point) > JUMP_M ? { ...point, resumes: true } : point,
+  );
+}
+
 function remainingTo(course: Course, guidance: GuidanceState, index: number, time: number): LiveStatus["remaining"] {
   const fromM = guidance.alongM;
   const toM = Math.max(fromM, course.timeline.distancesM[index]!);
+  const minute = Math.round(time / millisecondsInMinute + minutesToday(course, guidance, fromM, toM));
   return {
     distanceM: Math.round(lengthWithoutRides({ fromM, toM }, course.timeline.rides)),
-    arriveAt: new Date(time + minutesToday(course, guidance, fromM, toM) * millisecondsInMinute).toISOString(),
+    arriveAt: new Date(minute * millisecondsInMinute).toISOString(),
   };
 }
 

@@ -15,6 +15,8 @@ import { followTour } from "./guidance/follow-tour";
 import { keepGuides } from "./guidance/route-guides";
 import { keepConditions } from "./keep-conditions";
 import { keepDeadlines } from "./tour-check/keep-deadlines";
+import { timeSegments } from "./segments/time-segments";
+import { keepWidget } from "./widget-atom";
 
 /** Work that needs no screen. Each starts once the device's data is loaded, and returns the function that stops it. */
 export type BackgroundTask = (store: Store) => () => void;
@@ -31,6 +33,8 @@ export const BACKGROUND_TASKS: BackgroundTask[] = [
   keepGuides,
   keepEscapeKits,
   followTour,
+  timeSegments,
+  keepWidget,
   keepDeadlines,
   keepLiftHours,
   keepConditions,

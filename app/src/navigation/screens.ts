@@ -9,6 +9,8 @@ import { DiscoverScreen } from "@/components/discover/discover-screen";
 import { AddSpotScreen } from "@/components/discover/photo-spots/add-spot-screen";
 import { RaceScreen } from "@/components/discover/races/race-screen";
 import { EscapeScreen } from "@/components/escape/escape-screen";
+import { LiveScreen } from "@/components/live/viewer/live-screen";
+import { WidgetScreen } from "@/components/widget/widget-screen";
 import { MapScreen } from "@/components/map/home/map-screen";
 import { PanoramaScreen } from "@/components/panorama/panorama-screen";
 import { PlaceScreen } from "@/components/places/detail/place-screen";
@@ -27,6 +29,8 @@ import { SavedRouteScreen } from "@/components/saved-routes/route/saved-route-sc
 import { ShareRouteScreen } from "@/components/saved-routes/share/share-route-screen";
 import { SharedRouteScreen } from "@/components/saved-routes/share/shared-route-screen";
 import { ACTIVITY_PATH } from "@/utils/activities/activity-link";
+import { LIVE_PATH } from "@/utils/live/live-link";
+import { WIDGET_PATH } from "@/utils/widget/widget-face";
 import { SHARED_ROUTE_PATH } from "@/utils/saved-routes/share-link";
 import { ReachabilityScreen } from "@/components/reachability/reachability-screen";
 import { StagesScreen } from "@/components/stages/stages-screen";
@@ -54,6 +58,8 @@ export const SCREENS = {
   WatchLink: { screen: WatchLinkScreen, linking: "watch" },
   About: { screen: AboutScreen, linking: "about" },
   Activity: { screen: ActivityScreen, linking: ACTIVITY_PATH },
+  Live: { screen: LiveScreen, linking: LIVE_PATH },
+  Widget: { screen: WidgetScreen, linking: WIDGET_PATH },
   Import: { screen: ImportScreen, linking: "import" },
   Panorama: { screen: PanoramaScreen, linking: "panorama" },
   Race: { screen: RaceScreen, linking: "races/:id" },

@@ -4,6 +4,7 @@ import { createOfflineMap } from "./offline-map/offline-map";
 import { devicePhotos } from "./photos";
 import type { Services } from "./services";
 import { deviceSharing } from "./sharing";
+import { deviceWidget } from "./widget/device-widget";
 
 export function createDeviceServices(serverUrl: string): Services {
   return {
@@ -12,5 +13,6 @@ export function createDeviceServices(serverUrl: string): Services {
     offlineMap: createOfflineMap(serverUrl),
     photos: devicePhotos,
     sharing: deviceSharing,
+    widget: deviceWidget,
   };
 }

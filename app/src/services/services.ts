@@ -10,6 +10,7 @@ import type { OfflineMap } from "./offline-map/offline-map";
 import type { Secrets } from "./storage/secrets";
 import type { Storage } from "./storage/storage";
 import type { Speech, Tracking } from "./guidance/tour-services";
+import type { WidgetHost } from "./widget/widget-host";
 
 /** The app's whole outside world. Each entry point builds one and hands it in. */
 export interface Services {
@@ -26,4 +27,6 @@ export interface Services {
   speech: Speech;
   storage: Storage;
   tracking: Tracking;
+  /** Only phones have a home screen. */
+  widget?: WidgetHost;
 }

@@ -1,4 +1,4 @@
-import type { Mode, Service, Vehicle } from "@gratweg/core/contract/transit";
+import type { Service, Vehicle } from "@gratweg/core/contract/transit";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -6,7 +6,7 @@ import { Icon, type IconName } from "@/components/display/icon";
 import { Text } from "@/components/display/text";
 import { Row } from "@/components/layout/row";
 import { RADIUS, SPACE } from "@/constants/layout";
-import { BRAND, type ColorPair } from "@/constants/theme";
+import { MODE_COLORS } from "@/constants/transit-colors";
 
 export const VEHICLE_ICONS: Record<Vehicle, IconName> = {
   train: "train",
@@ -16,13 +16,6 @@ export const VEHICLE_ICONS: Record<Vehicle, IconName> = {
   boat: "ferry",
   cableCar: "gondola",
   funicular: "slope-uphill",
-};
-
-const MODE_COLORS: Record<Mode, ColorPair> = {
-  train: { fill: "#C41F27", text: "#FFFFFF" },
-  tram: { fill: "#1C5DB5", text: "#FFFFFF" },
-  bus: { fill: BRAND.yellow, text: BRAND.ink },
-  lift: { fill: "#6B4577", text: "#FFFFFF" },
 };
 
 interface Props {

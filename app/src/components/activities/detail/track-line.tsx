@@ -1,5 +1,5 @@
-import { hideEnds } from "@gratweg/core/activities/hidden-ends";
-import { partsBetweenPauses, type Track } from "@gratweg/core/activities/track";
+import { hideEnds, type LinePoint } from "@gratweg/core/activities/hidden-ends";
+import { partsBetweenPauses } from "@gratweg/core/activities/track";
 import type { FeatureCollection } from "geojson";
 import { useMemo, type ReactElement } from "react";
 import { MapOverlay } from "@/components/map/map-overlay";
@@ -8,12 +8,12 @@ import { useTheme } from "@/hooks/useTheme";
 import { featureCollection, lineFeature } from "@/utils/map/geojson";
 
 interface Props {
-  track: Track;
+  track: LinePoint[];
   /** Shows its owner what others do not see. */
   greysEnds?: boolean;
 }
 
-function linesOf(track: Track): FeatureCollection {
+function linesOf(track: LinePoint[]): FeatureCollection {
   return featureCollection(partsBetweenPauses(track).flatMap((part) => (part.length > 1 ? lineFeature(part) : [])));
 }
 

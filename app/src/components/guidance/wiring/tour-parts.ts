@@ -9,13 +9,21 @@ import { LocationNotice } from "../panel/location-notice";
 import { StorageNotice } from "../panel/storage-notice";
 import type { TourProps } from "../tour-props";
 import { MarginNotice } from "@/components/tour-check/margin-notice";
+import { LiveButton } from "@/components/live/share/live-button";
+import { LiveNotice } from "@/components/live/share/live-notice";
 
 // Each part renders at every fix, and renders null when it has nothing to show.
 
 /** Above the figures. Each costs map. */
-export const TOUR_NOTICES: ComponentType<TourProps>[] = [LocationNotice, StorageNotice, JunctionsNotice, MarginNotice];
+export const TOUR_NOTICES: ComponentType<TourProps>[] = [
+  LocationNotice,
+  StorageNotice,
+  JunctionsNotice,
+  MarginNotice,
+  LiveNotice,
+];
 
 /** `MapButton`s under the compass. */
-export const TOUR_CONTROLS: ComponentType<TourProps>[] = [MuteButton, AwakeButton];
+export const TOUR_CONTROLS: ComponentType<TourProps>[] = [MuteButton, AwakeButton, LiveButton];
 
 export const TOUR_OVERLAYS: ComponentType<TourProps>[] = [CourseLine, WalkedLine, PointerLine];
