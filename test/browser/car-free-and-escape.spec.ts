@@ -57,7 +57,7 @@ test.describe("with no signal", () => {
     await page.evaluate(() => navigator.serviceWorker.ready);
     await app.setOffline(true);
     await app.restart();
-    await page.getByRole("button", { name: /^Start/ }).click();
+    await button(page, "Start").click();
 
     await walkTo(page, 1500);
     await walkTo(page, 1500, { strayM: 200 });

@@ -1,6 +1,5 @@
 import type { WayOut } from "@gratweg/core/escape/ways-out";
 import { useNavigation } from "@react-navigation/native";
-import { useMutation } from "@tanstack/react-query";
 import { useStore } from "jotai";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -36,13 +35,14 @@ export function WayCard({ tour, way, icon, title, rejoins = false, isRecommended
   const store = useStore();
   const navigation = useNavigation();
   const { showError } = useSnackbar();
-  const { mutate, isPending } = useMutation({
-    mutationFn: () => takeEscape(store, tour, way, rejoins),
-    onSuccess: () => navigation.navigate("Navigation", undefined, { pop: true }),
-    onError: (error) => showError(error),
-  });
   const isHere = isAtHand(way);
   const arrival = { time: clockOrDay(way.arrival), distance: format.distance(way.plan.distanceM) };
+
+  function go(): void {
+    // Guidance switches at once. Storing that is not waited for.
+    takeEscape(store, tour, way, rejoins).catch(showError);
+    navigation.navigate("Navigation", undefined, { pop: true });
+  }
 
   return (
     <Card role="group" aria-label={title} style={styles.card}>
@@ -60,8 +60,7 @@ export function WayCard({ tour, way, icon, title, rejoins = false, isRecommended
           kind={isRecommended ? "primary" : "secondary"}
           icon="navigation-variant"
           label={t(isHere ? "carryOn" : "go")}
-          busy={isPending}
-          onPress={mutate}
+          onPress={go}
           style={styles.button}
         />
       )}
