@@ -20,6 +20,7 @@ const UNCOMPILED = [
   "flatbush",
   "flatqueue",
   "kdbush",
+  "pbf",
   "suncalc",
 ];
 
