@@ -6,7 +6,9 @@ const LOCATION_REASON =
   "Gratweg shows where you are on the map and finds huts and stops near you. During a tour it guides you and records your track, also with the screen off.";
 const GERMAN_LOCATION_REASON =
   "Gratweg zeigt deinen Standort auf der Karte und findet Hütten und Haltestellen in deiner Nähe. Während einer Tour führt es dich und zeichnet deinen Weg auf, auch bei ausgeschaltetem Bildschirm.";
+const PHOTOS_REASON = "Gratweg adds the photos that you choose to your activities and photo spots.";
 const GERMAN_REASONS = {
+  NSPhotoLibraryUsageDescription: "Gratweg fügt die Fotos, die du auswählst, deinen Aktivitäten und Fotospots hinzu.",
   NSLocationWhenInUseUsageDescription: GERMAN_LOCATION_REASON,
   NSLocationAlwaysAndWhenInUseUsageDescription: GERMAN_LOCATION_REASON,
 };
@@ -62,7 +64,7 @@ export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
       "@maplibre/maplibre-react-native",
       "@react-native-community/datetimepicker",
       ["expo-audio", { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false }],
-      ["expo-image-picker", { microphonePermission: false }],
+      ["expo-image-picker", { photosPermission: PHOTOS_REASON, microphonePermission: false }],
       ["expo-localization", { supportedLocales: ["en", "de"] }],
       [
         "expo-location",

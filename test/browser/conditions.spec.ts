@@ -103,6 +103,18 @@ test("a route is coloured by temperature and warns of snow, without waiting for 
   await expect(notices).toContainText("No avalanche bulletin yet; the last gave level 3");
 });
 
+test("a small phone shows a route's warning without a pull on the sheet", async ({ app, page }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await app.open(mapLink(at(2400, -1500), 11));
+  await planThrough(page, [at(0, 0), at(4000, 0)]);
+  const gist = group(page, "Tour check").getByRole("button");
+  await expect(gist).toContainText("Avalanche level 3");
+  await expect(async () => {
+    const [{ y, height }, tab] = [await gist.boundingBox(), await page.getByRole("tablist").boundingBox()];
+    expect(y + height).toBeLessThanOrEqual(tab.y);
+  }).toPass();
+});
+
 test("the winter map opens runs, lifts, trails and the bulletin, and none of them stays good when old", async ({
   app,
   page,

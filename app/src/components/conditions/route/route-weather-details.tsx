@@ -69,7 +69,10 @@ export function RouteWeatherDetails({ outlook: { weather, spots }, timeline, onS
               key={index}
               icon={<IconPlate icon={lookOf(change).icon} tone={tones[lookOf(change).tone]} />}
               title={words.change(change)}
-              subtitle={`${format.distance(distanceWithoutRides(change.spot.atM, timeline.rides))} · ${format.height(change.spot.ele)}`}
+              subtitle={t(change.spot.atM > 0 ? "route.where" : "route.whereAtStart", {
+                distance: format.distance(distanceWithoutRides(change.spot.atM, timeline.rides)),
+                height: format.height(change.spot.ele),
+              })}
               value={clockOrDay(change.time)}
             />
           ))}

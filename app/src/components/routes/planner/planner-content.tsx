@@ -15,7 +15,7 @@ import { PLAN_ACTIONS } from "./wiring/plan-actions";
 import { PLAN_NOTICES } from "./wiring/plan-notices";
 import { DRAFT_SECTIONS } from "./wiring/plan-sections";
 
-const OVERVIEW = [LevelPicker, ...PLAN_NOTICES, PlanProfile];
+const OVERVIEW = [...PLAN_NOTICES, LevelPicker, PlanProfile];
 
 interface Props {
   /** The heights of the two blocks after which the sheet can rest. */

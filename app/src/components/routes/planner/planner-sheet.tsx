@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { FloatingCard } from "@/components/map/floating-card";
 import { SPACE } from "@/constants/layout";
@@ -10,8 +10,10 @@ import { RaiseSheetContext } from "./raise-sheet";
 import { HANDLE_HEIGHT, SheetHandle } from "./sheet-handle";
 
 const USUAL_HEAD_HEIGHT = 160;
-/** On a lower screen the sheet opens with the figures alone, to leave room for the map. */
+/** On a lower screen the sheet opens without the overview, to leave room for the map. */
 const OVERVIEW_FROM_HEIGHT = 680;
+/** It then still shows the overview's top, the tour check's gist: no warning may wait for a pull. */
+const GIST_HEIGHT = 58;
 
 interface Props {
   screenHeight: number;
@@ -33,11 +35,14 @@ export function PlannerSheet({ screenHeight, maxRestingHeight, onRest }: Props):
     [openingStop],
   );
 
+  const { fontScale } = useWindowDimensions();
+  const gistHeight = openingStop === 0 ? GIST_HEIGHT * fontScale : 0;
   const stops = useMemo(() => {
-    const low = Math.min(HANDLE_HEIGHT + headHeight, fullHeight - 2);
+    const head = HANDLE_HEIGHT + headHeight;
+    const low = Math.min(head + Math.min(overviewHeight, gistHeight), fullHeight - 2);
     // Stops must differ, even while there is no overview to show.
-    return [low, Math.max(low + 1, Math.min(low + overviewHeight, maxRestingHeight)), fullHeight];
-  }, [headHeight, overviewHeight, maxRestingHeight, fullHeight]);
+    return [low, Math.max(low + 1, Math.min(head + overviewHeight, maxRestingHeight)), fullHeight];
+  }, [headHeight, overviewHeight, gistHeight, maxRestingHeight, fullHeight]);
 
   const height = stops[stop] ?? null;
   useEffect(() => {

@@ -6,6 +6,8 @@ import { RADIUS } from "@/constants/layout";
 import { useTheme } from "@/hooks/useTheme";
 
 const FLAG_WIDTH = 48;
+/** A small phone shows only one end of the chart at a time. */
+const FLAG_EDGES = ["top", "bottom"] as const;
 
 interface Props {
   x: number;
@@ -20,11 +22,13 @@ export function HourCursor({ x, width, label }: Props): ReactElement {
   return (
     <>
       <View style={[styles.line, { left: x - 0.5, backgroundColor: colors.primary }]} />
-      <View aria-hidden style={[styles.flag, { left, backgroundColor: colors.primary }]}>
-        <Text variant="labelMedium" color={colors.onPrimary} allowFontScaling={false}>
-          {label}
-        </Text>
-      </View>
+      {FLAG_EDGES.map((edge) => (
+        <View key={edge} aria-hidden style={[styles.flag, { [edge]: 0, left, backgroundColor: colors.primary }]}>
+          <Text variant="labelMedium" color={colors.onPrimary} allowFontScaling={false}>
+            {label}
+          </Text>
+        </View>
+      ))}
     </>
   );
 }
@@ -33,7 +37,6 @@ const styles = StyleSheet.create({
   line: { position: "absolute", top: 0, bottom: 0, width: 1, opacity: 0.6 },
   flag: {
     position: "absolute",
-    top: 0,
     width: FLAG_WIDTH,
     alignItems: "center",
     paddingVertical: 2,

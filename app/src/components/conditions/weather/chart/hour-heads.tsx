@@ -23,7 +23,7 @@ export const HourHeads = memo(function HourHeads({ hours }: Props): ReactElement
           isLabelled(column) && (
             <View key={time} style={styles.head}>
               <Text variant="labelSmall" muted allowFontScaling={false}>
-                {format.clock(time)}
+                {format.clock(time).replace(":00", "")}
               </Text>
               <WeatherIcon
                 condition={summariseHours(hours.slice(column - 1, column + 2)).condition}

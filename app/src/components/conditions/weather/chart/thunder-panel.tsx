@@ -11,7 +11,8 @@ import { HourBars } from "./hour-bars";
 const HEIGHT = 22;
 const BOLT = "m0 4-4 8h3l-1 7 6-9h-3l2-6z";
 
-export function ThunderPanel({ hours, columnWidth, read }: ChartProps): ReactElement {
+/** Its reading is for all the hours shown: "none forecast" for a picked morning hour would be taken for the day. */
+export function ThunderPanel({ hours, columnWidth }: ChartProps): ReactElement {
   const { t } = useTranslation("conditions");
   const { danger } = useTheme().tones;
   const words = useConditionWords();
@@ -19,10 +20,10 @@ export function ThunderPanel({ hours, columnWidth, read }: ChartProps): ReactEle
   const bolts = bars.map(({ share }, column) => (share ? `M${(column + 0.5) * columnWidth} 0${BOLT}` : "")).join("");
 
   function reading(): string {
-    const thundery = read.filter(({ condition }) => condition === "thunder");
+    const thundery = hours.filter(({ condition }) => condition === "thunder");
     const [first, last] = [thundery[0], thundery.at(-1)];
     if (first && last) return words.window({ start: first.time, end: addHours(last.time, 1).toISOString() });
-    return t(read.some(({ condition }) => condition === "unknown") ? "unknown" : "forecast.noThunder");
+    return t(hours.some(({ condition }) => condition === "unknown") ? "unknown" : "forecast.noThunder");
   }
 
   return (
