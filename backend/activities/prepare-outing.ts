@@ -31,6 +31,10 @@ export function prepareOuting(outing: Outing, packs: Packs): PreparedOuting {
 /** Without heights, which can change with the terrain. */
 function hashTrack(track: Track): string {
   const values = new Float64Array(3 * track.length);
-  track.forEach(({ lat, lon, time }, index) => values.set([lat, lon, time], 3 * index));
+  track.forEach(({ lat, lon, time }, index) => {
+    values[3 * index] = lat;
+    values[3 * index + 1] = lon;
+    values[3 * index + 2] = time;
+  });
   return createHash("sha256").update(values).digest("base64url");
 }

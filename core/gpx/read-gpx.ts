@@ -54,7 +54,7 @@ export function createGpxReader(): GpxReader {
       }
     },
     close(name, text, path) {
-      const parent = path.at(-1);
+      const parent = path[path.length - 1];
       if (point) {
         if (name === "trkpt" || name === "rtept") point = undefined;
         else if (name === "ele") point.ele ??= readNumber(text);

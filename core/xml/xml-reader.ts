@@ -71,8 +71,8 @@ export function createXmlReader(format: XmlFormat): XmlReader {
 }
 
 export function readNumber(text: string = ""): number | null {
-  const value = text.trim() ? Number(text) : NaN;
-  return Number.isFinite(value) ? value : null;
+  const value = Number(text);
+  return Number.isFinite(value) && (value !== 0 || text.trim()) ? value : null;
 }
 
 /** Times in track files are UTC, also where they do not say so. */

@@ -47,19 +47,19 @@ function sessionsOf(file: ParsedFit): Outing[] {
 
 /** Some watches write position, height and heart rate in different records. */
 function pointsOf({ records = [] }: ParsedFit): GpxPoint[] {
-  const times = records.map(({ timestamp }) => timeOf(timestamp));
   const samplesOf = (read: (record: FitRecord) => number | undefined): Samples => {
-    const values = records.map(read);
-    const isRead = (value: unknown): value is number => typeof value === "number";
-    return { times: times.filter((_, at) => isRead(values[at])), values: values.filter(isRead) };
+    const having = records.filter((record) => typeof read(record) === "number");
+    return { times: having.map(({ timestamp }) => timeOf(timestamp)), values: having.map((record) => read(record)!) };
   };
   const heights = samplesOf((record) => record.enhanced_altitude ?? record.altitude);
   const heart = samplesOf((record) => record.heart_rate);
-  return records.flatMap(({ position_lat: lat, position_long: lon }, at) => {
-    if (typeof lat !== "number" || typeof lon !== "number") return [];
-    const time = times[at]!;
-    return { lat, lon, ele: sampleAt(heights, time), time, hr: sampleAt(heart, time) };
-  });
+  const points: GpxPoint[] = [];
+  for (const { position_lat: lat, position_long: lon, timestamp } of records) {
+    if (typeof lat !== "number" || typeof lon !== "number") continue;
+    const time = timeOf(timestamp);
+    points.push({ lat, lon, ele: sampleAt(heights, time), time, hr: sampleAt(heart, time) });
+  }
+  return points;
 }
 
 function sportOf({ sport, sub_sport }: { sport?: unknown; sub_sport?: unknown } = {}): Sport | null {
@@ -77,5 +77,5 @@ function deviceOf({ file_ids }: ParsedFit): string | null {
 
 /** The library's types say text, and it gives dates. */
 function timeOf(timestamp: string | Date | undefined): number {
-  return new Date(timestamp ?? 0).getTime();
+  return timestamp instanceof Date ? timestamp.getTime() : 0;
 }

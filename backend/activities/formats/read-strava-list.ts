@@ -4,7 +4,7 @@ import type { Outing } from "@gratweg/core/activities/track";
 import { foldName } from "@gratweg/core/places/search/fold";
 
 const FILE_CELL = /^activities\/[^/]+\.(gpx|tcx|fit)(\.gz)?$/i;
-const DIGITS = /^\d+$/;
+const ID = /^(\d+)([.,]0+)?$/;
 const CLOCK_TIME = /\d:\d\d/;
 
 /** Headers follow the account's language: "Activity Name", "Name der Aktivität", "Nom de l'activité", "Nome attività". */
@@ -33,7 +33,7 @@ export async function readStravaList(content: Uint8Array): Promise<Map<string, L
         const [id = "", name = "", sport] = [row[columns.id], row[columns.name], row[columns.sport]];
         return [
           pathIn(row)!,
-          { id: DIGITS.test(id) ? id : undefined, name: NO_VALUE.test(name) ? null : name, sport: sportNamed(sport) },
+          { id: ID.exec(id)?.[1], name: NO_VALUE.test(name) ? null : name, sport: sportNamed(sport) },
         ];
       }),
     );
@@ -47,11 +47,11 @@ function pathIn(row: string[]): string | undefined {
 
 /** By the header, or in any other language by position, if the row begins as Strava writes it. */
 function findColumns(rowsAbove: string[][], firstRow: string[]): Columns | undefined {
-  for (const row of rowsAbove) {
-    const find = (pattern: RegExp): number => row.findIndex((title) => pattern.test(foldName(title)));
-    const columns = { id: find(TITLES.id), name: find(TITLES.name), sport: find(TITLES.sport) };
-    if (!Object.values(columns).includes(-1)) return columns;
-  }
-  const isAsExported = DIGITS.test(firstRow[AS_EXPORTED.id]!) && CLOCK_TIME.test(firstRow[AS_EXPORTED.date] ?? "");
-  return isAsExported ? AS_EXPORTED : undefined;
+  const find = (title: RegExp): number =>
+    rowsAbove.map((row) => row.findIndex((cell) => title.test(foldName(cell)))).find((at) => at >= 0) ?? -1;
+  const found = { id: find(TITLES.id), name: find(TITLES.name), sport: find(TITLES.sport) };
+  if (!Object.values(found).includes(-1)) return found;
+  const hasMoved = (["id", "name", "sport"] as const).some((key) => ![-1, AS_EXPORTED[key]].includes(found[key]));
+  const beginsAsExported = ID.test(firstRow[AS_EXPORTED.id]!) && CLOCK_TIME.test(firstRow[AS_EXPORTED.date] ?? "");
+  return beginsAsExported && !hasMoved ? AS_EXPORTED : undefined;
 }
