@@ -1,4 +1,5 @@
 import type { Point } from "@gratweg/core/geo/point";
+import { roundTo } from "@gratweg/core/math/round";
 import { terrainPack } from "../map/terrain-pack";
 import type { Task } from "../workers/task";
 
@@ -9,7 +10,7 @@ export const heightsTask: Task<Point[], (number | null)[]> = {
     const terrain = packs.require(terrainPack);
     return points.map(({ lat, lon }) => {
       const height = terrain.heightAt(lat, lon);
-      return Number.isNaN(height) ? null : Math.round(height * 10) / 10;
+      return Number.isNaN(height) ? null : roundTo(height, 1);
     });
   },
 };

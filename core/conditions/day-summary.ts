@@ -1,4 +1,5 @@
 import type { Condition, WeatherDay, WeatherHour } from "../contract/weather";
+import { roundTo } from "../math/round";
 import { WET_CONDITIONS } from "./condition";
 
 const SKIES: readonly Condition[] = ["clear", "partlyCloudy", "cloudy"];
@@ -19,7 +20,13 @@ export function summariseHours(hours: readonly WeatherHour[]): HoursSummary {
     condition: prevailingCondition(hours),
     minC: Math.min(...temperatures),
     maxC: Math.max(...temperatures),
-    rainMm: rain.length > 0 ? Math.round(rain.reduce((sum, mm) => sum + mm) * 10) / 10 : null,
+    rainMm:
+      rain.length > 0
+        ? roundTo(
+            rain.reduce((sum, mm) => sum + mm),
+            1,
+          )
+        : null,
     gustKmh: gusts.length > 0 ? Math.max(...gusts) : null,
     freezingLevelM: [Math.min(...levels), Math.max(...levels)],
   };

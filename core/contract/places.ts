@@ -17,6 +17,8 @@ export const MAX_PLACES_PER_PAGE = 500;
 export const MAX_RADIUS_M = 200_000;
 export const MAX_MARKERS = 2_000;
 export const MAX_LINE_POINTS = 100_000;
+/** Today and two weeks. */
+export const OPENING_DAYS_AHEAD = 15;
 
 /** Packs hold a type as its position here, so a new one goes last. */
 export const PLACE_TYPES = [

@@ -1,4 +1,4 @@
-import { lastIndexAtMost, lerp } from "../math/interpolate";
+import { clamp, lastIndexAtMost, lerp } from "../math/interpolate";
 import { metresPerDegree, planeDistanceM } from "./plane";
 import type { Point, Point3 } from "./point";
 
@@ -29,7 +29,7 @@ export function nearestFraction(ax: number, ay: number, bx: number, by: number):
   const dx = bx - ax;
   const dy = by - ay;
   const lengthSquared = dx * dx + dy * dy;
-  return lengthSquared === 0 ? 0 : Math.min(1, Math.max(0, -(ax * dx + ay * dy) / lengthSquared));
+  return lengthSquared === 0 ? 0 : clamp(-(ax * dx + ay * dy) / lengthSquared, 0, 1);
 }
 
 export interface LinePosition {

@@ -1,10 +1,9 @@
+import { HEIGHTS_ON_EARTH_M } from "../geo/point";
 import { interpolate } from "../math/interpolate";
 import type { GpxPoint } from "./read-gpx";
 
 // Over a longer way without heights, a whole climb could go uncounted.
 const MAX_BRIDGED_M = 200;
-// Devices write values such as -32768 for "unknown".
-const HEIGHTS_ON_EARTH_M = { min: -500, max: 9_000 };
 
 /** Planners without a terrain model write 0, so that is no height either. */
 export function recordedHeights(points: readonly GpxPoint[]): (number | null)[] {

@@ -2,6 +2,7 @@ import { routeOptionsSchema, type Pace, type RoutePlan } from "../contract/plann
 import { Refusal } from "../contract/refusal";
 import { distancesAlong } from "../geo/line";
 import type { Point } from "../geo/point";
+import { roundTo } from "../math/round";
 import { HEIGHT_SLACK_M, pullTaut } from "../routing/build/taut-string";
 import { planAlong } from "../saved-routes/plan-along";
 import { bridgeGaps, recordedHeights } from "./file-heights";
@@ -46,7 +47,7 @@ export async function routesOfGpx(
     const heights = await fillHeights(points, distances, terrainHeights);
     // Our own files hold filtered heights.
     if (gpx.creator !== GPX_CREATOR) pullTaut(distances, heights, HEIGHT_SLACK_M);
-    const geometry = points.map((point, at) => ({ ...point, ele: Math.round(heights[at]! * 10) / 10 }));
+    const geometry = points.map((point, at) => ({ ...point, ele: roundTo(heights[at]!, 1) }));
     routes.push({ name, plan: planAlong(geometry, { profile, pace, options: routeOptionsSchema.parse({}) }) });
   }
   return routes;

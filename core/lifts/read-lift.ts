@@ -2,13 +2,12 @@ import type { Lift } from "../contract/lifts";
 import { MAX_RIDE_MIN, type LiftKind, type Station } from "../contract/planning";
 import { distancesAlong } from "../geo/line";
 import type { Point3 } from "../geo/point";
-import type { Tags } from "../map/tags";
+import { MAX_TAG_LENGTH, type Tags } from "../map/tags";
 import { clamp } from "../math/interpolate";
 import { readAccess } from "../routing/tags/access";
 import { byValue, isSet } from "../routing/tags/values";
 import { otherStation } from "./stations";
 
-const MAX_NAME_LENGTH = 255;
 const KINDS = byValue<LiftKind>({ cableCar: "cable_car", gondola: "gondola mixed_lift", chair: "chair_lift" });
 /** On the slow side, as lifts run in summer. */
 const USUAL_M_PER_MIN: Record<LiftKind, number> = { cableCar: 330, gondola: 240, chair: 130 };
@@ -26,7 +25,7 @@ export function readLift(wayId: number, tags: Tags, line: Point3[]): Lift | null
   const bikes = tags["aerialway:bicycle"] ?? tags.bicycle;
   return {
     id: `w${wayId}`,
-    name: tags.name?.trim().slice(0, MAX_NAME_LENGTH) || null,
+    name: tags.name?.trim().slice(0, MAX_TAG_LENGTH) || null,
     kind,
     line: drawnFrom === "bottom" ? line : [...line].reverse(),
     boardsAt: boardingStations(kind, tags.oneway, drawnFrom),

@@ -3,11 +3,11 @@ import type { Opening } from "../contract/places";
 import { timeAtDistance, type Timeline } from "../pace/timeline";
 import { judgeArrival, type Reach } from "../places/reach-in-time";
 import { atAlpineHour } from "../time/alpine-day";
+import { NIGHT_ENDS_AT_HOUR } from "../transit/transit-day";
 import type { RideStretch } from "./rides";
 
 /** Just past the station, so that a night spent there is over. */
 const ON_BOARD_M = 2;
-const NIGHT_ENDS_HOUR = 4;
 const NO_HOURS: Opening = { source: "none", sourceAt: null, intervals: [] };
 
 export interface RideCheck {
@@ -30,7 +30,7 @@ export function checkRide(stretch: RideStretch, lift: LiftDetail | undefined, ti
 }
 
 export function lastRideOn({ intervals }: Opening, day: Date): Date | null {
-  const [dayStart, dayEnd] = [atAlpineHour(day, NIGHT_ENDS_HOUR), atAlpineHour(day, NIGHT_ENDS_HOUR, 1)];
+  const [dayStart, dayEnd] = [atAlpineHour(day, NIGHT_ENDS_AT_HOUR), atAlpineHour(day, NIGHT_ENDS_AT_HOUR, 1)];
   const last = intervals.filter(({ state, from }) => state === "open" && new Date(from) < dayEnd).at(-1);
   const end = last && new Date(last.to);
   return end && end > dayStart && end <= dayEnd ? end : null;

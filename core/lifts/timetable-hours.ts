@@ -1,8 +1,7 @@
 import { millisecondsInMinute } from "date-fns/constants";
-import type { Opening, OpeningInterval, OpeningStatus } from "../contract/places";
+import { OPENING_DAYS_AHEAD, type Opening, type OpeningInterval, type OpeningStatus } from "../contract/places";
 import { atAlpineHour } from "../time/alpine-day";
 
-const DAYS_AHEAD = 15;
 /** A lift counts as running from this long before a ride, so a longer pause reads as closed. */
 const LONGEST_WAIT_MS = 30 * millisecondsInMinute;
 
@@ -23,7 +22,7 @@ export function hoursFromTimetable(departuresOn: (day: Date) => Date[] | null, a
     reached = until;
   }
 
-  for (let day = 0; day < DAYS_AHEAD; day++) {
+  for (let day = 0; day < OPENING_DAYS_AHEAD; day++) {
     const departures = departuresOn(atAlpineHour(at, 12, day));
     if (!departures && day === 0) return null;
     for (const departure of departures ?? []) {

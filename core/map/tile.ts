@@ -22,6 +22,7 @@ export const CONTOUR_ZOOMS: ZoomRange = { minzoom: 10, maxzoom: 14 };
 export const GOOGLE_ZOOMS: ZoomRange = { minzoom: 0, maxzoom: MAX_ZOOM + 1 };
 
 export const VECTOR_TILE_PIXELS = 512;
+export const VECTOR_TILE_EXTENT = 4096;
 export const RASTER_TILE_PIXELS = 256;
 
 /** Web Mercator, from 0 at the world's western edge to 1 at its eastern. */

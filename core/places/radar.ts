@@ -12,7 +12,7 @@ import type { PlaceIndex } from "./place-index";
 
 // Huts and inns are counted apart, or a village's restaurants would crowd out the huts above it.
 const RADAR = { radiusM: 15_000, huts: 15, inns: 20, onFootMin: 600, byBikeMin: 180 };
-const HUTS_ALONG = { withinM: 750, most: 100, detourMin: 90 };
+export const HUTS_ALONG = { withinM: 750, most: 100, detourMin: 90 };
 const INNS_ALONG = { withinM: 150, most: 40, detourMin: 20 };
 const WATER_ALONG = { withinM: WATER_WITHIN_M, most: 500 };
 

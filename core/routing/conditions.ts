@@ -1,4 +1,5 @@
 import { tzOffset } from "@date-fns/tz";
+import { millisecondsInHour, millisecondsInMinute } from "date-fns/constants";
 import { ALPINE_TIME_ZONE } from "../time/clock";
 import type { Access } from "./edge-facts";
 
@@ -23,18 +24,17 @@ export interface TourDay {
   weekday: number;
 }
 
-const MS_PER_HOUR = 3_600_000;
 /** Looking a zone up costs a tenth of a route, and nearly all requests are for the present hour. */
 let latest: { hour: number; day: TourDay } | undefined;
 
 export function tourDayOf(time: Date): TourDay {
-  const hour = Math.floor(time.getTime() / MS_PER_HOUR);
+  const hour = Math.floor(time.getTime() / millisecondsInHour);
   if (latest?.hour !== hour) latest = { hour, day: dayInTheAlps(time) };
   return latest.day;
 }
 
 function dayInTheAlps(time: Date): TourDay {
-  const local = new Date(time.getTime() + tzOffset(ALPINE_TIME_ZONE, time) * 60_000);
+  const local = new Date(time.getTime() + tzOffset(ALPINE_TIME_ZONE, time) * millisecondsInMinute);
   const date = local.getUTCFullYear() * YEAR + (local.getUTCMonth() + 1) * 100 + local.getUTCDate();
   return { date, weekday: local.getUTCDay() };
 }

@@ -1,6 +1,7 @@
 import type { Bounds } from "../geo/bounds";
 import { metresPerDegree } from "../geo/plane";
 import { EARTH_RADIUS_M, RADIANS_PER_DEGREE, type Point } from "../geo/point";
+import { roundTo } from "../math/round";
 import type { Terrain } from "./terrain";
 
 export const SIGHT_RANGE_M = 100_000;
@@ -24,7 +25,7 @@ export function degreesOfSlope(slope: number): number {
 
 /** Finer than the eye resolves, and short in JSON. */
 export function roundDegrees(degrees: number): number {
-  return Math.round(degrees * 100) / 100;
+  return roundTo(degrees, 2);
 }
 
 /** From 0 up to 360. */

@@ -1,4 +1,5 @@
 import { tzOffset } from "@date-fns/tz";
+import { millisecondsInHour } from "date-fns/constants";
 import { getTimes } from "suncalc";
 import type { Point } from "../geo/point";
 import { ALPINE_TIME_ZONE } from "./clock";
@@ -17,7 +18,7 @@ export interface Daylight {
 export function daylightAt({ lat, lon }: Point, instant: Date): Daylight {
   const times = getTimes(instant, lat, lon, 0, tzOffset(ALPINE_TIME_ZONE, instant));
   // Beyond the polar circles a day is all light or all dark.
-  const halfDayMs = times.alwaysDown ? 0 : 12 * 3_600_000;
+  const halfDayMs = times.alwaysDown ? 0 : 12 * millisecondsInHour;
   const first = new Date(times.solarNoon.getTime() - halfDayMs);
   const last = new Date(times.solarNoon.getTime() + halfDayMs);
   return {

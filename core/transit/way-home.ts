@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from "date-fns/constants";
 import type { Home, Journey, JourneyOptions, JourneyRequest, Walker } from "../contract/journeys";
 import type { Point } from "../geo/point";
 import { instantOf, secondsOf, travelDayOf, travelDayStart, type Day } from "./transit-day";
@@ -7,12 +8,12 @@ export const RETURN_MARGIN_MIN = 10;
 
 /** When the way back is judged: rounded up to the minute, as timetables count. */
 export function returnTimeOf(walkEndsAt: Date): Date {
-  return new Date((Math.ceil(secondsOf(walkEndsAt) / 60) + RETURN_MARGIN_MIN) * 60_000);
+  return new Date((Math.ceil(secondsOf(walkEndsAt) / 60) + RETURN_MARGIN_MIN) * millisecondsInMinute);
 }
 
 /** Someone who is late can no longer take what the plan would have caught, so their return is judged from now. */
 export function walkEndSeenAt(plannedEnd: Date, now: Date): Date {
-  return new Date(Math.max(plannedEnd.getTime(), now.getTime() - RETURN_MARGIN_MIN * 60_000));
+  return new Date(Math.max(plannedEnd.getTime(), now.getTime() - RETURN_MARGIN_MIN * millisecondsInMinute));
 }
 
 export function returnDayOf(walkEndsAt: Date): Day {
@@ -40,7 +41,7 @@ export function judgeReturn(
 ): ReturnVerdict {
   if (problem === "withinWalk") return { state: problem };
   if (!last) return { state: coverage === "covered" ? "none" : "unknown" };
-  const endBy = new Date(Date.parse(last.depart) - RETURN_MARGIN_MIN * 60_000);
+  const endBy = new Date(Date.parse(last.depart) - RETURN_MARGIN_MIN * millisecondsInMinute);
   const marginMin = (secondsOf(endBy) - secondsOf(walkEndsAt)) / 60;
   return { state: marginMin >= 0 ? "inTime" : "missed", last, endBy, marginMin };
 }

@@ -10,11 +10,11 @@ import { cameraPhoto } from "../support/photo-spots";
 import { signIn } from "../support/sign-in";
 import { expectAccessible } from "./support/accessibility";
 import { openSignedIn } from "./support/account";
+import { button } from "./support/controls";
 import { expect, test } from "./support/fixtures";
 
 test.use({ reducedMotion: "reduce" });
 
-const button = (page, name) => page.getByRole("button", { name });
 const cards = (page) => page.getByRole("article");
 
 function summitHike({ context }) {

@@ -3,12 +3,11 @@ import { cameraPhoto, postSpot } from "../support/photo-spots";
 import { signIn } from "../support/sign-in";
 import { expectAccessible } from "./support/accessibility";
 import { completeSignIn } from "./support/account";
+import { button, choose } from "./support/controls";
 import { expect, test } from "./support/fixtures";
 import { mapIsIdle, tapMap } from "./support/map";
 
 const { name: SUMMIT, point: TOP } = SUMMITS.sonnwarte;
-const button = (page, name) => page.getByRole("button", { name });
-const choose = (page, name) => page.getByRole("radio", { name }).click();
 
 async function openSummit({ app, page, server }) {
   const found = await page.request.get(`${server.url}/places`, { params: { q: SUMMIT, type: "summit" } });

@@ -14,6 +14,12 @@ async function onServer({ http }) {
   return (await http.get("/routes")).body.items.map(({ name, revision }) => `${name} r${revision}`).sort();
 }
 
+async function openSonnwarte({ app, page, server }, hiker) {
+  await openSignedIn({ app, page, server }, hiker.user.email);
+  await button(page, /^Saved routes/).click();
+  await routeCard(page, "Sonnwarte").click();
+}
+
 test.describe("with the app stored on the device", () => {
   test.use({ serviceWorkers: "allow" });
 
@@ -25,9 +31,7 @@ test.describe("with the app stored on the device", () => {
   }) => {
     const hiker = await signIn(server);
     await saveByApi(hiker);
-    await openSignedIn({ app, page, server }, hiker.user.email);
-    await button(page, /^Saved routes/).click();
-    await routeCard(page, "Sonnwarte").click();
+    await openSonnwarte({ app, page, server }, hiker);
     // The server draws each of these tiles for the first time.
     await page.getByText("Available offline").waitFor({ timeout: 80_000 });
     const distance = page.getByRole("group", { name: "Distance" });
@@ -53,9 +57,7 @@ test.describe("with the app stored on the device", () => {
   }) => {
     const hiker = await signIn(server);
     await saveByApi(hiker);
-    await openSignedIn({ app, page, server }, hiker.user.email);
-    await button(page, /^Saved routes/).click();
-    await routeCard(page, "Sonnwarte").click();
+    await openSonnwarte({ app, page, server }, hiker);
     await button(page, "Rename").waitFor();
 
     await context.setOffline(true);
@@ -94,9 +96,7 @@ test("two devices edit one route, and neither loses anything", async ({ app, pag
     { page, app },
     { page: tablet, app: driveApp(tablet, server) },
   ]) {
-    await openSignedIn({ ...device, server }, hiker.user.email);
-    await button(device.page, /^Saved routes/).click();
-    await routeCard(device.page, "Sonnwarte").click();
+    await openSonnwarte({ ...device, server }, hiker);
     await button(device.page, "Rename").waitFor();
   }
 

@@ -1,6 +1,7 @@
 import { at, writeTinyRegion } from "../support/tiny-region";
 import { expectAccessible } from "./support/accessibility";
 import { openSignedIn } from "./support/account";
+import { button } from "./support/controls";
 import { test as base, expect } from "./support/fixtures";
 import { mapIsIdle, mapLink, tapMap } from "./support/map";
 import { figure, planThrough, waypointMarker } from "./support/planner";
@@ -25,7 +26,6 @@ const test = base.extend({ region: [async ({}, use) => use(await writeTinyRegion
 test.use({ reducedMotion: "reduce" });
 
 const onThursdayAt = (clock) => `2027-07-15T${clock}:00+02:00`;
-const button = (page, name) => page.getByRole("button", { name });
 
 async function search(page, field, text, result) {
   await button(page, field).click();

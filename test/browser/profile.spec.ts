@@ -1,10 +1,10 @@
 import { mailedCode, newEmail, signIn } from "../support/sign-in";
 import { expectAccessible } from "./support/accessibility";
 import { completeSignIn, openSignedIn } from "./support/account";
+import { choose } from "./support/controls";
 import { expect, test } from "./support/fixtures";
 
 const press = (page, name) => page.getByRole("button", { name }).click();
-const choose = (page, name) => page.getByRole("radio", { name }).click();
 
 test("sign-in forgives spaces and capitals, names a wrong code, and takes a visitor's settings along", async ({
   app,

@@ -5,6 +5,7 @@ import { CITY_STATION } from "@gratweg/dev/sample-valley/timetable/services";
 import { signIn } from "../support/sign-in";
 import { expectAccessible } from "./support/accessibility";
 import { openSignedIn } from "./support/account";
+import { button } from "./support/controls";
 import { expect, test } from "./support/fixtures";
 import { holdWalker, listen, walkTo } from "./support/guidance";
 import { figure, plannerOf } from "./support/planner";
@@ -13,7 +14,6 @@ import { saveByApi, SUMMIT_HIKE } from "./support/saved-routes";
 const { valdrun, valdrunAmSee } = VILLAGES;
 const HOME = { ...CITY_STATION.point, name: CITY_STATION.name };
 const TO_THE_LAKE = [valdrun.point, valdrunAmSee.point, valdrun.point];
-const button = (within, name) => within.getByRole("button", { name });
 const cardOf = (within) => within.getByRole("group", { name: "Tour check" });
 
 async function hikerWith(fixtures, route) {

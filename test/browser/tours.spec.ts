@@ -4,12 +4,12 @@ import { VILLAGES } from "@gratweg/dev/sample-valley/landmarks/villages";
 import { signIn } from "../support/sign-in";
 import { expectAccessible } from "./support/accessibility";
 import { openSignedIn } from "./support/account";
+import { button } from "./support/controls";
 import { expect, test } from "./support/fixtures";
 import { figure, plannerOf } from "./support/planner";
 
 test.use({ reducedMotion: "reduce" });
 
-const button = (within, name) => within.getByRole("button", { name });
 const region = (page, name) => page.getByRole("region", { name, exact: true });
 const shown = (page, text) => page.getByText(text).filter({ visible: true }).first();
 

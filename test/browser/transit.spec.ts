@@ -5,6 +5,7 @@ import { CITY_STATION } from "@gratweg/dev/sample-valley/timetable/services";
 import { signIn } from "../support/sign-in";
 import { expectAccessible } from "./support/accessibility";
 import { openSignedIn } from "./support/account";
+import { button, choose } from "./support/controls";
 import { expect, test } from "./support/fixtures";
 import { mapLink } from "./support/map";
 import { planThrough } from "./support/planner";
@@ -16,8 +17,6 @@ const HOME = { ...CITY_STATION.point, name: CITY_STATION.name };
 /** On a day soon to come, since the valley's timetable is dated from today. */
 const at = (hour, minute) =>
   instantOf(serviceDayStart(travelDayOf(secondsOf(new Date())) + 2, "Europe/Vienna") + hour * 3600 + minute * 60);
-const button = (page, name) => page.getByRole("button", { name });
-const choose = (page, name) => page.getByRole("radio", { name }).click();
 const journeys = (page) => page.getByRole("listitem");
 
 test("planning at 23:30 after the last bus shows the next morning's first departure, marked tomorrow", async ({

@@ -2,9 +2,8 @@ import { liftQuery } from "@/api/lifts";
 import { startingNow } from "@/api/places";
 import { workOnChange } from "./background-work";
 import { isOnlineAtom } from "./offline/connection-atom";
-import { MAPS_FETCHED_UNASKED } from "./saved-routes/keep-routes";
 import { loadContent } from "./saved-routes/load-content";
-import { savedRoutesAtom } from "./saved-routes/saved-routes-atom";
+import { newestRoutesAtom, savedRoutesAtom } from "./saved-routes/saved-routes-atom";
 import { queryClientAtom, servicesAtom } from "./services-atom";
 import type { Store } from "./store";
 
@@ -12,7 +11,7 @@ import type { Store } from "./store";
 export function keepLiftHours(store: Store): () => void {
   const { api } = store.get(servicesAtom);
   return workOnChange(store, [savedRoutesAtom, isOnlineAtom], async () => {
-    for (const route of store.get(savedRoutesAtom).slice(0, MAPS_FETCHED_UNASKED)) {
+    for (const route of store.get(newestRoutesAtom)) {
       if (!store.get(isOnlineAtom)) return;
       const plan = await loadContent(store, route);
       const queries = plan.liftLegIds.flatMap((id) => [plan, startingNow(plan)].map((day) => liftQuery(api, id, day)));

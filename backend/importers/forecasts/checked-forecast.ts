@@ -1,5 +1,6 @@
 import { pointSchema } from "@gratweg/core/contract/common";
 import { heightSchema, SERIES_FIELDS, type PointSeries, type SeriesField } from "@gratweg/core/contract/weather";
+import { roundTo } from "@gratweg/core/math/round";
 import { millisecondsInHour } from "date-fns/constants";
 
 /** Wide enough for any station on earth. A value outside them is in another unit than the file says. */
@@ -33,7 +34,7 @@ export function checkedForecast(forecast: PointSeries, stepCount: number): Point
     values[field] = list.map((value) => {
       if (value === null) return null;
       if (!(value >= min && value <= max)) throw new Error(`has an impossible value of ${field} ${where}.`);
-      return Math.round(value * 10) / 10;
+      return roundTo(value, 1);
     });
   }
   return { ...forecast, values };

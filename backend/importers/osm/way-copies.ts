@@ -1,12 +1,11 @@
+import { millisecondsInMinute } from "date-fns/constants";
 import type { Extract } from "./extract";
 import { IdTable } from "./id-table";
 import type { PbfElement } from "./pbf-elements";
 
-const MS_PER_MINUTE = 60_000;
-
 /** Equal for two copies of an element in the same state: its version, or else the date of its file, as a negative. */
 export function editionOf({ version }: PbfElement, { header }: Extract): number {
-  return version > 0 ? version : -((header.dataAt?.getTime() ?? 0) / MS_PER_MINUTE) | 0;
+  return version > 0 ? version : -((header.dataAt?.getTime() ?? 0) / millisecondsInMinute) | 0;
 }
 
 /** Makes one way of the copies that several extracts hold. */

@@ -1,8 +1,7 @@
+import { HEIGHTS_ON_EARTH_M } from "@gratweg/core/geo/point";
 import type { Raster } from "../../files/raster";
 import { blocksOf } from "./raster-blocks";
 
-const LOWEST_LAND_M = -500;
-const HIGHEST_LAND_M = 9000;
 /** Land beside a real sea comes down at least this low somewhere. */
 const SHORE_M = 50;
 
@@ -37,5 +36,5 @@ async function liesHighAboveTheSea(raster: Raster): Promise<boolean> {
 }
 
 function isLand(value: number): boolean {
-  return value !== 0 && value >= LOWEST_LAND_M && value <= HIGHEST_LAND_M;
+  return value !== 0 && value >= HEIGHTS_ON_EARTH_M.min && value <= HEIGHTS_ON_EARTH_M.max;
 }

@@ -1,12 +1,13 @@
 import type { GoogleLanguage } from "@gratweg/core/contract/map";
 import { notFound, Refusal } from "@gratweg/core/contract/refusal";
 import type { Clock } from "@gratweg/core/time/clock";
+import { millisecondsInHour, millisecondsInMinute } from "date-fns/constants";
 import type { Logger } from "pino";
 import { GoogleRefusal, type GoogleAnswer, type GoogleApi, type GoogleSession } from "./google-api";
 
-const RENEW_BEFORE_MS = 60 * 60_000;
+const RENEW_BEFORE_MS = millisecondsInHour;
 /** After a failure our own base stays for this long, so that the map does not flicker between the two. */
-export const REST_AFTER_FAILURE_MS = 5 * 60_000;
+export const REST_AFTER_FAILURE_MS = 5 * millisecondsInMinute;
 
 /** Keeps one session per language for all clients, and knows whether Google is working. */
 export class GoogleBase {

@@ -1,17 +1,16 @@
-import { FEATURE_ZOOMS, type Tile } from "@gratweg/core/map/tile";
+import { FEATURE_ZOOMS, VECTOR_TILE_EXTENT, type Tile } from "@gratweg/core/map/tile";
 import { sql } from "kysely";
 import type { Db } from "../../db/database";
 import { FULL_DETAIL_LEVEL, tileSizeAt, WORLD_SIZE, type FeatureTable } from "../feature-tables";
 import { planForGeometry } from "../geometry-plans";
 
-const EXTENT = 4096;
 /** The last zoom's tiles are enlarged sixteen times, where a coarser grid would skew the houses. */
 const LAST_ZOOM_EXTENT = 8192;
 /** As a share of the tile: more than half of the widest line. */
 const MARGIN = 1 / 64;
 
 export function cutFeatureTile(db: Db, table: FeatureTable, { z, x, y }: Tile): Promise<Uint8Array> {
-  const extent = z === FEATURE_ZOOMS.maxzoom ? LAST_ZOOM_EXTENT : EXTENT;
+  const extent = z === FEATURE_ZOOMS.maxzoom ? LAST_ZOOM_EXTENT : VECTOR_TILE_EXTENT;
   const size = tileSizeAt(z);
   const [west, north, scale] = [x * size - WORLD_SIZE / 2, WORLD_SIZE / 2 - y * size, extent / size];
   const envelope = sql`ST_TileEnvelope(${z}, ${x}, ${y})`;

@@ -1,5 +1,12 @@
 import { tz } from "@date-fns/tz";
-import type { Opening, OpeningInterval, OpeningStatus, StatusOverride } from "@gratweg/core/contract/places";
+import {
+  OPENING_DAYS_AHEAD,
+  type Opening,
+  type OpeningInterval,
+  type OpeningStatus,
+  type StatusOverride,
+} from "@gratweg/core/contract/places";
+import { clamp } from "@gratweg/core/math/interpolate";
 import { ALPINE_TIME_ZONE } from "@gratweg/core/time/clock";
 import { addDays } from "date-fns/addDays";
 import { millisecondsInMinute } from "date-fns/constants";
@@ -7,7 +14,6 @@ import { startOfDay } from "date-fns/startOfDay";
 import { parseLocalHours, type Site } from "./holidays";
 import { always, combine, unknown, type Schedule } from "./schedule";
 
-const DAYS_AHEAD = 15;
 const DAYS_SEARCHED_FOR_REOPENING = 366;
 const MAX_STEPS = 4_000;
 
@@ -37,7 +43,7 @@ export function openingWindow(at: Date): OpeningWindow {
   const day = startOfDay(at, { in: tz(ALPINE_TIME_ZONE) });
   return {
     from: day.getTime(),
-    to: addDays(day, DAYS_AHEAD).getTime(),
+    to: addDays(day, OPENING_DAYS_AHEAD).getTime(),
     reopeningBy: addDays(day, DAYS_SEARCHED_FOR_REOPENING).getTime(),
   };
 }
@@ -89,7 +95,7 @@ function listIntervals(schedule: Schedule, window: OpeningWindow): OpeningInterv
     if (time >= window.to && last?.state !== "closed") break;
     const { status, until } = schedule(time);
     const limit = status.state === "closed" || time >= window.to ? window.reopeningBy : window.to;
-    const to = Math.min(Math.max(until, time + millisecondsInMinute), limit);
+    const to = clamp(until, time + millisecondsInMinute, limit);
     if (last && isSame(last, status)) last.to = to;
     else spans.push({ ...status, from: time, to });
     time = to;

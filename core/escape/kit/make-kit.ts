@@ -6,7 +6,7 @@ import { distancesAlong } from "../../geo/line";
 import type { Point } from "../../geo/point";
 import { isOnFoot } from "../../pace/pace";
 import type { PlaceIndex } from "../../places/place-index";
-import type { Surroundings } from "../../places/radar";
+import { HUTS_ALONG, type Surroundings } from "../../places/radar";
 import type { Path, Position } from "../../routing/graph/position";
 import { travellerOf } from "../../routing/plan/wishes";
 import { OUTWARD } from "../../routing/search/frontier";
@@ -23,7 +23,6 @@ const EXIT_STEP_M = { onFoot: 750, byBike: 3_000 };
 const LONGEST_WAY: Budget = { most: 15_000, spentOn: (_, { lengthCm }) => lengthCm / 100 };
 /** From each point of the route: how many are tried, nearest first, and how many of the easiest are kept. */
 const SHELTERS = { hut: { tried: 12, kept: 4 }, inn: { tried: 12, kept: 2 }, stop: { tried: 60, kept: 2 } };
-const HUT_BESIDE_M = 750;
 
 export type UnlistedKit = Pick<EscapeKit, "network" | "stops"> & { hutIds: string[] };
 
@@ -60,7 +59,7 @@ export function makeEscapeKit(
   const edges = corridorAlong(graph, alongside, { ...wary, day: null });
   // No easy way leads to a hut on hard ground, but the route and its corridor may.
   for (const point of alongside) {
-    for (const hut of places.indexesNear(point, HUT_BESIDE_M, { types: ["hut"] })) huts.kept.add(hut);
+    for (const hut of places.indexesNear(point, HUTS_ALONG.withinM, { types: ["hut"] })) huts.kept.add(hut);
   }
   for (const point of spacedPoints(geometry, rides, EXIT_STEP_M[isOnFoot(wary.profile) ? "onFoot" : "byBike"])) {
     const start = wayUnderfoot(graph, point, wary)?.position;

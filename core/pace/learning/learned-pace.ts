@@ -2,6 +2,7 @@ import { median } from "d3-array";
 import type { Lessons, TimedExtent } from "../../contract/learned-pace";
 import { CLIMB_RATE_MH, RUN_FACTOR } from "../../contract/planning";
 import { clamp } from "../../math/interpolate";
+import { roundTo } from "../../math/round";
 import { walkingMinutes, type WalkingPace } from "../walking-time";
 
 /** How many activities it takes to learn a value, and how many of the latest count. */
@@ -31,7 +32,7 @@ export function learnedClimbRate({ climbs }: Lessons, flatSpeedKmh: number): num
 function learnedRunFactor({ runs }: Lessons, pace: WalkingPace): number | null {
   if (runs.length < LEARNED_FROM.min) return null;
   const factor = median(runs, (run) => run.seconds / 60 / walkingMinutes(run, pace))!;
-  return clamp(Math.round(factor * 100) / 100, RUN_FACTOR.min, RUN_FACTOR.max);
+  return clamp(roundTo(factor, 2), RUN_FACTOR.min, RUN_FACTOR.max);
 }
 
 /** Brings the automatic climb rate and the running factor in line with the lessons and the other settings. */

@@ -2,6 +2,7 @@ import { mean, median, sum } from "d3-array";
 import type { Fix, Track } from "../../activities/track";
 import type { TimedExtent } from "../../contract/learned-pace";
 import { planeDistanceM } from "../../geo/plane";
+import { roundTo } from "../../math/round";
 import type { MatchedTrack } from "../../segments/match";
 import { isHumanlyPossible } from "../../segments/own-power";
 import { climbAlong, type Extent } from "../climb";
@@ -57,7 +58,7 @@ function averaged(track: Track): Track {
     const fixes = track.slice(first, end);
     const of = (field: Exclude<keyof Fix, "hr" | "resumes">): number => mean(fixes, (fix) => fix[field])!;
     // Climbs are summed in whole decimetres.
-    const ele = Math.round(of("ele") * 10) / 10;
+    const ele = roundTo(of("ele"), 1);
     averages.push({ lat: of("lat"), lon: of("lon"), ele, time: of("time"), hr: null });
     first = end;
   }

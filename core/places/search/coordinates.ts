@@ -1,4 +1,4 @@
-import type { Point } from "../../geo/point";
+import { isOnEarth, type Point } from "../../geo/point";
 
 const DECIMAL = String.raw`(-?\d+\.\d+)`;
 /** Links of map services and `geo:` addresses, the marked position before the view's centre. */
@@ -55,5 +55,5 @@ function readAngle([before, degrees = "", minutes, seconds, after]: (string | un
 }
 
 function onEarth(lat: number, lon: number): Point | null {
-  return Math.abs(lat) <= 90 && Math.abs(lon) <= 180 ? { lat, lon } : null;
+  return isOnEarth({ lat, lon }) ? { lat, lon } : null;
 }

@@ -6,6 +6,7 @@ import type { Point3 } from "../../geo/point";
 import { isRideBetween } from "../../lifts/rides";
 import { stationOf, takes } from "../../lifts/stations";
 import { lerp } from "../../math/interpolate";
+import { roundTo } from "../../math/round";
 import type { Path } from "../graph/position";
 import type { Failure } from "./find-legs";
 import { MAX_SNAP_M } from "./snap";
@@ -53,7 +54,7 @@ export function traceRide(
   const distances = distancesAlong(line);
   const points = line.slice(1).map(({ lat, lon }, index) => {
     const ele = lerp(start.ele, end.ele, distances[index + 1]! / distances[line.length - 1]!);
-    return { lat, lon, ele: Math.round(ele * 10) / 10 };
+    return { lat, lon, ele: roundTo(ele, 1) };
   });
   const stretch: Stretch = {
     fromIdx,

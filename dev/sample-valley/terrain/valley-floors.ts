@@ -1,4 +1,4 @@
-import { interpolate, lerp } from "@gratweg/core/math/interpolate";
+import { clamp, interpolate, lerp } from "@gratweg/core/math/interpolate";
 import type { Random } from "../../simulator/random";
 import { ramp, randomFor } from "../chance";
 import { between, densify, meander, pairs } from "../lines";
@@ -49,7 +49,7 @@ function sideCourse(head: Spot, floors: Floor[], random: Random): CoursePoint[] 
   const mouth = leastBy(near, (floor) => distance(floor, head) + 1.5 * floor.ele);
   const lengthM = distance(mouth, head);
   const cirqueM = crestHeight(head.y) - CIRQUE_BELOW_CREST_M + random(-110, 110);
-  const riseM = Math.min(Math.max(cirqueM - mouth.ele, 0.1 * lengthM), STEEPEST_SIDE_VALLEY * (lengthM - mouth.floorM));
+  const riseM = clamp(cirqueM - mouth.ele, 0.1 * lengthM, STEEPEST_SIDE_VALLEY * (lengthM - mouth.floorM));
   const foot = between(mouth, head, (mouth.floorM + 50) / lengthM);
   const lip = between(mouth, head, 0.78);
   return [

@@ -4,8 +4,7 @@ import { millisecondsInDay, millisecondsInHour } from "date-fns/constants";
 import { retryingWork, stopAll } from "../background-work";
 import { tourHeadAtom, tourSessionAtom } from "../guidance/tour-atom";
 import { isOnlineAtom } from "../offline/connection-atom";
-import { MAPS_FETCHED_UNASKED } from "../saved-routes/keep-routes";
-import { savedRoutesAtom } from "../saved-routes/saved-routes-atom";
+import { newestRoutesAtom, savedRoutesAtom } from "../saved-routes/saved-routes-atom";
 import type { Store } from "../store";
 import { dropUnwantedKits, renewKit, savedSubject, tourSubject, type KitSubject } from "./stored-kits";
 
@@ -29,7 +28,7 @@ export function keepEscapeKits(store: Store): () => void {
     isTourRestored = true;
     await dropUnwantedKits(store);
     await renew(tourSubject(store), KIT_MAX_AGE_MS.inUse);
-    for (const route of store.get(savedRoutesAtom).slice(0, MAPS_FETCHED_UNASKED)) {
+    for (const route of store.get(newestRoutesAtom)) {
       await renew(savedSubject(store, route), KIT_MAX_AGE_MS.saved);
     }
   });

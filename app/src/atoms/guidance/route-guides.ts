@@ -6,9 +6,8 @@ import { ACCOUNT_PREFIX } from "@/services/storage/storage";
 import { readValue, writeValue } from "@/services/storage/stored-values";
 import { workOnChange } from "../background-work";
 import { isOnlineAtom } from "../offline/connection-atom";
-import { MAPS_FETCHED_UNASKED } from "../saved-routes/keep-routes";
 import { loadContent } from "../saved-routes/load-content";
-import { savedRoutesAtom } from "../saved-routes/saved-routes-atom";
+import { newestRoutesAtom, savedRoutesAtom } from "../saved-routes/saved-routes-atom";
 import { servicesAtom } from "../services-atom";
 import type { Store } from "../store";
 
@@ -39,7 +38,7 @@ export function keepGuides(store: Store): () => void {
     const [stored, wanted] = [await storage.keys(PREFIX), wantedKeys(store)];
     for (const key of stored) if (!wanted.has(key)) await storage.remove(key);
 
-    for (const route of store.get(savedRoutesAtom).slice(0, MAPS_FETCHED_UNASKED)) {
+    for (const route of store.get(newestRoutesAtom)) {
       if (!store.get(isOnlineAtom) || stored.includes(PREFIX + route.contentVersion)) continue;
       try {
         await loadGuide(store, await loadContent(store, route));

@@ -9,9 +9,8 @@ import { ACCOUNT_PREFIX } from "@/services/storage/storage";
 import { readValues, writeValue } from "@/services/storage/stored-values";
 import { retryingWork, stopAll } from "../background-work";
 import { isOnlineAtom } from "../offline/connection-atom";
-import { MAPS_FETCHED_UNASKED } from "./keep-routes";
 import { loadContent } from "./load-content";
-import { savedRoutesAtom } from "./saved-routes-atom";
+import { newestRoutesAtom, savedRoutesAtom } from "./saved-routes-atom";
 import { queryClientAtom, servicesAtom } from "../services-atom";
 import type { Store } from "../store";
 
@@ -44,7 +43,7 @@ export function keepRouteAnswers<E extends Endpoint>(store: Store, question: Rou
       kept = await readValues<Kept>(storage, prefix);
       kept.forEach((entry) => offerToScreens(store, question.endpoint, entry));
     }
-    const newest = store.get(savedRoutesAtom).slice(0, MAPS_FETCHED_UNASKED);
+    const newest = store.get(newestRoutesAtom);
     const wanted = new Map(newest.map((route) => [prefix + route.id, route]));
     for (const key of kept.keys()) if (!wanted.has(key) && kept.delete(key)) await storage.remove(key);
 

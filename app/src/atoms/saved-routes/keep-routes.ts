@@ -7,11 +7,8 @@ import { queryClientAtom, servicesAtom } from "../services-atom";
 import type { Store } from "../store";
 import { downloadContent } from "./load-content";
 import { refreshRoutesQuery } from "./refresh-routes";
-import { savedRoutesAtom } from "./saved-routes-atom";
+import { ROUTES_KEPT_READY, savedRoutesAtom } from "./saved-routes-atom";
 import { CONTENT_PREFIX, contentKey, syncedRoutesAtom } from "./synced-routes";
-
-/** A new phone should not fetch the maps of years of tours. An older route gets its map when it is opened. */
-export const MAPS_FETCHED_UNASKED = 20;
 
 /** Keeps every saved route on the device, whichever device it was saved on. */
 export function keepRoutes(store: Store): () => void {
@@ -43,6 +40,6 @@ async function downloadMissing(store: Store): Promise<void> {
     if (isInOutbox || stored.has(contentKey(id, contentVersion))) continue;
     const { geometry } = await downloadContent(store, id);
     const hasMap = store.get(offlineMapsAtom).some(({ routeId }) => routeId === id);
-    if (hasMap || rank < MAPS_FETCHED_UNASKED) store.set(keepMapAtom, id, geometry);
+    if (hasMap || rank < ROUTES_KEPT_READY) store.set(keepMapAtom, id, geometry);
   }
 }

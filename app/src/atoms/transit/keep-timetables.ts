@@ -9,9 +9,8 @@ import { retryingWork, stopAll } from "../background-work";
 import { isOnlineAtom } from "../offline/connection-atom";
 import { persistedAtom } from "../persisted-atom";
 import { preferencesAtom } from "../preferences-atom";
-import { MAPS_FETCHED_UNASKED } from "../saved-routes/keep-routes";
 import { loadContent } from "../saved-routes/load-content";
-import { savedRoutesAtom } from "../saved-routes/saved-routes-atom";
+import { newestRoutesAtom, savedRoutesAtom } from "../saved-routes/saved-routes-atom";
 import { servicesAtom } from "../services-atom";
 import type { Store } from "../store";
 import { stopNameSchema } from "./recent-stops-atom";
@@ -34,7 +33,7 @@ export async function readSnapshots({ get }: Store): Promise<Snapshot[]> {
 /** Keeps the stops and the way home of the newest saved routes on the device, and renews them daily. */
 export function keepTimetables(store: Store): () => void {
   const { wake, stop } = retryingWork(async () => {
-    const routes = store.get(savedRoutesAtom).slice(0, MAPS_FETCHED_UNASKED);
+    const routes = store.get(newestRoutesAtom);
     for (const { routeId } of store.get(snapshotIndexAtom)) {
       if (routes.some(({ id }) => id === routeId)) continue;
       await store.get(servicesAtom).storage.remove(PREFIX + routeId);

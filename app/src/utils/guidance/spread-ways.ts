@@ -1,4 +1,5 @@
 import type { Choice } from "@gratweg/core/contract/guidance";
+import { clamp } from "@gratweg/core/math/interpolate";
 
 type Ways = Pick<Choice, "angleDeg" | "branchesDeg">;
 
@@ -11,7 +12,7 @@ export function spreadWays({ angleDeg, branchesDeg }: Ways): Ways {
   const spread = ways.map((_, index) => {
     const pushed = ways.map((otherDeg, other) => otherDeg + (index - other) * apartDeg);
     const evenDeg = (Math.max(...pushed.slice(0, index + 1)) + Math.min(...pushed.slice(index))) / 2;
-    return Math.min(Math.max(evenDeg, (index + 1) * apartDeg - 180), 180 - (ways.length - index) * apartDeg);
+    return clamp(evenDeg, (index + 1) * apartDeg - 180, 180 - (ways.length - index) * apartDeg);
   });
   return { angleDeg: spread.splice(ways.indexOf(angleDeg), 1)[0]!, branchesDeg: spread };
 }

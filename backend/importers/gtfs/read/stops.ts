@@ -1,5 +1,5 @@
 import { planeDistanceM } from "@gratweg/core/geo/plane";
-import type { Point } from "@gratweg/core/geo/point";
+import { isOnEarth, type Point } from "@gratweg/core/geo/point";
 import { foldName } from "@gratweg/core/places/search/fold";
 import { packTexts } from "@gratweg/core/places/text-column";
 import type { FeedData } from "@gratweg/core/transit/timetable-data";
@@ -75,8 +75,8 @@ async function readLocations(tables: Tables): Promise<Record<"platforms" | "stat
   return { platforms, stations };
 }
 
-function hasPosition({ lat, lon }: Point): boolean {
-  return Math.abs(lat) <= 90 && Math.abs(lon) <= 180 && (lat !== 0 || lon !== 0);
+function hasPosition(point: Point): boolean {
+  return isOnEarth(point) && (point.lat !== 0 || point.lon !== 0);
 }
 
 function mendSwappedPositions(locations: Location[], tables: Tables): void {

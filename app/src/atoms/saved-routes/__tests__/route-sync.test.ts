@@ -10,11 +10,10 @@ import { beginSession, endSession } from "../../account/sign-in";
 import { offlineMapsAtom } from "../../offline/offline-maps-atom";
 import { outboxAtom } from "../../offline/outbox-atom";
 import { snackbarAtom } from "../../snackbar-atom";
-import { MAPS_FETCHED_UNASKED } from "../keep-routes";
 import { loadContent } from "../load-content";
 import { refreshRoutesQuery } from "../refresh-routes";
 import { queueSave, routeEdit } from "../route-edit";
-import { savedRoutesAtom } from "../saved-routes-atom";
+import { ROUTES_KEPT_READY, savedRoutesAtom } from "../saved-routes-atom";
 import { CONTENT_PREFIX } from "../synced-routes";
 
 const email = "vreni@example.org";
@@ -70,7 +69,7 @@ test("a new phone gets every route for offline use, maps for the newest, and giv
 
   expect(phone.routes()).toHaveLength(205);
   expect((await phone.open(phone.routes().slice(-1))).stretches).toHaveLength(1);
-  expect(phone.store.get(offlineMapsAtom)).toHaveLength(MAPS_FETCHED_UNASKED);
+  expect(phone.store.get(offlineMapsAtom)).toHaveLength(ROUTES_KEPT_READY);
 
   await endSession(phone.store);
   expect([phone.routes(), await phone.services.storage.keys(CONTENT_PREFIX)]).toEqual([[], []]);
