@@ -22,6 +22,6 @@ export const tripTask: Task<TripRequest, string> = {
   run: (request, packs) => JSON.stringify(followTrip(networkIn(packs), request)),
 };
 
-export function networkIn(packs: Packs): Network {
+function networkIn(packs: Packs): Network {
   return { timetable: packs.require(timetablePack), graph: packs.find(graphPack) };
 }

@@ -4,7 +4,7 @@ import { planeDistanceM } from "../geo/plane";
 import type { Point } from "../geo/point";
 
 export const FORECAST_REACH_M = 50_000;
-export const FORECAST_FRESH_HOURS = 24;
+const FORECAST_FRESH_HOURS = 24;
 const NEIGHBOURS = 3;
 /** A station on a summit 20 km away says as much about a summit as one in the valley 1,000 m below it. */
 const DISTANCE_PER_HEIGHT = 20;

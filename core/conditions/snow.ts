@@ -4,8 +4,8 @@ import { atAlpineHour } from "../time/alpine-day";
 import { alpineDayOf } from "../time/day";
 import { runsOf, type Spacing } from "./even-points";
 
-export const SNOW_WARNING_ABOVE_PCT = 10;
-export const SNOW_FRESH_DAYS = 2;
+const SNOW_WARNING_ABOVE_PCT = 10;
+const SNOW_FRESH_DAYS = 2;
 /** As fine as the cells. */
 export const GROUND_SPACING: Spacing = { everyM: 50, atMost: 4000 };
 

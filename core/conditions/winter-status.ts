@@ -1,7 +1,7 @@
 import { millisecondsInHour } from "date-fns/constants";
 import type { WinterFeature } from "../contract/winter";
 
-export const STATUS_FRESH_HOURS = 24;
+const STATUS_FRESH_HOURS = 24;
 
 export type WinterStatus = "open" | "closed" | "unknown";
 

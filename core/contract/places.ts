@@ -13,7 +13,7 @@ import { defineEndpoint } from "./endpoint";
 import { gradeSchema, MAX_WAYPOINTS, planRequestSchema, stretchSchema } from "./planning";
 
 export const MAX_QUERY_LENGTH = 200;
-export const MAX_PLACES_PER_PAGE = 500;
+const MAX_PLACES_PER_PAGE = 500;
 export const MAX_RADIUS_M = 200_000;
 export const MAX_MARKERS = 2_000;
 export const MAX_LINE_POINTS = 100_000;

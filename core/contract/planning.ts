@@ -155,12 +155,11 @@ export const routeWarningSchema = spanSchema.extend({ kind: warningKindSchema })
 export type RouteWarning = z.infer<typeof routeWarningSchema>;
 
 /** A waypoint that lies over 50 m from where it was asked for, with the place that was asked for if there is one. */
-export const waypointGapSchema = z.object({
+const waypointGapSchema = z.object({
   waypointIdx: indexSchema,
   gapM: z.number().min(0),
   placeName: textSchema(255).nullable(),
 });
-export type WaypointGap = z.infer<typeof waypointGapSchema>;
 
 /** What one tap changes in the request. It holds only the fields that differ. */
 export const routeFixSchema = z.object({

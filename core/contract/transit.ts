@@ -3,7 +3,7 @@ import { instantSchema, listOf, noInput, pointQuerySchema, pointSchema, queryNum
 import { defineEndpoint } from "./endpoint";
 
 export const MAX_TRANSIT_TEXT = 255;
-export const MAX_NEARBY_STOPS = 30;
+const MAX_NEARBY_STOPS = 30;
 
 export const transitTextSchema = textSchema(MAX_TRANSIT_TEXT);
 export const stopIdSchema = textSchema(2 * MAX_TRANSIT_TEXT).min(1);
@@ -74,8 +74,7 @@ export const boardSchema = pointSchema.extend({
 });
 export type Board = z.infer<typeof boardSchema>;
 
-export const nearbyStopSchema = boardSchema.extend({ distanceM: z.number() });
-export type NearbyStop = z.infer<typeof nearbyStopSchema>;
+const nearbyStopSchema = boardSchema.extend({ distanceM: z.number() });
 
 export const listNearbyStops = defineEndpoint({
   method: "GET",

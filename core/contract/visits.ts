@@ -6,7 +6,7 @@ import { routeHeadSchema } from "./saved-routes";
 
 export const MAX_NOTE_LENGTH = 1_000;
 export const MAX_VISITS = 10_000;
-export const FIRST_VISIT_DATE = "1900-01-01";
+const FIRST_VISIT_DATE = "1900-01-01";
 export const VISIT_DELETED_CODE = "visit_deleted";
 
 const idSchema = routeHeadSchema.shape.id;

@@ -6,7 +6,7 @@ import { nameWithSuffix } from "../saved-routes/names";
 import { segmentsWithRides, type CoursePoint } from "./gpx-rides";
 import type { Gpx, GpxLine } from "./read-gpx";
 
-export const MAX_ROUTES_PER_FILE = 100;
+const MAX_ROUTES_PER_FILE = 100;
 // Segments further apart than this are separate routes: joining them would draw a straight line across country.
 export const MAX_JOINED_GAP_M = 100;
 

@@ -10,7 +10,7 @@ import { coursesOf } from "./gpx-courses";
 import { createGpxReader, type Gpx, type GpxPoint } from "./read-gpx";
 import { GPX_CREATOR } from "./write-gpx";
 
-export const MAX_GPX_MB = 25;
+const MAX_GPX_MB = 25;
 
 export type TerrainHeights = (points: Point[]) => Promise<(number | null)[]>;
 

@@ -2,7 +2,7 @@ import type { BikeLevel, Surface } from "../contract/planning";
 import type { Extent } from "./climb";
 import type { BikeProfile } from "./pace";
 
-export const LEVEL_FACTORS: Record<BikeLevel, number> = { amateur: 1.3, hobby: 1, pro: 0.8 };
+const LEVEL_FACTORS: Record<BikeLevel, number> = { amateur: 1.3, hobby: 1, pro: 0.8 };
 
 /** A hobby rider's values. Climbing adds to the time for the distance, and the speeds allow for the descents. */
 const BIKES: Record<BikeProfile, { climbRateMh: number; speedKmh: Record<Surface, number> }> = {

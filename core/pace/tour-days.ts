@@ -2,7 +2,7 @@ import { millisecondsInMinute } from "date-fns/constants";
 import { atAlpineHour } from "../time/alpine-day";
 
 /** When a day starts, unless the user has said otherwise. */
-export const MORNING_HOUR = 8;
+const MORNING_HOUR = 8;
 
 export interface DayTimes {
   startAt: Date;

@@ -37,7 +37,7 @@ export function isUnstaffedHut(tags: Tags): boolean {
   return tags.tourism === "wilderness_hut" || (tags.tourism !== "alpine_hut" && tags.shelter_type === "basic_hut");
 }
 
-export function isDrinkingWater(tags: Tags): boolean {
+function isDrinkingWater(tags: Tags): boolean {
   if (tags.amenity === "drinking_water") return true;
   const isSource =
     tags.natural === "spring" || WATER_AMENITIES.has(tags.amenity ?? "") || WATER_WORKS.has(tags.man_made ?? "");

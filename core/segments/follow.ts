@@ -5,7 +5,7 @@ import type { Point } from "../geo/point";
 import { fixAt } from "./track-position";
 
 /** Room for the errors of device and map, yet too little for a way 50 m off even when the error leans towards it. */
-export const FOLLOWS_WITHIN_M = 33;
+const FOLLOWS_WITHIN_M = 33;
 
 export interface Fit {
   /** How far the track is from the path, on average. */

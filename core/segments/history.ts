@@ -26,7 +26,7 @@ export function earliestFirst(a: Pick<Attempt, "id" | "startedAt">, b: Pick<Atte
   return ascending(a.startedAt, b.startedAt) || ascending(a.id, b.id);
 }
 
-export function recordsAmong(attempts: readonly SplitAttempt[]): SplitAttempt[] {
+function recordsAmong(attempts: readonly SplitAttempt[]): SplitAttempt[] {
   const records: SplitAttempt[] = [];
   for (const attempt of [...attempts].sort(earliestFirst)) {
     if (attempt.seconds < (records.at(-1)?.seconds ?? Infinity)) records.push(attempt);

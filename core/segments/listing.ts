@@ -1,7 +1,7 @@
 import type { PublicEffort, Segment, Standing } from "../contract/efforts";
 
 /** On anything shorter, the error of two fixes is as large as the difference between a good day and a bad one. */
-export const SHORT_BELOW_M = 200;
+const SHORT_BELOW_M = 200;
 const MIN_CLIMB_M = 20;
 
 export function isLong({ lengthM }: Segment): boolean {

@@ -5,7 +5,7 @@ import type { PlaceIndex } from "../places/place-index";
 import type { WideTerrain } from "./sight";
 import type { Terrain } from "./terrain";
 
-export const EYE_HEIGHT_M = 2;
+const EYE_HEIGHT_M = 2;
 export const ON_SUMMIT_M = 40;
 /** A terrain model's top can lie this far from the mapped summit, and would block half of its view. */
 const TOP_WITHIN_M = 120;

@@ -9,8 +9,6 @@ import { SettableClock } from "@gratweg/dev/server/settable-clock";
 import getPort from "get-port";
 import supertest from "supertest";
 
-export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
-
 /** The real server on a database and port of its own. */
 export async function startTestServer({ settings = {}, services = {} } = {}) {
   const storage = await createScratchStorage();

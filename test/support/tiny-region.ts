@@ -56,7 +56,7 @@ export async function writeTinyRegion(region: TinyRegion) {
   return folder;
 }
 
-export function tinyElements({ nodes: named = {}, ways = [], relations = [], origin }: TinyRegion) {
+function tinyElements({ nodes: named = {}, ways = [], relations = [], origin }: TinyRegion) {
   const nodes: NodeRecord[] = [];
   const addNode = ([eastM, northM, tags]: TinyNode) =>
     nodes.push({ id: nodes.length + 1, ...at(eastM, northM, origin), tags });

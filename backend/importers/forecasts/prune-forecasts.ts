@@ -11,7 +11,7 @@ import type { ImportRun } from "../importer";
 import { FORECASTS_PER_BATCH, saveForecasts } from "./store-forecasts";
 
 /** So that last season's outings still get their weather when they are imported. */
-export const HISTORY_DAYS = 400;
+const HISTORY_DAYS = 400;
 /** All that an activity's temperature and condition need. */
 const HISTORY_FIELDS: SeriesField[] = ["tempC", "code"];
 

@@ -5,7 +5,7 @@ import { follow } from "./follow";
 import { search } from "./search";
 import type { GuidanceState, Guided } from "./state";
 
-export const SIGNAL_LOST_AFTER_S = 45;
+const SIGNAL_LOST_AFTER_S = 45;
 /** Speed is measured over this time, or sooner once the distance is many times the accuracy. */
 const SPEED_OVER = { seconds: 60, accuracies: 5, leastS: 4 };
 

@@ -24,7 +24,7 @@ export function climbRateOf({ ascentM, seconds, ...way }: TimedExtent, flatSpeed
   return climbingH > 0 ? clamp(ascentM / climbingH, CLIMB_RATE_MH.min, CLIMB_RATE_MH.max) : CLIMB_RATE_MH.max;
 }
 
-export function learnedClimbRate({ climbs }: Lessons, flatSpeedKmh: number): number | null {
+function learnedClimbRate({ climbs }: Lessons, flatSpeedKmh: number): number | null {
   if (climbs.length < LEARNED_FROM.min) return null;
   return Math.round(median(climbs, (climb) => climbRateOf(climb, flatSpeedKmh))!);
 }

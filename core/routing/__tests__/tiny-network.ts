@@ -39,7 +39,7 @@ export function network(ways, { height = () => 1000, nodes = {}, glaciers = [], 
   return routerOver(new Graph(buildGraph(store, { terrain, glaciers: outlines })));
 }
 
-export function routerOver(graph) {
+function routerOver(graph) {
   const plan = (points, wishes = {}, context = {}) =>
     planOnGraph(graph, { profile: "hike", waypoints: line(points).map(at), ...wishes }, { now: NOW, ...context });
   /** The details of the refusal, or null where there is a route. */

@@ -14,7 +14,7 @@ const NONE = -1;
  * Delling, Pajor and Werneck, "Round-Based Public Transit Routing" (2012): round n finds what n rides reach.
  * The arrays are made once, and a search clears only what the one before it touched. Times are signed by the sense.
  */
-export class Raptor {
+class Raptor {
   /** By stop: when one can get on there, and when a ride gets there. */
   readonly ready: Float64Array;
   readonly arrived: Float64Array;

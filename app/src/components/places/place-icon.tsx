@@ -4,7 +4,7 @@ import type { IconName } from "@/components/display/icon";
 import { useTheme } from "@/hooks/useTheme";
 import { IconPlate } from "./icon-plate";
 
-export const PLACE_ICONS: Record<PlaceType, IconName> = {
+const PLACE_ICONS: Record<PlaceType, IconName> = {
   summit: "image-filter-hdr",
   hut: "home",
   pass: "sign-direction",

@@ -83,7 +83,7 @@ function cueText(wording: Wording, cue: CuePrompt): string {
   return t(`${cue.thenAfterM === null ? "when" : "thenWhen"}.${nearness}`, { distance, what });
 }
 
-export function cautionWords({ t, format }: Wording, caution: Caution): string {
+function cautionWords({ t, format }: Wording, caution: Caution): string {
   const length = format.distance(caution.toM - caution.atM);
   switch (caution.kind) {
     case "steep":
