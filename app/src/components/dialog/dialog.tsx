@@ -1,15 +1,16 @@
 import { useAtomValue } from "jotai";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { signInRequestAtom } from "@/atoms/account/session-atom";
 import { RADIUS, SPACE } from "@/constants/layout";
 import { useTheme } from "@/hooks/useTheme";
 import { Button, type Props as ButtonProps } from "../buttons/button";
 import { Text } from "../display/text";
+import { useModalInsets } from "../layout/banner-room";
 import { Row } from "../layout/row";
+import { WindowModal } from "../layout/window-modal";
 
 interface Props {
   visible?: boolean;
@@ -33,7 +34,7 @@ export function Dialog({
 }: Props): ReactElement | null {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { top, bottom } = useSafeAreaInsets();
+  const { top, bottom } = useModalInsets();
   // A dialog lies over every screen, and would hide the one for signing in.
   const isSigningIn = useAtomValue(signInRequestAtom) !== null;
   if (!visible || isSigningIn) return null;
@@ -47,7 +48,7 @@ export function Dialog({
   };
 
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onDismiss}>
+    <WindowModal transparent aria-label={title} onRequestClose={onDismiss}>
       <GestureHandlerRootView>
         <View
           onStartShouldSetResponder={() => closesOnTap}
@@ -70,7 +71,7 @@ export function Dialog({
           </View>
         </KeyboardAvoidingView>
       </GestureHandlerRootView>
-    </Modal>
+    </WindowModal>
   );
 }
 

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useMemo } from "react";
+import { type ReactElement, type ReactNode, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Portal } from "react-native-paper";
 import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
@@ -6,6 +6,7 @@ import { useSignInRequests } from "@/hooks/account/useSignInRequests";
 import { useIsOnline } from "@/hooks/offline/useIsOnline";
 import { OfflineBanner } from "../status/offline-banner";
 import { SnackbarHost } from "../status/snackbar-host";
+import { BannerRoomContext, NO_BANNER } from "./banner-room";
 
 interface Props {
   children: ReactNode;
@@ -18,12 +19,19 @@ export function AppFrame({ children }: Props): ReactElement {
   const insets = useSafeAreaInsets();
   // The banner takes the status bar's room, so the screens beneath it must not leave that room again.
   const screenInsets = useMemo(() => (isOnline ? insets : { ...insets, top: 0 }), [insets, isOnline]);
+  const [bannerHeight, setBannerHeight] = useState(0);
+  const bannerRoom = useMemo(
+    () => (isOnline ? NO_BANNER : { height: bannerHeight, statusBarHeight: insets.top }),
+    [isOnline, bannerHeight, insets.top],
+  );
 
   return (
     <View role="main" style={styles.fill}>
-      {!isOnline && <OfflineBanner />}
+      {!isOnline && <OfflineBanner onHeight={setBannerHeight} />}
       <SafeAreaInsetsContext value={screenInsets}>
-        <Portal.Host>{children}</Portal.Host>
+        <BannerRoomContext value={bannerRoom}>
+          <Portal.Host>{children}</Portal.Host>
+        </BannerRoomContext>
       </SafeAreaInsetsContext>
       <SnackbarHost />
     </View>

@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { CONTENT_MAX_WIDTH, SPACE } from "@/constants/layout";
 import { useTheme } from "@/hooks/useTheme";
+import { BannerRoomContext } from "./banner-room";
 import { Header } from "./header";
 
 interface Props {
@@ -19,12 +20,13 @@ interface Props {
 export function Screen({ title, actions, scroll = true, footer, children }: Props): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const banner = useContext(BannerRoomContext);
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
   const paddingBottom = SPACE.lg + (isTab ? 0 : insets.bottom);
   const ground = { backgroundColor: colors.background, paddingLeft: insets.left, paddingRight: insets.right };
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.fill, ground]}>
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={banner.height} style={[styles.fill, ground]}>
       <Header title={title} back={!isTab} actions={actions} />
       {scroll ? (
         <ScrollView

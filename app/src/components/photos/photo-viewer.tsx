@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Modal, StatusBar, StyleSheet, View } from "react-native";
+import { StatusBar, StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "@/components/buttons/icon-button";
 import { Text } from "@/components/display/text";
+import { useModalInsets } from "@/components/layout/banner-room";
 import { Row } from "@/components/layout/row";
+import { WindowModal } from "@/components/layout/window-modal";
 import { SPACE } from "@/constants/layout";
 import { DARKROOM } from "@/constants/scenery";
 import { PhotoImage, type ShownPhoto } from "./photo-image";
@@ -28,19 +29,13 @@ export function PhotoViewer<Photo extends ShownPhoto>({
   children,
 }: Props<Photo>): ReactElement {
   const { t } = useTranslation(["photos", "common"]);
-  const { top, right, bottom, left } = useSafeAreaInsets();
+  const { top, right, bottom, left } = useModalInsets();
   const index = photos.indexOf(photo);
   const step = (by: number): void => onChange(photos[index + by] ?? photo);
   const { ink } = DARKROOM;
 
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={["portrait", "landscape"]}
-      aria-label={photo.name}
-      onRequestClose={() => onChange(null)}
-    >
+    <WindowModal aria-label={photo.name} onRequestClose={() => onChange(null)}>
       <StatusBar barStyle="light-content" />
       <GestureHandlerRootView
         style={[styles.room, { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left }]}
@@ -72,7 +67,7 @@ export function PhotoViewer<Photo extends ShownPhoto>({
         </Zoomable>
         <View style={styles.caption}>{children}</View>
       </GestureHandlerRootView>
-    </Modal>
+    </WindowModal>
   );
 }
 

@@ -12,14 +12,23 @@ import { Row } from "../layout/row";
 
 const PADDING = 6;
 
-export function OfflineBanner(): ReactElement {
+interface Props {
+  onHeight: (height: number) => void;
+}
+
+export function OfflineBanner({ onHeight }: Props): ReactElement {
   const { t } = useTranslation();
   const { fill, text } = useTheme().tones.caution;
   const { top } = useSafeAreaInsets();
   const count = useAtomValue(outboxAtom).length;
 
   return (
-    <Row role="status" aria-live="polite" style={[styles.banner, { backgroundColor: fill, paddingTop: top + PADDING }]}>
+    <Row
+      role="status"
+      aria-live="polite"
+      onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height)}
+      style={[styles.banner, { backgroundColor: fill, paddingTop: top + PADDING }]}
+    >
       <Icon name="cloud-off-outline" size={16} color={text} />
       <Text variant="labelMedium" color={text} style={styles.text}>
         {t("offline.banner")}

@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 import { Snackbar } from "react-native-paper";
 import { snackbarAtom } from "@/atoms/snackbar-atom";
 import { CONTENT_MAX_WIDTH, TOUCH_TARGET } from "@/constants/layout";
+import { useKeyboardHeight } from "@/hooks/useKeyboardHeight";
 
 const SHOWN_MS = { plain: 5000, withAction: 9000 };
 /** Clear of the tab bar and of a screen's main action. */
@@ -11,6 +12,7 @@ const LIFT = 68;
 
 export function SnackbarHost(): ReactElement | null {
   const [message, setMessage] = useAtom(snackbarAtom);
+  const keyboardHeight = useKeyboardHeight();
 
   // Paper's own timer would not start again when one message replaces another.
   useEffect(() => {
@@ -26,7 +28,7 @@ export function SnackbarHost(): ReactElement | null {
       duration={Infinity}
       action={message.action && { ...message.action, contentStyle: styles.action }}
       onDismiss={() => setMessage((current) => (current === message ? null : current))}
-      wrapperStyle={styles.wrapper}
+      wrapperStyle={[styles.wrapper, { bottom: keyboardHeight + LIFT }]}
     >
       {message.text}
     </Snackbar>
@@ -34,6 +36,6 @@ export function SnackbarHost(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  wrapper: { bottom: LIFT, alignSelf: "center", maxWidth: CONTENT_MAX_WIDTH },
+  wrapper: { alignSelf: "center", maxWidth: CONTENT_MAX_WIDTH },
   action: { minHeight: TOUCH_TARGET },
 });

@@ -1,7 +1,7 @@
 import { useAtom } from "jotai";
-import { useState, type ReactElement } from "react";
+import { use, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Modal, Pressable, ScrollView, StyleSheet } from "react-native";
+import { Pressable, ScrollView, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { shownLayersAtom } from "@/atoms/map-layers-atom";
 import { IconButton } from "@/components/buttons/icon-button";
@@ -9,7 +9,9 @@ import { MapButton } from "@/components/buttons/map-button";
 import { SeasonChoice } from "@/components/conditions/winter/season-choice";
 import { Text } from "@/components/display/text";
 import { SwitchRow } from "@/components/form/switch-row";
+import { BannerRoomContext } from "@/components/layout/banner-room";
 import { Row } from "@/components/layout/row";
+import { WindowModal } from "@/components/layout/window-modal";
 import { FloatingCard } from "@/components/map/floating-card";
 import { MAP_LAYERS } from "@/components/map/wiring/map-layers";
 import { SPACE, TOUCH_TARGET } from "@/constants/layout";
@@ -20,12 +22,13 @@ const PAST_CONTROLS = TOUCH_TARGET + 2 * SPACE.sm;
 export function LayerMenu(): ReactElement {
   const { t } = useTranslation(["places", "common"]);
   const { top, right, bottom } = useSafeAreaInsets();
+  const banner = use(BannerRoomContext);
   const [shown, setShown] = useAtom(shownLayersAtom);
   const [isOpen, setOpen] = useState(false);
   const close = (): void => setOpen(false);
   const count = MAP_LAYERS.filter(({ id }) => shown.includes(id)).length;
   const margins = {
-    marginTop: top + PAST_CONTROLS,
+    marginTop: banner.height + top + PAST_CONTROLS,
     marginRight: right + PAST_CONTROLS,
     marginBottom: bottom + SPACE.sm,
   };
@@ -34,13 +37,7 @@ export function LayerMenu(): ReactElement {
     <>
       <MapButton icon="layers-outline" label={t("layers.title")} count={count} onPress={() => setOpen(true)} />
       {isOpen && (
-        <Modal
-          transparent
-          statusBarTranslucent
-          navigationBarTranslucent
-          aria-label={t("layers.title")}
-          onRequestClose={close}
-        >
+        <WindowModal transparent aria-label={t("layers.title")} onRequestClose={close}>
           <Pressable aria-hidden tabIndex={-1} onPress={close} style={StyleSheet.absoluteFill} />
           <FloatingCard style={[styles.menu, margins]}>
             <Row spread style={styles.head}>
@@ -62,7 +59,7 @@ export function LayerMenu(): ReactElement {
               ))}
             </ScrollView>
           </FloatingCard>
-        </Modal>
+        </WindowModal>
       )}
     </>
   );

@@ -1,11 +1,12 @@
 import type { PlaceType } from "@gratweg/core/contract/places";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
 import { IconButton } from "@/components/buttons/icon-button";
 import { SearchField } from "@/components/form/search-field";
+import { useModalInsets } from "@/components/layout/banner-room";
 import { Row } from "@/components/layout/row";
+import { WindowModal } from "@/components/layout/window-modal";
 import { screenContent } from "@/components/layout/screen";
 import { CONTENT_MAX_WIDTH, SPACE } from "@/constants/layout";
 import { usePlaceSearch } from "@/hooks/places/usePlaceSearch";
@@ -29,7 +30,7 @@ interface Props {
 export function PlacePicker({ label, type, offersPosition = false, onPick, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { top, bottom, left, right } = useSafeAreaInsets();
+  const { top, bottom, left, right } = useModalInsets();
   const [text, setText] = useState("");
   const search = usePlaceSearch(text, type, (spot) => {
     onClose();
@@ -38,7 +39,7 @@ export function PlacePicker({ label, type, offersPosition = false, onPick, onClo
   const ground = { backgroundColor: colors.background, paddingTop: top, paddingLeft: left, paddingRight: right };
 
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={label} onRequestClose={onClose}>
+    <WindowModal transparent aria-label={label} onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={[styles.fill, ground]}>
         <Row gap={SPACE.xs} style={styles.head}>
           <IconButton icon="arrow-left" label={t("back")} onPress={onClose} />
@@ -63,7 +64,7 @@ export function PlacePicker({ label, type, offersPosition = false, onPick, onClo
           )}
         </ScrollView>
       </KeyboardAvoidingView>
-    </Modal>
+    </WindowModal>
   );
 }
 
