@@ -5,6 +5,7 @@ import type { RoutePlan } from "../contract/planning";
 import { planeDistanceM } from "../geo/plane";
 import { ridesIn } from "../lifts/rides";
 import { judgeArrival, type Reach } from "../places/reach-in-time";
+import { gradeRank } from "../routing/grade";
 import type { Path } from "../routing/graph/position";
 import { mostSensibleEffort } from "./easiest-way";
 import { spacedPoints } from "./spaced-points";
@@ -16,6 +17,8 @@ const MOST_SHOWN = { confirmed: 3, unconfirmed: 2 };
 const MOST_JUDGED = 20;
 /** Ways that leave hard ground by about as little of it count as equal. */
 const HARD_TOLERANCE = 1.2;
+const CLIMB_WORTH_SAVING_M = 200;
+const PAST_A_SERVED_STOP_MIN = 90;
 const REJOIN = { stepM: 25, mostTried: 400 };
 
 export type Escape = WayOut &
@@ -29,8 +32,37 @@ export interface Escapes {
   unconfirmed: Escape[];
 }
 
-export function findEscapes({ huts, stops }: EscapeArea, ways: WaysOut): Escapes {
-  const paths = ways.pathsTo([...huts, ...stops]);
+export function findEscapes(area: EscapeArea, ways: WaysOut): Escapes {
+  const goals = [...area.huts, ...area.stops];
+  const found = choose(judge(area, ways.pathsTo(goals), ways));
+  const [first] = [...found.confirmed, ...found.unconfirmed];
+  if (!first?.hard.lengthM || first.plan.ascentM < CLIMB_WORTH_SAVING_M) return found;
+
+  // The shortest way off hard ground may lead back over the top, which thunder or tired legs rule out.
+  const down = choose(judge(area, ways.directPathsTo(goals), ways).filter((way) => savesClimb(way, first)));
+  const withWayDown = (list: keyof Escapes): Escape[] => {
+    const [way] = down[list];
+    if (!way) return found[list];
+    const others = found[list].filter((other) => other === first || goalOf(other) !== goalOf(way));
+    return [...others.slice(0, 1), way, ...others.slice(1)].slice(0, MOST_SHOWN[list]);
+  };
+  return { confirmed: withWayDown("confirmed"), unconfirmed: withWayDown("unconfirmed") };
+}
+
+function goalOf(escape: Escape): PlaceDetail | EscapeStop {
+  return escape.kind === "hut" ? escape.hut : escape.stop;
+}
+
+/** On ground of no harder kind. */
+function savesClimb({ plan }: WayOut, { plan: other }: WayOut): boolean {
+  return (
+    plan.ascentM <= other.ascentM - CLIMB_WORTH_SAVING_M &&
+    gradeRank(plan.maxGrade) <= gradeRank(other.maxGrade) &&
+    plan.warnings.every(({ kind }) => other.warnings.some((warning) => warning.kind === kind))
+  );
+}
+
+function judge({ huts, stops }: EscapeArea, paths: (Path | null)[], ways: WaysOut): Escape[] {
   const toHuts = easiest(huts, paths, ways).flatMap(([hut, way]): Escape[] =>
     hut.opening ? [{ ...way, kind: "hut", hut, reach: judgeArrival(hut.opening, way.arrival) }] : [],
   );
@@ -40,14 +72,20 @@ export function findEscapes({ huts, stops }: EscapeArea, ways: WaysOut): Escapes
     stop,
     service: serviceOnArrival(stop, way.arrival),
   }));
-  const useful = [...toHuts, ...toStops].filter((escape) => isConfirmed(escape) || isWorthKnowing(escape));
+  return [...toHuts, ...toStops].filter((escape) => isConfirmed(escape) || isWorthKnowing(escape));
+}
 
+function choose(useful: Escape[]): Escapes {
   // An open door is no reason to cross more hard ground than it takes to get off the mountain.
   const sure = useful.filter((escape) => isConfirmed(escape) || escape.kind === "stop");
   const leastHard = min(sure.length > 0 ? sure : useful, ({ hard }) => hard.cost) ?? 0;
   const gentle = useful.filter(({ hard }) => hard.cost <= leastHard * HARD_TOLERANCE).sort(byEffort);
   const mostEffort = mostSensibleEffort(gentle.find(({ kind }) => kind === "stop")?.effort ?? Infinity);
-  const offered = gentle.filter(({ effort }) => effort <= mostEffort);
+  const served = gentle.find((escape) => escape.kind === "stop" && isConfirmed(escape));
+  const mostMin = (served?.minutes ?? Infinity) + PAST_A_SERVED_STOP_MIN;
+  const offered = gentle.filter(
+    ({ effort, minutes }) => effort <= mostEffort && (minutes <= mostMin || effort < served!.effort),
+  );
 
   const confirmed = withEachKind(offered.filter(isConfirmed), MOST_SHOWN.confirmed);
   const easier = offered.filter(({ effort }) => effort < (confirmed[0]?.effort ?? Infinity));

@@ -52,6 +52,8 @@ export interface WaysOut {
   start: Snap;
   /** The easiest path to each goal, by one search. */
   pathsTo: (goals: readonly Point[]) => (Path | null)[];
+  /** The same, with hard ground counted only by its grade. */
+  directPathsTo: WaysOut["pathsTo"];
   describe: (path: Path) => WayOut;
 }
 
@@ -86,14 +88,15 @@ export function waysOut(area: EscapeArea, { from, now, paceFactor, ...settings }
     };
   }
 
-  return (
-    start && {
-      start,
-      describe,
-      pathsTo(goals) {
-        const doors = goals.map((goal) => doorOf(graph, goal, traveller));
-        return findPaths(graph, costs, start.position, doors, { sense: OUTWARD, budget: ANY_LENGTH });
-      },
-    }
-  );
+  if (!start) return null;
+  const search = (by: typeof costs, goals: readonly Point[]): (Path | null)[] => {
+    const doors = goals.map((goal) => doorOf(graph, goal, traveller));
+    return findPaths(graph, by, start.position, doors, { sense: OUTWARD, budget: ANY_LENGTH });
+  };
+  return {
+    start,
+    describe,
+    pathsTo: (goals) => search(costs, goals),
+    directPathsTo: (goals) => search(easiestCosts(graph, traveller, 1), goals),
+  };
 }

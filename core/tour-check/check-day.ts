@@ -39,7 +39,11 @@ export interface DayCheck extends DayDeadlines {
   rides: RideCheck[];
   /** The hut at which the day ends. */
   shelter: Shelter | null;
+  /** On foot from the end of the route to the stop, which needs daylight too. Zero for a short way. */
+  toStopMin: number;
 }
+
+const LONG_WALK_TO_STOP_MIN = 30;
 
 /** A kind alone stands for a deadline without a known time. */
 type Found = Deadline | DeadlineKind;
@@ -59,15 +63,17 @@ export function checkDay(walk: DayWalk, facts: DayFacts, now: Date): DayCheck {
     ...(shelter ? hutClosing(shelter, walk) : []),
     ...(facts.wayHome === null ? [] : lastConnection(facts.wayHome, walk)),
   ];
+  const toStopMin = longWalkToStop(facts.wayHome);
   // Someone who sets out in the dark has no dusk to beat.
-  if (timeline.startAt < daylight.dusk) found.push({ kind: "dusk", atM: endM, by: dusk, time: dusk });
+  if (timeline.startAt < daylight.dusk)
+    found.push({ kind: "dusk", atM: endM, by: dusk - toStopMin * millisecondsInMinute, time: dusk });
   const deadlines = found.filter((each) => typeof each !== "string");
   const until = max([timeline.endAt, ...deadlines.map(({ by }) => by)]);
   if (weather) deadlines.push(...thunderDeadlines(weather, timeline.startAt, until));
   if (weather?.status !== "current") found.push("thunder");
 
   const uncounted = [...new Set(found.filter((each) => typeof each === "string"))];
-  return { walk, daylight, weather, rides, shelter, deadlines, uncounted };
+  return { walk, daylight, weather, rides, shelter, toStopMin, deadlines, uncounted };
 }
 
 function shelterOf({ plan }: DayWalk, huts: DayFacts["huts"] = []): Shelter | null {
@@ -100,6 +106,12 @@ function hutClosing({ opening }: Shelter, walk: DayWalk): Found[] {
   const closing = lastRideOn(opening, walk.timeline.startAt);
   if (closing) return [{ kind: "hut", atM: lengthOf(walk), ...closingAt(closing) }];
   return statusAt(opening, walk.timeline.endAt).state === "open" ? [] : ["hut"];
+}
+
+function longWalkToStop(options: DayFacts["wayHome"]): number {
+  const leg = options?.last?.legs[0];
+  const minutes = leg?.type === "walk" ? (Date.parse(leg.arrive) - Date.parse(leg.depart)) / millisecondsInMinute : 0;
+  return minutes >= LONG_WALK_TO_STOP_MIN ? minutes : 0;
 }
 
 function lastConnection(options: JourneyOptions | undefined, walk: DayWalk): Found[] {

@@ -43,7 +43,10 @@ export function turnBack(walk: DayWalk, deadlines: readonly Deadline[], headway:
   };
   if (urgency !== "gone") return inTime;
   const ahead = margins.map(({ deadline }) => deadline);
-  const next = margins.find(({ marginMin }) => marginMin >= 0) ?? null;
+  // The times beyond a lift hold only for someone who rides it.
+  const missedLifts = margins.filter(({ deadline, marginMin }) => deadline.kind === "lift" && marginMin < 0);
+  const reachM = Math.min(...missedLifts.map(({ deadline }) => deadline.atM));
+  const next = margins.find(({ deadline, marginMin }) => marginMin >= 0 && deadline.atM <= reachM) ?? null;
   return { ...inTime, late: lateAdvice(walk, ahead, headway), next };
 }
 

@@ -1,11 +1,13 @@
 import { describe, expect, test } from "vitest";
 import { routeOptionsSchema } from "../../contract/planning";
 import { DEFAULT_PACE } from "../../pace/pace";
+import { buildTimeline } from "../../pace/timeline";
 import { buildPlaceIndex, PlaceIndex } from "../../places/place-index";
 import { at, namesOf, network, NOW, way } from "../../routing/__tests__/tiny-network";
 import { findEscapes, findWayBack } from "../find-escapes";
 import { makeEscapeKit } from "../kit/make-kit";
 import { packColumns } from "../kit/pack-columns";
+import { lastDeparture } from "../last-departure";
 import { serviceOnArrival } from "../stop-service";
 import { openKit, waysOut } from "../ways-out";
 
@@ -28,8 +30,8 @@ function stop(name, metres, times, { validUntil = "2027-12-31", vehicle = "bus" 
 }
 
 /** Cuts out the kit of a route, sends it through JSON, and searches it at 08:00. */
-function escapesOn(ways, { route, from = [0, 0], huts = [], stops = [], gradeLimit = "T3", paceFactor = 1 }) {
-  const { graph, plan } = network(ways);
+function escapesOn(ways, { route, from = [0, 0], huts = [], stops = [], gradeLimit = "T3", paceFactor = 1, height }) {
+  const { graph, plan } = network(ways, { height });
   const planned = plan(route, { gradeLimit });
   const surroundings = { graph, places: new PlaceIndex(buildPlaceIndex(huts)) };
   const kit = makeEscapeKit(surroundings, undefined, { profile: "hike", gradeLimit, geometry: planned.geometry }, NOW);
@@ -66,6 +68,17 @@ describe("the way", () => {
     expect(confirmed[0].hard.lengthM).toBeCloseTo(200, 0);
   });
 
+  test("down is offered too, where the least hard ground means climbing back, unless it is of a harder kind", () => {
+    const offered = (below) => {
+      const ways = [way("-3000,0 -500,0", T1), way("-500,0 200,0", T4), way("200,0 900,0", below)];
+      const huts = [hut("Above", [-3000, 0]), hut("Below", [900, 0])];
+      const height = (eastM) => 1500 - eastM / 6;
+      return goalsOf(escapesOn(ways, { route: "-3000,0 900,0", gradeLimit: "T5", huts, height }).confirmed);
+    };
+    expect(offered(T4)).toEqual(["Above", "Below"]);
+    expect(offered({ sac_scale: "demanding_alpine_hiking" })).toEqual(["Above"]);
+  });
+
   test("back to the route follows the paths", () => {
     const { wayBack } = escapesOn([...TRAIL, way("0,0 0,600 800,600 800,150", T1)], { ...ALONG, from: [800, 150] });
     expect(wayBack.plan.distanceM).toBeCloseTo(450 + 800 + 600, -1);
@@ -92,6 +105,17 @@ describe("a goal", () => {
     const stops = [stop("Lift", [1000, 0], ["08:15"], { vehicle: "cableCar" }), stop("Road", [3000, 0], ["08:15"])];
     const { confirmed, unconfirmed } = escapesOn(TRAIL, { ...ALONG, stops });
     expect([goalsOf(confirmed), goalsOf(unconfirmed)]).toEqual([[], ["Road"]]);
+  });
+
+  test("hours past a served stop is not offered, and that stop's last departure is the deadline", () => {
+    const stops = [stop("Near", [1000, 0], ["10:00", "16:30"])];
+    const { confirmed } = escapesOn(TRAIL, { ...ALONG, stops, huts: [hut("Far", [-3000, 0])], paceFactor: 4 });
+    expect(goalsOf(confirmed)).toEqual(["Near"]);
+    const [{ plan }] = confirmed;
+    for (const start of ["09:00", "16:15"]) {
+      const timeline = buildTimeline(plan, { startAt: new Date(today(start)) });
+      expect(lastDeparture(stops, { plan, timeline }).by).toBe(Date.parse(today("16:20")));
+    }
   });
 
   test("far away is not offered to someone beside a road, even after the last bus", () => {

@@ -33,6 +33,18 @@ describe("the tour check", () => {
     expect(["covered", "expired"].map(level)).toEqual(["danger", "unknown"]);
   });
 
+  test("a long walk from the route's end to the stop must end by dusk too", () => {
+    const daylightWith = (setOut) => {
+      const [depart, arrive] = [setOut, "23:30"].map((clock) => at(clock).toISOString());
+      const legs = [
+        { type: "walk", depart, arrive },
+        { type: "ride", mode: "bus", depart: arrive },
+      ];
+      return levelOf(check("15:00", { wayHome: { ...noJourneys(null), last: { depart, legs } } }), "daylight");
+    };
+    expect(["23:10", "21:00"].map(daylightWith)).toEqual(["ok", "danger"]);
+  });
+
   test("thunder sets the deadline, unless it is over by the start", () => {
     const afternoon = check("08:00", thunderAt(16, 17));
     expect(levelOf(afternoon, "weather")).toBe("caution");

@@ -21,6 +21,12 @@ import { hasOwnWayHome, ownWayHomeAtom } from "./own-way-home-atom";
 /** On a weak signal, what the device has kept serves. */
 const ANSWER_WAIT_MS = 4000;
 
+/** An escape that ends elsewhere than the tour does not end at the car. */
+export function endsAtOwnWay(store: Store, tour: RoutePlan, { plan }: DayWalk): boolean {
+  const endsAsPlanned = planeDistanceM(plan.geometry.at(-1)!, tour.geometry.at(-1)!) <= SAME_PLACE_M;
+  return endsAsPlanned && hasOwnWayHome(store.get(ownWayHomeAtom), tour);
+}
+
 /** `tour` is the whole route, under which the device keeps what it knows of the day. */
 export async function loadDayFacts(store: Store, tour: RoutePlan, walk: DayWalk): Promise<DayFacts> {
   const { api } = store.get(servicesAtom);
@@ -40,9 +46,7 @@ export async function loadDayFacts(store: Store, tour: RoutePlan, walk: DayWalk)
   }
   async function loadWayHome(): Promise<JourneyOptions | undefined> {
     const { home } = store.get(preferencesAtom);
-    // An escape that ends elsewhere does not end at the car.
-    const endsAsPlanned = planeDistanceM(walk.plan.geometry.at(-1)!, tour.geometry.at(-1)!) <= SAME_PLACE_M;
-    if (!home || (endsAsPlanned && hasOwnWayHome(store.get(ownWayHomeAtom), tour))) return undefined;
+    if (!home || endsAtOwnWay(store, tour, walk)) return undefined;
     const day = returnDayOf(walk.timeline.endAt);
     const asked = wayHomeRequest(walk.plan.geometry.at(-1)!, home, day, store.get(walkerAtom));
     const fresh = await answer(apiQuery(api, searchJourneys, asked, { keep: true }));

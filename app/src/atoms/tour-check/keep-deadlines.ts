@@ -1,4 +1,5 @@
 import type { RoutePlan } from "@gratweg/core/contract/planning";
+import { lastDeparture } from "@gratweg/core/escape/last-departure";
 import { buildTimeline } from "@gratweg/core/pace/timeline";
 import { checkDay } from "@gratweg/core/tour-check/check-day";
 import { focusManager } from "@tanstack/react-query";
@@ -14,7 +15,7 @@ import { loadContent } from "../saved-routes/load-content";
 import { savedRoutesAtom } from "../saved-routes/saved-routes-atom";
 import { servicesAtom } from "../services-atom";
 import type { Store } from "../store";
-import { loadDayFacts } from "./day-facts";
+import { endsAtOwnWay, loadDayFacts } from "./day-facts";
 import { ownWayHomeAtom } from "./own-way-home-atom";
 
 /** A new forecast may bring the thunder forward. */
@@ -38,12 +39,16 @@ export function keepDeadlines(store: Store): () => void {
     const now = clock.now();
     const timeline = buildTimeline(plan, { arriveAt: now, atM: alongM, curve });
     const walk = { plan, curve, timeline };
-    const facts = await loadDayFacts(store, await wholeTour(store, plannedRouteOf(route)), walk);
+    const whole = await wholeTour(store, plannedRouteOf(route));
+    const facts = await loadDayFacts(store, whole, walk);
     // An escape may end at a hut far from the route.
     const kit = timed.escape && (await storedKit(storage, kitKeyOf(tour.head.id, route)));
     if (kit) facts.huts = [...(facts.huts ?? []), ...kit.huts.map((place) => ({ place }))];
     if (session.view.tour?.head.route !== route) return;
-    await rememberDeadlines(session, timed, checkDay(walk, facts, now));
+    const { deadlines, uncounted } = checkDay(walk, facts, now);
+    const last =
+      kit && !endsAtOwnWay(store, whole, walk) && uncounted.includes("connection") && lastDeparture(kit.stops, walk);
+    await rememberDeadlines(session, timed, { deadlines: last ? [...deadlines, last] : deadlines, uncounted });
   });
 
   wake();

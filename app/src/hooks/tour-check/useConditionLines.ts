@@ -26,14 +26,17 @@ export function useConditionLines(): LinesFor<"daylight" | "weather" | "snow" | 
   }
 
   return {
-    daylight({ state, day: { daylight, walk } }) {
+    daylight({ state, day: { daylight, walk, toStopMin } }) {
       const { startAt, endAt } = walk.timeline;
       const [start, end, dawn, dusk] = [startAt, arrivalAfter(endAt, 0), daylight.dawn, daylight.dusk].map(
         format.clock,
       );
       return {
         title: t(`daylight.${state}`),
-        reason: t("daylight.reason", { start, end, dawn, dusk }),
+        reason: dotted(
+          t("daylight.reason", { start, end, dawn, dusk }),
+          toStopMin > 0 && t("daylight.toStop", { span: format.duration(toStopMin) }),
+        ),
         basis: t("daylight.basis", { day: format.day(startAt) }),
       };
     },
