@@ -7,7 +7,9 @@ const LOCATION_REASON =
 const GERMAN_LOCATION_REASON =
   "Gratweg zeigt deinen Standort auf der Karte und findet Hütten und Haltestellen in deiner Nähe. Während einer Tour führt es dich und zeichnet deinen Weg auf, auch bei ausgeschaltetem Bildschirm.";
 const PHOTOS_REASON = "Gratweg adds the photos that you choose to your activities and photo spots.";
+const SAVING_REASON = "Gratweg saves the picture of your tour among your photos.";
 const GERMAN_REASONS = {
+  NSPhotoLibraryAddUsageDescription: "Gratweg sichert das Bild deiner Tour in deinen Fotos.",
   NSPhotoLibraryUsageDescription: "Gratweg fügt die Fotos, die du auswählst, deinen Aktivitäten und Fotospots hinzu.",
   NSLocationWhenInUseUsageDescription: GERMAN_LOCATION_REASON,
   NSLocationAlwaysAndWhenInUseUsageDescription: GERMAN_LOCATION_REASON,
@@ -44,14 +46,24 @@ export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
     locales: { de: { ios: GERMAN_REASONS } },
     primaryColor: brand.spruce,
     userInterfaceStyle: "automatic",
-    // The audio mode lets directions be spoken while the phone is locked.
-    ios: { bundleIdentifier: "app.gratweg", supportsTablet: true, infoPlist: { UIBackgroundModes: ["audio"] } },
+    ios: {
+      bundleIdentifier: "app.gratweg",
+      supportsTablet: true,
+      infoPlist: {
+        // The audio mode lets directions be spoken while the phone is locked.
+        UIBackgroundModes: ["audio"],
+        // For "Save Image" in the share sheet.
+        NSPhotoLibraryAddUsageDescription: SAVING_REASON,
+      },
+    },
     android: {
       package: "app.gratweg",
       // A backup would hold encrypted data without the key that opens it.
       allowBackup: false,
       // Background fixes arrive as persisted jobs, which Android schedules only with the boot permission.
       permissions: ["POST_NOTIFICATIONS", "RECEIVE_BOOT_COMPLETED", "VIBRATE"],
+      // Expo's template asks to draw over other apps.
+      blockedPermissions: ["android.permission.SYSTEM_ALERT_WINDOW"],
       adaptiveIcon: {
         foregroundImage: image("adaptive-icon.png"),
         monochromeImage: image("adaptive-icon.png"),
@@ -64,7 +76,7 @@ export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
       "@maplibre/maplibre-react-native",
       "@react-native-community/datetimepicker",
       ["expo-audio", { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false }],
-      ["expo-image-picker", { photosPermission: PHOTOS_REASON, microphonePermission: false }],
+      ["expo-image-picker", { photosPermission: PHOTOS_REASON, cameraPermission: false, microphonePermission: false }],
       ["expo-localization", { supportedLocales: ["en", "de"] }],
       [
         "expo-location",
@@ -72,6 +84,7 @@ export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
           locationWhenInUsePermission: LOCATION_REASON,
           locationAlwaysAndWhenInUsePermission: LOCATION_REASON,
           locationAlwaysPermission: false,
+          motionUsagePermission: false,
           isIosBackgroundLocationEnabled: true,
           isAndroidForegroundServiceEnabled: true,
         },
