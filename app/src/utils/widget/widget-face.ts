@@ -92,8 +92,8 @@ export function widgetFace(content: WidgetContent, now: Date): WidgetFace {
     const day = words.day(next.time, now) ?? transit("today");
     const wait = isNextDay ? day : counts ? words.minutes(minutes) : transit("board.now");
     const onward = dotted(
-      last && t("face.last", { time: format.clock(last.time) }),
       following && following !== last && t("face.then", { time: format.clock(following.time) }),
+      last && t("face.last", { time: format.clock(last.time) }),
     );
     const role = isNextDay ? transit("wayHome.first") : next.isLast ? transit("wayHome.last") : onward;
     return {

@@ -29,6 +29,7 @@ export function LiveMap({ token, live: { state, position, routeRevision: revisio
   const { tones } = useTheme();
   const format = useFormat();
   const [follows, setFollows] = useState(true);
+  const [height, setHeight] = useState(0);
   const options = { staleTime: Infinity, gcTime: 0, retry: true, retryDelay: RETRY_MS };
   const { data } = useApiQuery(getLiveRoute, { token, revision }, { ...options, placeholderData: keepPreviousData });
   const route = data?.route ?? NO_ROUTE;
@@ -48,11 +49,11 @@ export function LiveMap({ token, live: { state, position, routeRevision: revisio
   }
   const bounds = boundsAround(points);
   return (
-    <View style={styles.area}>
+    <View style={styles.area} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
       <TrailMap openingView={{ bounds }} interactive onUserMove={() => setFollows(false)}>
         <TrackLine track={route} />
         <MapDot id="live-position" point={position} color={tones.info.text} />
-        {follows && <KeepInView bounds={bounds} />}
+        {follows && <KeepInView key={height} bounds={bounds} />}
       </TrailMap>
       <View style={styles.control}>
         <MapButton icon="crosshairs-gps" label={t("centre")} active={follows} onPress={() => setFollows(!follows)} />

@@ -48,7 +48,7 @@ export function LivePanel({ live, isUnreachable }: Props): ReactElement {
     <ScrollView
       tabIndex={0}
       style={[styles.panel, { backgroundColor: colors.surface, borderColor: colors.outlineVariant }]}
-      contentContainerStyle={[screenContent, { gap: SPACE.md, paddingBottom: SPACE.lg + bottom }]}
+      contentContainerStyle={[screenContent, { gap: SPACE.md, paddingTop: SPACE.md, paddingBottom: SPACE.lg + bottom }]}
     >
       <Row>
         <Badge icon="access-point" label={t(`state.${state}`)} tone={isOld ? "neutral" : TONES[state]} />

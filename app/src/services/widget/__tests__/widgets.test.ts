@@ -63,7 +63,7 @@ describe("on Android", () => {
     await turnedOn(android);
     const { light, dark } = drawn();
     expect(textsOf(light).join("|").replace(/\s/g, " ")).toBe(
-      "Dorfplatz|Updated 08:00 · 111 m|↻|41|Stadt|Last 19:50 · also 09:12|08:12|12 min from 08:00|" +
+      "Dorfplatz|Updated 08:00 · 111 m|↻|41|Stadt|Then 09:12 · Last 19:50|08:12|12 min from 08:00|" +
         "41|Pass|Last departure|16:30|8 h 30 min from 08:00",
     );
     expect(light.props).toMatchObject({ clickAction: "OPEN_URI", clickActionData: { uri: STOP_LINK } });
@@ -118,7 +118,7 @@ describe("on iOS", () => {
       await turnedOn(ios);
       const at = (time) => render(entryAt(time), { widgetFamily, colorScheme: "dark" });
       const morning = at("07-31T08:05");
-      expect(textsOf(morning)).toEqual(expect.arrayContaining(["Dorfplatz", "08:12", "Last 19:50 · also 09:12"]));
+      expect(textsOf(morning)).toEqual(expect.arrayContaining(["Dorfplatz", "08:12", "Then 09:12 · Last 19:50"]));
       expect(nodesOf(morning).find(({ props }) => props.dateStyle).props.date).toBe(on("07-31T08:12").getTime());
       expect(morning.props.modifiers).toContainEqual({ $type: "widgetURL", url: STOP_LINK });
       expect(textsOf(at("07-31T08:12"))).toContain("now");
