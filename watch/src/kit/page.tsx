@@ -56,5 +56,5 @@ const styles = StyleSheet.create({
   page: { flex: 1, alignItems: "center" },
   head: { width: 116, height: CAP, justifyContent: "flex-end", paddingBottom: SPACE.xs },
   content: { flexGrow: 1, justifyContent: "center", gap: SPACE.xs, paddingBottom: FADE },
-  fade: { position: "absolute", bottom: 0, pointerEvents: "none" },
+  fade: { position: "absolute", bottom: -1, pointerEvents: "none" },
 });

@@ -18,5 +18,5 @@ export function Ring({ share, color }: { share: number; color: string }): ReactE
 }
 
 const styles = StyleSheet.create({
-  ring: { position: "absolute", pointerEvents: "none", transform: [{ rotate: "-90deg" }] },
+  ring: { position: "absolute", top: 0, left: 0, pointerEvents: "none", transform: [{ rotate: "-90deg" }] },
 });

@@ -18,7 +18,11 @@ export function Toast(): ReactElement | null {
 
   if (!message) return null;
   return (
-    <Tappable onPress={() => setMessage(null)} style={[StyleSheet.absoluteFill, styles.toast]}>
+    <Tappable
+      aria-label={message.text}
+      onPress={() => setMessage(null)}
+      style={[StyleSheet.absoluteFill, styles.toast]}
+    >
       <Line role="alert" variant="titleSmall" color={COLORS.onPrimaryContainer} style={styles.text}>
         {message.text}
       </Line>

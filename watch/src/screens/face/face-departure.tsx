@@ -42,7 +42,10 @@ function NextAndLast(glance: NearestStop): ReactElement {
     );
   return (
     <>
-      <Line variant="labelSmall" muted {...FIXED}>{`${stop.name} → ${row.next.headsign}`}</Line>
+      <Line variant="labelSmall" muted {...FIXED}>
+        {stop.name}
+      </Line>
+      <Line variant="labelSmall" {...FIXED}>{`${row.next.line} → ${row.next.headsign}`}</Line>
       <Line variant="titleSmall" {...FIXED} numberOfLines={2} style={styles.times}>
         {dotted(words.next(row), words.note(row))}
       </Line>
@@ -57,7 +60,7 @@ const styles = StyleSheet.create({
   plate: {
     width: 172,
     minHeight: 58,
-    marginTop: SPACE.sm,
+    marginTop: SPACE.xs,
     padding: SPACE.xs,
     borderRadius: SPACE.xl,
     backgroundColor: COLORS.surface,

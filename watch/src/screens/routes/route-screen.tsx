@@ -39,10 +39,6 @@ function RouteStart({ route }: { route: Route }): ReactElement {
       <Line
         muted
       >{`${format.distance(route.distanceM)} ↑${format.height(route.ascentM)} ↓${format.height(route.descentM)}`}</Line>
-      <Row wrap gap={SPACE.xs} style={styles.badges}>
-        {isOnFoot(route.profile) && <GradeBadge grade={route.maxGrade} atLeast={route.ungradedM > 0} />}
-        <GuideBadge route={route} />
-      </Row>
       {(days.length > 0 ? days : [t(isUnderWay ? "switch" : "label")]).map((label, day) => (
         <Pill
           key={day}
@@ -53,6 +49,10 @@ function RouteStart({ route }: { route: Route }): ReactElement {
           onPress={() => start(route, day)}
         />
       ))}
+      <Row wrap gap={SPACE.xs} style={styles.badges}>
+        {isOnFoot(route.profile) && <GradeBadge grade={route.maxGrade} atLeast={route.ungradedM > 0} />}
+        <GuideBadge route={route} />
+      </Row>
     </>
   );
 }

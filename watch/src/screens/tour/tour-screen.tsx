@@ -1,10 +1,11 @@
-import { useAtomValue } from "jotai";
-import { useCallback, useState, type ReactElement } from "react";
+import { useAtom, useAtomValue } from "jotai";
+import { useCallback, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { keepsAwakeAtom, tourViewAtom } from "@/atoms/guidance/tour-atom";
 import { KeepAwake } from "@/components/guidance/map/awake-button";
 import { Row } from "@/components/layout/row";
+import { tourPageAtom } from "../../atoms/screen-atom";
 import { CapButton } from "../../kit/cap-button";
 import { COLORS } from "../../kit/look";
 import { Swipeable } from "../../kit/swipeable";
@@ -21,7 +22,7 @@ export function TourScreen(): ReactElement | null {
   const { t } = useTranslation("watch");
   const { tour } = useAtomValue(tourViewAtom);
   const keepsAwake = useAtomValue(keepsAwakeAtom);
-  const [turned, setTurned] = useState(0);
+  const [turned, setTurned] = useAtom(useAtomValue(tourPageAtom));
   const turn = useCallback((step: number) => setTurned((before) => before + step), []);
   if (!tour) return null;
 

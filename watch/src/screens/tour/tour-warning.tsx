@@ -32,5 +32,5 @@ export function TourWarning({
 }
 
 const styles = StyleSheet.create({
-  warning: { position: "absolute", alignSelf: "center", width: BOX.width, bottom: CAP - SPACE.xs },
+  warning: { position: "absolute", alignSelf: "center", width: BOX.width, bottom: CAP + SPACE.xs },
 });
