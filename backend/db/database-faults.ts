@@ -36,7 +36,7 @@ function adviceFor(error: Error): string | undefined {
   }
   if (code === "3D000") return `PostgreSQL says ${error.message}: create it with createdb, or correct DATABASE_URL.`;
   if (code === "42501") {
-    return `PostgreSQL says ${error.message}: use a superuser role, or have one create the database with the extensions postgis, pg_trgm and unaccent.`;
+    return `PostgreSQL says ${error.message}: use a superuser role, or have one create the database with the extension postgis.`;
   }
   if ((code === "0A000" || code === "58P01") && error.message.includes("postgis")) {
     return "PostGIS is missing: install it for your PostgreSQL (Debian: postgresql-15-postgis-3; Homebrew: postgis).";

@@ -3,8 +3,6 @@ import { sql, type Kysely } from "kysely";
 export async function up(db: Kysely<unknown>): Promise<void> {
   await sql`
     create extension if not exists postgis;
-    create extension if not exists pg_trgm;
-    create extension if not exists unaccent;
 
     create table packs (
       name text primary key,
