@@ -1,7 +1,7 @@
 import type { Forecast, PointSeries, WeatherDay, WeatherHour } from "../contract/weather";
 import { atAlpineHour } from "../time/alpine-day";
 import { alpineDayOf } from "../time/day";
-import type { Daylight } from "../time/daylight";
+import { isSunUp, type Daylight } from "../time/daylight";
 import { bestOf, daylightOfWeek, goodWindows, type Outing, type RatedWindow } from "./best-window";
 import { summariseHours } from "./day-summary";
 import { chooseNeighbours, isForecastOutdated, sourceOf, type Target } from "./neighbours";
@@ -67,7 +67,7 @@ function hoursBetween(spot: WeatherSpot, fromHour: number, toHour: number, dayli
   for (let hour = fromHour; hour < toHour; hour++) {
     const weather = weatherAt(spot, timeOfHour(hour));
     const halfPast = timeOfHour(hour + 0.5);
-    const isDaylight = halfPast >= daylight.sunrise && halfPast <= daylight.sunset;
+    const isDaylight = isSunUp(daylight, halfPast);
     if (weather) hours.push({ time: timeOfHour(hour).toISOString(), ...weather, isDaylight });
   }
   return hours;

@@ -75,7 +75,9 @@ const sharedFactsSchema = trackFiguresSchema.extend({
   /** The place's, such as Europe/Zurich. Others do not get it when they see nothing of the track. */
   timeZone: z.string().optional(),
   /** The last forecast for its high point at that hour. */
-  weather: z.object({ tempC: z.number(), condition: conditionSchema, isSample: z.boolean() }).nullable(),
+  weather: z
+    .object({ tempC: z.number(), condition: conditionSchema, isDaylight: z.boolean(), isSample: z.boolean() })
+    .nullable(),
   photoIds: z.array(z.string()),
   photoUrls: z.array(z.string()),
 });

@@ -28,3 +28,7 @@ export function daylightAt({ lat, lon }: Point, instant: Date): Daylight {
     dusk: times.dusk ?? last,
   };
 }
+
+export function isSunUp({ sunrise, sunset }: Pick<Daylight, "sunrise" | "sunset">, instant: Date): boolean {
+  return instant >= sunrise && instant <= sunset;
+}

@@ -104,12 +104,16 @@ export function forecastCases(server) {
     const past = (time, site = SITE) => pastWeather(server.db, site, new Date(time));
     server.clock.set("2026-07-10T16:00:00Z");
     await server.import(await issue("2026-07-10T15:00:00Z", { tempC: 10, code: 61 }));
-    expect(await past("2026-07-10T12:00:00Z")).toMatchObject({ tempC: 20, condition: "clear" });
+    expect(await past("2026-07-10T12:00:00Z")).toMatchObject({ tempC: 20, condition: "clear", isDaylight: true });
 
     server.clock.set("2026-08-20T10:00:00Z");
     await server.import(await issue("2026-08-20T09:00:00Z"));
-    expect(await past("2026-07-10T12:00:00Z")).toMatchObject({ tempC: 20, condition: "clear" });
-    expect(await past("2026-07-10T23:30:00Z", { ...SITE, ele: 3000 })).toMatchObject({ tempC: -3, condition: "snow" });
+    expect(await past("2026-07-10T12:00:00Z")).toMatchObject({ tempC: 20, condition: "clear", isDaylight: true });
+    expect(await past("2026-07-10T23:30:00Z", { ...SITE, ele: 3000 })).toMatchObject({
+      tempC: -3,
+      condition: "snow",
+      isDaylight: false,
+    });
     expect([await past("2026-08-01T12:00:00Z"), await past("2026-07-10T12:00:00Z", ROME)]).toEqual([null, null]);
     const { steps } = await server.db
       .selectFrom("forecasts")

@@ -2,10 +2,12 @@ import { chooseNeighbours, type Target } from "@gratweg/core/conditions/neighbou
 import { endHourOf, hourOf } from "@gratweg/core/conditions/series";
 import { weatherAt, weatherSpot } from "@gratweg/core/conditions/weather-at";
 import type { PointSeries, Weather } from "@gratweg/core/contract/weather";
+import { daylightAt, isSunUp } from "@gratweg/core/time/daylight";
 import type { Db } from "../../db/database";
 import { findForecastPoints, loadForecasts, loadHistory } from "./forecast-repository";
 
 export interface PastWeather extends Pick<Weather, "tempC" | "condition"> {
+  isDaylight: boolean;
   isSample: boolean;
 }
 
@@ -29,5 +31,6 @@ export async function pastWeather(db: Db, target: Target, time: Date): Promise<P
   const spot = weatherSpot([...recent, ...(await loadHistory(db, target, hour))], target);
   const weather = weatherAt(spot, time);
   const isSample = spot.neighbours.some(({ point }) => point.isSample);
-  return weather && { tempC: weather.tempC, condition: weather.condition, isSample };
+  const isDaylight = isSunUp(daylightAt(target, time), time);
+  return weather && { tempC: weather.tempC, condition: weather.condition, isDaylight, isSample };
 }

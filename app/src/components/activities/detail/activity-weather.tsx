@@ -11,13 +11,13 @@ interface Props {
   weather: NonNullable<PublicActivity["weather"]>;
 }
 
-export function ActivityWeather({ weather: { tempC, condition, isSample } }: Props): ReactElement {
+export function ActivityWeather({ weather: { tempC, condition, isDaylight, isSample } }: Props): ReactElement {
   const { t } = useTranslation(["activities", "conditions"]);
   const format = useFormat();
   const weather = `${t(`conditions:condition.${condition}`)}, ${format.temperature(tempC)}`;
   return (
     <Row style={styles.line}>
-      <WeatherIcon condition={condition} size={24} />
+      <WeatherIcon condition={condition} isDaylight={isDaylight} size={24} />
       <Text style={styles.words}>{t(isSample ? "detail.sampleWeather" : "detail.weather", { weather })}</Text>
     </Row>
   );
