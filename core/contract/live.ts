@@ -11,7 +11,7 @@ const nameSchema = textSchema(500).nullable();
 
 /** All that a viewer learns of a tour, besides its route. */
 export const liveStatusSchema = z.object({
-  /** `hidden` is near the start, and `locating` before the first fix. Both come with nothing but `fixAt`. */
+  /** `locating` is before the first fix. Near the start it is `hidden` or `arrived`, with nothing but `fixAt`. */
   state: z.enum(["locating", "hidden", "moving", "offRoute", "paused", "arrived"]),
   fixAt: instantSchema.nullable(),
   position: pointSchema.extend({ accuracyM: z.number().min(0) }).nullable(),

@@ -20,7 +20,7 @@ const STATES: Record<GuidanceStatus, LiveStatus["state"]> = {
   wrongWay: "offRoute",
   returning: "offRoute",
   offRoute: "offRoute",
-  arrived: "arrived",
+  arrived: "moving",
 };
 
 export const NO_FIX: LiveStatus = {
@@ -53,7 +53,9 @@ export function liveViewOf(tour: SharedTour): { status: LiveStatus; route: LiveR
   const planned = hideStart(course?.plan.geometry.map(({ lat, lon }, index) => ({ lat, lon, index })) ?? []);
   const line = planned.shown.filter((point) => !walked.hides(point));
   const route = thinned(line);
-  if (walked.hides(position)) return { status: hidden, route };
+  const state = stateOf(tour, position);
+  // A round trip ends in the hidden part, and its viewers wait for just that news.
+  if (walked.hides(position)) return { status: state === "arrived" ? { ...hidden, state } : hidden, route };
 
   const isShown = (point: Point): boolean => !walked.hides(point) && !planned.hides(point);
   const { segment, climbEfficiency } =
@@ -64,7 +66,7 @@ export function liveViewOf(tour: SharedTour): { status: LiveStatus; route: LiveR
   const end = guidance.status === "onRoute" && !isPaused ? line.at(-1) : undefined;
   const remaining = course && end ? remainingTo(course, guidance, end.index, position.time) : null;
   const status: LiveStatus = {
-    state: isPaused ? "paused" : STATES[guidance.status],
+    state,
     fixAt: hidden.fixAt,
     position: { ...rounded(position), accuracyM: Math.ceil(position.accuracyM) },
     remaining,
@@ -72,6 +74,13 @@ export function liveViewOf(tour: SharedTour): { status: LiveStatus; route: LiveR
     climbEfficiency,
   };
   return { status, route };
+}
+
+/** Guidance ends at the goal. Whoever walks on, as down from a summit, is under way again. */
+function stateOf({ course, guidance, isPaused }: SharedTour, position: Point): LiveStatus["state"] {
+  const goal = guidance.status === "arrived" ? course?.plan.geometry.at(-1) : undefined;
+  if (goal && planeDistanceM(goal, position) <= HIDDEN_END_M) return "arrived";
+  return isPaused ? "paused" : STATES[guidance.status];
 }
 
 /** A jump from where the receiver was last used is no way walked. */

@@ -1,3 +1,4 @@
+import { HIDDEN_END_M } from "@gratweg/core/activities/hidden-ends";
 import type { Live } from "@gratweg/core/contract/live";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -89,6 +90,14 @@ export function LivePanel({ live, isUnreachable }: Props): ReactElement {
             />
           )}
         </Row>
+      )}
+      {fixAt && !position && (
+        <Figure
+          size="small"
+          label={t("position")}
+          value={t("withheld")}
+          note={t("nearStart", { distance: format.distance(HIDDEN_END_M) })}
+        />
       )}
       {position && (
         <Figure
