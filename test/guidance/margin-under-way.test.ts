@@ -88,9 +88,10 @@ test("on a way back to the route, the margin counts that way and the rest of the
 
 test("a late escape is told its margin, and neither to turn back nor to choose another time", async () => {
   const { heard, escape, live } = await setOut(LOOP, { dusk: "21:00" });
+  await session.setVoice({ language: "de", units: "metric", isMuted: false });
   await escape(tour(HOME, [0, -4500, 0]), false);
   const deadlines = [{ kind: "dusk", atM: 4400, by: +at("14:30"), time: +at("14:30") }];
   await rememberDeadlines(session, session.view.tour.head.route, { deadlines, uncounted: [] });
   expect(live().turn).toMatchObject({ urgency: "gone", late: null, leave: null });
-  expect(heard.at(-1)).toMatch(/late\.$/);
+  expect(heard.at(-1)).toMatch(/^Deine Reserve ist aufgebraucht.*zu spät\.$/);
 });

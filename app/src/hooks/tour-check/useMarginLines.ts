@@ -28,7 +28,7 @@ export function useMarginLines(): MarginLines | null {
     advice: adviceWords(wording, live),
     smallPrint: dotted(
       next && t("margin.next", { deadline: deadlineWords(wording, next.deadline) }),
-      uncountedWords(wording, live.uncounted),
+      uncountedWords(wording, live.uncounted, live.turn.deadline),
       deadline.doubt && t(`doubt.${deadline.doubt}`),
     ),
   };

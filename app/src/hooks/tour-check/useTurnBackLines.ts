@@ -15,7 +15,7 @@ export function useTurnBackLines({ days, turnsOnSummit: isSummit }: CheckedTour)
 
   function lineOf(day: DayCheck): FindingLine {
     const turn = plannedTurnBack(day, now);
-    const uncounted = uncountedWords(wording, day.uncounted);
+    const uncounted = uncountedWords(wording, day.uncounted, turn?.deadline);
     if (!turn) return { title: t("margin.none"), reason: uncounted };
     return {
       title: `${adviceWords(wording, { turn, isSummit })}: ${deadlineWords(wording, turn.deadline)}`,

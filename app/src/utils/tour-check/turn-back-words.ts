@@ -39,8 +39,14 @@ function leaveWords({ t, format }: CheckWording, { from, by }: Leave, isSummit: 
   return t(`leave.${isSummit && from !== "start" ? "summit" : from}`, { time: format.clock(by) });
 }
 
-export function uncountedWords({ t }: CheckWording, kinds: readonly DeadlineKind[]): string | undefined {
-  return kinds[0] && t("uncounted", { list: kinds.map((kind) => t(`kinds.${kind}`)).join(", ") });
+/** An old or partial forecast can set the `named` deadline, and still miss earlier thunder. */
+export function uncountedWords(
+  { t }: CheckWording,
+  kinds: readonly DeadlineKind[],
+  named?: Deadline,
+): string | undefined {
+  const words = kinds.map((kind) => t(`kinds.${kind === "thunder" && named?.kind === kind ? "earlierThunder" : kind}`));
+  return kinds[0] && t("uncounted", { list: words.join(", ") });
 }
 
 /** Names the day, on a tour of several. */
