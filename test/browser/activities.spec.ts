@@ -45,7 +45,7 @@ test("acceptance 7: an activity that is imported twice appears once in the Feed"
   await choose(page, "Choose files", { "hike.gpx": gpx });
   await expect(page.getByText("1 already there")).toBeVisible();
   await expectAccessible(page);
-  await button(page, "Back").click();
+  await button(page, /^Back$/).click();
   await expect(cards(page)).toHaveCount(1);
   await expect(page.getByRole("group", { name: "Yearly totals" })).toContainText("1 activity · 1 summit");
   await expectAccessible(page);
@@ -60,8 +60,10 @@ test("acceptance 7: an activity that is imported twice appears once in the Feed"
   await test.step("the file without times opens as a route", async () => {
     await button(page, "Save as a route").click();
     await expect(page.getByRole("heading", { name: "Saved route" })).toBeVisible();
-    await button(page, "Back").first().click();
-    await button(page, "Back").click();
+    await button(page, /^Back$/)
+      .first()
+      .click();
+    await button(page, /^Back$/).click();
   });
 
   await test.step("filter and search narrow the Feed", async () => {

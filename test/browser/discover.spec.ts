@@ -99,7 +99,7 @@ test("a photo spot is published on purpose, found on the map, reported and taken
   await pick(photo);
   await page.getByRole("textbox", { name: "Name" }).fill("Mine");
   await expectAccessible(page);
-  await button(page, "Back").click();
+  await button(page, /^Back$/).click();
   await button(page, "Keep editing").click();
   await button(page, "Publish").click();
 

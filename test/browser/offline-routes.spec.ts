@@ -65,7 +65,7 @@ test.describe("with the app stored on the device", () => {
     await button(page, "Duplicate").click();
     await expect(page.getByRole("heading", { name: "Saturday (copy)" })).toBeVisible();
     await rename(page, "Sunday");
-    await button(page, "Back").click();
+    await button(page, /^Back$/).click();
     await app.restart();
     await expect(routeCard(page, "Sunday")).toContainText("Not synced yet");
 
@@ -110,7 +110,7 @@ test("two devices edit one route, and neither loses anything", async ({ app, pag
   await expect.poll(() => onServer(hiker)).toEqual(["From the phone r1", "From the tablet r4"]);
 
   await driveApp(tablet, server).open("routes");
-  await button(page, "Back").click();
+  await button(page, /^Back$/).click();
   for (const device of [page, tablet]) {
     await expect(routeCard(device, "From the tablet")).toContainText("Completed");
     await expect(routeCard(device, "From the phone")).toContainText("Second version");

@@ -62,7 +62,7 @@ test("a GPX file becomes a route, which is duplicated, found, completed and dele
   await button(page, "Duplicate").click();
   await expect(page.getByRole("heading", { name: "Pfälzerhütte (copy)" })).toBeVisible();
   await page.getByRole("switch", { name: "Completed" }).click();
-  await button(page, "Back").click();
+  await button(page, /^Back$/).click();
   await expectAccessible(page);
 
   const cards = page.getByRole("button", { name: "Pfälzerhütte" });
