@@ -21,6 +21,8 @@ const FOLLOW_ZOOM = 16;
 const FOLLOW_MS = 600;
 /** Heading up, the position sits low, since what lies ahead matters more. */
 const AHEAD_SHARE = 0.3;
+/** On a small phone the panel gives way, since it scrolls and a covered control is out of reach. */
+const CONTROLS_HEIGHT = TOUCH_TARGET + TOUR_CONTROLS.length * (SPACE.xs + TOUCH_TARGET) + 2 * SPACE.sm;
 
 const BUTTONS = {
   headingUp: { icon: "compass-outline", label: "controls.northUp", next: "northUp" },
@@ -95,7 +97,7 @@ export function TourMap({ tour, banners }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1, minHeight: 3 * TOUCH_TARGET },
+  fill: { flex: 1, minHeight: CONTROLS_HEIGHT },
   chrome: {
     position: "absolute",
     inset: SPACE.sm,
