@@ -9,7 +9,6 @@ import { expectWithinDial, serveWatch, WATCH } from "./support/watch";
 import { exportWebApp } from "./support/web-export";
 
 const test = base.extend({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
   watchExport: [async ({}, use) => use(await exportWebApp("watch")), { scope: "worker", timeout: 600_000 }],
 
   /** A device of its own, with its own storage and connection. */

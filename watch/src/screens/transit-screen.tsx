@@ -44,7 +44,7 @@ function Departures(glance: NearestStop): ReactElement {
             <LineBadge service={row.next} />
             <Text variant="titleMedium">{words.next(row)}</Text>
           </Row>
-          <Row spread wrap gap={0}>
+          <Row spread wrap gap={SPACE.xs}>
             <Text variant="bodySmall">{row.next.headsign}</Text>
             <Text variant="labelMedium" color={COLORS.accent}>
               {words.note(row)}

@@ -5,14 +5,14 @@ import { useScreens } from "../../hooks/useScreens";
 import { Pill } from "../../kit/pill";
 
 export function LivePill(): ReactElement {
-  const { t } = useTranslation("watch", { keyPrefix: "live" });
+  const { t } = useTranslation("live", { keyPrefix: "share" });
   const { open } = useScreens();
   const { link } = useLiveShare();
   return (
     <Pill
       icon="access-point"
       kind={link ? "primary" : "plain"}
-      label={t(link ? "isOn" : "title")}
+      label={t(link ? "isOn" : "open")}
       onPress={() => open({ name: "live" })}
     />
   );

@@ -11,7 +11,7 @@ import { QrCode } from "./qr-code";
 
 /** A watch has no share sheet, so it hands over the link as a QR code. */
 export function LiveScreen(): ReactElement {
-  const { t } = useTranslation("watch", { keyPrefix: "live" });
+  const { t } = useTranslation(["live", "watch"]);
   const { showError } = useSnackbar();
   const { link, isBehind, isStopping, start, stop } = useLiveShare();
   const { mutate: toggle, isPending } = useMutation({
@@ -19,12 +19,17 @@ export function LiveScreen(): ReactElement {
     onError: (error) => showError(error),
   });
   return (
-    <Page title={t("title")}>
-      {isStopping && <Plate tone="caution" title={t("stopping")} />}
-      {link && isBehind && <Plate tone="caution" title={t("behind")} />}
-      {link && <QrCode label={t("code")} text={link.url} />}
-      <Line>{t(link ? "scan" : "about")}</Line>
-      <Pill kind={link ? "danger" : "primary"} label={t(link ? "stop" : "start")} busy={isPending} onPress={toggle} />
+    <Page title={t("share.open")}>
+      {isStopping && <Plate tone="caution" title={t("share.isStopping")} />}
+      {link && isBehind && <Plate tone="caution" title={t("share.isBehind")} />}
+      {link ? <QrCode label={t("watch:live.code")} text={link.url} /> : <Line>{t("watch:live.about")}</Line>}
+      <Pill
+        kind={link ? "danger" : "primary"}
+        label={t(link ? "share.stop" : "share.start")}
+        busy={isPending}
+        onPress={toggle}
+      />
+      {link && <Line>{t("watch:live.scan")}</Line>}
     </Page>
   );
 }

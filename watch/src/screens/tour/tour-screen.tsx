@@ -23,11 +23,11 @@ export function TourScreen(): ReactElement | null {
   const { tour } = useAtomValue(tourViewAtom);
   const keepsAwake = useAtomValue(keepsAwakeAtom);
   const [turned, setTurned] = useAtom(useAtomValue(tourPageAtom));
-  const turn = useCallback((step: number) => setTurned((before) => before + step), []);
+  const turn = useCallback((step: number) => setTurned((before) => before + step), [setTurned]);
   if (!tour) return null;
 
   const pages = tour.course ? ROUTE_PAGES : RECORDING_PAGES;
-  const Shown = pages.at(turned % pages.length)!;
+  const Shown = pages[((turned % pages.length) + pages.length) % pages.length]!;
   return (
     <Swipeable onSwipe={turn}>
       {keepsAwake && <KeepAwake />}
