@@ -1,15 +1,14 @@
 import type { Point } from "@gratweg/core/geo/point";
-import { useLayoutEffect, useState, type ReactElement } from "react";
-import { View } from "react-native";
+import { useRef, useState, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
-import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
+import { useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 import { useServices } from "@/hooks/useServices";
+import { LiftedMarker } from "./lifted-marker";
 import { useMap } from "./map-context";
 
 const DRAG_START_DISTANCE = 4;
-const LIFTED_SCALE = 1.3;
-const AT_REST = { x: 0, y: 0, scale: 1 };
 
 export interface MarkerHandlers {
   onPress?: () => void;
@@ -25,19 +24,14 @@ interface Props extends MarkerHandlers {
 export function MarkerGestures({ point, onPress, onDrop, children }: Props): ReactElement {
   const { engine, setHeld } = useMap();
   const { haptics } = useServices();
-  const [drops, setDrops] = useState(0);
+  const resting = useRef<View>(null);
+  const [isLifted, setLifted] = useState(false);
   // The gesture's own translation leaves out the way before it was recognised, which is long in a quick drag.
   const grip = useSharedValue({ x: 0, y: 0 });
-  const shift = useSharedValue(AT_REST);
-  const shifted = useAnimatedStyle(() => {
-    const { x, y, scale } = shift.get();
-    return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
-  });
-
-  // In the same render as the new point, or the marker would flash at its old place.
-  useLayoutEffect(() => shift.set(AT_REST), [shift, drops]);
+  const shift = useSharedValue({ x: 0, y: 0 });
 
   function lift(): void {
+    setLifted(true);
     haptics.play("pick");
   }
 
@@ -47,7 +41,8 @@ export function MarkerGestures({ point, onPress, onDrop, children }: Props): Rea
       onDrop?.(await engine.unproject([x + dx, y + dy]));
       haptics.play("drop");
     }
-    setDrops((count) => count + 1);
+    // In the same render as the new point, or the marker would flash at its old place.
+    setLifted(false);
   }
 
   const drag = Gesture.Pan()
@@ -59,11 +54,11 @@ export function MarkerGestures({ point, onPress, onDrop, children }: Props): Rea
     })
     .onStart(() => scheduleOnRN(lift))
     .onUpdate(({ absoluteX, absoluteY }) => {
-      shift.set({ x: absoluteX - grip.get().x, y: absoluteY - grip.get().y, scale: LIFTED_SCALE });
+      shift.set({ x: absoluteX - grip.get().x, y: absoluteY - grip.get().y });
     })
     .onEnd(({ absoluteX, absoluteY }, finished) => {
       if (finished) scheduleOnRN(drop, absoluteX - grip.get().x, absoluteY - grip.get().y);
-      else shift.set(AT_REST);
+      else scheduleOnRN(setLifted, false);
     })
     .onFinalize(() => scheduleOnRN(setHeld, false));
   const tap = Gesture.Tap()
@@ -73,9 +68,16 @@ export function MarkerGestures({ point, onPress, onDrop, children }: Props): Rea
   return (
     <GestureDetector gesture={Gesture.Race(drag, tap)}>
       {/* This view stays put: on the web, a move that crosses its edge is not reported. */}
-      <View collapsable={false}>
-        <Animated.View style={shifted}>{children}</Animated.View>
+      <View ref={resting} collapsable={false} style={isLifted && styles.leftBehind}>
+        {children}
+        {isLifted && (
+          <LiftedMarker from={resting} shift={shift}>
+            {children}
+          </LiftedMarker>
+        )}
       </View>
     </GestureDetector>
   );
 }
+
+const styles = StyleSheet.create({ leftBehind: { opacity: 0.3 } });
