@@ -25,6 +25,8 @@ test(
     await openSignedIn({ app, page, server }, hiker.user.email);
     await app.open(`routes/${route.id}`);
     await button(page, "Start").click();
+    // The map's last control is the first that a small screen would cover.
+    await page.setViewportSize({ width: 360, height: 560 });
     await button(page, "Share live").click();
     await button(page, "Start sharing").click();
     const link = await figure(page, "Live link").innerText();
