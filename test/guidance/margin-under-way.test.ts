@@ -2,6 +2,7 @@ import { distancesAlong } from "@gratweg/core/geo/line";
 import { at, tour } from "@gratweg/core/tour-check/__tests__/made-tours";
 import { simulateWalk } from "@gratweg/dev/simulator/walk";
 import { afterEach, expect, test } from "vitest";
+import { isNearlyDone } from "@/services/guidance/live-tour";
 import { rejoinRoute } from "@/services/guidance/rejoin-route";
 import { TourSession } from "@/services/guidance/tour-session";
 import { followRetreat } from "@/services/tour-check/follow-retreat";
@@ -75,6 +76,13 @@ test("the way back to the start of a crossing counts nothing of its far end", as
   const { walk, live } = await setOut(CROSSING, { hut: "16:00", dusk: "21:00" });
   await walk(HOME, TURN, [1000, 0, 0]);
   expect(live()).toMatchObject({ turn: { deadline: { kind: "dusk" } }, uncounted: ["connection"] });
+});
+
+test("a tour that ends back at the start of a crossing is not done", async () => {
+  const { walk } = await setOut(CROSSING, { hut: "16:00", dusk: "21:00" });
+  await walk(HOME, TURN, HOME);
+  expect(session.view.tour.state.guidance.status).toBe("arrived");
+  expect(isNearlyDone(session.view.tour)).toBe(false);
 });
 
 test("on a way back to the route, the margin counts that way and the rest of the route", async () => {

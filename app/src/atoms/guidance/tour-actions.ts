@@ -14,12 +14,6 @@ import { recordingEdit, recordingOf } from "./recording-edit";
 import { nextDaysAtom, tourSessionAtom } from "./tour-atom";
 
 const SHORTEST_ACTIVITY_M = 20;
-/** People finish at the bus stop or the inn, and not at the last metre. */
-const DONE_WITHIN_M = 500;
-
-export function isNearlyDone({ course, state }: LiveTour): boolean {
-  return course !== null && course.lengthM - state.guidance.alongM < Math.min(DONE_WITHIN_M, course.lengthM / 2);
-}
 
 export function hasRecording({ state }: LiveTour): boolean {
   return recordedM(state.recorder) >= SHORTEST_ACTIVITY_M;

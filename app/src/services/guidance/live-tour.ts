@@ -6,6 +6,9 @@ import { isUsable, type Reading, type UsableReading } from "@gratweg/core/guidan
 import type { KeptPoint } from "@gratweg/core/guidance/recording/stay";
 import { advance, SETTING_OUT, type UnderWay } from "@gratweg/core/guidance/under-way";
 
+/** People finish at the bus stop or the inn, and not at the last metre. */
+const DONE_WITHIN_M = 500;
+
 export interface TourRoute extends GuidedRoute {
   name: string | null;
   /** The saved route of which this is a day. */
@@ -70,4 +73,10 @@ export function applyFix(tour: LiveTour, reading: Reading): { tour: LiveTour; pr
   const position = isUsable(reading) ? reading : state.position;
   const runningMs = state.runningMs + time - state.time;
   return { tour: { ...tour, state: { ...state, ...underWay, time, runningMs, position } }, prompts };
+}
+
+/** The end of a retreat or an escape is not the end of the tour that was planned. */
+export function isNearlyDone({ head, course, state }: LiveTour): boolean {
+  if (!course || head.route?.escape) return false;
+  return course.lengthM - state.guidance.alongM < Math.min(DONE_WITHIN_M, course.lengthM / 2);
 }

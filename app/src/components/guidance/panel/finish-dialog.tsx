@@ -4,7 +4,7 @@ import { useStore } from "jotai";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { finishTour, hasRecording, isNearlyDone } from "@/atoms/guidance/tour-actions";
+import { finishTour, hasRecording } from "@/atoms/guidance/tour-actions";
 import { tourSessionAtom } from "@/atoms/guidance/tour-atom";
 import { Button } from "@/components/buttons/button";
 import { Dialog } from "@/components/dialog/dialog";
@@ -14,6 +14,7 @@ import { useRequireAccount } from "@/hooks/account/useRequireAccount";
 import { useIsOnline } from "@/hooks/offline/useIsOnline";
 import { useGoBack } from "@/hooks/useGoBack";
 import { useSnackbar } from "@/hooks/useSnackbar";
+import { isNearlyDone } from "@/services/guidance/live-tour";
 import type { TourProps } from "../tour-props";
 import { RecordedFigures } from "./recorded-figures";
 
