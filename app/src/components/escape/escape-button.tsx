@@ -27,7 +27,8 @@ const styles = StyleSheet.create({
     boxShadow: FLOATING_SHADOW,
     position: "absolute",
     left: SPACE.sm,
-    bottom: SPACE.xl,
+    // Clear of the map's credit or sample label.
+    bottom: SPACE.xxl + SPACE.xs,
     flexDirection: "row",
     alignItems: "center",
     gap: 6,
