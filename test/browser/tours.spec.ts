@@ -98,7 +98,8 @@ test("a reachable summit opens with the same time, and a lift takes its share of
   await expectAccessible(page);
 
   await app.setClock("2027-07-15T15:30:00+02:00");
-  await expect(page.getByText("Sonnwartbahn down: Too late, last ride 16:30")).toBeVisible();
+  await figure(page, "Tour check").getByRole("button").click();
+  await expect(figure(page, "Tour check")).toContainText("Sonnwartbahn down: Too late, last ride 16:30");
   await button(page, "Remove the ride: Sonnwartbahn down").click();
   await expect(page.getByText("Too late")).toHaveCount(0);
 });
