@@ -109,7 +109,11 @@ test(
       await expect(watch.group("Climb rate")).toContainText(/\d{3}\sm\/h/);
       await expect(watch.group("Efficiency")).toContainText(/\d\.\d\d/);
 
-      await walkTo(watch.page, null);
+      await walkTo(watch.page, nearTopM + 60, { hasSignal: false });
+      await expect(watch.page.getByRole("alert")).toContainText("No satellite signal", { timeout: 20_000 });
+      await expectWithinDial(watch.page);
+
+      await walkTo(watch.page, null, { hasSignal: true });
       await watch.tap("Next page");
       await watch.tap("Finish");
       await watch.tap("Save activity");

@@ -16,6 +16,7 @@ import { RouteScreen } from "./routes/route-screen";
 import { RoutesScreen } from "./routes/routes-screen";
 import { FinishScreen } from "./tour/finish-screen";
 import { TourScreen } from "./tour/tour-screen";
+import { FreshWarning } from "./tour/tour-warning";
 import { TransitScreen } from "./transit-screen";
 import { WeatherScreen } from "./weather-screen";
 
@@ -49,7 +50,12 @@ export function Screens(): ReactElement {
   }, [back]);
 
   const First = isUnderWay ? TourScreen : isLinked ? FaceScreen : LinkScreen;
-  return <Swipeable onSwipe={swipe}>{screen ? <Opened {...screen} /> : <First />}</Swipeable>;
+  return (
+    <Swipeable onSwipe={swipe}>
+      {screen ? <Opened {...screen} /> : <First />}
+      {screen && isUnderWay && <FreshWarning />}
+    </Swipeable>
+  );
 }
 
 function Opened(screen: Screen): ReactElement {

@@ -12,6 +12,7 @@ import { Swipeable } from "../../kit/swipeable";
 import { ControlsPage } from "./controls-page";
 import { FiguresPage } from "./figures-page";
 import { SegmentPage } from "./segment-page";
+import { FreshWarning } from "./tour-warning";
 import { TurnPage } from "./turn-page";
 
 const ROUTE_PAGES = [TurnPage, FiguresPage, SegmentPage, ControlsPage];
@@ -32,6 +33,7 @@ export function TourScreen(): ReactElement | null {
     <Swipeable onSwipe={turn}>
       {keepsAwake && <KeepAwake />}
       <Shown tour={tour} />
+      {Shown !== TurnPage && <FreshWarning />}
       <CapButton label={t("tour.nextPage")} onPress={() => turn(1)}>
         <Row gap={5} style={styles.dots}>
           {pages.map((page, index) => (
