@@ -51,7 +51,7 @@ export function activitiesRouter(context: ServerContext): Handler[] {
       const stored = await saveOuting(context, user, outing, { source: "recorded", provider: "gratweg", id });
       if (stored.outcome === "deleted") throw activityDeleted();
       await relearn(context, user);
-      return summaryOf(stored.record, config.PUBLIC_URL);
+      return user.watchId ? undefined : summaryOf(stored.record, config.PUBLIC_URL);
     }),
     handle(addActivityPhoto, async ({ input, user, upload }) => ({
       photoId: await attachPhoto(context, user, input.id, await upload!.file.read()),

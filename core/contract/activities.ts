@@ -214,7 +214,8 @@ export const saveRecording = defineEndpoint({
     device: textSchema(MAX_ACTIVITY_NAME_LENGTH).optional(),
     track: z.array(recordedPointSchema).max(MAX_LINE_POINTS),
   }),
-  answer: activitySummarySchema,
+  /** A watch gets 204, since it may read no activity and its recording can be merged with one. */
+  answer: activitySummarySchema.optional(),
 });
 
 export const addActivityPhoto = defineEndpoint({

@@ -54,10 +54,10 @@ export function liveViewOf(tour: SharedTour): { status: LiveStatus; route: LiveR
   const line = planned.shown.filter((point) => !walked.hides(point));
   const route = thinned(line);
   const state = stateOf(tour, position);
-  // A round trip ends in the hidden part, and its viewers wait for just that news.
-  if (walked.hides(position)) return { status: state === "arrived" ? { ...hidden, state } : hidden, route };
-
   const isShown = (point: Point): boolean => !walked.hides(point) && !planned.hides(point);
+  // A round trip ends in the hidden part, and its viewers wait for just that news.
+  if (!isShown(position)) return { status: state === "arrived" ? { ...hidden, state } : hidden, route };
+
   const { segment, climbEfficiency } =
     effort && effort.fromM > HIDDEN_END_M && [effort.segment.fromJunction, effort.segment.toJunction].every(isShown)
       ? effort

@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { madeRecording } from "@gratweg/test/support/made-activities";
 import { madeRoute } from "@gratweg/test/support/made-routes";
 import { signIn } from "@gratweg/test/support/sign-in";
 import { startTestServer } from "@gratweg/test/support/test-server";
@@ -83,6 +84,7 @@ describe("a watch's token", () => {
       "POST /segments/along",
       "PUT /activities",
     ]);
+    await http.put("/activities").send(madeRecording()).expect(204);
     await http.get("/me/export").expect(403);
     await http.delete("/me").expect(403);
     await user.http.get("/me").expect(200);

@@ -109,3 +109,10 @@ test("a route of 150 km fits the server's limit and keeps its end", () => {
   expect(liveRouteSchema.safeParse(route).success).toBe(true);
   expect(planeDistanceM(route.at(-1), at([0, 150_000]))).toBeLessThan(2);
 });
+
+test("a round trip's planned start stays hidden when the recording began further on", () => {
+  const plan = planOf(`${LOOP} 0,0`);
+  const fixes = walk(plan, { everyS: 8 });
+  const begun = fixes.slice(fixes.findIndex((fix) => planeDistanceM(fix, HOME) > 600));
+  expect(nearestM(toursAlong(plan, begun).map(liveViewOf), HOME)).toBeGreaterThan(200);
+});
