@@ -92,6 +92,20 @@ export default defineConfig([
       ],
     },
   },
+  { files: ["app/jest.config.js"], rules: { "@typescript-eslint/no-require-imports": "off" } },
+  {
+    files: ["{app,watch}/**/*.{ts,tsx}"],
+    ignores: TESTS,
+    rules: {
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector: "Identifier[name=/^(NODE_ENV|__DEV__)$/]",
+          message: "Browser tests run the exported app, so they would never see a branch for development.",
+        },
+      ],
+    },
+  },
   {
     files: ["core/**/*.ts"],
     ignores: TESTS,

@@ -5,8 +5,6 @@ import { toLngLat } from "@/utils/map/geojson";
 import type { OpeningView } from "@/utils/map/map-types";
 
 const DOUBLE_TAP_MS = 250;
-/** Expo's development server ignores the base path. */
-const PUBLIC_PATH = process.env.NODE_ENV === "production" ? process.env.EXPO_BASE_URL : "";
 
 function toOptions(view: OpeningView): Partial<MapOptions> {
   return "bounds" in view
@@ -16,7 +14,7 @@ function toOptions(view: OpeningView): Partial<MapOptions> {
 
 export function createGlMap(container: HTMLElement, view: OpeningView, interactive: boolean): GlMap {
   // Metro does not bundle workers, so this one is served from public/.
-  setWorkerUrl(`${PUBLIC_PATH}/maplibre-gl-worker.mjs`);
+  setWorkerUrl(`${process.env.EXPO_BASE_URL}/maplibre-gl-worker.mjs`);
   return new GlMap({
     container,
     interactive,
