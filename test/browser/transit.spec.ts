@@ -19,7 +19,7 @@ const at = (hour, minute) =>
   instantOf(serviceDayStart(travelDayOf(secondsOf(new Date())) + 2, "Europe/Vienna") + hour * 3600 + minute * 60);
 const journeys = (page) => page.getByRole("listitem");
 
-test("planning at 23:30 after the last bus shows the next morning's first departure, marked tomorrow", async ({
+test("acceptance 5: planning at 23:30 after the last bus shows the next morning's first departure, marked tomorrow", async ({
   app,
   page,
 }) => {
