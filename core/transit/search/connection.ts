@@ -90,8 +90,9 @@ function tightest(
   const loose = (sense * likely < sense * limit ? upTo(likely) : null) ?? upTo(limit);
   if (!loose) return null;
   const tight = turnRound(loose, opposite(sense));
+  if (sense !== FORWARD || tight.rides.length <= 2) return tight;
   // A backward search takes each ride in between as late as it can. The earliest leaves a later one to fall back on.
-  return sense === FORWARD && tight.rides.length > 2 ? turnRound(tight, FORWARD) : tight;
+  return tight.depart === loose.depart ? loose : turnRound(tight, FORWARD);
 }
 
 function sweep(

@@ -10,6 +10,8 @@ export class Corridor {
   readonly lengthM: number;
   private readonly scale: Point;
   private readonly longestM: number;
+  /** Degrees round the start that surely lie inside. Most stops that a search meets are that near. */
+  private readonly nearDegrees: number;
 
   constructor(
     private readonly from: Point,
@@ -18,10 +20,13 @@ export class Corridor {
     this.scale = metresPerDegree((from.lat + to.lat) / 2);
     this.lengthM = this.distanceM(from, to.lat, to.lon);
     this.longestM = this.lengthM * (1 + DETOUR_SHARE) + DETOUR_M;
+    this.nearDegrees = DETOUR_M / 2 / Math.hypot(this.scale.lat, this.scale.lon);
   }
 
   contains(lat: number, lon: number): boolean {
-    return this.distanceM(this.from, lat, lon) + this.distanceM(this.to, lat, lon) <= this.longestM;
+    const { from, nearDegrees } = this;
+    if (Math.abs(lat - from.lat) < nearDegrees && Math.abs(lon - from.lon) < nearDegrees) return true;
+    return this.distanceM(from, lat, lon) + this.distanceM(this.to, lat, lon) <= this.longestM;
   }
 
   private distanceM(end: Point, lat: number, lon: number): number {
