@@ -109,8 +109,13 @@ test.describe("getting home", { tag: "@getting-home" }, () => {
   test("the best day ranks a week of real departures, and one tap takes it", async ({ app, page, server }) => {
     const { route, http } = await hikerWith({ app, page, server }, { waypoints: TO_THE_LAKE });
     await app.open(`routes/${route.id}`);
+    await expect(cardOf(page)).not.toContainText("Checking the tour");
     await cardOf(page).getByRole("button").click();
-    await button(page, "Find the best day").click();
+    // A deadline that arrives late moves this row from under the press.
+    await expect(async () => {
+      await button(page, "Find the best day").click();
+      await page.waitForURL(/best-day/, { timeout: 5000 });
+    }).toPass();
     const days = button(page, /Leave home \d\d:32/);
     await expect(days.first()).toContainText(/No rain, thunder or strong wind|Frost from/);
     await expect(days.first()).toContainText(/to spare/);
