@@ -15,10 +15,11 @@ test("the README's picture", async ({ app, page }) => {
   const screens = [];
   // The sample forecast starts today, and the screens look best by daylight.
   const tomorrow = new Date(Date.now() + 86_400_000).toISOString().slice(0, 10);
-  await app.setClock(`${tomorrow}T08:00:00Z`);
+  await app.setClock(`${tomorrow}T09:00:00Z`);
   await holdWalker(page);
 
   await app.open("weather");
+  await expect(page.getByRole("heading", { name: "My position" })).toBeVisible();
   await expect(page.getByText("Next hours")).toBeVisible();
   screens[2] = await page.screenshot();
 
@@ -36,6 +37,7 @@ test("the README's picture", async ({ app, page }) => {
   await page.getByRole("button", { name: "Start", exact: true }).click();
   await walkTo(page, 1200);
   await expect(signOf(page)).toBeVisible();
+  await expect(page.getByText("A browser guides only")).toBeHidden();
   await mapIsIdle(page);
   screens[1] = await page.screenshot();
 
