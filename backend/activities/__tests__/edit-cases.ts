@@ -34,9 +34,10 @@ export function editCases(server) {
     );
     const hiker = await newHiker(server);
     const startAt = new Date(server.clock.now().getTime() + 2 * 3_600_000).toISOString();
-    expect((await hiker.record(madeRecording({ startAt }))).weather).toMatchObject({
+    expect((await hiker.record(madeRecording({ startAt }))).weather).toEqual({
       tempC: 13.5,
       condition: "clear",
+      isDaylight: expect.any(Boolean),
       isSample: false,
     });
     expect((await hiker.record(madeRecording({ startAt: "2020-07-04T06:00:00Z" }))).weather).toBeNull();
