@@ -10,6 +10,7 @@ const WEB_APP_DIRECTORY = fileURLToPath(new URL("../../app/dist", import.meta.ur
 await runCommand(async () => {
   const config = readSettings(serverSettings, process.env);
   const server = await startServer(config, createRealServices(config), WEB_APP_DIRECTORY);
+  server.context.workers.warmUp();
   server.context.log.info(`Gratweg is listening on ${config.HOST}:${server.port}`);
   stopOnSignal(() => server.close());
 });

@@ -13,7 +13,7 @@ import { startJobs } from "./jobs/job-runner";
 import { createLog } from "./log";
 import { PackLoader } from "./packs/pack-loader";
 import type { ServerServices } from "./services";
-import { Workers } from "./workers/workers";
+import { createRequestWorkers } from "./workers/workers";
 
 const SHUTDOWN_GRACE_MS = 10_000;
 // Longer than the idle time of common proxies, so that they close first and never reuse a dying connection.
@@ -48,7 +48,7 @@ export async function startServer(
   const stopFollowing = new AbortController();
   const following = loader.follow(stopFollowing.signal);
 
-  const workers = new Workers(loader.packs);
+  const workers = createRequestWorkers(loader.packs, log);
   const context: ServerContext = { config, services, db, keys, log, workers, packs: loader.packs };
   const stopJobs = await startJobs(context, pool);
   const http = createServer(

@@ -11,7 +11,7 @@ import {
 } from "graphile-worker";
 import type pg from "pg";
 import type { ServerContext } from "../context";
-import { BACKGROUND_THREADS, Workers } from "../workers/workers";
+import { createJobWorkers } from "../workers/workers";
 import { beat, HEARTBEAT_MS } from "./heartbeat";
 import { jobs } from "./jobs";
 
@@ -19,7 +19,7 @@ const JOBS_AT_ONCE = 4;
 
 /** Runs jobs until the function that it resolves to is called. They get threads of their own, so no request waits. */
 export async function startJobs(server: ServerContext, pgPool: pg.Pool): Promise<() => Promise<void>> {
-  const context = { ...server, workers: new Workers(server.packs, BACKGROUND_THREADS) };
+  const context = { ...server, workers: createJobWorkers(server.packs, server.log) };
   const stopping = new AbortController();
   const tasks = jobs.map((job): [string, Task] => [
     job.name,

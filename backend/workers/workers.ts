@@ -1,45 +1,45 @@
 import { availableParallelism } from "node:os";
 import type { Transferable } from "node:worker_threads";
-import { Refusal } from "@gratweg/core/contract/refusal";
-import { Piscina } from "piscina";
+import type { Logger } from "pino";
 import type { Packs } from "../packs/packs";
-import type { TaskOrder, TaskOutcome } from "./run-task";
 import type { Task } from "./task";
+import { ThreadPool } from "./thread-pool";
+import { Turns, type Caller } from "./turns";
 
-const MAX_WAITING_TASKS = 256;
+// Each thread has its own search state and terrain cache, so memory bounds their number. More cores want more servers.
+const CORES = Math.min(availableParallelism(), 6);
 
-type Threads = ConstructorParameters<typeof Piscina>[0];
+interface RunOptions {
+  /** The call's `response`. A task that is still waiting when its caller leaves is dropped. */
+  caller?: Caller;
+  transferList?: Transferable[];
+}
 
-const REQUEST_THREADS: Threads = { maxThreads: Math.max(2, availableParallelism() - 1), idleTimeout: Infinity };
+export interface Workers {
+  run<Input, Result>(task: Task<Input, Result>, input: Input, options?: RunOptions): Promise<Result>;
+  warmUp(): void;
+  close(): Promise<void>;
+}
 
-/** For jobs. A thread that runs out of memory fails its task alone, and an idle one gives its memory back. */
-export const BACKGROUND_THREADS: Threads = {
-  maxThreads: Math.ceil(availableParallelism() / 2),
-  idleTimeout: 300_000,
-  resourceLimits: { maxOldGenerationSizeMb: 768 },
-};
+export function createRequestWorkers(packs: Packs, log: Logger): Workers {
+  const routing = new Turns(Math.max(2, Math.floor(CORES / 2)));
+  const others = new Turns(Math.max(2, CORES - 1));
+  const long = new Turns(Math.ceil(others.places / 2));
+  const maxThreads = routing.places + others.places;
+  const threads = new ThreadPool(packs, log, { maxThreads, idleTimeout: Infinity, taskTimeoutMs: 90_000 });
+  return {
+    run<Input, Result>(task: Task<Input, Result>, input: Input, { caller, transferList }: RunOptions = {}) {
+      const work = (): Promise<Result> => threads.run(task, input, { transferList });
+      if (task.lane === "routing") return routing.take(work, caller);
+      return task.lane === "long" ? long.take(() => others.take(work, caller), caller) : others.take(work, caller);
+    },
+    warmUp: () => threads.warmUp(),
+    close: () => threads.close(),
+  };
+}
 
-export class Workers {
-  private readonly pool: Piscina<TaskOrder, TaskOutcome>;
-
-  constructor(
-    private readonly packs: Packs,
-    threads: Threads = REQUEST_THREADS,
-  ) {
-    this.pool = new Piscina({ filename: new URL("./thread.js", import.meta.url).href, minThreads: 0, ...threads });
-  }
-
-  /** What `transferList` names of the input, such as a stream, moves to the thread instead of being copied. */
-  async run<Input, Result>(task: Task<Input, Result>, input: Input, transferList?: Transferable[]): Promise<Result> {
-    if (this.pool.queueSize >= MAX_WAITING_TASKS) {
-      throw new Refusal(503, "busy", "The server is busy. Please try again in a moment.");
-    }
-    const outcome = await this.pool.run({ name: task.name, input, packs: this.packs.list() }, { transferList });
-    if ("refusal" in outcome) throw new Refusal(...outcome.refusal);
-    return outcome.result as Result;
-  }
-
-  close(): Promise<void> {
-    return this.pool.destroy();
-  }
+/** Jobs have threads of their own, so that no request waits for one. */
+export function createJobWorkers(packs: Packs, log: Logger): Workers {
+  const maxThreads = CORES > 2 ? 2 : 1;
+  return new ThreadPool(packs, log, { maxThreads, idleTimeout: 300_000, taskTimeoutMs: 1_800_000 });
 }

@@ -34,7 +34,7 @@ export async function trackFilesOf(members: ZipMember[], prefix: string, workers
   const workouts = await readIndex(findHealthRecords(members), async (member) => {
     if (member.bytes > IMPORT_LIMITS.healthRecordsGb * 1e9) throw refusalFor("too_many_points");
     const content = ReadableStream.from<Uint8Array>(await member.stream());
-    return workers.run(healthRecordsTask, content, [content]);
+    return workers.run(healthRecordsTask, content, { transferList: [content] });
   });
 
   const files = members
