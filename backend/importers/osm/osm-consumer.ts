@@ -15,9 +15,9 @@ export interface OsmNode extends Point {
 export interface OsmWay {
   id: number;
   tags: Tags;
-  nodeIds: Float64Array;
+  nodeIds: readonly number[];
   /** The same nodes numbered from 0 to `nodeCount`, for facts per node in a typed array. */
-  nodeIndexes: Uint32Array;
+  nodeIndexes: readonly number[];
   coordinates: Coordinates;
   /** The tags of the `type=route` relations that it is a member of. */
   routes: readonly Tags[];

@@ -23,7 +23,8 @@ export function createOsmImporter(consumerFactories: CreateOsmConsumer[]): Impor
     async run(files, run) {
       // Reading is a function of its own, so that the nodes' memory is free again while the consumers finish.
       const { consumers, summary } = await readExtracts(files, run, consumerFactories);
-      for (const consumer of consumers) summary.push(...(await consumer.finish()));
+      // Each is let go once it has finished, and with it all that it gathered.
+      while (consumers.length > 0) summary.push(...(await consumers.shift()!.finish()));
       return summary;
     },
   };
@@ -47,14 +48,14 @@ async function readExtracts(
   const blocks = extracts.flatMap((extract) => extract.blocks);
   const survey = await surveyExtracts(extracts, terrain, blockProgress(run.progress, "Indexing the map", blocks));
   for (const extract of survey.extracts) {
-    await assertComplete(extract, survey.nodes);
+    await assertComplete(extract, survey);
     assertOnTerrain(extract);
   }
   const summary = summarise(survey, files, run.packs.record(mapHeightsPack) !== undefined);
   if (stored) await run.writePack(mapHeightsPack, () => ({ terrainVersion: stored.version, isSample }));
 
   const consumers: OsmConsumer[] = [];
-  const osm = { run, terrain, nodeCount: survey.nodes.size, dataAt, isSample };
+  const osm = { run, terrain, nodeCount: survey.nodes.index.size, dataAt, isSample };
   for (const create of consumerFactories) consumers.push(await create(osm));
   await new Feed(survey, consumers, run.progress).run();
   return { consumers, summary };

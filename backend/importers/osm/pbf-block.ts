@@ -47,8 +47,7 @@ export class PbfBlock {
   }
 
   tagsOf({ keys, values }: Pick<PbfElement, "keys" | "values">): Tags {
-    // Without a prototype, since anyone can map a key such as "constructor".
-    const tags: Record<string, string> = Object.create(null);
+    const tags = emptyTags();
     for (let index = 0; index < keys.length; index++) tags[this.text(keys[index])] = this.text(values[index]);
     return tags;
   }
@@ -56,13 +55,11 @@ export class PbfBlock {
   forEachNode(visit: (id: number, lat: number, lon: number, tags: Tags | undefined) => void): void {
     for (const { ids, lats, lons, keysAndValues } of this.nodeGroups) {
       for (let index = 0, cursor = 0; index < ids.length; index++, cursor++) {
-        let pairs: { keys: number[]; values: number[] } | undefined;
-        while (cursor < keysAndValues.length && keysAndValues[cursor] !== 0) {
-          pairs ??= { keys: [], values: [] };
-          pairs.keys.push(keysAndValues[cursor++]!);
-          pairs.values.push(keysAndValues[cursor++]!);
+        let tags: Record<string, string> | undefined;
+        for (; cursor < keysAndValues.length && keysAndValues[cursor] !== 0; cursor += 2) {
+          (tags ??= emptyTags())[this.text(keysAndValues[cursor])] = this.text(keysAndValues[cursor + 1]);
         }
-        visit(ids[index]!, lats[index]!, lons[index]!, pairs && this.tagsOf(pairs));
+        visit(ids[index]!, lats[index]!, lons[index]!, tags);
       }
     }
   }
@@ -81,6 +78,11 @@ export class PbfBlock {
     }
     if (plainNodes.ids.length > 0) this.nodeGroups.push(plainNodes);
   }
+}
+
+/** Without a prototype, since anyone can map a key such as "constructor". */
+function emptyTags(): Record<string, string> {
+  return Object.create(null);
 }
 
 function convertToUnits(values: number[], granularity: number, offset: number, maxDegrees: number): void {

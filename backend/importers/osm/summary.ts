@@ -6,7 +6,9 @@ export function summarise({ extracts, nodes, ways }: Survey, files: InputFile[],
   const days = [...new Set(extracts.flatMap(({ header }) => header.dataAt?.toISOString().slice(0, 10) ?? []))];
   const names = extracts.map(({ file }) => file.name).join(", ");
   const asOf = days.length > 0 ? `, as of ${days.join(" and ")}` : "";
-  const lines = [`OpenStreetMap: ${counted(nodes.size, "node")} and ${counted(ways.size, "way")} from ${names}${asOf}`];
+  const lines = [
+    `OpenStreetMap: ${counted(nodes.index.size, "node")} and ${counted(ways.index.size, "way")} from ${names}${asOf}`,
+  ];
   if (replacesMap) lines.push("This replaces the whole earlier map. To keep a region, import it with the rest.");
   for (const { name } of files.filter((file) => !extracts.some((extract) => extract.file === file))) {
     lines.push(`Passed over ${name}, as there is a newer extract of the same region.`);

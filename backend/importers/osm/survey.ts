@@ -1,11 +1,11 @@
 import type { Terrain } from "@gratweg/core/terrain/terrain";
+import { CopyRoll, type Copies } from "./copies";
 import { readBlocks, type Extract } from "./extract";
-import { IdTable } from "./id-table";
+import { IdRoll } from "./id-roll";
+import { NodeStore } from "./node-store";
 import type { BlobPlace } from "./pbf-blobs";
 import type { PbfNodes } from "./pbf-elements";
-import { Relations } from "./relations";
 import { TerrainCoverage } from "./terrain-coverage";
-import { editionOf, WayCopies } from "./way-copies";
 
 export interface SurveyedExtract extends Extract {
   nodeBlocks: BlobPlace[];
@@ -19,10 +19,10 @@ export interface SurveyedExtract extends Extract {
 /** What must be known of all extracts before the first element can be handed on. */
 export interface Survey {
   extracts: SurveyedExtract[];
-  /** Longitude and latitude, in units. */
-  nodes: IdTable;
-  ways: WayCopies;
-  relations: Relations;
+  /** Their ids. Their positions follow in the second reading. */
+  nodes: NodeStore;
+  ways: Copies;
+  relations: Copies;
 }
 
 export async function surveyExtracts(
@@ -30,7 +30,8 @@ export async function surveyExtracts(
   terrain: Terrain,
   onBlock: (place: BlobPlace) => void,
 ): Promise<Survey> {
-  const survey: Survey = { extracts: [], nodes: new IdTable(), ways: new WayCopies(), relations: new Relations() };
+  const rolls = { nodes: new IdRoll(), ways: new CopyRoll(), relations: new CopyRoll() };
+  const surveyedExtracts: SurveyedExtract[] = [];
   for (const extract of extracts) {
     const surveyed: SurveyedExtract = {
       ...extract,
@@ -44,11 +45,11 @@ export async function surveyExtracts(
     for await (const [block, place] of readBlocks(extract, extract.blocks)) {
       const { nodeGroups, ways, relations } = block;
       for (const nodes of nodeGroups) {
-        addNodes(survey.nodes, nodes);
+        addNodes(rolls.nodes, nodes);
         surveyed.coverage.sample(nodes);
       }
-      for (const way of ways) survey.ways.add(way, editionOf(way, extract));
-      for (const relation of relations) survey.relations.add(relation, block, editionOf(relation, extract));
+      for (const way of ways) rolls.ways.add(way, extract);
+      for (const relation of relations) rolls.relations.add(relation, extract);
 
       if (nodeGroups.length > 0) surveyed.nodeBlocks.push(place);
       if (ways.length > 0) surveyed.wayBlocks.push(place);
@@ -58,16 +59,17 @@ export async function surveyExtracts(
       fullest = Math.max(fullest, elements);
       onBlock(place);
     }
-    survey.extracts.push(surveyed);
+    surveyedExtracts.push(surveyed);
   }
-  survey.nodes.seal();
-  survey.ways.seal();
-  return survey;
+  return {
+    extracts: surveyedExtracts,
+    nodes: new NodeStore(rolls.nodes),
+    ways: rolls.ways.sorted(),
+    relations: rolls.relations.sorted(),
+  };
 }
 
-function addNodes(table: IdTable, { ids, versions, lons, lats }: PbfNodes): void {
+function addNodes(roll: IdRoll, { ids, versions }: PbfNodes): void {
   const hasVersions = versions.length === ids.length;
-  for (let index = 0; index < ids.length; index++) {
-    table.add(ids[index]!, hasVersions ? versions[index]! : 0, lons[index]!, lats[index]!);
-  }
+  for (let index = 0; index < ids.length; index++) roll.add(ids[index]!, hasVersions ? versions[index]! : 0);
 }

@@ -4,7 +4,7 @@ import { hasRealData, realData } from "@gratweg/test/support/real-data";
 import { scratchFile } from "@gratweg/test/support/scratch-folder";
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
-import { IdTable } from "../id-table";
+import { IdRoll } from "../id-roll";
 import { extractOf, nodesOf, PATH, readOsm } from "./read-osm";
 
 const [MARCH, JULY] = [new Date("2026-03-01T00:00:00Z"), new Date("2026-07-01T00:00:00Z")];
@@ -123,23 +123,20 @@ describe("several extracts", () => {
   });
 });
 
-it("an id table agrees with a Map, for ids in any order and repeated", () => {
+it("an id index agrees with a Map, for ids in any order and repeated", () => {
   const id = fc
     .tuple(fc.constantFrom(-65_536, 0, 65_536, 2 ** 40), fc.integer({ min: -9, max: 9 }))
     .map(([a, b]) => a + b);
   const agrees = (ids, strangers) => {
-    const table = new IdTable();
-    ids.forEach((one, copy) => table.add(one, 0, copy, ~copy));
-    table.seal();
+    const roll = new IdRoll();
+    for (const one of ids) roll.add(one, 0);
+    const winners = [...ids.keys()];
+    const index = roll.sorted((loser, winner) => (winners[loser] = winner));
     const lastCopies = new Map(ids.map((one, copy) => [one, copy]));
-    expect(ids.map((one) => table.isWinningCopy(one))).toEqual(ids.map((one, copy) => lastCopies.get(one) === copy));
-    const indexes = [...lastCopies].map(([one, copy]) => {
-      const index = table.seek(one);
-      expect([table.first, table.second]).toEqual([copy, ~copy]);
-      return index;
-    });
-    expect(indexes.sort((a, b) => a - b)).toEqual([...Array(table.size).keys()]);
-    for (const one of strangers) expect(table.seek(one) >= 0).toBe(lastCopies.has(one));
+    expect(winners).toEqual(ids.map((one) => lastCopies.get(one)));
+    const indexes = [...lastCopies.keys()].map((one) => index.indexOf(one));
+    expect(indexes.sort((a, b) => a - b)).toEqual([...Array(index.size).keys()]);
+    for (const one of strangers) expect(index.indexOf(one) >= 0).toBe(lastCopies.has(one));
   };
   fc.assert(fc.property(fc.array(id, { size: "medium" }), fc.array(id), agrees), { seed: 1, numRuns: 60 });
 });
