@@ -44,11 +44,11 @@ test("acceptance 7: an activity that is imported twice appears once in the Feed"
   await expect(page.getByText("1 imported")).toBeVisible();
   await choose(page, "Choose files", { "hike.gpx": gpx });
   await expect(page.getByText("1 already there")).toBeVisible();
-  await expectAccessible(page);
+  await expectAccessible(page, "Import");
   await button(page, /^Back$/).click();
   await expect(cards(page)).toHaveCount(1);
   await expect(page.getByRole("group", { name: "Yearly totals" })).toContainText("1 activity · 1 summit");
-  await expectAccessible(page);
+  await expectAccessible(page, "Feed");
 
   await test.step("one step connects the sources, but for the one that refuses", async () => {
     await button(page, "Import").click();
@@ -88,17 +88,24 @@ test("acceptance 8: a signed-out viewer sees a public activity without its ends"
   await cards(page).click();
   await expect(page.getByRole("heading", { name: own.summits[0].name })).toBeVisible();
 
+  await test.step("the keyboard reads the elevation profile", async () => {
+    const profile = page.getByRole("slider", { name: "Position along the route" });
+    for (const key of ["PageUp", "PageUp", "ArrowRight", "ArrowLeft"]) await profile.press(key);
+    expect((await profile.getAttribute("aria-valuenow")) / own.distanceM).toBeCloseTo(0.5);
+    await expect(profile).toHaveAttribute("aria-valuetext", /^[\d.]+\skm · [\d,]+\sm · .*\d\d:\d\d$/);
+  });
+
   await test.step("its owner logs the summit, adds a photo, and renames it without a connection", async () => {
     await button(page, "Summit log").click();
     await expect(page.getByText("Logged")).toBeVisible();
     await choose(page, "Add a photo", { "view.jpg": await cameraPhoto() });
     await expect(button(page, "Open the photo")).toBeVisible();
-    await expectAccessible(page);
+    await expectAccessible(page, "Activity");
     await app.setOffline(true);
     await button(page, "Edit").first().click();
     await page.getByRole("textbox", { name: "Name" }).fill("Birthday tour");
     await button(page, "Save").click();
-    await page.getByRole("switch", { name: "Public" }).click();
+    await page.getByRole("switch", { name: "Public" }).press("Space");
     await expect(page.getByText("It works once this change has synced.")).toBeVisible();
     await app.setOffline(false);
     await expect(page.getByText("It works once this change has synced.")).toBeHidden();

@@ -47,7 +47,7 @@ test(
     await walkTo(page, route.distanceM - 150);
     await expect(figure(viewer, "Position")).not.toHaveText(before, SOON);
     await expect(figure(viewer, "Current segment")).toBeVisible(SOON);
-    await expectAccessible(viewer);
+    await expectAccessible(viewer, "Live");
 
     const told = answers.flatMap(({ route = [], position }) => [...route, position ?? []].flat());
     expect(told.length).toBeGreaterThan(20);
@@ -75,7 +75,7 @@ test(
     const preview = page.getByRole("link", { name: /Hintervaldrun/ });
     await expect(preview).toContainText(/Last departure\s*20\smin\s*19:50/);
     await expect(preview).toContainText("Sample timetable");
-    await expectAccessible(page);
+    await expectAccessible(page, "Widget");
 
     await app.setClock(at(23.5));
     await expect(preview).toContainText(/tomorrow\s*05:50.*Updated 19:30/);

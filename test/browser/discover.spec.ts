@@ -27,7 +27,7 @@ test("a place has sun times and a panorama, which follows the compass until it i
   const view = page.getByRole("slider", { name: "Viewing direction" });
   await expect(page.getByText("N 350°")).toBeVisible();
   await expect(page.getByText("Hatched: terrain not loaded")).toBeVisible();
-  await expectAccessible(page);
+  await expectAccessible(page, "Panorama");
   await page.mouse.move(370, 300);
   await page.mouse.down();
   await page.mouse.move(20, 300, { steps: 6 });
@@ -37,6 +37,8 @@ test("a place has sun times and a panorama, which follows the compass until it i
   await app.setHeading(180);
   await button(page, "Follow the compass").click();
   await expect(view).toHaveAttribute("aria-valuenow", "180");
+  await view.press("ArrowRight");
+  await expect(view).toHaveAttribute("aria-valuenow", "195");
   const inFocus = button(page, /\d\sm · /);
   const before = await inFocus.textContent();
   await button(page, "Next summit to the right").click({ clickCount: 2 });
@@ -51,17 +53,18 @@ test("Discover filters the sample races by sport, and leads from sun spots to th
   await app.setPosition(TOP);
   await app.open("discover");
   await expect(button(page, /Vertical/)).toContainText("Sample");
-  await expectAccessible(page);
+  await expectAccessible(page, "Discover");
   await choose(page, "Ski");
   await expect(button(page, /Vertical/)).toBeHidden();
   await button(page, /Skimo Sprint/).click();
   await expect(page.getByRole("group", { name: "Ascent" })).toContainText("780");
+  await expectAccessible(page, "Race");
   await page.goBack();
 
   await app.setClock("2027-06-21T12:00:00+02:00");
   await choose(page, "Sun spots");
   await expect(button(page, SUMMIT)).toContainText(/Sun(rise|set) .*\d\d:\d\d/);
-  await expectAccessible(page);
+  await expectAccessible(page, "Discover");
   await button(page, "Show on the map").click();
   await expect(button(page, "Layers")).toContainText("1");
 });
@@ -98,7 +101,7 @@ test("a photo spot is published on purpose, found on the map, reported and taken
   await expect(page.getByText("This file is not a photo")).toBeVisible();
   await pick(photo);
   await page.getByRole("textbox", { name: "Name" }).fill("Mine");
-  await expectAccessible(page);
+  await expectAccessible(page, "AddPhotoSpot");
   await button(page, /^Back$/).click();
   await button(page, "Keep editing").click();
   await button(page, "Publish").click();

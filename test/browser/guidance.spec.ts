@@ -73,7 +73,7 @@ test("acceptance 11: over a 30 % section, a steep warning is spoken before the s
   await walkTo(page, 1760);
   expect(warnings()).toHaveLength(1);
   await expect(signOf(page)).toContainText(/[345]0 m.*Turn left.*onto Gratsteig, towards Rotspitz/);
-  await expectAccessible(page);
+  await expectAccessible(page, "Navigation");
 });
 
 test.describe("with the app stored on the device", () => {

@@ -13,13 +13,13 @@ test("sign-in forgives spaces and capitals, names a wrong code, and takes a visi
 }) => {
   const email = newEmail();
   await app.open("profile");
-  await expectAccessible(page);
+  await expectAccessible(page, "Profile");
   await press(page, "Settings");
   const speed = page.getByRole("textbox", { name: "Flat speed" });
   await speed.fill("45");
   await speed.blur();
   await expect(page.getByText("Enter a number from 1.0 to 12.0.")).toBeVisible();
-  await expectAccessible(page);
+  await expectAccessible(page, "Settings");
   await speed.fill("5,5");
   await page.goBack();
 
@@ -31,7 +31,7 @@ test("sign-in forgives spaces and capitals, names a wrong code, and takes a visi
   const code = await mailedCode(server, email);
   await field.fill(code === "000000" ? "111111" : "000000");
   await expect(page.getByText("This code is wrong")).toBeVisible();
-  await expectAccessible(page);
+  await expectAccessible(page, "SignIn");
   await field.fill(`${code.slice(0, 3)} ${code.slice(3)}`);
   await expect(page.getByText("Everything is synced")).toBeVisible();
 
@@ -54,7 +54,7 @@ test("units, language and theme apply at once and survive a restart", async ({ a
   await expect(page.getByText("2,8 mph")).toBeVisible();
   await press(page, "Über Gratweg");
   await expect(page.getByText("Beispieldaten").first()).toBeVisible();
-  await expectAccessible(page);
+  await expectAccessible(page, "About");
 });
 
 test("a 401 shows sign-in, and the edit that met it arrives afterwards", async ({ app, page, server }) => {

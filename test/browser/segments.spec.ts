@@ -49,7 +49,7 @@ test("three ascents teach a pace, fill a segment's history and can be replayed",
   await expect(page.getByRole("img", { name: "Your speed by slope" })).toBeVisible();
   await page.getByRole("button", { name: /^Past predictions/ }).click();
   await expect(page.getByRole("button", { name: /Predicted .*Took/s })).toHaveCount(3);
-  await expectAccessible(page);
+  await expectAccessible(page, "Predictions");
 
   await app.open(`activities/${id}`);
   await expect(page.getByText(/^Your best time on \d+ segments$/)).toBeVisible();
@@ -61,7 +61,7 @@ test("three ascents teach a pace, fill a segment's history and can be replayed",
   await page.getByRole("radio", { name: "Efficiency" }).click();
   await expect(page.getByRole("img", { name: "Efficiency over the years" })).toBeVisible();
   await expect(page.getByRole("button", { name: /^Record when it was set.*1 Aug 2024/s })).toBeVisible();
-  await expectAccessible(page);
+  await expectAccessible(page, "Segment");
 
   await page.getByRole("button", { name: "Replay against 1 Aug 2023" }).click();
   await expect(figure(page, "Gap")).toContainText("Level");
@@ -70,7 +70,7 @@ test("three ascents teach a pace, fill a segment's history and can be replayed",
   await expect(figure(page, "Elapsed")).not.toContainText("0:00");
   await page.getByRole("button", { name: "Pause" }).click();
   const pausedAt = await figure(page, "Elapsed").textContent();
-  await expectAccessible(page);
+  await expectAccessible(page, "Replay");
   await expect(figure(page, "Elapsed")).toHaveText(pausedAt);
 
   await page.getByRole("slider").click({ position: { x: 320, y: 30 } });
@@ -82,6 +82,9 @@ test("three ascents teach a pace, fill a segment's history and can be replayed",
   await page.goBack();
   await page.goBack();
   await page.getByRole("button", { name: /^Head-to-head/ }).click();
-  await page.getByRole("button", { name: /^1 Aug 2024/ }).click();
+  const lastYear = page.getByRole("button", { name: /^1 Aug 2024/ });
+  await lastYear.waitFor();
+  await expectAccessible(page, "Rivals");
+  await lastYear.click();
   await expect(figure(page, "Gap")).toContainText("Level");
 });

@@ -8,6 +8,9 @@ export const FONT = {
   bold: "Inter_700Bold",
 } as const;
 
+/** How far text follows the system's size: to double, as WCAG asks, or a little where its row cannot wrap. */
+export const FONT_SCALE = { most: 2, tight: 1.15 } as const;
+
 interface Face {
   fontFamily: string;
   fontSize: number;

@@ -1,13 +1,26 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 import { TourBar } from "@/components/guidance/tour-bar";
 import { AppFrame } from "@/components/layout/app-frame";
 import { TabBar } from "@/components/layout/tab-bar";
 import { SCREENS, TABS } from "./screens";
 
+function screenLayout({ route, children }: { route: { name: string }; children: ReactElement }): ReactElement {
+  return (
+    <View testID={`${route.name} screen`} style={styles.screen}>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ screen: { flex: 1 } });
+
 const Tabs = createBottomTabNavigator({
   screens: TABS,
   screenOptions: { headerShown: false },
+  screenLayout,
   tabBar: (props) => (
     <>
       <TourBar />
@@ -20,6 +33,7 @@ export const RootStack = createNativeStackNavigator({
   initialRouteName: "Tabs",
   screens: { Tabs, ...SCREENS },
   screenOptions: { headerShown: false },
+  screenLayout,
   layout: ({ children }) => <AppFrame>{children}</AppFrame>,
 });
 

@@ -55,6 +55,7 @@ export function Button({
 
 const styles = StyleSheet.create({
   button: {
+    maxWidth: "100%",
     flexDirection: "row",
     alignItems: "center",
     gap: SPACE.sm,

@@ -1,6 +1,19 @@
 import type { ReactElement } from "react";
-import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from "react-native";
+import {
+  Pressable,
+  StyleSheet,
+  type GestureResponderEvent,
+  type NativeSyntheticEvent,
+  type PressableProps,
+  type Role,
+  type StyleProp,
+  type ViewStyle,
+} from "react-native";
 import { TOUCH_TARGET } from "@/constants/layout";
+
+const TOGGLES: Role[] = ["checkbox", "radio", "switch", "tab"];
+
+export type KeyPress = NativeSyntheticEvent<{ key: string }>;
 
 interface Props extends Omit<PressableProps, "style"> {
   style?: StyleProp<ViewStyle>;
@@ -8,9 +21,18 @@ interface Props extends Omit<PressableProps, "style"> {
 
 /** The base of whatever can be tapped: a role, a thumb's size and a visible press. */
 export function Tappable({ role = "button", style, ...pressable }: Props): ReactElement {
+  // In a browser the space bar presses only buttons by itself.
+  const keys = TOGGLES.includes(role) && {
+    onKeyDown(event: KeyPress & GestureResponderEvent): void {
+      if (event.nativeEvent.key !== " " || pressable.disabled) return;
+      event.preventDefault();
+      pressable.onPress?.(event);
+    },
+  };
   return (
     <Pressable
       role={role}
+      {...keys}
       {...pressable}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed, pressable.disabled && styles.disabled]}
     />

@@ -35,6 +35,6 @@ export function Figure({ label, value, note, size = "medium", style }: Props): R
 }
 
 const styles = StyleSheet.create({
-  figure: { gap: 2, alignItems: "flex-start" },
+  figure: { maxWidth: "100%", gap: 2, alignItems: "flex-start" },
   value: { fontVariant: ["tabular-nums"] },
 });

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { SPACE } from "@/constants/layout";
 import { FONT } from "@/constants/typography";
+import { useIsTextLarge } from "@/hooks/useFontScale";
 import { useTheme } from "@/hooks/useTheme";
 import { Tappable } from "../buttons/tappable";
 import { Row } from "../layout/row";
@@ -13,7 +14,7 @@ interface Props {
   subtitle?: string;
   /** An icon's name, or something like a thumbnail. */
   icon?: IconName | ReactElement;
-  /** Text or a badge at the right. */
+  /** Text or a badge at the right, or beneath when text is large. */
   value?: ReactNode;
   /** A control of its own at the far right, in place of the chevron. */
   action?: ReactNode;
@@ -29,6 +30,15 @@ interface Props {
 export function ListRow(props: Props): ReactElement {
   const { title, subtitle, icon, value, action, chevron = !action, danger, disabled, onPress, children } = props;
   const { colors } = useTheme();
+  const isStacked = useIsTextLarge() && Boolean(value);
+  const shownValue =
+    typeof value === "string" || typeof value === "number" ? (
+      <Text muted style={isStacked ? styles.stacked : styles.value}>
+        {value}
+      </Text>
+    ) : (
+      value
+    );
 
   const content = (
     <>
@@ -43,14 +53,9 @@ export function ListRow(props: Props): ReactElement {
           </Text>
         ) : null}
         {children}
+        {isStacked && <Row>{shownValue}</Row>}
       </View>
-      {typeof value === "string" || typeof value === "number" ? (
-        <Text muted style={styles.value}>
-          {value}
-        </Text>
-      ) : (
-        value
-      )}
+      {!isStacked && shownValue}
       {onPress && chevron && <Icon name="chevron-right" color={colors.outline} />}
     </>
   );
@@ -83,5 +88,6 @@ const styles = StyleSheet.create({
   texts: { flex: 1, gap: 2 },
   title: { fontFamily: FONT.medium, fontSize: 15 },
   value: { maxWidth: "50%", textAlign: "right" },
+  stacked: { flexShrink: 1 },
   action: { paddingRight: SPACE.xs },
 });

@@ -1,6 +1,6 @@
-import { Children, Fragment, type ReactElement, type ReactNode } from "react";
+import { Children, createContext, Fragment, use, type ReactElement, type ReactNode } from "react";
 import { Text as NativeText, type TextProps } from "react-native";
-import type { TYPE_SCALE } from "@/constants/typography";
+import { FONT_SCALE, TYPE_SCALE } from "@/constants/typography";
 import { useTheme } from "@/hooks/useTheme";
 import { HOURS_AND_MINUTES } from "@/utils/format/quantities";
 import { unbroken } from "./unbroken";
@@ -11,11 +11,18 @@ export interface Props extends TextProps {
   color?: string;
 }
 
+/** Limits the growth of all text inside a bar that has no room for it. */
+export const FontScaleLimit = createContext<number>(FONT_SCALE.most);
+
+const LARGEST_BODY_SIZE = TYPE_SCALE.bodyMedium.fontSize * FONT_SCALE.most;
+
 export function Text({ variant = "bodyMedium", muted = false, color, style, children, ...text }: Props): ReactElement {
   const { colors, fonts } = useTheme();
   const ink = color ?? (muted ? colors.onSurfaceVariant : colors.onSurface);
+  // Headings and figures are large already, so they grow less, as the systems' own do.
+  const limit = Math.min(use(FontScaleLimit), Math.max(FONT_SCALE.tight, LARGEST_BODY_SIZE / fonts[variant].fontSize));
   return (
-    <NativeText {...text} style={[fonts[variant], { color: ink }, style]}>
+    <NativeText maxFontSizeMultiplier={limit} {...text} style={[fonts[variant], { color: ink }, style]}>
       {Children.map(children, withWholeDurations)}
     </NativeText>
   );

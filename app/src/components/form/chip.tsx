@@ -27,10 +27,11 @@ export function Chip({ label, icon, onPress, selected, role }: Props): ReactElem
       aria-checked={selected}
       aria-label={label}
       onPress={() => onPress()}
+      style={styles.chip}
     >
       <Row gap={6} style={[styles.face, look]}>
         {icon && <Icon name={icon} size={18} color={ink} />}
-        <Text variant="labelLarge" color={ink}>
+        <Text variant="labelLarge" color={ink} style={styles.label}>
           {label}
         </Text>
       </Row>
@@ -39,5 +40,7 @@ export function Chip({ label, icon, onPress, selected, role }: Props): ReactElem
 }
 
 const styles = StyleSheet.create({
+  chip: { maxWidth: "100%" },
+  label: { flexShrink: 1 },
   face: { minHeight: 36, justifyContent: "center", paddingHorizontal: SPACE.md, borderWidth: 1, borderRadius: RADIUS },
 });

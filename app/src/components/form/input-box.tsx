@@ -1,7 +1,7 @@
 import { type ReactElement, type ReactNode, type Ref, useState } from "react";
 import { type StyleProp, StyleSheet, TextInput, type TextInputProps, type ViewStyle } from "react-native";
 import { RADIUS, SPACE, TOUCH_TARGET } from "@/constants/layout";
-import { FONT } from "@/constants/typography";
+import { FONT, FONT_SCALE } from "@/constants/typography";
 import { useTheme } from "@/hooks/useTheme";
 import { Row } from "../layout/row";
 
@@ -41,6 +41,7 @@ export function InputBox({
       {before}
       <TextInput
         aria-invalid={invalid}
+        maxFontSizeMultiplier={FONT_SCALE.most}
         placeholderTextColor={colors.onSurfaceVariant}
         cursorColor={colors.primary}
         keyboardAppearance={dark ? "dark" : "light"}

@@ -2,6 +2,7 @@ import { clamp } from "@gratweg/core/math/interpolate";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { sliderProps } from "./slider-props";
 
 /** Sideways it scrubs; up or down it leaves the finger to the sheet or the list. */
 const SIDEWAYS = 4;
@@ -12,7 +13,7 @@ interface Props {
   width: number;
   /** The value at the right edge. */
   length: number;
-  /** In how many steps a screen reader crosses it. */
+  /** In how many steps a keyboard or a screen reader crosses it. */
   steps?: number;
   value: number | null;
   reading: string;
@@ -20,12 +21,12 @@ interface Props {
   onScrub: (value: number | null) => void;
 }
 
-/** Lies over a chart, and follows a finger or the mouse along it. */
+/** Lies over a chart, and follows a finger, the mouse or the arrow keys along it. */
 export function Scrubber({
   label,
   width,
   length,
-  steps = 10,
+  steps = 20,
   value,
   reading,
   followsHover = true,
@@ -33,7 +34,7 @@ export function Scrubber({
 }: Props): ReactElement {
   const scrubTo = (next: number): void => onScrub(clamp(next, 0, length));
   const follow = ({ x }: { x: number }): void => scrubTo((x / width) * length);
-  const step = (direction: number): void => scrubTo((value ?? 0) + (direction * length) / steps);
+  const onStep = (count: number): void => scrubTo((value ?? 0) + (count * length) / steps);
 
   const drag = Gesture.Pan()
     .runOnJS(true)
@@ -50,16 +51,7 @@ export function Scrubber({
   return (
     <GestureDetector gesture={Gesture.Simultaneous(hover, Gesture.Race(drag, tap))} touchAction="pan-y">
       <View
-        accessible
-        collapsable={false}
-        role="slider"
-        aria-label={label}
-        aria-valuemin={0}
-        aria-valuemax={Math.round(length)}
-        aria-valuenow={Math.round(value ?? 0)}
-        aria-valuetext={reading}
-        accessibilityActions={[{ name: "increment" }, { name: "decrement" }]}
-        onAccessibilityAction={({ nativeEvent }) => step(nativeEvent.actionName === "increment" ? 1 : -1)}
+        {...sliderProps({ label, value: value ?? 0, max: length, reading, onStep })}
         style={StyleSheet.absoluteFill}
       />
     </GestureDetector>

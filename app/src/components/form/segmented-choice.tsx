@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { RADIUS, SPACE } from "@/constants/layout";
+import { useIsTextLarge } from "@/hooks/useFontScale";
 import { useTheme } from "@/hooks/useTheme";
 import { Tappable } from "../buttons/tappable";
 import { Icon } from "../display/icon";
@@ -12,6 +13,7 @@ const INSET = 3;
 
 export function SegmentedChoice<Value>({ label, choices, value, onChange }: ChoiceProps<Value>): ReactElement {
   const { colors } = useTheme();
+  const isTextLarge = useIsTextLarge();
 
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, { backgroundColor: colors.surfaceVariant }]}>
@@ -25,7 +27,7 @@ export function SegmentedChoice<Value>({ label, choices, value, onChange }: Choi
             aria-checked={selected}
             aria-label={choice.label}
             onPress={() => onChange(choice.value)}
-            style={styles.segment}
+            style={[styles.segment, !isTextLarge && styles.even]}
           >
             <Row gap={6} style={[styles.face, { backgroundColor: selected ? colors.primary : "transparent" }]}>
               {choice.icon && <Icon name={choice.icon} size={18} color={ink} />}
@@ -41,8 +43,9 @@ export function SegmentedChoice<Value>({ label, choices, value, onChange }: Choi
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: "row", borderRadius: RADIUS },
-  segment: { flex: 1, padding: INSET },
+  track: { flexDirection: "row", flexWrap: "wrap", borderRadius: RADIUS },
+  segment: { flexGrow: 1, maxWidth: "100%", padding: INSET },
+  even: { flexBasis: 0 },
   face: { flexGrow: 1, justifyContent: "center", padding: SPACE.xs, borderRadius: RADIUS - INSET / 2 },
   label: { flexShrink: 1, textAlign: "center" },
 });

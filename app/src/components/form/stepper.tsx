@@ -28,7 +28,7 @@ export function Stepper({ label, value, onChange, min, max, step = 1, format = S
         disabled={value <= min}
         onPress={() => onChange(Math.max(min, value - step))}
       />
-      <Text variant="titleMedium" aria-live="polite">
+      <Text variant="titleMedium" aria-live="polite" style={styles.value}>
         {format(value)}
       </Text>
       <IconButton
@@ -41,4 +41,4 @@ export function Stepper({ label, value, onChange, min, max, step = 1, format = S
   );
 }
 
-const styles = StyleSheet.create({ track: { borderRadius: RADIUS } });
+const styles = StyleSheet.create({ track: { borderRadius: RADIUS }, value: { flexShrink: 1, textAlign: "center" } });

@@ -3,9 +3,10 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { CONTENT_MAX_WIDTH, SPACE } from "@/constants/layout";
+import { FONT_SCALE } from "@/constants/typography";
 import { useGoBack } from "@/hooks/useGoBack";
 import { IconButton } from "../buttons/icon-button";
-import { Text } from "../display/text";
+import { FontScaleLimit, Text } from "../display/text";
 
 interface Props {
   title: string;
@@ -22,15 +23,17 @@ export function Header({ title, back = true, actions }: Props): ReactElement {
   return (
     <View style={[styles.header, { marginTop: top }]}>
       {back && <IconButton icon="arrow-left" label={t("back")} onPress={goBack} />}
-      <Text
-        role="heading"
-        variant={back ? "titleLarge" : "headlineSmall"}
-        numberOfLines={1}
-        style={[styles.title, !back && styles.alone]}
-      >
-        {title}
-      </Text>
-      {actions}
+      <FontScaleLimit value={FONT_SCALE.tight}>
+        <Text
+          role="heading"
+          variant={back ? "titleLarge" : "headlineSmall"}
+          numberOfLines={1}
+          style={[styles.title, !back && styles.alone]}
+        >
+          {title}
+        </Text>
+        {actions}
+      </FontScaleLimit>
     </View>
   );
 }

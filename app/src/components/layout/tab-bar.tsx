@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { RADIUS, SPACE } from "@/constants/layout";
+import { FONT_SCALE } from "@/constants/typography";
 import { useTheme } from "@/hooks/useTheme";
 import { Tappable } from "../buttons/tappable";
 import { Text } from "../display/text";
@@ -34,7 +35,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
             <View style={[styles.icon, { backgroundColor: focused ? colors.primaryContainer : "transparent" }]}>
               {descriptors[key]?.options.tabBarIcon?.({ focused, color, size: 24 })}
             </View>
-            <Text variant="labelSmall" color={color} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+            <Text variant="labelSmall" color={color} numberOfLines={1} maxFontSizeMultiplier={FONT_SCALE.tight}>
               {labels[name]}
             </Text>
           </Tappable>

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { sliderProps } from "@/components/form/slider-props";
 import type { Heading } from "@/hooks/discover/useHeading";
 import { labelNearest, type PeakLabel } from "@/utils/panorama/labels";
 import type { Projection } from "@/utils/panorama/projection";
@@ -10,7 +11,7 @@ import type { Projection } from "@/utils/panorama/projection";
 const GLIDE_S = 0.08;
 const PINCH_TO_ZOOM = 1.2;
 const TAP_SLACK = 8;
-const SCREEN_READER_STEP_DEG = 30;
+const STEP_DEG = 15;
 
 interface Props {
   heading: Heading;
@@ -41,22 +42,18 @@ export function SceneGestures({ heading, projection, labels, width, onZoom }: Pr
       turnTo((labelNearest(tapped, labels, scale) ?? tapped).azimuthDeg);
     });
 
+  const degrees = wrapDegrees(Math.round(shownDeg));
+  const slider = sliderProps({
+    label: t("direction"),
+    value: degrees,
+    max: 360,
+    reading: `${degrees}°`,
+    onStep: (steps) => dragBy(steps * STEP_DEG),
+  });
+
   return (
     <GestureDetector gesture={Gesture.Race(pinch, drag, tap)}>
-      <View
-        role="slider"
-        aria-label={t("direction")}
-        aria-valuenow={wrapDegrees(Math.round(shownDeg))}
-        aria-valuemin={0}
-        aria-valuemax={360}
-        accessible
-        accessibilityActions={[{ name: "increment" }, { name: "decrement" }]}
-        onAccessibilityAction={({ nativeEvent }) =>
-          dragBy(SCREEN_READER_STEP_DEG * (nativeEvent.actionName === "increment" ? 1 : -1))
-        }
-        collapsable={false}
-        style={StyleSheet.absoluteFill}
-      />
+      <View {...slider} style={StyleSheet.absoluteFill} />
     </GestureDetector>
   );
 }

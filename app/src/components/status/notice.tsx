@@ -57,6 +57,7 @@ const styles = StyleSheet.create({
     alignSelf: "flex-start",
     marginTop: SPACE.sm,
     paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.xs,
     borderWidth: 1,
     borderRadius: RADIUS,
   },
