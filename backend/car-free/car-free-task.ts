@@ -8,6 +8,7 @@ import type { Task } from "../workers/task";
 
 export const carFreeTask: Task<TripQuery & { home: Point }, CarFreeTrips> = {
   name: "car-free",
+  lane: "long",
   run({ home, ...query }, packs) {
     const timetable = packs.find(timetablePack);
     if (!timetable?.stopCount) return NO_TIMETABLE;

@@ -21,11 +21,11 @@ export function transitRouter({ packs, workers, services }: ServerContext): Hand
       if (station === undefined) throw notFound("stop");
       return boardAt(packs.require(timetablePack), station, orNow(at));
     }),
-    handle(searchJourneys, async ({ input, user }) => {
-      return new WrittenJson(await workers.run(journeysTask, withSettingsOf(user, input)));
+    handle(searchJourneys, async ({ input, user, response }) => {
+      return new WrittenJson(await workers.run(journeysTask, withSettingsOf(user, input), { caller: response }));
     }),
-    handle(followDeparture, async ({ input, user }) => {
-      return new WrittenJson(await workers.run(tripTask, withSettingsOf(user, input)));
+    handle(followDeparture, async ({ input, user, response }) => {
+      return new WrittenJson(await workers.run(tripTask, withSettingsOf(user, input), { caller: response }));
     }),
   ];
 }

@@ -3,6 +3,7 @@ import { lastIndexAtMost } from "../math/interpolate";
 import { DEFAULT_PACE } from "../pace/pace";
 import { walkingMinutes } from "../pace/walking-time";
 import type { Run } from "./run";
+import type { ChangeRules } from "./timetable-data";
 
 /** In a rule, in place of a line or trip. */
 export const ANY = -1;
@@ -45,6 +46,10 @@ export function secondsToChange(left: Run, exit: number, boarded: Run, entry: nu
       planeDistanceM(timetable.pointOf(left.stopAt(exit)), timetable.pointOf(boarded.stopAt(entry))),
     )
   );
+}
+
+export function isForAllTrips({ fromLines, toLines, fromTrips, toTrips }: ChangeRules, rule: number): boolean {
+  return fromLines[rule] === ANY && toLines[rule] === ANY && fromTrips[rule] === ANY && toTrips[rule] === ANY;
 }
 
 function fits(ruled: number, actual: number): boolean {

@@ -3,7 +3,7 @@ import type { Point } from "../geo/point";
 import { lastIndexAtMost } from "../math/interpolate";
 import { PlaceIndex } from "../places/place-index";
 import { textAt, type TextColumn } from "../places/text-column";
-import type { FeedData, Station, Stop, TimetableData } from "./timetable-data";
+import type { Calendar, FeedData, Station, Stop, TimetableData } from "./timetable-data";
 import { dateOf, type Day } from "./transit-day";
 
 /** A pattern's call at a stop. */
@@ -82,6 +82,10 @@ export class Timetable {
     const feedIndex = lastIndexAtMost(this.data.firstStops, stop);
     return { feed: this.data.feeds[feedIndex]!, feedIndex, index: stop - this.data.firstStops[feedIndex]! };
   }
+}
+
+export function runsOn({ running, bytesPerDay }: Calendar, service: number, dayIndex: number): boolean {
+  return (running[dayIndex * bytesPerDay + (service >> 3)]! & (1 << (service & 7))) !== 0;
 }
 
 export function lastDayOf({ calendar }: FeedData): Day {

@@ -8,11 +8,12 @@ export type GtfsRow = Record<string, string | number | undefined>;
 export type GtfsTables = Record<string, Iterable<GtfsRow>>;
 
 const CHUNK_LENGTH = 1 << 16;
+const NEEDS_QUOTES = /[",\n]/;
 
 export async function writeGtfs(path: string, tables: GtfsTables): Promise<void> {
   const zip = new ZipFile();
   for (const [name, rows] of Object.entries(tables)) {
-    zip.addReadStream(Readable.from(csvOf(rows), { objectMode: false }), `${name}.txt`);
+    zip.addReadStream(Readable.from(csvOf(rows), { objectMode: false }), `${name}.txt`, { compressionLevel: 1 });
   }
   zip.end();
   await pipeline(zip.outputStream, createWriteStream(path));
@@ -24,8 +25,8 @@ export function gtfsTime(minutes: number): string {
 }
 
 function* csvOf(rows: Iterable<GtfsRow>): Generator<string> {
-  const quote = (cell: GtfsRow[string] = ""): string =>
-    /[",\n]/.test(String(cell)) ? `"${String(cell).replaceAll('"', '""')}"` : String(cell);
+  const quote = (cell: GtfsRow[string]): GtfsRow[string] =>
+    typeof cell === "string" && NEEDS_QUOTES.test(cell) ? `"${cell.replaceAll('"', '""')}"` : cell;
   let columns: string[] | undefined;
   let chunk = "";
   for (const row of rows) {

@@ -1,4 +1,5 @@
 import { secondsInDay, secondsInHour } from "date-fns/constants";
+import { runsOn } from "../timetable";
 import type { FeedData, TimetableData } from "../timetable-data";
 import { SHORTEST_DAY_SECONDS } from "../transit-day";
 import { entrySide, FORWARD, type Sense } from "./sense";
@@ -66,7 +67,8 @@ export class RunCursor {
 
   private scan(firstDay: number, firstRank: number, earliest: number, latest: number): boolean {
     const { sense, tripCount, nearTrip } = this;
-    const { dayStarts, running, bytesPerDay } = this.feed.calendar;
+    const { calendar } = this.feed;
+    const { dayStarts } = calendar;
     const { services } = this.feed.trips;
     for (let day = firstDay; day >= 0 && day < dayStarts.length; day += sense) {
       const dayStart = sense * dayStarts[day]!;
@@ -80,8 +82,7 @@ export class RunCursor {
         const time = dayStart + this.timeOfDay(rank);
         if (time > latest) return false;
         const trip = sense === FORWARD ? nearTrip + rank : nearTrip - rank;
-        const service = services[trip]!;
-        if ((running[day * bytesPerDay + (service >> 3)]! & (1 << (service & 7))) === 0) continue;
+        if (!runsOn(calendar, services[trip]!, day)) continue;
         this.trip = trip;
         this.dayIndex = day;
         this.time = time;

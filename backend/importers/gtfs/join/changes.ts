@@ -3,7 +3,7 @@ import type { Point } from "@gratweg/core/geo/point";
 import { lastIndexAtMost } from "@gratweg/core/math/interpolate";
 import { Column } from "@gratweg/core/routing/build/column";
 import type { Terrain } from "@gratweg/core/terrain/terrain";
-import { ANY, estimateChangeSeconds } from "@gratweg/core/transit/change-rules";
+import { estimateChangeSeconds, isForAllTrips } from "@gratweg/core/transit/change-rules";
 import { MAX_WAIT_SECONDS } from "@gratweg/core/transit/search/sweep";
 import type { Changes, FeedData, Station, Stop, TimetableData } from "@gratweg/core/transit/timetable-data";
 import { group } from "d3-array";
@@ -74,12 +74,12 @@ export function buildChanges(
 }
 
 function applyRules(changes: Map<Stop, Change>, from: ServedStop, feed: FeedData, firstStop: Stop): void {
-  const { pairs, seconds, fromLines, toLines, fromTrips, toTrips } = feed.changeRules;
+  const { pairs, seconds } = feed.changeRules;
   const { lats, lons } = feed.stops;
   const firstPair = (from.stop - firstStop) * lats.length;
   for (let rule = lastIndexAtMost(pairs, firstPair - 1) + 1; pairs[rule]! < firstPair + lats.length; rule++) {
     const to = pairs[rule]! - firstPair;
-    const isRuled = [fromLines, toLines, fromTrips, toTrips].some((column) => column[rule] !== ANY);
+    const isRuled = !isForAllTrips(feed.changeRules, rule);
     const otherwise =
       changes.get(firstStop + to)?.seconds ??
       estimateChangeSeconds(planeDistanceM(from, { lat: lats[to]!, lon: lons[to]! }));

@@ -1,4 +1,5 @@
 import { Column } from "@gratweg/core/routing/build/column";
+import { Sequences } from "./sequences";
 import type { StopTime } from "./trip-times";
 
 export const NO_COURSE = -1;
@@ -17,9 +18,9 @@ export class Courses {
   readonly stops = new Column(Uint32Array);
   readonly flags = new Column(Uint8Array);
   readonly headsigns = new Column(Uint32Array);
-  readonly offsets = new Column(Int32Array);
-  private readonly courseByKey = new Map<string, number>();
-  private readonly timingByKey = new Map<string, number>();
+  private readonly knownCourses = new Sequences();
+  private readonly knownTimings = new Sequences();
+  readonly offsets = this.knownTimings.values;
 
   constructor(tripCount: number) {
     this.ofTrip = new Int32Array(tripCount).fill(NO_COURSE);
@@ -42,27 +43,18 @@ export class Courses {
       course.push(stop, flags, headsign);
       offsets.push(arrival - start, departure - start);
     }
-    const [courseKey, timingKey] = [course.join(), offsets.join()];
-    this.ofTrip[trip] = this.courseByKey.get(courseKey) ?? this.addCourse(courseKey, calls);
-    this.timings[trip] = this.timingByKey.get(timingKey) ?? this.addTiming(timingKey, offsets);
+    this.ofTrip[trip] = this.knownCourses.numberOf(course);
+    if (this.ofTrip[trip] === this.count) this.addCourse(calls);
+    this.timings[trip] = this.knownTimings.firsts[this.knownTimings.numberOf(offsets)]!;
     this.starts[trip] = start;
   }
 
-  private addCourse(key: string, calls: StopTime[]): number {
+  private addCourse(calls: StopTime[]): void {
     for (const { stop, flags, headsign } of calls) {
       this.stops.push(stop);
       this.flags.push(flags);
       this.headsigns.push(headsign);
     }
     this.firstCalls.push(this.stops.length);
-    this.courseByKey.set(key, this.count - 1);
-    return this.count - 1;
-  }
-
-  private addTiming(key: string, offsets: number[]): number {
-    const timing = this.offsets.length;
-    for (const offset of offsets) this.offsets.push(offset);
-    this.timingByKey.set(key, timing);
-    return timing;
   }
 }

@@ -5,7 +5,7 @@ import type { Tables } from "./tables";
 import type { Texts } from "./values";
 
 /** By the reference's route types, and by the first of each hundred of the extended ones. Flights are left out. */
-const ROUTE_TYPES: Record<Vehicle, number[]> = {
+export const ROUTE_TYPES: Record<Vehicle, number[]> = {
   train: [2, 100, 300],
   metro: [1, 12, 400, 500, 600],
   tram: [0, 5, 900],

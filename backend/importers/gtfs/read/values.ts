@@ -3,13 +3,22 @@ import { packTexts, type TextColumn } from "@gratweg/core/places/text-column";
 import type { Day } from "@gratweg/core/transit/transit-day";
 import { millisecondsInDay } from "date-fns/constants";
 
-const TIME = /^(\d{1,3}):([0-5]\d)(?::([0-5]\d))?$/;
+const ZERO = "0".charCodeAt(0);
+const TIME = /^\d{1,3}(?::[0-5]\d){1,2}$/;
 const DATE = /^(\d{4})-?(\d\d)-?(\d\d)$/;
 
 /** Seconds into the service day, which may run past 24:00. NaN if it is no time. */
 export function readTime(text: string): number {
-  const parts = TIME.exec(text);
-  return parts ? Number(parts[1]) * 3600 + Number(parts[2]) * 60 + Number(parts[3] ?? 0) : NaN;
+  if (!TIME.test(text)) return NaN;
+  const colon = text.indexOf(":");
+  return digits(text, 0, colon) * 3600 + digits(text, colon + 1, colon + 3) * 60 + digits(text, colon + 4, text.length);
+}
+
+/** Makes no string, since a national feed has a hundred million times. */
+function digits(text: string, from: number, to: number): number {
+  let value = 0;
+  for (let at = from; at < to; at++) value = 10 * value + text.charCodeAt(at) - ZERO;
+  return value;
 }
 
 /** NaN if it is no date. */
