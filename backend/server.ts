@@ -1,25 +1,22 @@
-import { once } from "node:events";
-import { createServer, type Server } from "node:http";
-import type { AddressInfo } from "node:net";
 import { ALPINE_TIME_ZONE } from "@gratweg/core/time/clock";
-import { OperatorError } from "./command";
 import type { ServerConfig } from "./config";
 import type { ServerContext } from "./context";
-import { createDb, createPool } from "./db/database";
+import { createDb, createPool, createServingPool } from "./db/database";
 import { migrate } from "./db/migrate";
 import { Keyring } from "./encryption/keyring";
 import { createApp } from "./http/app";
+import { CallCounts } from "./http/call-counts";
+import { startHttpServer } from "./http/http-server";
+import { shedOverload } from "./http/overload";
+import { limitRate } from "./http/rate-limit";
 import { startJobs } from "./jobs/job-runner";
 import { createLog } from "./log";
 import { PackLoader } from "./packs/pack-loader";
+import { repeat } from "./repeat";
 import type { ServerServices } from "./services";
 import { createRequestWorkers } from "./workers/workers";
 
-const SHUTDOWN_GRACE_MS = 10_000;
-// Longer than the idle time of common proxies, so that they close first and never reuse a dying connection.
-const KEEP_ALIVE_MS = 65_000;
-// Node's five minutes would cut off a large upload.
-const REQUEST_TIMEOUT_MS = 3_600_000;
+const SHARE_COUNTS_MS = 1_000;
 
 export interface RunningServer {
   port: number;
@@ -38,48 +35,36 @@ export async function startServer(
   process.env.TZ = ALPINE_TIME_ZONE;
 
   const log = createLog(config.LOG_LEVEL);
-  const pool = createPool(config.DATABASE_URL);
+  const unhurried = createDb(createPool(config.DATABASE_URL));
+  await migrate(unhurried).finally(() => unhurried.destroy());
+  const pool = createServingPool(config.DATABASE_URL);
   const db = createDb(pool);
-  await migrate(db);
   const keys = await Keyring.open(db, config.ENCRYPTION_KEY);
 
   const loader = new PackLoader(db, config.DATA_DIR, (problem) => log.error(problem));
   await loader.refresh();
-  const stopFollowing = new AbortController();
-  const following = loader.follow(stopFollowing.signal);
+  const stopping = new AbortController();
+  const following = loader.follow(stopping.signal);
 
   const workers = createRequestWorkers(loader.packs, log);
   const context: ServerContext = { config, services, db, keys, log, workers, packs: loader.packs };
   const stopJobs = await startJobs(context, pool);
-  const http = createServer(
-    { keepAliveTimeout: KEEP_ALIVE_MS, requestTimeout: REQUEST_TIMEOUT_MS },
-    createApp(context, webAppDirectory),
-  );
+
+  const counts = new CallCounts(context);
+  const sharing = repeat(() => counts.share().catch(() => undefined), SHARE_COUNTS_MS, stopping.signal);
+  const gates = [shedOverload(pool)];
+  if (config.RATE_LIMIT_PER_MINUTE > 0) gates.unshift(limitRate(config.RATE_LIMIT_PER_MINUTE, counts));
+  const http = await startHttpServer(createApp(context, gates, webAppDirectory), config);
 
   return {
-    port: await listen(http, config),
+    port: http.port,
     context,
     refreshPacks: () => loader.refresh(),
     close: async () => {
-      await drain(http);
-      stopFollowing.abort();
-      await Promise.all([following, stopJobs(), workers.close()]);
+      await http.drain();
+      stopping.abort();
+      await Promise.all([following, sharing, stopJobs(), workers.close()]);
       await db.destroy();
     },
   };
-}
-
-async function listen(http: Server, { HOST, PORT }: ServerConfig): Promise<number> {
-  await once(http.listen(PORT, HOST), "listening").catch((error: unknown) => {
-    throw new OperatorError(`Cannot listen on ${HOST}:${PORT} (${String(error)}). Set another PORT or HOST.`);
-  });
-  return (http.address() as AddressInfo).port;
-}
-
-async function drain(http: Server): Promise<void> {
-  const closeIdle = setInterval(() => http.closeIdleConnections(), 50);
-  const giveUp = setTimeout(() => http.closeAllConnections(), SHUTDOWN_GRACE_MS);
-  await once(http.close(), "close");
-  clearInterval(closeIdle);
-  clearTimeout(giveUp);
 }

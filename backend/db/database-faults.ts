@@ -1,8 +1,8 @@
 import { OperatorError } from "../command";
 
 const NETWORK_CODES = /^(ECONNREFUSED|ECONNRESET|ENOTFOUND|EAI_AGAIN|ETIMEDOUT|EHOSTUNREACH|EPIPE)$/;
-// SQLSTATE: connection exceptions, too many connections, not accepting connections, shutting down or starting up.
-const UNAVAILABLE_STATES = /^(08...|53300|55000|57P0[1-3])$/;
+// SQLSTATE: connection exceptions, too many connections, not accepting any, a timeout, shutting down or starting up.
+const UNAVAILABLE_STATES = /^(08...|53300|55000|57014|57P0[1-3])$/;
 // node-postgres gives these no code.
 const LOST_CONNECTION =
   /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a conn)/;

@@ -1,19 +1,19 @@
 import { notFound } from "@gratweg/core/contract/refusal";
 import cors from "cors";
-import express, { type Express } from "express";
+import express, { type Express, type RequestHandler } from "express";
 import helmet from "helmet";
 import type { ServerContext } from "../context";
 import { answerErrors } from "./errors";
 import { mountHandlers } from "./mount";
 import { describeApi } from "./openapi";
-import { limitRate } from "./rate-limit";
 import { logRequests } from "./request-log";
 import { routers } from "./routers";
 import { serveWebApp } from "./web-app";
 
 const PREFLIGHT_MAX_AGE_S = 86_400;
 
-export function createApp(context: ServerContext, webAppDirectory?: string): Express {
+/** `gates` may refuse a call before it is read. */
+export function createApp(context: ServerContext, gates: RequestHandler[], webAppDirectory?: string): Express {
   const { config, log } = context;
   const handlers = routers.flatMap((router) => router(context));
   const app = express();
@@ -27,7 +27,7 @@ export function createApp(context: ServerContext, webAppDirectory?: string): Exp
     app.use("/app", serveWebApp(webAppDirectory));
     app.get("/", (_request, response) => response.redirect("/app/"));
   }
-  if (config.RATE_LIMIT_PER_MINUTE > 0) app.use(limitRate(config.RATE_LIMIT_PER_MINUTE));
+  app.use(gates);
 
   mountHandlers(app, context, handlers);
   let description: object | undefined;

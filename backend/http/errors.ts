@@ -3,6 +3,9 @@ import type { ErrorRequestHandler } from "express";
 import type { Logger } from "pino";
 import { isDatabaseUnavailable } from "../db/database-faults";
 
+const PASSING_STATUSES = [429, 503];
+const RETRY_AFTER_S = 2;
+
 export function answerErrors(log: Logger): ErrorRequestHandler {
   // Express knows an error handler by its four parameters.
   return (error: unknown, _request, response, _next) => {
@@ -14,6 +17,9 @@ export function answerErrors(log: Logger): ErrorRequestHandler {
     }
     response.removeHeader("Content-Encoding");
     response.removeHeader("Content-Disposition");
+    if (PASSING_STATUSES.includes(refusal.status) && !response.hasHeader("Retry-After")) {
+      response.setHeader("Retry-After", 60 * Number(refusal.details.retryAfterMin) || RETRY_AFTER_S);
+    }
     response.status(refusal.status).type("json").set("Cache-Control", "no-store");
     response.json({ code: refusal.code, message: refusal.message, ...refusal.details });
   };

@@ -1,16 +1,15 @@
 import { Readable } from "node:stream";
 import { pipeline } from "node:stream/promises";
-import { promisify } from "node:util";
 import { hasBody, type Endpoint } from "@gratweg/core/contract/endpoint";
 import { parseInput, signInNeeded } from "@gratweg/core/contract/refusal";
-import express, { type Express, type Request, type Response } from "express";
+import type { Express, Request, Response } from "express";
 import { resumeSession, type SignedInUser } from "../account/sessions";
 import type { ServerContext } from "../context";
 import { requireWatchCall, requireWatchInput } from "../watch/watch-scope";
 import { WrittenJson, type Handler } from "./handler";
+import { readJsonBody } from "./json-body";
 import { withUpload } from "./upload";
 
-const readJson = promisify(express.json({ limit: "10mb" }));
 const BEARER = /^Bearer +(\S+)$/i;
 
 export function mountHandlers(app: Express, context: ServerContext, handlers: Handler[]): void {
@@ -22,7 +21,7 @@ export function mountHandlers(app: Express, context: ServerContext, handlers: Ha
     app[method](endpoint.path, async (request, response) => {
       const user = await identify(context, endpoint, request);
       if (user?.watchId) requireWatchCall(endpoint);
-      await readJson(request, response);
+      if (hasBody(endpoint)) await readJsonBody(request, response);
       try {
         const answer = await withUpload(context, endpoint, { user, request, response }, async (upload) => {
           const fields = (hasBody(endpoint) ? request.body : request.query) as object;

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { readdir, rm, stat } from "node:fs/promises";
 import { join } from "node:path";
+import { unescape } from "node:querystring";
 import { promisify } from "node:util";
 import type { Endpoint } from "@gratweg/core/contract/endpoint";
 import { Refusal, signInNeeded } from "@gratweg/core/contract/refusal";
@@ -72,7 +73,8 @@ async function receiveUpload(
     throw error instanceof Error && "syscall" in error ? error : fileNeeded();
   }
   if (!request.file) throw fileNeeded();
-  return { id, name: request.file.originalname, file, keep: false };
+  // React Native percent-encodes the name.
+  return { id, name: unescape(request.file.originalname), file, keep: false };
 }
 
 /** What a killed server left behind. File times are the machine's, so this reads its clock. */

@@ -1,5 +1,4 @@
 import { EventEmitter } from "node:events";
-import { setTimeout as sleep } from "node:timers/promises";
 import {
   Logger,
   parseCronItems,
@@ -11,11 +10,13 @@ import {
 } from "graphile-worker";
 import type pg from "pg";
 import type { ServerContext } from "../context";
+import { repeat } from "../repeat";
 import { createJobWorkers } from "../workers/workers";
-import { beat, HEARTBEAT_MS } from "./heartbeat";
 import { jobs } from "./jobs";
+import { Presence, PRESENCE_INTERVAL_MS } from "./presence";
 
 const JOBS_AT_ONCE = 4;
+const RESTART_AFTER_MS = 2_000;
 
 /** Runs jobs until the function that it resolves to is called. They get threads of their own, so no request waits. */
 export async function startJobs(server: ServerContext, pgPool: pg.Pool): Promise<() => Promise<void>> {
@@ -40,27 +41,38 @@ export async function startJobs(server: ServerContext, pgPool: pg.Pool): Promise
     ),
   };
   await runMigrations({ ...options });
-  const running = keepRunning(context, options, stopping.signal);
+  const report = (err: unknown): void => server.log.error({ err }, "Background jobs are interrupted");
+  const runOnce = (): Promise<void> => runUntilStopped(options, new Presence(pgPool), report, stopping.signal);
+  const running = repeat(() => runOnce().catch(report), RESTART_AFTER_MS, stopping.signal);
   return async () => {
     stopping.abort();
     await Promise.all([running, context.workers.close()]);
   };
 }
 
-/** A runner ends by itself when the database stays away, so it is started again. */
-async function keepRunning({ db, log }: ServerContext, options: RunnerOptions, signal: AbortSignal): Promise<void> {
-  const report = (err: unknown): void => log.error({ err }, "Background jobs are interrupted");
-  const pause = (): Promise<void> => sleep(HEARTBEAT_MS, undefined, { signal }).catch(() => undefined);
-  while (!signal.aborted) {
-    const pool = { id: "", hasStopped: false };
-    const events: WorkerEvents = new EventEmitter();
-    events.on("pool:create", ({ workerPool }) => (pool.id = workerPool.id));
-    events.on("stop", () => (pool.hasStopped = true));
-    const runner = await run({ ...options, events }).catch(report);
-    do {
-      if (runner) await beat(db, pool.id).catch(report);
-      await pause();
-    } while (runner && !pool.hasStopped && !signal.aborted);
-    if (!pool.hasStopped) await runner?.stop().catch(report);
+/** A runner also ends by itself, when the database stays away. */
+async function runUntilStopped(
+  options: RunnerOptions,
+  presence: Presence,
+  report: (error: unknown) => void,
+  signal: AbortSignal,
+): Promise<void> {
+  const ended = new AbortController();
+  const state = { id: "", jobsUnderWay: 0, hasWorked: false };
+  const events: WorkerEvents = new EventEmitter();
+  events.on("pool:create", ({ workerPool }) => (state.id = workerPool.id));
+  events.on("job:start", () => state.jobsUnderWay++);
+  events.on("job:complete", () => Object.assign(state, { jobsUnderWay: state.jobsUnderWay - 1, hasWorked: true }));
+  events.on("stop", () => ended.abort());
+  const runner = await run({ ...options, events });
+
+  function renew(): Promise<void> {
+    // The outcome of a job that has just ended may not be written yet.
+    const isIdle = state.jobsUnderWay === 0 && !state.hasWorked;
+    state.hasWorked = false;
+    return presence.renew(state.id, isIdle).catch(report);
   }
+  await repeat(renew, PRESENCE_INTERVAL_MS, AbortSignal.any([signal, ended.signal]));
+  if (!ended.signal.aborted) await runner.stop().catch(report);
+  presence.end();
 }

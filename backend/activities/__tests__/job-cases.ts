@@ -5,10 +5,11 @@ import { finishedImport, madeGpx } from "@gratweg/test/support/made-activities";
 import { zipOf } from "@gratweg/test/support/zip-of";
 import { sql } from "kysely";
 import { expect, test } from "vitest";
+import { createPool } from "../../db/database";
 import { userPath } from "../../encryption/sealed-file";
 import { uploadedFile } from "../../http/upload";
-import { beat } from "../../jobs/heartbeat";
 import { enqueue } from "../../jobs/job";
+import { Presence } from "../../jobs/presence";
 import { forgetImportsJob, importJob } from "../import/import-job";
 import { insertImport } from "../import/import-repository";
 import { newHiker } from "./new-hiker";
@@ -28,7 +29,9 @@ export function jobCases(server) {
   test("an import whose server fell silent goes on where it was; that of a living server is left alone", async () => {
     const hiker = await newHiker(server);
     const importId = await halfDone(hiker);
-    await beat(db, "other-server");
+    const pool = createPool(config.DATABASE_URL);
+    const [other, third] = [new Presence(pool), new Presence(pool)];
+    await other.renew("other-server", false);
     await db.transaction().execute(async (transaction) => {
       await enqueue(transaction, importJob, { importId });
       await sql`
@@ -36,13 +39,14 @@ export function jobCases(server) {
         where payload->>'importId' = ${importId}
       `.execute(transaction);
     });
-    await beat(db, "third-server");
+    await other.renew("other-server", false);
+    await third.renew("third-server", true);
     expect(
       (await sql`select from graphile_worker.jobs where locked_by = 'other-server'`.execute(db)).rows,
     ).toHaveLength(1);
 
-    await sql`update job_runners set seen_at = now() - interval '1 minute' where id = 'other-server'`.execute(db);
-    await beat(db, "third-server");
+    for (const presence of [other, third]) presence.end();
+    await pool.end();
     expect(await finishedImport(hiker, importId)).toMatchObject({ status: "done", imported: 2, skipped: [] });
   });
 

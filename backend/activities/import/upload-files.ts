@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { buffer } from "node:stream/consumers";
 import { refusalFor } from "@gratweg/core/activities/refusals";
 import { IMPORT_LIMITS } from "@gratweg/core/contract/imports";
@@ -44,7 +45,8 @@ export async function importUpload(
       return importFiles([unreadableFile(path, refusalFor(cause))]);
     };
     if (depth > IMPORT_LIMITS.depth) return skip("nested_too_deep");
-    const unpacked = uploadedFile(config.DATA_DIR, owner, `${upload.id}-inner-${depth}`);
+    // A name of its own, since a server that was taken for dead may still be reading its copy.
+    const unpacked = uploadedFile(config.DATA_DIR, owner, `inner-${randomUUID()}`);
     try {
       await member
         .stream()

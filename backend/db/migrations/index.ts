@@ -11,6 +11,7 @@ import * as conditions from "./600-conditions";
 import * as segments from "./710-segments";
 import * as watch from "./810-watch";
 import * as live from "./800-live";
+import * as jobPresence from "./940-job-presence";
 
 /** Run in the order of their names. A released migration is never changed or renamed. */
 export const migrations: Record<string, Migration> = {
@@ -26,4 +27,5 @@ export const migrations: Record<string, Migration> = {
   "710-segments": segments,
   "810-watch": watch,
   "800-live": live,
+  "940-job-presence": jobPresence,
 };

@@ -1,3 +1,4 @@
+import { gzipSync } from "node:zlib";
 import { startTestServer } from "@gratweg/test/support/test-server";
 import { afterAll, expect, test } from "vitest";
 import { readSettings, serverSettings } from "../../config";
@@ -15,6 +16,30 @@ test("the probes and the API description answer", async () => {
 test("an unknown address is a refusal with a code and a message", async () => {
   const { body } = await server.http.get("/nowhere").expect(404);
   expect(body).toEqual({ code: "not_found", message: "This address was not found." });
+});
+
+test("every answer has the security headers", async () => {
+  const { headers } = await server.http.get("/nowhere");
+  expect(headers).toMatchObject({
+    "content-security-policy": expect.stringContaining("default-src 'self'"),
+    "strict-transport-security": expect.stringContaining("max-age=31536000"),
+    "x-content-type-options": "nosniff",
+    "x-frame-options": "SAMEORIGIN",
+    "referrer-policy": "no-referrer",
+    "cache-control": "no-store",
+  });
+  expect(headers).not.toHaveProperty("x-powered-by");
+});
+
+test("a body over 10 MB is refused, also when it comes compressed", async () => {
+  const post = () => server.http.post("/routes/route").type("json");
+  const body = " ".repeat(11e6);
+  expect((await post().send(body).expect(413)).body.code).toBe("too_large");
+  await post()
+    .set("Content-Encoding", "gzip")
+    .serialize((same) => same)
+    .send(gzipSync(body))
+    .expect(413);
 });
 
 test("a worker thread starts, and names a task that is not listed", async () => {
