@@ -4,8 +4,8 @@ import { createDb, createPool, type Db } from "../db/database";
 import { migrate } from "../db/migrate";
 import { writePackFiles } from "../packs/pack-files";
 import { PackFolder } from "../packs/pack-folder";
-import { PackLoader } from "../packs/pack-loader";
 import { listPackRecords, savePackRecord } from "../packs/pack-repository";
+import { PacksOnDemand } from "../packs/packs-on-demand";
 import { copyRows } from "./copy-rows";
 import type { ImportRun } from "./importer";
 
@@ -37,6 +37,7 @@ export async function withImportRun<Result>(
         throw error;
       })
       .finally(() => folder.removeScratch());
+    await folder.markReplaced();
     await client.query("commit");
     return result;
   } finally {
@@ -60,23 +61,23 @@ async function databaseName(client: pg.PoolClient): Promise<string> {
 async function startRun(client: pg.PoolClient, folder: PackFolder, options: ImportOptions): Promise<ImportRun> {
   const { now, progress = () => undefined } = options;
   const db = dbOnConnection(client);
-  await folder.prepare(await listPackRecords(db));
-  const loader = new PackLoader(db, folder.dataDir, progress);
-  await loader.refresh();
+  const inForce = await listPackRecords(db);
+  await folder.prepare(inForce);
+  const packs = new PacksOnDemand(inForce, folder.dataDir, progress);
 
   return {
     db,
     now,
     progress,
     scratchDirectory: folder.scratchDirectory,
-    packs: loader.packs,
+    packs,
     copy: (table, columns, rows) => copyRows(client, table, columns, rows),
     writePack: async ({ name, format }, build) => {
       const { record, directory } = await folder.makePack(name, now);
       const data = await build(directory);
       await writePackFiles(directory, format, data);
       await savePackRecord(db, record);
-      loader.packs.put({ ...record, directory, format, data });
+      packs.put({ ...record, directory, format, data });
     },
   };
 }

@@ -1,5 +1,7 @@
-import { open, readFile, writeFile } from "node:fs/promises";
+import { closeSync, existsSync, openSync, readFileSync, readSync } from "node:fs";
+import { readdir, writeFile } from "node:fs/promises";
 import { join } from "node:path";
+import { setImmediate as nextTurn } from "node:timers/promises";
 import { crc32 } from "node:zlib";
 import type { PackRecord } from "./pack-repository";
 
@@ -13,10 +15,11 @@ const ARRAY_TYPES = {
   Float32Array,
   Float64Array,
 };
+const ARRAY_SUFFIX = ".bin";
 const MANIFEST_FILE = "pack.json";
 const MANIFEST_CHECKSUM_FILE = "pack.crc32";
-// One read or write takes under 2 GiB.
-const CHUNK_BYTES = 1 << 26;
+/** Read and checked in a few milliseconds. */
+const CHUNK_BYTES = 1 << 21;
 
 /** Stands in the manifest for a typed array, whose bytes are a file of their own. */
 interface ArrayEntry {
@@ -39,13 +42,21 @@ export function packDirectory(dataDir: string, { name, version }: PackRecord): s
   return join(packsDirectory(dataDir), `${name}-${version}`);
 }
 
+/** Whether its importer has put files into a pack's directory, beside the manifest and the arrays. */
+export async function hasOwnFiles(directory: string): Promise<boolean> {
+  const files = existsSync(directory) ? await readdir(directory) : [];
+  return files.some(
+    (file) => !file.endsWith(ARRAY_SUFFIX) && file !== MANIFEST_FILE && file !== MANIFEST_CHECKSUM_FILE,
+  );
+}
+
 /** `data` is JSON in which any value may be a typed array. */
 export async function writePackFiles(directory: string, format: number, data: unknown): Promise<void> {
   const files = new Map<string, Uint8Array[]>();
   const manifest = JSON.stringify({ format, data }, (key, value: unknown) => {
     if (!ArrayBuffer.isView(value)) return value;
     const chunks = chunksOf(value);
-    const file = `${files.size}-${encodeURIComponent(key)}.bin`;
+    const file = `${files.size}-${encodeURIComponent(key)}${ARRAY_SUFFIX}`;
     files.set(file, chunks);
     return { $array: value.constructor.name, file, bytes: value.byteLength, checksum: checksumOf(chunks) };
   });
@@ -54,39 +65,57 @@ export async function writePackFiles(directory: string, format: number, data: un
   await writeFile(join(directory, MANIFEST_CHECKSUM_FILE), String(crc32(manifest)), { flush: true });
 }
 
-/** Reads the arrays into shared memory, so that worker threads use them without a copy. */
+/** Lets a server answer calls between the chunks. */
 export async function readPackFiles(directory: string): Promise<Manifest> {
+  const reading = readInChunks(directory);
+  for (let step = reading.next(); ; step = reading.next()) {
+    if (step.done) return step.value;
+    await nextTurn();
+  }
+}
+
+export function readPackFilesSync(directory: string): Manifest {
+  const reading = readInChunks(directory);
+  for (let step = reading.next(); ; step = reading.next()) if (step.done) return step.value;
+}
+
+export function unreadable({ name }: PackRecord, error: unknown): string {
+  return `The ${name} pack cannot be read (${String(error)}). Restore it, or import it again.`;
+}
+
+/** Reads the arrays into shared memory, so that worker threads use them without a copy. */
+function* readInChunks(directory: string): Generator<void, Manifest> {
   const arrays = new Map<ArrayEntry, ArrayBufferView>();
-  const manifest = JSON.parse(await readManifestText(directory), (_, value: unknown) => {
+  const manifest = JSON.parse(readManifestText(directory), (_, value: unknown) => {
     if (!isArrayEntry(value)) return value;
     const ArrayType: new (buffer: SharedArrayBuffer) => ArrayBufferView = ARRAY_TYPES[value.$array];
     const array = new ArrayType(new SharedArrayBuffer(value.bytes));
     arrays.set(value, array);
     return array;
   }) as Manifest;
-  for (const [entry, array] of arrays) await fillArray(join(directory, entry.file), array, entry.checksum);
+  for (const [entry, array] of arrays) yield* fillArray(join(directory, entry.file), array, entry.checksum);
   return manifest;
 }
 
-async function readManifestText(directory: string): Promise<string> {
+function readManifestText(directory: string): string {
   const path = join(directory, MANIFEST_FILE);
-  const text = await readFile(path, "utf8");
-  const checksum = await readFile(join(directory, MANIFEST_CHECKSUM_FILE), "utf8");
+  const text = readFileSync(path, "utf8");
+  const checksum = readFileSync(join(directory, MANIFEST_CHECKSUM_FILE), "utf8");
   if (String(crc32(text)) !== checksum) throw new Error(`${path} is damaged`);
   return text;
 }
 
-async function fillArray(path: string, array: ArrayBufferView, expectedChecksum: number): Promise<void> {
-  const file = await open(path);
+function* fillArray(path: string, array: ArrayBufferView, expectedChecksum: number): Generator<void> {
+  const file = openSync(path, "r");
   try {
     let checksum = 0;
     for (const chunk of chunksOf(array)) {
-      const { bytesRead } = await file.read(chunk, 0, chunk.length, null);
-      checksum = crc32(chunk.subarray(0, bytesRead), checksum);
+      checksum = crc32(chunk.subarray(0, readSync(file, chunk)), checksum);
+      yield;
     }
     if (checksum !== expectedChecksum) throw new Error(`${path} is damaged`);
   } finally {
-    await file.close();
+    closeSync(file);
   }
 }
 

@@ -1,8 +1,13 @@
 import { createHash, randomBytes } from "node:crypto";
-import { mkdir, readdir, rm } from "node:fs/promises";
+import { statSync } from "node:fs";
+import { mkdir, readdir, rm, writeFile } from "node:fs/promises";
 import { join } from "node:path";
-import { packDirectory, packsDirectory } from "./pack-files";
+import { hasOwnFiles, packDirectory, packsDirectory } from "./pack-files";
 import type { PackRecord } from "./pack-repository";
+
+const REPLACED_MARK = "replaced";
+/** Ample for every server to load the packs of the whole Alps. */
+const HANDOVER_MS = 10 * 60_000;
 
 /**
  * An import's hold on the folder of packs. What it makes there carries the mark of its database, and it removes nothing
@@ -12,6 +17,8 @@ export class PackFolder {
   readonly scratchDirectory: string;
   private readonly mark: string;
   private readonly made: string[] = [];
+  private readonly replaced: string[] = [];
+  private inForce: PackRecord[] = [];
 
   constructor(
     readonly dataDir: string,
@@ -23,11 +30,12 @@ export class PackFolder {
 
   /** Runs before an import and not after it, since servers read a replaced pack until they have loaded the new one. */
   async prepare(inForce: PackRecord[]): Promise<void> {
+    this.inForce = inForce;
     const root = packsDirectory(this.dataDir);
     await mkdir(root, { recursive: true });
     const kept = new Set(inForce.map((record) => packDirectory(this.dataDir, record)));
     const paths = (await readdir(root)).map((name) => join(root, name));
-    await removeAll(paths.filter((path) => path.endsWith(`-${this.mark}`) && !kept.has(path)));
+    await removeAll(paths.filter((path) => path.endsWith(`-${this.mark}`) && !kept.has(path) && !isInHandover(path)));
     await mkdir(this.scratchDirectory);
   }
 
@@ -36,7 +44,16 @@ export class PackFolder {
     const directory = packDirectory(this.dataDir, record);
     await mkdir(directory);
     this.made.push(directory);
+    const forerunner = this.inForce.find((pack) => pack.name === name);
+    if (forerunner) this.replaced.push(packDirectory(this.dataDir, forerunner));
     return { record, directory };
+  }
+
+  /** Servers read terrain tiles as they need them, so an import that follows at once must leave those alone. */
+  async markReplaced(): Promise<void> {
+    for (const directory of this.replaced) {
+      if (await hasOwnFiles(directory)) await writeFile(join(directory, REPLACED_MARK), "");
+    }
   }
 
   removeMadePacks(): Promise<void> {
@@ -46,6 +63,11 @@ export class PackFolder {
   removeScratch(): Promise<void> {
     return removeAll([this.scratchDirectory]);
   }
+}
+
+function isInHandover(directory: string): boolean {
+  const mark = statSync(join(directory, REPLACED_MARK), { throwIfNoEntry: false });
+  return mark !== undefined && Date.now() - mark.mtimeMs < HANDOVER_MS;
 }
 
 async function removeAll(paths: string[]): Promise<void> {

@@ -1,8 +1,9 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import type { Db } from "../db/database";
-import { packDirectory, readPackFiles } from "./pack-files";
+import { packDirectory, readPackFiles, unreadable } from "./pack-files";
+import { formatRefusal } from "./pack-kinds";
 import { listPackRecords, type PackRecord } from "./pack-repository";
-import { Packs } from "./packs";
+import { Packs, type LoadedPack } from "./packs";
 
 const REFRESH_INTERVAL_MS = 500;
 const RETRY_UNREADABLE_MS = 60_000;
@@ -36,20 +37,23 @@ export class PackLoader {
 
   private async loadChanged(): Promise<void> {
     const changed = (await listPackRecords(this.db)).filter((record) => this.needsLoading(record));
-    const loaded = await Promise.all(
-      changed.map(async (record) => {
-        const directory = packDirectory(this.dataDir, record);
-        try {
-          return [{ ...record, directory, ...(await readPackFiles(directory)) }];
-        } catch (error) {
-          this.retryAt.set(record.version, performance.now() + RETRY_UNREADABLE_MS);
-          this.report(`The ${record.name} pack cannot be read (${String(error)}). Restore it, or import it again.`);
-          return [];
-        }
-      }),
-    );
+    const loaded = await Promise.all(changed.map((record) => this.load(record)));
     // All at once, since the packs of one import belong together.
-    for (const pack of loaded.flat()) this.packs.put(pack);
+    for (const pack of loaded) if (pack) this.packs.put(pack);
+  }
+
+  private async load(record: PackRecord): Promise<LoadedPack | undefined> {
+    try {
+      const directory = packDirectory(this.dataDir, record);
+      const pack = { ...record, directory, ...(await readPackFiles(directory)) };
+      const refusal = formatRefusal(pack);
+      if (refusal) this.report(refusal.message);
+      return pack;
+    } catch (error) {
+      this.retryAt.set(record.version, performance.now() + RETRY_UNREADABLE_MS);
+      this.report(unreadable(record, error));
+      return undefined;
+    }
   }
 
   private needsLoading(record: PackRecord): boolean {

@@ -18,13 +18,19 @@ export interface LoadedPack extends PackRecord {
   data: unknown;
 }
 
+export function otherFormat({ name, format }: LoadedPack, kind: PackKind<unknown, unknown>): Refusal {
+  const cause =
+    format < kind.format ? "an outdated format. Import its files again" : "a newer format. Update the server";
+  return new Refusal(503, "pack_format", `The ${name} pack has ${cause}.`);
+}
+
 /** The packs that are in force. Ask anew for each request: an import replaces them under a running server. */
 export class Packs {
   private loaded = new Map<string, LoadedPack>();
   private readonly views = new WeakMap<LoadedPack, unknown>();
 
   find<Data, View>(kind: PackKind<Data, View>): View | undefined {
-    const pack = this.loaded.get(kind.name);
+    const pack = this.record(kind);
     if (pack?.format !== kind.format) return undefined;
     if (!this.views.has(pack)) this.views.set(pack, kind.open(pack.data as Data, pack.directory));
     return this.views.get(pack) as View;
@@ -32,8 +38,9 @@ export class Packs {
 
   require<Data, View>(kind: PackKind<Data, View>): View {
     const view = this.find(kind);
-    if (view === undefined) throw new Refusal(409, "not_imported", `No ${kind.title} has been imported yet.`);
-    return view;
+    if (view !== undefined) return view;
+    const pack = this.record(kind);
+    throw pack ? otherFormat(pack, kind) : new Refusal(409, "not_imported", `No ${kind.title} has been imported yet.`);
   }
 
   record({ name }: { name: string }): LoadedPack | undefined {

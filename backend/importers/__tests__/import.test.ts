@@ -1,5 +1,5 @@
 import { execFile } from "node:child_process";
-import { readdirSync, readFileSync, symlinkSync, writeFileSync } from "node:fs";
+import { existsSync, readdirSync, readFileSync, symlinkSync, utimesSync, writeFileSync } from "node:fs";
 import { dirname, join } from "node:path";
 import { promisify } from "node:util";
 import { scratchFile, scratchFolder } from "@gratweg/test/support/scratch-folder";
@@ -8,6 +8,7 @@ import { TINY_ORIGIN, writeTinyRegion } from "@gratweg/test/support/tiny-region"
 import { sql } from "kysely";
 import { afterAll, beforeAll, describe, expect, it } from "vitest";
 import { terrainPack } from "../../map/terrain-pack";
+import { assertServable } from "../../packs/pack-kinds";
 import { packsDirectory } from "../../packs/pack-files";
 import { PackFolder } from "../../packs/pack-folder";
 import { PackLoader } from "../../packs/pack-loader";
@@ -117,6 +118,31 @@ describe("an import run", () => {
     expect(await inRun(async (run) => run.packs.require(probePack))).toEqual({ runs: 3 });
   });
 
+  it("reads only the packs that it asks for", async () => {
+    await inRun(async (run) => {
+      await run.writePack(probePack, () => ({}));
+      writeFileSync(join(run.packs.record(probePack).directory, "pack.json"), "damaged");
+    });
+    const problems = [];
+    await withImportRun(server.config, { ...options, progress: (line) => problems.push(line) }, async (run) => {
+      run.packs.require(terrainPack);
+      expect(problems).toEqual([]);
+      expect(run.packs.find(probePack)).toBeUndefined();
+      expect(problems).toEqual([expect.stringMatching(/probe pack cannot be read/)]);
+    });
+  });
+
+  it("leaves replaced terrain for the servers that still read it, though another import follows at once", async () => {
+    const { directory } = server.packs.record(terrainPack);
+    await importPaths(server.config, [join(folder, "tiny.tif")], options);
+    await writeProbe({});
+    expect(existsSync(directory)).toBe(true);
+
+    utimesSync(join(directory, "replaced"), 0, 0);
+    await writeProbe({});
+    expect(existsSync(directory)).toBe(false);
+  });
+
   it("leaves the packs of another database in the same folder alone", async () => {
     await new PackFolder(server.config.DATA_DIR, "another database").makePack("foreign", options.now);
     await writeProbe({});
@@ -147,4 +173,19 @@ describe("a damaged pack", () => {
     await loader.refresh();
     expect(loader.packs.require(probePack)).toEqual({ size: 9 });
   });
+});
+
+it("a pack of an outdated format is named as such, until it is imported again", async () => {
+  await inRun((run) => run.writePack({ ...terrainPack, format: 0 }, () => ({})));
+  const loader = new PackLoader(server.db, server.config.DATA_DIR, () => undefined);
+  const checkReadiness = async () => {
+    await loader.refresh();
+    assertServable(loader.packs, await listPackRecords(server.db));
+  };
+  const message = "The terrain pack has an outdated format. Import its files again.";
+  await expect(checkReadiness()).rejects.toMatchObject({ status: 503, code: "pack_format", message });
+  expect(() => loader.packs.require(terrainPack)).toThrow(message);
+
+  await server.import(folder);
+  await checkReadiness();
 });
