@@ -1,8 +1,11 @@
 import { z } from "zod";
-import { instantSchema } from "./common";
+import { avalancheRegionSchema } from "./avalanche";
+import { instantSchema, pointSchema } from "./common";
+import { snowCellSchema } from "./conditions";
 import { defineEndpoint } from "./endpoint";
 import { findPlacesAlong, placeDetailSchema } from "./places";
 import { boardSchema, serviceSchema } from "./transit";
+import { pointSeriesSchema } from "./weather";
 
 export const MAX_ESCAPE_LINE_KM = 300;
 export const LINE_TOO_LONG_CODE = "escape_line_too_long";
@@ -24,24 +27,43 @@ export const escapeStopSchema = boardSchema
   .pick({ id: true, name: true, lat: true, lon: true, vehicles: true, from: true, until: true, timetables: true })
   .extend({
     services: z.array(serviceSchema),
-    /** Every one between `from` and `until` that needs no booking: its minute since 1970, and its service's index. */
+    /** Each between `from` and `until` that needs no booking: its minute since 1970, its service, 1 if it leads home. */
     departures: packedSchema,
+    /** Until when departures were checked for leading home. */
+    homewardUntil: instantSchema.optional(),
   });
 export type EscapeStop = z.infer<typeof escapeStopSchema>;
+
+const kitConditionsSchema = z.object({
+  forecasts: z.array(pointSeriesSchema),
+  cells: z.array(snowCellSchema),
+  regions: z.array(avalancheRegionSchema),
+  /** How many even points each edge has, and each point's cell and region, or -1. */
+  ground: packedSchema,
+});
+export type KitConditions = z.infer<typeof kitConditionsSchema>;
 
 export const escapeKitSchema = z.object({
   madeAt: instantSchema,
   network: packedNetworkSchema,
   huts: z.array(placeDetailSchema),
   stops: z.array(escapeStopSchema),
+  /** A kit that a phone has stored may lack them. */
+  conditions: kitConditionsSchema.optional(),
 });
 export type EscapeKit = z.infer<typeof escapeKitSchema>;
+
+const escapeRequestSchema = findPlacesAlong.input.safeExtend({
+  /** With it, each departure says whether it leads there. */
+  home: pointSchema.optional(),
+});
+export type EscapeRequest = z.infer<typeof escapeRequestSchema>;
 
 export const getEscapeKit = defineEndpoint({
   method: "POST",
   path: "/routes/escapes",
-  summary: "What a phone needs to find a way off a route with no signal: the trails around it, its huts and its stops",
+  summary: "What a phone needs to find a way off a route with no signal: trails, huts, stops and conditions around it",
   access: "public",
-  input: findPlacesAlong.input,
+  input: escapeRequestSchema,
   answer: escapeKitSchema,
 });

@@ -7,7 +7,7 @@ import { ON_WAY_M, positionAtPlace, snapPoint, type Snap } from "../routing/plan
 import { costFactor } from "../routing/profiles/cost-table";
 import { exclusionOf, NO_LIMITS, type Traveller } from "../routing/profiles/exclusion";
 import { COST_TABLES } from "../routing/profiles/profiles";
-import { ArcCosts } from "../routing/search/arc-costs";
+import type { CostRules } from "../routing/search/arc-costs";
 
 /** On top of the profile's own costs: someone who is tired walks three times as far on T1 to avoid T3. */
 const STRAIN: Record<Grade, number> = { T1: 1, T2: 1.3, T3: 3, T4: 9, T5: 27, T6: 81 };
@@ -27,9 +27,9 @@ export function isHardGround(facts: EdgeFacts, wary: Traveller): boolean {
 }
 
 /** The router's costs, weighted against difficulty. Hard ground costs `hardFactor` times more, which may be Infinity. */
-export function easiestCosts(graph: Graph, wary: Traveller, hardFactor: number): ArcCosts {
+export function easiestRules(graph: Graph, wary: Traveller, hardFactor: number): CostRules {
   const table = COST_TABLES[wary.profile];
-  return new ArcCosts(graph, {
+  return {
     climb: table.climb,
     landmarks: undefined,
     factorOf(kind, direction) {
@@ -37,7 +37,7 @@ export function easiestCosts(graph: Graph, wary: Traveller, hardFactor: number):
       if (exclusionOf(facts, direction, { ...wary, ...NO_LIMITS })) return Infinity;
       return costFactor(table, facts) * strainOf(facts) * (isHardGround(facts, wary) ? hardFactor : 1);
     },
-  });
+  };
 }
 
 /** The way that someone is on or nearest to, however hard it is: they must be led off it, not placed beside it. */

@@ -115,16 +115,21 @@ function isConfirmed(escape: Escape): boolean {
   return escape.kind === "hut" ? escape.reach.status.state === "open" : escape.service.state === "served";
 }
 
+function leadsHome(escape: Escape): boolean {
+  return escape.kind === "stop" && escape.service.state === "served" && escape.service.leadsHome === true;
+}
+
 /** An inn that may be shut offers no roof, and a lift that has stopped leaves one on the mountain. */
 function isWorthKnowing(escape: Escape): boolean {
   if (escape.kind === "hut") return escape.hut.type === "hut" && escape.reach.verdict === "unknown";
   return escape.stop.vehicles.some((vehicle) => vehicle !== "cableCar" && vehicle !== "funicular");
 }
 
-/** The first few, among them the first hut and the first stop. */
+/** The first few, among them the first hut, the first stop and the first stop that leads home. */
 function withEachKind(escapes: Escape[], most: number): Escape[] {
   const firsts = escapes.filter((escape) => escape === escapes.find(({ kind }) => kind === escape.kind));
-  return [...new Set([...firsts, ...escapes])].slice(0, most).sort(byEffort);
+  const homeward = escapes.filter(leadsHome).slice(0, 1);
+  return [...new Set([...firsts, ...homeward, ...escapes])].slice(0, most).sort(byEffort);
 }
 
 function byEffort(a: Escape, b: Escape): number {

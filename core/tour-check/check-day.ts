@@ -13,7 +13,7 @@ import { daylightAt, type Daylight } from "../time/daylight";
 import { ridesOf } from "../transit/journey/chosen";
 import { judgeReturn } from "../transit/way-home";
 import { lengthOf, type DayWalk } from "./day-walk";
-import { doubtAbout, type DayDeadlines, type Deadline, type DeadlineKind } from "./deadline";
+import { closingAt, doubtAbout, type DayDeadlines, type Deadline, type DeadlineKind } from "./deadline";
 import { thunderDeadlines } from "./thunder-deadlines";
 import { isRoundTrip, SAME_PLACE_M } from "./turning-point";
 
@@ -83,11 +83,6 @@ function shelterOf({ plan }: DayWalk, huts: DayFacts["huts"] = []): Shelter | nu
   if (night) return places.find(({ id }) => id === night.placeId) ?? { name: night.name, opening: null };
   if (isRoundTrip(plan.geometry)) return null;
   return places.find((place) => place.type === "hut" && planeDistanceM(place, end) <= SAME_PLACE_M) ?? null;
-}
-
-/** Opening hours count the closing minute as closed. */
-function closingAt(closing: Date): Pick<Deadline, "by" | "time"> {
-  return { time: closing.getTime(), by: closing.getTime() - millisecondsInMinute };
 }
 
 function lastRide({ stretch, lift, atM, lastRideAt }: RideCheck): Found {

@@ -7,7 +7,7 @@ import { COMFORTABLE_MARGIN_MIN } from "../places/reach-in-time";
 export type Doubt = Exclude<TimetableNote["kind"], "published">;
 
 type Cause =
-  | { kind: "dusk" | "thunder" | "hut" }
+  | { kind: "dusk" | "thunder" | "hut" | "inn" }
   | { kind: "lift"; vehicle: LiftKind }
   | { kind: "connection"; vehicle: Service["mode"] };
 
@@ -20,7 +20,8 @@ export type Deadline = Cause & {
   time: number;
   doubt?: Doubt;
 };
-export type DeadlineKind = Deadline["kind"];
+/** Those that any day may have. An inn's closing counts only on an escape to it. */
+export type DeadlineKind = Exclude<Deadline["kind"], "inn">;
 
 export interface DayDeadlines {
   deadlines: Deadline[];
@@ -46,6 +47,11 @@ export function marginsTo(deadlines: readonly Deadline[], timeAt: (atM: number) 
 
 export function urgencyOf(marginMin: number): Urgency {
   return marginMin < 0 ? "gone" : marginMin < COMFORTABLE_MARGIN_MIN ? "tight" : "ample";
+}
+
+/** Opening hours count the closing minute as closed. */
+export function closingAt(closing: Date): Pick<Deadline, "by" | "time"> {
+  return { time: closing.getTime(), by: closing.getTime() - millisecondsInMinute };
 }
 
 export function doubtAbout(timetables: readonly TimetableNote[] = []): Doubt | undefined {

@@ -1,5 +1,5 @@
-import { LINE_TOO_LONG_CODE, MAX_ESCAPE_LINE_KM, type EscapeKit } from "../../contract/escape";
-import type { LineTravel, PlaceType } from "../../contract/places";
+import { LINE_TOO_LONG_CODE, MAX_ESCAPE_LINE_KM, type EscapeKit, type EscapeRequest } from "../../contract/escape";
+import type { PlaceType } from "../../contract/places";
 import { Refusal } from "../../contract/refusal";
 import { onceForEach } from "../../functions/once-for-each";
 import { distancesAlong } from "../../geo/line";
@@ -9,13 +9,15 @@ import type { PlaceIndex } from "../../places/place-index";
 import { HUTS_ALONG, type Surroundings } from "../../places/radar";
 import type { Path, Position } from "../../routing/graph/position";
 import { travellerOf } from "../../routing/plan/wishes";
+import { ArcCosts } from "../../routing/search/arc-costs";
 import { OUTWARD } from "../../routing/search/frontier";
 import { findPaths, type Budget } from "../../routing/search/path-tree";
 import type { Timetable } from "../../transit/timetable";
 import { secondsOf, travelDayOf } from "../../transit/transit-day";
-import { doorOf, easiestCosts, mostSensibleEffort, waryOf, wayUnderfoot } from "../easiest-way";
+import { doorOf, easiestRules, mostSensibleEffort, waryOf, wayUnderfoot } from "../easiest-way";
 import { spacedPoints } from "../spaced-points";
 import { CORRIDOR_STEP_M, corridorAlong } from "./corridor";
+import { Homeward } from "./homeward";
 import { packNetwork } from "./pack-network";
 import { StopTimes } from "./stop-times";
 
@@ -40,14 +42,14 @@ interface Shelters {
 export function makeEscapeKit(
   { graph, places }: Surroundings,
   timetable: Timetable | undefined,
-  { geometry, rides = [], ...wishes }: LineTravel,
+  { geometry, rides = [], home, ...wishes }: EscapeRequest,
   now: Date,
 ): UnlistedKit {
   if (distancesAlong(geometry).at(-1)! > MAX_ESCAPE_LINE_KM * 1000) {
     throw new Refusal(422, LINE_TOO_LONG_CODE, `Escape routes are kept for up to ${MAX_ESCAPE_LINE_KM} km.`);
   }
   const wary = waryOf(travellerOf(wishes, now));
-  const costs = easiestCosts(graph, wary, Infinity);
+  const costs = new ArcCosts(graph, easiestRules(graph, wary, Infinity));
   const times = timetable && new StopTimes(timetable, travelDayOf(secondsOf(now)));
   const sheltersIn = (index: PlaceIndex, type: Shelters["type"]): Shelters => {
     return { type, index, kept: new Set(), doorAt: onceForEach((at) => doorOf(graph, index.pointAt(at), wary)) };
@@ -71,10 +73,11 @@ export function makeEscapeKit(
     }
   }
 
+  const homeward = timetable && home && new Homeward({ graph, timetable }, geometry[0]!, home, now);
   return {
     network: packNetwork(graph, edges),
     hutIds: [...huts.kept, ...inns.kept].map((hut) => places.idAt(hut)),
-    stops: stops ? [...stops.kept].map((station) => times.pack(station)) : [],
+    stops: stops ? times.pack([...stops.kept], homeward) : [],
   };
 }
 

@@ -10,10 +10,13 @@ import { serviceOf, type Ride } from "../../transit/run";
 import type { Timetable } from "../../transit/timetable";
 import { CALL, type Station } from "../../transit/timetable-data";
 import { instantOf, travelDayStart, type Day } from "../../transit/transit-day";
+import type { Homeward } from "./homeward";
 import { packColumns } from "./pack-columns";
 
 /** A week without a signal, on a kit that was two days old at the start. */
 const DAYS_KEPT = 9;
+/** Each day takes a search of the timetable. */
+const DAYS_CHECKED_FOR_HOME = 4;
 const CLEARLY_LATER_SECONDS = 60 * secondsInMinute;
 
 /** The coming days' departures at the stations around a route. */
@@ -40,13 +43,28 @@ export class StopTimes {
     );
   }
 
-  pack(station: Station): EscapeStop {
+  pack(stations: readonly Station[], homeward?: Homeward): EscapeStop[] {
+    const judged = stations.filter((station) => homeward?.canJudge(station));
+    const ridesHome = range(judged.length > 0 ? DAYS_CHECKED_FOR_HOME : 0).flatMap((day) => {
+      const rides = judged.map((station) => this.ridesByDay(station)[day]!);
+      return homeward!.among(rides, this.firstDay + day);
+    });
+    const leadingHome = new Set(ridesHome);
+    const homewardUntil = instantOf(travelDayStart(this.firstDay + DAYS_CHECKED_FOR_HOME));
+    return stations.map((station) => ({
+      ...this.packOne(station, leadingHome),
+      ...(judged.includes(station) && { homewardUntil }),
+    }));
+  }
+
+  private packOne(station: Station, leadingHome: ReadonlySet<Ride>): EscapeStop {
     const { timetable, firstDay } = this;
     const rides = this.ridesByDay(station).flat();
     const services = new Catalogue<string>();
     const departures = packColumns([
       rides.map(({ depart }) => Math.floor(depart / secondsInMinute)),
       rides.map(({ run, from }) => services.numberOf(JSON.stringify({ ...serviceOf(run, from), tripName: null }))),
+      rides.map((ride) => Number(leadingHome.has(ride))),
     ]);
     return {
       ...factsOfStation(timetable, station),

@@ -1,6 +1,7 @@
 import { getEscapeKit, type EscapeKit } from "@gratweg/core/contract/escape";
 import type { RoutePlan } from "@gratweg/core/contract/planning";
 import type { RouteSummary } from "@gratweg/core/contract/saved-routes";
+import type { Point } from "@gratweg/core/geo/point";
 import { ridesIn } from "@gratweg/core/lifts/rides";
 import { z } from "zod";
 import { queryKeys } from "@/constants/query-keys";
@@ -9,6 +10,7 @@ import { ACCOUNT_PREFIX } from "@/services/storage/storage";
 import { writeValue } from "@/services/storage/stored-values";
 import { tourSessionAtom } from "../guidance/tour-atom";
 import { persistedAtom } from "../persisted-atom";
+import { preferencesAtom } from "../preferences-atom";
 import { loadContent } from "../saved-routes/load-content";
 import { savedRoutesAtom } from "../saved-routes/saved-routes-atom";
 import { queryClientAtom, servicesAtom } from "../services-atom";
@@ -41,16 +43,26 @@ export function readKit({ get }: Store, { key }: KitSubject): Promise<EscapeKit 
   return storedKit(get(servicesAtom).storage, key);
 }
 
+export function homeOf({ get }: Store): Point | undefined {
+  const { home } = get(preferencesAtom);
+  return home ? { lat: home.lat, lon: home.lon } : undefined;
+}
+
+/** They stay in use until they are renewed. */
+export function outdateKits({ set }: Store): void {
+  set(storedKitsAtom, (stored) => Object.fromEntries(Object.keys(stored).map((key) => [key, 0])));
+}
+
 export async function renewKit(store: Store, { key, loadPlan }: KitSubject, maxAgeMs: number): Promise<void> {
   const { api, clock, storage } = store.get(servicesAtom);
   const now = clock.now().getTime();
   if (Math.abs(now - (store.get(storedKitsAtom)[key] ?? Infinity)) < maxAgeMs) return;
   const { profile, options, geometry, stretches } = await loadPlan();
+  const line = { profile, gradeLimit: options.gradeLimit, geometry, rides: ridesIn(stretches) };
   // As a query, so that a screen and the background share one download.
   const kit = await store.get(queryClientAtom).fetchQuery({
     queryKey: [...queryKeys.endpoint(getEscapeKit), "download", key],
-    queryFn: () =>
-      api.call(getEscapeKit, { profile, gradeLimit: options.gradeLimit, geometry, rides: ridesIn(stretches) }),
+    queryFn: () => api.call(getEscapeKit, { ...line, home: homeOf(store) }),
     gcTime: 0,
   });
   // Meanwhile the route may have been deleted, or its owner signed out.

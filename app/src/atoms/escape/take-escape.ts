@@ -1,3 +1,4 @@
+import type { Escape } from "@gratweg/core/escape/find-escapes";
 import type { WayOut } from "@gratweg/core/escape/ways-out";
 import { ON_WAY_M } from "@gratweg/core/routing/plan/snap";
 import type { LiveTour, TourRoute } from "@/services/guidance/live-tour";
@@ -15,7 +16,7 @@ export function isAtHand({ plan }: WayOut): boolean {
 }
 
 /** Guidance follows the way from here on. The recording and today's pace go on. */
-export function takeEscape(store: Store, tour: LiveTour, way: WayOut, rejoins: boolean): Promise<void> {
+export function takeEscape(store: Store, tour: LiveTour, way: WayOut | Escape, rejoins: boolean): Promise<void> {
   const left = ownRouteOf(tour);
   if (left && rejoins && isAtHand(way)) return store.get(tourSessionAtom).switchRoute(left.route, left.alongM);
   const carriedOn = rejoins ? left?.route : undefined;
@@ -25,6 +26,6 @@ export function takeEscape(store: Store, tour: LiveTour, way: WayOut, rejoins: b
     curve: left?.route.curve,
     name: carriedOn?.name ?? null,
     saved: carriedOn?.saved,
-    escape: { left, rejoins },
+    escape: { left, rejoins, toShelter: "hut" in way },
   });
 }

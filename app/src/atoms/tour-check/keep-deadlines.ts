@@ -1,5 +1,5 @@
 import type { RoutePlan } from "@gratweg/core/contract/planning";
-import { lastDeparture } from "@gratweg/core/escape/last-departure";
+import { innClosing, lastDeparture } from "@gratweg/core/escape/goal-deadlines";
 import { buildTimeline } from "@gratweg/core/pace/timeline";
 import { checkDay } from "@gratweg/core/tour-check/check-day";
 import { focusManager } from "@tanstack/react-query";
@@ -46,9 +46,15 @@ export function keepDeadlines(store: Store): () => void {
     if (kit) facts.huts = [...(facts.huts ?? []), ...kit.huts.map((place) => ({ place }))];
     if (session.view.tour?.head.route !== route) return;
     const { deadlines, uncounted } = checkDay(walk, facts, now);
-    const last =
-      kit && !endsAtOwnWay(store, whole, walk) && uncounted.includes("connection") && lastDeparture(kit.stops, walk);
-    await rememberDeadlines(session, timed, { deadlines: last ? [...deadlines, last] : deadlines, uncounted });
+    const needsRide = !endsAtOwnWay(store, whole, walk) && uncounted.includes("connection");
+    // A stop often stands at an inn's door, whose closing then does not matter.
+    const atGoal = kit
+      ? [needsRide && lastDeparture(kit.stops, walk), timed.escape?.toShelter && innClosing(kit.huts, walk)]
+      : [];
+    await rememberDeadlines(session, timed, {
+      deadlines: [...deadlines, ...atGoal.flatMap((each) => each || [])],
+      uncounted,
+    });
   });
 
   wake();

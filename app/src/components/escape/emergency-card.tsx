@@ -15,7 +15,9 @@ import { SpokenPosition } from "./spoken-position";
 const EUROPEAN_NUMBER = "112";
 const RESCUE_SERVICES = [
   { service: "austria", number: "140" },
+  { service: "regional", number: "144" },
   { service: "rega", number: "1414" },
+  { service: "regaAbroad", number: "+41 333 333 333" },
 ] as const;
 
 interface Props {

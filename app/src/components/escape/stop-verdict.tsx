@@ -8,6 +8,7 @@ import { BookingBadge } from "@/components/transit/booking-badge";
 import { LineBadge } from "@/components/transit/line-badge";
 import { useTransitWords } from "@/hooks/transit/useTransitWords";
 import { useNow } from "@/hooks/useNow";
+import { dotted } from "@/utils/tour-check/finding-line";
 
 interface Props {
   service: StopService;
@@ -29,14 +30,19 @@ export function StopVerdict({ service }: Props): ReactElement {
       />
     );
   }
-  const { next, lastAt } = service;
+  const { next, lastAt, leadsHome } = service;
   const isLast = next.time === lastAt;
+  const last = t(isLast ? "isLast" : "last", at(lastAt));
   return (
     <>
       <StatusLine
-        verdict={isLast ? "amber" : "green"}
+        verdict={isLast || leadsHome === false ? "amber" : "green"}
         label={t(next.isApproximate ? "leavesAbout" : "leaves", at(next.time))}
-        note={isLast ? t("isLast") : t("last", at(lastAt))}
+        note={
+          leadsHome
+            ? t(isLast ? "isLastHome" : "lastHome", at(lastAt))
+            : dotted(last, leadsHome === false && t("notHome"))
+        }
       />
       <Row wrap>
         <LineBadge service={next} />

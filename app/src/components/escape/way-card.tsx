@@ -16,6 +16,7 @@ import { SPACE } from "@/constants/layout";
 import { useClockOrDay } from "@/hooks/routes/useClockOrDay";
 import { useFormat } from "@/hooks/useFormat";
 import { useSnackbar } from "@/hooks/useSnackbar";
+import { WayConditions } from "./way-conditions";
 import { WayFigures } from "./way-figures";
 
 interface Props extends TourProps {
@@ -54,6 +55,7 @@ export function WayCard({ tour, way, icon, title, rejoins = false, isRecommended
         </View>
       </Row>
       {!isHere && <WayFigures way={way} />}
+      {!isHere && <WayConditions way={way} />}
       {children}
       {(rejoins || !isHere) && (
         <Button

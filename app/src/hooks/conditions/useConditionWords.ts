@@ -9,6 +9,8 @@ import { useFormat } from "@/hooks/useFormat";
 interface ConditionWords {
   /** "−4 °C, cloudy" */
   weather(weather: Pick<Weather, "tempC" | "condition">): string;
+  /** "Snowfall" */
+  hazard(change: WeatherChange): string;
   change(change: WeatherChange): string;
   /** "11:00–14:00" */
   window(window: WeatherWindow): string;
@@ -24,11 +26,15 @@ export function useConditionWords(): ConditionWords {
   const format = useFormat();
   const limit = (height: number | "treeline"): string =>
     height === "treeline" ? t("scope.treeline") : format.height(height);
+  const hazardName = ({ hazard, weather }: WeatherChange): string =>
+    t(`hazard.${hazard === "rain" && weather.condition === "snow" ? "snowfall" : hazard}`);
 
   return {
     weather: ({ tempC, condition }) => `${format.temperature(tempC)}, ${t(`condition.${condition}`)}`,
-    change({ hazard, begins, weather, spot }) {
-      const what = t(`hazard.${hazard === "rain" && weather.condition === "snow" ? "snowfall" : hazard}`);
+    hazard: hazardName,
+    change(change) {
+      const { hazard, begins, spot } = change;
+      const what = hazardName(change);
       if (!begins) return hazard === "rain" ? t("route.turnsDry") : t("route.ends", { what });
       return t(spot.atM === 0 ? "route.fromStart" : "route.begins", { what });
     },

@@ -4,7 +4,7 @@ import { STATED_GAP_M } from "@gratweg/core/routing/plan/snap";
 import { useQuery } from "@tanstack/react-query";
 import { useAtomValue, useStore } from "jotai";
 import { useMemo } from "react";
-import { readKit, storedKitsAtom, tourSubject } from "@/atoms/escape/stored-kits";
+import { homeOf, readKit, storedKitsAtom, tourSubject } from "@/atoms/escape/stored-kits";
 import { queryKeys } from "@/constants/query-keys";
 import { useIsOnline } from "../offline/useIsOnline";
 import { useServices } from "../useServices";
@@ -32,7 +32,12 @@ export function useEscapeArea(predicament: Predicament): { area: EscapeArea | nu
     [stored.data, predicament],
   );
   const { profile, options, from } = predicament;
-  const around = { profile, gradeLimit: options.gradeLimit, geometry: [{ lat: from.lat, lon: from.lon }] };
+  const around = {
+    profile,
+    gradeLimit: options.gradeLimit,
+    geometry: [{ lat: from.lat, lon: from.lon }],
+    home: homeOf(store),
+  };
   const fetched = useQuery({
     ...WHILE_SHOWN,
     queryKey: [...queryKeys.endpoint(getEscapeKit), "here"],

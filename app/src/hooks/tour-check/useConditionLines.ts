@@ -16,11 +16,7 @@ export function useConditionLines(): LinesFor<"daylight" | "weather" | "snow" | 
 
   function weatherTitle({ level, hazard, thunderSoon, day: { weather } }: Finding<"weather">): string {
     if (thunderSoon) return t("weather.thunderSoon", { time: format.clock(thunderSoon.deadline.time) });
-    if (hazard) {
-      const isSnowfall = hazard.hazard === "rain" && hazard.weather.condition === "snow";
-      const what = tc(`hazard.${isSnowfall ? "snowfall" : hazard.hazard}`);
-      return t("weather.from", { what, time: format.clock(hazard.time) });
-    }
+    if (hazard) return t("weather.from", { what: words.hazard(hazard), time: format.clock(hazard.time) });
     if (weather && weather.status !== "current") return tc(`gap.${weather.status}`);
     return t(level === "ok" ? "weather.calm" : level === "caution" ? "weather.hot" : "weather.incomplete");
   }

@@ -13,8 +13,8 @@ export interface TourRoute extends GuidedRoute {
   name: string | null;
   /** The saved route of which this is a day. */
   saved?: { id: string; contentVersion: string; dayIndex: number; dayCount: number };
-  /** Set on an escape route: the route that was left and where, and whether this one leads back to it. */
-  escape?: { left: { route: TourRoute; alongM: number } | null; rejoins: boolean };
+  /** Set on an escape route: the route that was left and where, and whether this leads back to it or under a roof. */
+  escape?: { left: { route: TourRoute; alongM: number } | null; rejoins: boolean; toShelter?: boolean };
 }
 
 /** What fixes never change. */
