@@ -54,7 +54,7 @@ export async function startServer(
   const sharing = repeat(() => counts.share().catch(() => undefined), SHARE_COUNTS_MS, stopping.signal);
   const gates = [shedOverload(pool)];
   if (config.RATE_LIMIT_PER_MINUTE > 0) gates.unshift(limitRate(config.RATE_LIMIT_PER_MINUTE, counts));
-  const http = await startHttpServer(createApp(context, gates, webAppDirectory), config);
+  const http = await startHttpServer(createApp(context, webAppDirectory, gates), config);
 
   return {
     port: http.port,

@@ -13,7 +13,7 @@ import { serveWebApp } from "./web-app";
 const PREFLIGHT_MAX_AGE_S = 86_400;
 
 /** `gates` may refuse a call before it is read. */
-export function createApp(context: ServerContext, gates: RequestHandler[], webAppDirectory?: string): Express {
+export function createApp(context: ServerContext, webAppDirectory?: string, gates: RequestHandler[] = []): Express {
   const { config, log } = context;
   const handlers = routers.flatMap((router) => router(context));
   const app = express();
@@ -27,7 +27,7 @@ export function createApp(context: ServerContext, gates: RequestHandler[], webAp
     app.use("/app", serveWebApp(webAppDirectory));
     app.get("/", (_request, response) => response.redirect("/app/"));
   }
-  app.use(gates);
+  for (const gate of gates) app.use(gate);
 
   mountHandlers(app, context, handlers);
   let description: object | undefined;

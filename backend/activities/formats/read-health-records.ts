@@ -36,8 +36,8 @@ export async function readHealthRecords(content: AsyncIterable<Uint8Array>): Pro
         // A parsed value is a slice that would keep its whole piece of the file in memory.
         workouts.push({ attributes: structuredClone(attributes), timer: [], routes: [] });
       } else if (name === "WorkoutEvent") {
-        const isRunning = TIMER_EVENTS.get(attributes.type ?? "");
-        if (isRunning !== undefined) workouts.at(-1)?.timer.push({ time: timeOf(attributes.date), isRunning });
+        const [time, isRunning] = [timeOf(attributes.date), TIMER_EVENTS.get(attributes.type ?? "")];
+        if (time > 0 && isRunning !== undefined) workouts.at(-1)?.timer.push({ time, isRunning });
       } else if (name === "FileReference") {
         workouts.at(-1)?.routes.push(structuredClone(posix.basename(attributes.path ?? "")));
       }

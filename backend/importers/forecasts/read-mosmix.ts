@@ -59,7 +59,8 @@ export async function* readMosmix(chunks: AsyncIterable<Buffer>): AsyncGenerator
     const [lon = NaN, lat = NaN, ele = NaN] = (texts.get("coordinates") ?? "").split(",").map(parseFloat);
     const publisher = texts.get("Issuer") || "Deutscher Wetterdienst";
     // Some files leave the issue time empty. The first step is always the hour after it.
-    const issuedAt = new Date(texts.get("IssueTime") || times[0]! - millisecondsInHour).toISOString();
+    const issuedAt = new Date(texts.get("IssueTime") || times[0]! - millisecondsInHour).toJSON();
+    if (!issuedAt) throw new Error("has no valid issue time.");
     const head = { id: `mosmix:${texts.get("name")}`, name: texts.get("description") || null, lat, lon, ele };
     const values = valuesOfElements(elements);
     elements.clear();
