@@ -5,6 +5,6 @@ import type { PackKind } from "../packs/packs";
 export const graphPack: PackKind<GraphData, Graph> = {
   name: "graph",
   title: "map",
-  format: 1,
+  format: 2,
   open: (data) => new Graph(data),
 };

@@ -25,7 +25,6 @@ export function walkingMinutesByArc(graph: Graph, query: TripQuery): (arc: Arc) 
   const traveller = travellerOf(query, query.now);
   const fit = new ArcCosts(graph, {
     climb: 0,
-    landmarks: undefined,
     factorOf(kind, direction) {
       const facts = graph.factsOfKind(kind);
       return facts.steepUngraded || exclusionOf(facts, direction, traveller) ? Infinity : 1;

@@ -31,7 +31,6 @@ export function easiestRules(graph: Graph, wary: Traveller, hardFactor: number):
   const table = COST_TABLES[wary.profile];
   return {
     climb: table.climb,
-    landmarks: undefined,
     factorOf(kind, direction) {
       const facts = graph.factsOfKind(kind);
       if (exclusionOf(facts, direction, { ...wary, ...NO_LIMITS })) return Infinity;

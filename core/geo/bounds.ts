@@ -25,6 +25,10 @@ export function boundsContain([west, south, east, north]: Bounds, { lat, lon }: 
   return lon >= west && lon <= east && lat >= south && lat <= north;
 }
 
+export function boundsOverlap(a: Bounds, b: Bounds): boolean {
+  return a[0] <= b[2] && a[1] <= b[3] && a[2] >= b[0] && a[3] >= b[1];
+}
+
 export function centreOf([west, south, east, north]: Bounds): Point {
   return { lat: (south + north) / 2, lon: (west + east) / 2 };
 }

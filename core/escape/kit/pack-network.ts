@@ -1,6 +1,6 @@
 import type { PackedNetwork } from "../../contract/escape";
 import { packTexts, textAt, type TextColumn } from "../../places/text-column";
-import { indexWithoutLandmarks } from "../../routing/build/index-network";
+import { indexNetwork } from "../../routing/build/index-network";
 import { selectEdges } from "../../routing/build/select-edges";
 import { Graph } from "../../routing/graph/graph";
 import type { Edge } from "../../routing/graph/graph-data";
@@ -43,7 +43,7 @@ export function unpackGraph({ columns, kinds, names }: PackedNetwork): Graph {
     names: new Uint32Array(next()),
   };
   return new Graph(
-    indexWithoutLandmarks({
+    indexNetwork({
       points,
       edges: { ...edges, wayIds: new Float64Array(edges.kinds.length) },
       junctionIds: new Float64Array(edges.junctions.reduce((count, junction) => Math.max(count, junction + 1), 0)),

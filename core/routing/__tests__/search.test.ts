@@ -188,7 +188,9 @@ describe("the work of a search", () => {
     return findPath(twoValleys, costsFor(twoValleys, traveller), start, end, { steps });
   };
 
-  it("is none between networks that do not join", () => expect(within(0, [0, 0], [9000, 0])).toBeNull());
+  it("ends in the first cell between networks that do not join", () => {
+    expect(within(0.8 * SIDE * SIDE, [0, 0], [9000, 0])).toBeNull();
+  });
 
   it("is a few steps where a limit cuts off either end", () => {
     expect(within(6, [1500, 1500], [-800, 0])).toBeNull();

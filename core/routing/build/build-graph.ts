@@ -1,10 +1,15 @@
-import { packTexts } from "../../places/text-column";
+import { lerp } from "../../math/interpolate";
+import { packTexts, textAt } from "../../places/text-column";
 import type { Terrain } from "../../terrain/terrain";
-import type { GraphData, Network } from "../graph/graph-data";
+import type { EdgeFacts } from "../edge-facts";
+import { Graph } from "../graph/graph";
+import type { GraphData, Network, WholeNumbers } from "../graph/graph-data";
+import { Kinds } from "./catalogue";
 import { cutEdges } from "./cut-edges";
 import type { Draft } from "./draft";
 import { Glaciers, type Outline } from "./glaciers";
 import { addHeights } from "./heights";
+import { buildHierarchy } from "./hierarchy";
 import { indexEdges, indexNetwork } from "./index-network";
 import { addNetworkFacts } from "./network-facts";
 import { selectEdges } from "./select-edges";
@@ -16,22 +21,28 @@ export interface Landscape {
   glaciers: readonly Outline[];
 }
 
+/** Empties the store. No step holds on to what the one before it made, since each takes gigabytes for the Alps. */
 export function buildGraph(store: WayStore, landscape: Landscape, progress?: (fraction: number) => void): GraphData {
   progress?.(0);
-  const network = inSpatialOrder(buildNetwork(store, landscape));
-  return indexNetwork(network, (fraction) => progress?.((1 + fraction) / 2));
+  const network = cutInSpatialOrder(store, new Glaciers(landscape.glaciers));
+  progress?.(0.1);
+  const data = indexNetwork(withHeightsAndFacts(network, landscape.terrain));
+  progress?.(0.25);
+  return { ...data, hierarchy: buildHierarchy(new Graph(data), (fraction) => progress?.(lerp(0.25, 1, fraction))) };
 }
 
-function buildNetwork(store: WayStore, { terrain, glaciers }: Landscape): Network {
-  const { kinds } = store;
-  const edges = cutEdges(store, new Glaciers(glaciers));
-  const junctionIds = store.junctionIds.values();
-  const points = {
-    lats: store.lats.values(),
-    lons: store.lons.values(),
-    heights: new Uint16Array(store.lats.length),
-    stepsCm: store.stepsCm.values(),
-  };
+/** What is near on the ground becomes near in memory, so that the terrain and every search stay in their caches. */
+function cutInSpatialOrder(store: WayStore, glaciers: Glaciers): Network {
+  const network = cutEdges(store, glaciers);
+  return selectEdges(network, indexEdges(network, 1)?.search(-Infinity, -Infinity, Infinity, Infinity) ?? []);
+}
+
+function withHeightsAndFacts(network: Network, terrain: Terrain): Network {
+  const { points, edges, junctionIds } = network;
+  const kinds = new Kinds();
+  for (let kind = 0; kind < network.kinds.starts.length - 1; kind++) {
+    kinds.kindOf(JSON.parse(textAt(network.kinds, kind)) as EdgeFacts);
+  }
   const draft: Draft = {
     points,
     edges,
@@ -43,10 +54,19 @@ function buildNetwork(store: WayStore, { terrain, glaciers }: Landscape): Networ
   addHeights(draft, terrain);
   addSlopeFacts(draft);
   addNetworkFacts(draft);
-  return { points, edges, junctionIds, kinds: packTexts(kinds.texts.keys()), names: packTexts(store.names.keys()) };
+  return {
+    ...network,
+    edges: {
+      ...edges,
+      ascentsDm: narrowed(edges.ascentsDm),
+      kinds: narrowed(edges.kinds),
+      wayIds: narrowed(edges.wayIds),
+    },
+    kinds: packTexts(kinds.texts.keys()),
+  };
 }
 
-/** What is near on the ground becomes near in memory, so that a search in a large graph stays in the cache. */
-function inSpatialOrder(network: Network): Network {
-  return selectEdges(network, indexEdges(network)?.search(-Infinity, -Infinity, Infinity, Infinity) ?? []);
+function narrowed(values: WholeNumbers): WholeNumbers {
+  const fit = (bits: number): boolean => values.every((value: number) => value >= 0 && value < 2 ** bits);
+  return fit(16) ? new Uint16Array(values) : fit(32) ? new Uint32Array(values) : values;
 }

@@ -27,4 +27,12 @@ export class Column<Values extends NumberArray> {
   values(): Values {
     return this.buffer.subarray(0, this.length) as Values;
   }
+
+  /** Leaves the column empty, so that the memory is free as soon as the caller is done with it. */
+  take(): Values {
+    const values = this.values();
+    this.buffer = new this.ArrayType(FIRST_CAPACITY);
+    this.length = 0;
+    return values;
+  }
 }

@@ -1,14 +1,16 @@
+import { packTexts } from "../../places/text-column";
 import { isRoad } from "../edge-facts";
-import { UNITS_PER_DEGREE, type Edges } from "../graph/graph-data";
+import { UNITS_PER_DEGREE, type Network } from "../graph/graph-data";
 import { Column } from "./column";
 import type { Glaciers } from "./glaciers";
 import { BESIDE_BARRIER, type WayStore } from "./way-store";
 
-/** Cuts ways where they meet, at barriers, and at the last point before the ice. Ascents are left at zero. */
-export function cutEdges(store: WayStore, glaciers: Glaciers): Edges {
-  const [lats, lons, nodes] = [store.lats.values(), store.lons.values(), store.pointNodes.values()];
-  const stepsCm = store.stepsCm.values();
-  const [wayIds, wayKinds, wayNames] = [store.ways.ids.values(), store.ways.kinds.values(), store.ways.names.values()];
+/** Cuts ways where they meet, at barriers, and at the last point before the ice. Heights are left at zero. */
+export function cutEdges(store: WayStore, glaciers: Glaciers): Network {
+  const [lats, lons, nodes] = [store.lats.take(), store.lons.take(), store.pointNodes.take()];
+  const stepsCm = store.stepsCm.take();
+  const [wayIds, wayKinds, wayNames] = [store.ways.ids.take(), store.ways.kinds.take(), store.ways.names.take()];
+  const junctionAt = store.takeJunctions();
   const edges = {
     junctions: new Column(Uint32Array),
     points: new Column(Uint32Array),
@@ -22,16 +24,16 @@ export function cutEdges(store: WayStore, glaciers: Glaciers): Edges {
     glaciers.touch(degrees(lons, index), degrees(lats, index), degrees(lons, index + 1), degrees(lats, index + 1));
 
   let first = 0;
-  store.ways.lastPoints.values().forEach((last, way) => {
+  store.ways.lastPoints.take().forEach((last, way) => {
     const facts = store.kinds.factsOf(wayKinds[way]!);
     const mayBeOnIce = !isRoad(facts.way) && !facts.tunnel && !facts.bridge;
-    let junction = store.junctionAt(nodes[first]!);
+    let junction = junctionAt(nodes[first]!);
     let isOnIce = mayBeOnIce && stepsOnIce(first);
     let lengthCm = 0;
     for (let point = first + 1; point <= last; point++) {
       lengthCm += stepsCm[point]!;
       const goesOnIce = mayBeOnIce && point < last && stepsOnIce(point);
-      let next = store.junctionAt(nodes[point]!);
+      let next = junctionAt(nodes[point]!);
       if (next < 0 && (nodes[point] === BESIDE_BARRIER || goesOnIce !== isOnIce)) next = store.junctionIds.push(0);
       if (next < 0) continue;
 
@@ -52,12 +54,18 @@ export function cutEdges(store: WayStore, glaciers: Glaciers): Edges {
   });
 
   return {
-    junctions: edges.junctions.values(),
-    points: edges.points.values(),
-    ascentsDm: new Uint32Array(edges.points.length),
-    lengthsCm: edges.lengthsCm.values(),
-    kinds: edges.kinds.values(),
-    names: edges.names.values(),
-    wayIds: edges.wayIds.values(),
+    points: { lats, lons, stepsCm, heights: new Uint16Array(lats.length) },
+    edges: {
+      junctions: edges.junctions.values(),
+      points: edges.points.values(),
+      ascentsDm: new Uint32Array(edges.points.length),
+      lengthsCm: edges.lengthsCm.values(),
+      kinds: edges.kinds.values(),
+      names: edges.names.values(),
+      wayIds: edges.wayIds.values(),
+    },
+    junctionIds: store.junctionIds.take(),
+    kinds: packTexts(store.kinds.texts.keys()),
+    names: packTexts(store.names.keys()),
   };
 }

@@ -1,16 +1,16 @@
 import { packTexts, textAt, type TextColumn } from "../../places/text-column";
-import type { Edge, Network } from "../graph/graph-data";
+import type { Edge, Network, WholeNumbers } from "../graph/graph-data";
 import { Catalogue } from "./catalogue";
 import { Column } from "./column";
 
 /** A network of just these edges, in this order, with their junctions, points, kinds and names numbered anew. */
 export function selectEdges(network: Network, chosen: ArrayLike<Edge>): Network {
   const { edges, points } = network;
-  const byEdge = <Values extends Uint32Array | Float64Array>(values: Values, selected: Values): Values => {
+  const byEdge = <Values extends WholeNumbers>(values: WholeNumbers, selected: Values): Values => {
     for (let edge = 0; edge < chosen.length; edge++) selected[edge] = values[chosen[edge]!]!;
     return selected;
   };
-  const byArc = (values: Uint32Array): Uint32Array =>
+  const byArc = (values: WholeNumbers): Uint32Array =>
     new Uint32Array(2 * chosen.length).map((_, arc) => values[2 * chosen[arc >> 1]! + (arc & 1)]!);
 
   const oldEnds = byArc(edges.points);

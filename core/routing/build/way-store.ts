@@ -1,4 +1,4 @@
-import { getPreciseDistance } from "geolib";
+import { planeDistanceM } from "../../geo/plane";
 import type { Point } from "../../geo/point";
 import type { Tags } from "../../map/tags";
 import { lerp } from "../../math/interpolate";
@@ -21,7 +21,7 @@ export const BESIDE_BARRIER = -2;
 
 const UNSEEN = 0;
 const SEEN_ONCE = 1;
-const FIRST_JUNCTION = 2;
+const JUNCTION = 2;
 
 export interface MappedWay {
   id: number;
@@ -52,13 +52,14 @@ export class WayStore {
   };
   readonly barriersByNode = new Map<number, Barrier>();
   private readonly barriersById = new Map<number, Barrier>();
-  private readonly nodeStates: Uint32Array;
+  private readonly junctionNodes = new Column(Uint32Array);
+  private nodeStates: Uint8Array;
 
   constructor(
     nodeCount: number,
     private readonly isInAustria: (point: Point) => boolean,
   ) {
-    this.nodeStates = new Uint32Array(nodeCount);
+    this.nodeStates = new Uint8Array(nodeCount);
   }
 
   addNode(id: number, tags: Tags): void {
@@ -73,7 +74,7 @@ export class WayStore {
     if (!facts || last < 1) return;
     const stepsM = [0];
     for (let index = 1; index <= last; index++) {
-      stepsM.push(getPreciseDistance(pointAt(index - 1), pointAt(index), 0.01));
+      stepsM.push(planeDistanceM(pointAt(index - 1), pointAt(index)));
     }
     if (!stepsM.every((stepM) => stepM < BROKEN_STEP_M)) return;
 
@@ -95,15 +96,22 @@ export class WayStore {
     this.ways.lastPoints.push(this.lats.length - 1);
   }
 
-  /** Negative for a node at which no ways meet or end. */
-  junctionAt(node: number): Junction {
-    return node < 0 ? -1 : this.nodeStates[node]! - FIRST_JUNCTION;
+  /** Ends the gathering. The junction is negative for a node at which no ways meet or end. */
+  takeJunctions(): (node: number) => Junction {
+    const junctions = new Int32Array(this.nodeStates.length);
+    this.junctionNodes.take().forEach((node, junction) => (junctions[node] = junction + 1));
+    this.nodeStates = new Uint8Array(0);
+    return (node) => (node < 0 ? -1 : junctions[node]! - 1);
   }
 
   private meetNode(node: number, id: number, isCut: boolean): void {
     const state = this.nodeStates[node]!;
-    if (state >= FIRST_JUNCTION) return;
-    this.nodeStates[node] = state === UNSEEN && !isCut ? SEEN_ONCE : FIRST_JUNCTION + this.junctionIds.push(id);
+    if (state === UNSEEN && !isCut) this.nodeStates[node] = SEEN_ONCE;
+    else if (state !== JUNCTION) {
+      this.nodeStates[node] = JUNCTION;
+      this.junctionNodes.push(node);
+      this.junctionIds.push(id);
+    }
   }
 
   /** Adds the points between two nodes, and returns what is left of the step after them. */

@@ -20,18 +20,21 @@ export interface Points {
   stepsCm: Uint16Array;
 }
 
+/** In a pack, the narrowest that holds its values. */
+export type WholeNumbers = Uint16Array | Uint32Array | Float64Array;
+
 export interface Edges {
   /** By arc: the junction at which it starts. */
   junctions: Uint32Array;
   /** By arc: the point at which it starts. */
   points: Uint32Array;
   /** By arc. */
-  ascentsDm: Uint32Array;
+  ascentsDm: WholeNumbers;
   lengthsCm: Uint32Array;
-  kinds: Uint32Array;
+  kinds: WholeNumbers;
   /** Two for each edge: its name on foot, and by bike. */
   names: Uint32Array;
-  wayIds: Float64Array;
+  wayIds: WholeNumbers;
 }
 
 /** What the map says, without anything that is worked out for speed. */
@@ -45,14 +48,33 @@ export interface Network {
   names: TextColumn;
 }
 
-export interface Landmarks {
+/** A junction on a cut through the network. Those on larger cuts have higher numbers. Between them lie small cells. */
+export type Hub = number;
+export const IN_CELL = -1;
+/** No route passes such a junction, unless it starts or ends on the same branch. */
+export const ON_DEAD_END = -2;
+
+/** By link: the least cost of a way between its hubs that passes only lower ones, as a short cost. */
+export interface LinkCosts {
   /** Names the costs that were measured. */
   key: string;
-  count: number;
-  /** By junction. No route leads from one component to another, and each has landmarks of its own. */
-  components: Uint32Array;
-  /** For each junction in turn, the least cost to each landmark. */
-  costs: Int32Array;
+  up: Uint16Array;
+  /** Left out where it is the same. */
+  down?: Uint16Array;
+}
+
+/** Between any two hubs, the least cost is that of some links that lead up, and then of some that lead down. */
+export interface Hierarchy {
+  /** By junction: its hub, `IN_CELL` or `ON_DEAD_END`. */
+  hubs: Int32Array;
+  /** By hub. */
+  lats: Int32Array;
+  lons: Int32Array;
+  /** By hub, and once more at the end: where its links start. */
+  firstLinks: Uint32Array;
+  /** The higher hubs that each hub is linked to, lowest first. */
+  links: Uint32Array;
+  costs: LinkCosts[];
 }
 
 /** Flat arrays throughout, so that it loads without parsing and threads share it. */
@@ -60,7 +82,8 @@ export interface GraphData extends Network {
   /** By junction, and once more at the end: where its arcs start in `arcs`. */
   firstArcs: Uint32Array;
   arcs: Uint32Array;
-  /** A Flatbush of the edges' boxes. */
+  /** A Flatbush with a box for every few edges. */
   tree: Uint8Array;
-  landmarks: Landmarks[];
+  /** A cut-out on a phone does without. */
+  hierarchy?: Hierarchy;
 }

@@ -1,8 +1,9 @@
 import Flatbush from "flatbush";
-import type { Bounds } from "../../geo/bounds";
+import { boundsOverlap, type Bounds } from "../../geo/bounds";
 import type { Point3 } from "../../geo/point";
 import { textAt } from "../../places/text-column";
 import type { Direction, EdgeFacts } from "../edge-facts";
+import { boundsOfEdges, EDGES_PER_BOX } from "./edge-bounds";
 import { HEIGHT_FLOOR_DM, UNITS_PER_DEGREE, type Arc, type Edge, type GraphData, type Junction } from "./graph-data";
 
 /** The trail graph of a region, or a cut-out of one. */
@@ -49,11 +50,22 @@ export class Graph {
 
   /** The edges whose boxes touch the bounds. */
   edgesWithin(bounds: Bounds): Edge[] {
-    return this.tree?.search(...inUnits(bounds)) ?? [];
+    const units = inUnits(bounds);
+    const edges: Edge[] = [];
+    for (const box of this.tree?.search(...units) ?? []) this.addEdgesWithin(units, box, edges);
+    return edges;
   }
 
   hasEdgesWithin(bounds: Bounds): boolean {
-    return this.tree?.collides(...inUnits(bounds)) ?? false;
+    const units = inUnits(bounds);
+    return this.tree?.collides(...units, (box) => this.addEdgesWithin(units, box, []).length > 0) ?? false;
+  }
+
+  private addEdgesWithin(units: Bounds, box: number, edges: Edge[]): Edge[] {
+    for (let edge = box * EDGES_PER_BOX; edge < Math.min(this.edgeCount, (box + 1) * EDGES_PER_BOX); edge++) {
+      if (boundsOverlap(boundsOfEdges(this.data, edge, edge + 1), units)) edges.push(edge);
+    }
+    return edges;
   }
 }
 

@@ -8,7 +8,7 @@ import { snapPoint } from "./snap";
 
 /** So dear that the path takes a barred way only where there is no other. */
 const BARRED_FACTOR = 50;
-/** Landmarks do not hold for these costs, so the search is given up rather than left to grow with the graph. */
+/** No bounds hold for these costs, so the search is given up rather than left to grow with the graph. */
 const MAX_STEPS = 200_000;
 
 /** The path between two waypoints if nothing were barred. It only serves to name what is in the way. */
@@ -17,7 +17,6 @@ export function findBarredPath({ graph, waypoints, traveller, allowance }: Query
   if (typeof from !== "object" || typeof to !== "object") return undefined;
   const costs = new ArcCosts(graph, {
     climb: 0,
-    landmarks: undefined,
     factorOf(kind, direction) {
       const cause = exclusionOf(graph.factsOfKind(kind), direction, traveller);
       return cause === "noTerrain" ? Infinity : cause ? BARRED_FACTOR : 1;

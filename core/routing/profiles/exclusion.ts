@@ -2,7 +2,7 @@ import type { NoRouteCause, Profile, RouteOptions } from "../../contract/plannin
 import { passageOn, type TourDay } from "../conditions";
 import { isRoad, type Direction, type EdgeFacts } from "../edge-facts";
 import { gradeRank } from "../grade";
-import type { CostTable } from "./cost-table";
+import { costFactor, type CostTable } from "./cost-table";
 import { COST_TABLES } from "./profiles";
 
 export type Limits = Pick<RouteOptions, "gradeLimit" | "allowFerrata" | "allowGlacier">;
@@ -25,6 +25,11 @@ export function exclusionOf(facts: EdgeFacts, direction: Direction, traveller: T
   if (unfit) return unfit;
   if (passageOn(access, traveller.day) === "closed") return "closed";
   return access.oneway && access.oneway !== direction ? "oneway" : null;
+}
+
+/** What a length of the edge costs the traveller, or Infinity where there is no passing. */
+export function factorFor(facts: EdgeFacts, direction: Direction, traveller: Traveller): number {
+  return exclusionOf(facts, direction, traveller) ? Infinity : costFactor(COST_TABLES[traveller.profile], facts);
 }
 
 function unfitOnFoot(facts: EdgeFacts, limits: Limits): NoRouteCause | null {

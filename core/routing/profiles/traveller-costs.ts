@@ -1,8 +1,8 @@
 import { perGraph, type Graph } from "../graph/graph";
 import { ArcCosts } from "../search/arc-costs";
-import { costFactor } from "./cost-table";
-import { exclusionOf, type Traveller } from "./exclusion";
-import { COST_TABLES, LANDMARK_SETS } from "./profiles";
+import { factorFor, type Traveller } from "./exclusion";
+import { COST_TABLES } from "./profiles";
+import { linkCostsFor } from "./yardsticks";
 
 const MAX_KEPT = 64;
 
@@ -26,20 +26,10 @@ export function perTraveller<Value>(
 /** Where profiles meet the search: a traveller's rules as plain costs. */
 export const costsFor = perTraveller(createCosts);
 
-/** Landmarks hold only for the costs that they were measured with, so a pack names those. */
-export function landmarkKey(profiles: readonly Traveller["profile"][]): string {
-  return JSON.stringify(profiles.map((profile) => COST_TABLES[profile]));
-}
-
 function createCosts(graph: Graph, traveller: Traveller): ArcCosts {
-  const table = COST_TABLES[traveller.profile];
-  const key = landmarkKey(LANDMARK_SETS.find(({ profiles }) => profiles.includes(traveller.profile))!.profiles);
   return new ArcCosts(graph, {
-    climb: table.climb,
-    landmarks: graph.data.landmarks.find((landmarks) => landmarks.key === key),
-    factorOf: (kind, direction) => {
-      const facts = graph.factsOfKind(kind);
-      return exclusionOf(facts, direction, traveller) ? Infinity : costFactor(table, facts);
-    },
+    climb: COST_TABLES[traveller.profile].climb,
+    bounds: linkCostsFor(graph, traveller),
+    factorOf: (kind, direction) => factorFor(graph.factsOfKind(kind), direction, traveller),
   });
 }

@@ -1,7 +1,10 @@
 import type { Direction } from "../edge-facts";
 import { directionOf, type Graph } from "../graph/graph";
-import type { Arc, Landmarks } from "../graph/graph-data";
+import type { Arc, LinkCosts, WholeNumbers } from "../graph/graph-data";
 import type { Measure } from "../graph/position";
+
+/** On an ideal way. */
+export const COST_PER_M = 10;
 
 export interface CostRules {
   /** The cost of a length, at least 1, or Infinity where there is no passing. */
@@ -9,17 +12,17 @@ export interface CostRules {
   /** The cost of a height, up or down. */
   climb: number;
   /** Lower bounds for these costs. Without them the search is as right, but slower. */
-  landmarks: Landmarks | undefined;
+  bounds?: LinkCosts;
 }
 
 /** All that the search knows of a traveller. Costs are in decimetres of ideal way. */
 export class ArcCosts {
-  readonly landmarks: Landmarks | undefined;
+  readonly bounds: LinkCosts | undefined;
   /** By kind and direction. 0 until first needed. */
   private readonly factors: Float32Array;
-  private readonly kinds: Uint32Array;
+  private readonly kinds: WholeNumbers;
   private readonly lengthsCm: Uint32Array;
-  private readonly ascentsDm: Uint32Array;
+  private readonly ascentsDm: WholeNumbers;
   private readonly climb: number;
 
   constructor(
@@ -27,7 +30,7 @@ export class ArcCosts {
     private readonly rules: CostRules,
   ) {
     const { edges, kinds } = graph.data;
-    this.landmarks = rules.landmarks;
+    this.bounds = rules.bounds;
     this.factors = new Float32Array(2 * kinds.starts.length);
     this.kinds = edges.kinds;
     this.lengthsCm = edges.lengthsCm;
