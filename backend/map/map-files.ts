@@ -15,7 +15,12 @@ interface MapFile {
   etag: string;
 }
 
-type Make<Input> = (input: Input) => Uint8Array | object | Promise<Uint8Array>;
+/** Content that was compressed when it was stored. */
+export class Gzipped {
+  constructor(readonly bytes: Uint8Array) {}
+}
+
+type Make<Input> = (input: Input) => Uint8Array | object | Promise<Uint8Array | Gzipped>;
 
 /**
  * Serves what the map loads by address. Each file is made once, compressed and kept in memory. Addresses never
@@ -44,10 +49,10 @@ export class MapFiles {
     const isGzipped = !endpoint.produces?.startsWith("image/");
     const makeFile = async (input: ParsedInputOf<E>): Promise<MapFile> => {
       const made = await make(input);
+      if (made instanceof Gzipped) return fileOf(made.bytes);
       const content = made instanceof Uint8Array ? made : Buffer.from(JSON.stringify(made));
       // A copy, since a small Buffer is a view that would keep a far larger one alive.
-      const bytes = new Uint8Array(isGzipped ? await promisify(gzip)(content) : content);
-      return { bytes, etag: `W/"${hash("sha1", content, "base64url")}"` };
+      return fileOf(new Uint8Array(isGzipped ? await promisify(gzip)(content) : content));
     };
     return {
       endpoint,
@@ -63,4 +68,8 @@ export class MapFiles {
       },
     };
   }
+}
+
+function fileOf(bytes: Uint8Array): MapFile {
+  return { bytes, etag: `W/"${hash("sha1", bytes, "base64url")}"` };
 }

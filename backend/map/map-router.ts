@@ -14,22 +14,22 @@ import { buildMapStyle } from "@gratweg/core/map/style/map-style";
 import type { Tile } from "@gratweg/core/map/tile";
 import type { ServerContext } from "../context";
 import { handle, type Handler } from "../http/handler";
-import { MapFiles } from "./map-files";
+import { featureTilesPack } from "./feature-tiles-pack";
+import { Gzipped, MapFiles } from "./map-files";
 import { regionPack } from "./region-pack";
 import { terrainPack } from "./terrain-pack";
 import { contourTileTask } from "./tiles/contour-tile";
-import { cutFeatureTile } from "./tiles/feature-tile";
 import { drawGlyphs } from "./tiles/glyphs";
 import { outsideOf } from "./tiles/outside";
 import { reliefTileTask } from "./tiles/relief-tile";
 import { drawSpriteSheet, spriteIndex } from "./tiles/sprites";
 
-export function mapRouter({ config, db, packs, workers }: ServerContext): Handler[] {
+export function mapRouter({ config, packs, workers }: ServerContext): Handler[] {
   const files = new MapFiles(packs);
 
-  async function featureTile(tile: Tile): Promise<Uint8Array> {
-    const region = packs.find(regionPack);
-    return region ? cutFeatureTile(db, region.featureTable, tile) : new Uint8Array();
+  async function featureTile(tile: Tile): Promise<Gzipped | Uint8Array> {
+    const stored = packs.find(regionPack) && (await packs.require(featureTilesPack)(tile));
+    return stored ? new Gzipped(stored) : new Uint8Array();
   }
 
   return [
@@ -38,7 +38,7 @@ export function mapRouter({ config, db, packs, workers }: ServerContext): Handle
       hasGoogleBase: config.GOOGLE_MAPS_API_KEY !== undefined,
     })),
     files.handle(getMapStyle, ({ theme }) => buildMapStyle({ baseUrl: config.PUBLIC_URL, theme })),
-    files.handle(getFeatureTile, featureTile, regionPack),
+    files.handle(getFeatureTile, featureTile, featureTilesPack),
     files.handle(getOutside, () => outsideOf(packs.find(regionPack)), regionPack),
     files.handle(getReliefTile, (tile) => workers.run(reliefTileTask, tile), terrainPack),
     files.handle(getContourTile, (tile) => workers.run(contourTileTask, tile), terrainPack),

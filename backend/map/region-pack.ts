@@ -1,12 +1,7 @@
 import type { Region } from "@gratweg/core/contract/map";
 import type { PackKind } from "../packs/packs";
-import type { FeatureTable } from "./feature-tables";
 
-export interface ImportedRegion extends Region {
-  featureTable: FeatureTable;
-}
-
-export const regionPack: PackKind<ImportedRegion, ImportedRegion> = {
+export const regionPack: PackKind<Region, Region> = {
   name: "region",
   title: "map",
   format: 1,

@@ -46,3 +46,9 @@ export function latOfMercator(y: number): number {
 export function tileAt({ lat, lon }: Point, z: number): Tile {
   return { z, x: Math.floor(mercatorX(lon) * 2 ** z), y: Math.floor(mercatorY(lat) * 2 ** z) };
 }
+
+/** Numbers all tiles through, zoom after zoom. */
+export function tileKey({ z, x, y }: Tile): number {
+  const across = 1 << z;
+  return (across + y) * across + x;
+}

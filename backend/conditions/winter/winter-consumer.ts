@@ -1,7 +1,7 @@
 import { readWinterWay } from "@gratweg/core/conditions/read-winter-way";
 import { distancesAlong } from "@gratweg/core/geo/line";
 import { range } from "d3-array";
-import type { Insertable } from "kysely";
+import { sql, type Insertable } from "kysely";
 import type { Tables } from "../../db/tables";
 import { copyRecords } from "../../importers/copy-records";
 import { counted } from "../../importers/counted";
@@ -31,9 +31,12 @@ export function winterConsumer({ run }: OsmImport): OsmConsumer {
       }
     },
     async finish() {
+      const ways = [...rows.values()];
+      rows.clear();
       await run.db.deleteFrom("winterFeatures").execute();
-      await copyRecords(run, "winterFeatures", [...rows.values()]);
-      return rows.size > 0 ? [`Winter map: ${counted(rows.size, "way")} of runs, lifts and trails.`] : [];
+      await copyRecords(run, "winterFeatures", ways);
+      await sql`analyze winter_features`.execute(run.db);
+      return ways.length > 0 ? [`Winter map: ${counted(ways.length, "way")} of runs, lifts and trails.`] : [];
     },
   };
 }

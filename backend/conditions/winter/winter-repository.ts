@@ -1,7 +1,6 @@
 import { winterStatus } from "@gratweg/core/conditions/winter-status";
 import type { BoundsQuery } from "@gratweg/core/contract/common";
 import { MAX_WINTER_FEATURES, type WinterFeature, type WinterKind } from "@gratweg/core/contract/winter";
-import { sql } from "kysely";
 import type { Db } from "../../db/database";
 import { drawnForView, touchesView } from "../view-geometry";
 
@@ -17,7 +16,7 @@ export async function winterFeaturesInView(db: Db, view: BoundsQuery, now: Date)
     .select(["id", "facts", "lengthM", "open", "statusAt", "isSample"])
     .select(drawnForView<{ coordinates: [number, number][] }>("line", view).as("line"))
     .where(touchesView("line", view))
-    .orderBy(sql`coalesce(length_m, 0)`, "desc")
+    .orderBy("lengthM", (order) => order.desc().nullsLast())
     .limit(MAX_WINTER_FEATURES)
     .execute();
   return rows.map(({ id, facts, lengthM, line, open, isSample, ...row }) => {

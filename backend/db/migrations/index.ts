@@ -12,6 +12,7 @@ import * as segments from "./710-segments";
 import * as watch from "./810-watch";
 import * as live from "./800-live";
 import * as jobPresence from "./940-job-presence";
+import * as mapTiles from "./920-map-tiles";
 
 /** Run in the order of their names. A released migration is never changed or renamed. */
 export const migrations: Record<string, Migration> = {
@@ -28,4 +29,5 @@ export const migrations: Record<string, Migration> = {
   "810-watch": watch,
   "800-live": live,
   "940-job-presence": jobPresence,
+  "920-map-tiles": mapTiles,
 };

@@ -4,7 +4,7 @@ import { tileAt } from "@gratweg/core/map/tile";
 import { sql } from "kysely";
 import type { Db } from "../../db/database";
 import type { Coordinates } from "../../importers/osm/osm-consumer";
-import { tileSizeAt } from "../feature-tables";
+import { tileSizeAt } from "../tile-sizes";
 
 const FINEST_ZOOM = 17;
 const MAX_CELLS = 20_000;

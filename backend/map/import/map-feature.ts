@@ -2,7 +2,10 @@ import { RADIANS_PER_DEGREE } from "@gratweg/core/geo/point";
 import { FEATURE_ZOOMS } from "@gratweg/core/map/tile";
 import type { TileLayer, TileLayers, TileProperties } from "@gratweg/core/map/tile-layers";
 import { clamp } from "@gratweg/core/math/interpolate";
-import { pixelSizeAt } from "../feature-tables";
+import { pixelSizeAt } from "../tile-sizes";
+
+/** From this zoom on nothing is simplified, and houses and the names of ways show. */
+export const FULL_DETAIL_ZOOM = 13;
 
 /** What the tiles say of one thing, and from which zoom on. */
 export interface MapFeature {
@@ -17,7 +20,9 @@ export function mapFeature<Layer extends TileLayer>(
   minZoom: number,
   properties?: TileProperties,
 ): MapFeature {
-  return { layer, minZoom, properties: { kind, ...properties } };
+  // As a place's name reads once PostgreSQL has held it.
+  const name = properties?.name?.replaceAll("\0", "");
+  return { layer, minZoom, properties: { kind, ...properties, name } };
 }
 
 /** The first zoom at which a length on the ground spans this many pixels. */

@@ -9,13 +9,13 @@ const CLEAR_PIXELS = 36;
 const FIRST_ZOOM = 6;
 const RANKS_PER_ZOOM = 10_000;
 
-export interface Summit {
+export interface PlacedFeature {
   feature: MapFeature;
   point: Point3;
 }
 
 /** Ranks by isolation, which puts a lone 2,000 m peak before the shoulder of a 4,000 m one. */
-export function rankSummits(summits: Summit[]): Summit[] {
+export function rankSummits(summits: PlacedFeature[]): PlacedFeature[] {
   if (summits.length === 0) return [];
   const index = new Flatbush(summits.length);
   for (const { point } of summits) index.add(mercatorX(point.lon), mercatorY(point.lat));

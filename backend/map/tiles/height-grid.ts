@@ -2,7 +2,7 @@ import { RADIANS_PER_DEGREE } from "@gratweg/core/geo/point";
 import { latOfMercator, lonOfMercator, type Tile } from "@gratweg/core/map/tile";
 import { blur2 } from "d3-array";
 import type { Packs } from "../../packs/packs";
-import { tileSizeAt } from "../feature-tables";
+import { tileSizeAt } from "../tile-sizes";
 import { terrainPack } from "../terrain-pack";
 
 /** As a share of the terrain model's spacing: enough to round off its facets, and too little to move a ridge. */

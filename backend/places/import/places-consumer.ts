@@ -41,6 +41,7 @@ export function placesConsumer(osm: OsmImport): OsmConsumer {
     async finish() {
       run.progress("Indexing places");
       const merged = mergeTwins([...mapped.values()]);
+      mapped.clear();
       const { addSurroundings } = await import("./surroundings");
       addSurroundings(merged.places, terrain, run.packs.require(graphPack));
       await storePlaces(run, merged);
