@@ -10,8 +10,8 @@ import type { Caution } from "./cue";
 import type { MeasuredRoute } from "./manoeuvres";
 
 const STEEP = { percent: 25, overM: 50 };
-/** The height filter takes metres off both ends of a short ramp. The bare terrain keeps them, but needs a longer run. */
-const UNFILTERED_OVER_M = 100;
+/** A road is cut into its slope, so over a shorter run the bare terrain shows ramps that the road does not have. */
+const BESIDE_ROADS_OVER_M = 100;
 const SAMPLE_M = 5;
 /** Heights are stored in decimetres, so a slope right at the limit can read this much higher. */
 const ROUNDING_M = 0.1;
@@ -20,23 +20,37 @@ const MERGE_GAP_M = 150;
 /** A grade is news when nothing as hard lies this far behind. */
 const GRADE_MEMORY_M = 1000;
 
+type Ground = readonly (number | null)[];
+
 export function findCautions({ plan, guide, timeline }: MeasuredRoute): Caution[] {
   const { distancesM } = timeline;
   const hazards = plan.warnings.map(({ kind, fromIdx, toIdx }): Caution => {
     return { kind: "hazard", hazard: kind, atM: distancesM[fromIdx]!, toM: distancesM[toIdx]! };
   });
-  const ground = guide?.groundM && unfiltered(plan.geometry, guide.groundM);
+  // The height filter takes metres off both ends of a short ramp, which the bare terrain keeps.
+  const onBareGround = (groundM: Ground): Caution[] => [
+    ...steepWindows(unfiltered(plan.geometry, offRoads(plan, groundM)), STEEP.overM, timeline),
+    ...steepWindows(unfiltered(plan.geometry, groundM), BESIDE_ROADS_OVER_M, timeline),
+  ];
   const found = [
     ...harderGrades(plan, distancesM),
     ...hazards,
     ...steepWindows(plan.geometry, STEEP.overM, timeline),
-    ...(ground ? steepWindows(ground, UNFILTERED_OVER_M, timeline) : []),
+    ...(guide?.groundM ? onBareGround(guide.groundM) : []),
   ];
   return mergeNear(found.sort((a, b) => a.atM - b.atM));
 }
 
+function offRoads({ stretches }: RoutePlan, groundM: Ground): Ground {
+  const kept = [...groundM];
+  for (const { wayType, fromIdx, toIdx } of stretches) {
+    if (wayType === "road" || wayType === "street") kept.fill(null, fromIdx, toIdx + 1);
+  }
+  return kept;
+}
+
 /** No further from the line than the filter can have moved it: any more is a tunnel or a bridge. */
-function unfiltered(line: readonly Point3[], groundM: readonly (number | null)[]): Point3[] {
+function unfiltered(line: readonly Point3[], groundM: Ground): Point3[] {
   return line.map(({ lat, lon, ele }, idx) => {
     return { lat, lon, ele: clamp(groundM[idx] ?? ele, ele - HEIGHT_SLACK_M, ele + HEIGHT_SLACK_M) };
   });
