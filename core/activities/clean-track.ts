@@ -11,7 +11,7 @@ import { distancesTravelled, partsBetweenPauses, type Outing, type Track } from 
 // Planners that must write a time count from 1970.
 const RECORDED_TIMES = { min: Date.UTC(1990, 0, 2), max: Date.UTC(2100, 0) };
 // Many files do not mark their pauses. A silence is one when it is both this long and this unusual for the file.
-const SILENCE = { minMs: 180_000, intervals: 10 };
+export const SILENCE = { minMs: 180_000, intervals: 10 };
 // Nobody moves like this: the receiver was wrong before the jump or after it.
 const JUMP = { minM: 200, minKmh: 300 };
 // A receiver often starts with the last position it knew, and leaps from there to the true one.

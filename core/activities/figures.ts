@@ -4,7 +4,7 @@ import { climbAlong } from "../pace/climb";
 import { partsBetweenPauses, type Fix, type Track } from "./track";
 
 // Fixes nearer together than this differ mostly by their error, which would add up to distance.
-const MIN_STEP_M = 5;
+export const MIN_STEP_M = 4;
 // Slower than a tired walker on the steepest path.
 const MIN_MOVING_KMH = 0.5;
 const HEART_RATE_HOLDS_MS = 300_000;

@@ -1,4 +1,7 @@
 import { describe, expect, it } from "vitest";
+import { cleanTrack } from "../../activities/clean-track";
+import { measureTrack } from "../../activities/figures";
+import { partsBetweenPauses } from "../../activities/track";
 import { offsetPoint } from "../../geo/plane";
 import { breakOff, EMPTY_RECORDER, record, recordedM } from "../recording/recorder";
 import { walkAlong } from "./tiny-courses";
@@ -27,8 +30,20 @@ describe.each([3, 10])("with an error of %i m", (errorM) => {
   });
 });
 
+const zigzag = Array.from({ length: 21 }, (_, bend) => `${(bend % 2) * 60},${bend * 11}`).join(" ");
+
+it.each([0, 3, 10])(
+  "counts what the saved activity counts, with an error of %i m, a rest and a lost signal",
+  (errorM) => {
+    const fixes = walkAlong(zigzag, { errorM, rests: [{ atM: 900, minutes: 20 }] });
+    const isHeard = ({ time }) => Math.abs(time - fixes[0].time - 300_000) > 120_000;
+    const { track, distanceM } = recordAll(fixes.filter(isHeard));
+    const saved = cleanTrack(partsBetweenPauses(track.map((point) => ({ ...point, ele: 1000, hr: null }))));
+    expect(Math.abs(measureTrack(saved).distanceM - distanceM)).toBeLessThan(3);
+  },
+);
+
 it("keeps switchbacks", () => {
-  const zigzag = Array.from({ length: 21 }, (_, bend) => `${(bend % 2) * 60},${bend * 11}`).join(" ");
   expect(recordAll(walkAlong(zigzag, { errorM: 3 })).distanceM / 1220).toBeGreaterThan(0.85);
 });
 

@@ -1,5 +1,7 @@
-import { pairs, sum } from "d3-array";
+import { SILENCE } from "../../activities/clean-track";
+import { MIN_STEP_M } from "../../activities/figures";
 import { planeDistanceM } from "../../geo/plane";
+import type { Point } from "../../geo/point";
 import { isUsable, secondsBetween, type Reading, type UsableReading } from "../reading";
 import { beginStay, extendStay, towards, type KeptPoint, type Stay } from "./stay";
 
@@ -13,8 +15,9 @@ export interface Recorder {
   last: UsableReading | null;
   smoothed: UsableReading | null;
   stay: Stay | null;
-  /** Up to the first point of the stay. */
+  /** Up to `countedTo`, or else to the first point of the stay. */
   settledM: number;
+  countedTo?: Point;
 }
 
 export interface Recorded {
@@ -33,11 +36,18 @@ export function record(recorder: Recorder, reading: Reading): Recorded {
     const first = { lat, lon, time, hr, ...(last && { resumes: true }) };
     return { recorder: { ...recorder, last: reading, smoothed: reading, stay: beginStay(first) }, settled: [] };
   }
+  // The saved activity counts nothing across a long loss of signal either.
+  if (reading.time - before.time > SILENCE.minMs) {
+    const broken = breakOff(recorder);
+    return { recorder: record(broken.recorder, reading).recorder, settled: broken.settled };
+  }
 
   const smoothed = smooth(before, reading);
   const next = extendStay(stay, smoothed);
-  const settledM = recorder.settledM + lengthOf([...next.settled, next.stay.points[0]!]);
-  return { recorder: { last: reading, smoothed, stay: next.stay, settledM }, settled: next.settled };
+  return {
+    recorder: { last: reading, smoothed, stay: next.stay, ...countOn(recorder, next.settled) },
+    settled: next.settled,
+  };
 }
 
 /** Settles all that is held back. Nothing is drawn or counted between here and the next fix. */
@@ -46,11 +56,11 @@ export function breakOff(recorder: Recorder): Recorded {
   if (!stay || !last) return { recorder, settled: [] };
   const { lat, lon, time, hr } = last;
   const settled = time > stay.points.at(-1)!.time ? [...stay.points, { lat, lon, time, hr }] : stay.points;
-  return { recorder: { last, smoothed: null, stay: null, settledM: recorder.settledM + lengthOf(settled) }, settled };
+  return { recorder: { last, smoothed: null, stay: null, settledM: lengthUpTo(recorder, settled) }, settled };
 }
 
-export function recordedM({ settledM, stay }: Recorder): number {
-  return settledM + lengthOf(stay?.points ?? []);
+export function recordedM(recorder: Recorder): number {
+  return recorder.stay ? lengthUpTo(recorder, recorder.stay.points) : recorder.settledM;
 }
 
 function canFollow(last: UsableReading, reading: UsableReading): boolean {
@@ -65,6 +75,19 @@ function smooth(before: UsableReading, reading: UsableReading): UsableReading {
   return { ...reading, ...towards(before, reading, Math.max(byTime, byDistance)) };
 }
 
-function lengthOf(points: readonly KeptPoint[]): number {
-  return sum(pairs(points, planeDistanceM));
+/** In the steps that the saved activity is measured in. */
+function countOn(
+  { settledM, countedTo }: Recorder,
+  points: readonly Point[],
+): Pick<Recorder, "settledM" | "countedTo"> {
+  for (const point of points) {
+    const stepM = planeDistanceM((countedTo ??= point), point);
+    if (stepM >= MIN_STEP_M) [settledM, countedTo] = [settledM + stepM, point];
+  }
+  return { settledM, countedTo };
+}
+
+function lengthUpTo(recorder: Recorder, points: readonly Point[]): number {
+  const { settledM, countedTo } = countOn(recorder, points);
+  return settledM + planeDistanceM(countedTo!, points.at(-1)!);
 }

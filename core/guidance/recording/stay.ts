@@ -1,9 +1,11 @@
+import { MIN_STEP_M } from "../../activities/figures";
 import { planeDistanceM } from "../../geo/plane";
 import type { Point } from "../../geo/point";
 import { lerp } from "../../math/interpolate";
 import { secondsBetween, type UsableReading } from "../reading";
 
-const LEAST_STEP_M = 4;
+/** The saved activity would cut across shorter steps, also those that rounding makes shorter. */
+const LEAST_STEP_M = MIN_STEP_M + 0.2;
 /** A phone that lies still stays within this many times its accuracy of where it is. */
 const DRIFT_ACCURACIES = 2.5;
 /** Slower than this across the circle of drift is standing. A steep climb in tight bends still makes twice as much. */
