@@ -32,9 +32,21 @@ const IOS_WIDGET = {
   ios: { supportedFamilies: ["systemSmall", "systemMedium", "systemLarge"] },
 };
 
+/** Links to the server's web app open the installed app instead. Both systems allow that only over HTTPS. */
+function appLinks(serverUrl = ""): Pick<ExpoConfig, "ios" | "android"> {
+  if (!serverUrl.startsWith("https://")) return {};
+  const host = new URL(serverUrl).hostname;
+  const data = { scheme: "https", host, pathPrefix: "/app/" };
+  return {
+    ios: { associatedDomains: [`applinks:${host}`] },
+    android: { intentFilters: [{ action: "VIEW", autoVerify: true, category: ["BROWSABLE", "DEFAULT"], data }] },
+  };
+}
+
 export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
   // Other entry points share this config from a folder of their own.
   const image = (name: string): string => `./${relative(projectRoot, resolve(__dirname, "src/assets/images", name))}`;
+  const links = appLinks(process.env.EXPO_PUBLIC_API_URL);
 
   return {
     name: "Gratweg",
@@ -47,6 +59,7 @@ export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
     primaryColor: brand.spruce,
     userInterfaceStyle: "automatic",
     ios: {
+      ...links.ios,
       bundleIdentifier: "app.gratweg",
       supportsTablet: true,
       infoPlist: {
@@ -57,6 +70,7 @@ export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
       },
     },
     android: {
+      ...links.android,
       package: "app.gratweg",
       // A backup would hold encrypted data without the key that opens it.
       allowBackup: false,

@@ -1,5 +1,6 @@
 import { resolve } from "node:path";
 import { z } from "zod";
+import { appLinkSettings } from "./app-links/app-link-settings";
 import { OperatorError } from "./command";
 
 const ENCRYPTION_KEY_BYTES = 32;
@@ -25,6 +26,7 @@ export const serverSettings = storageSettings.extend({
   MAIL_FROM: z.string(),
   ENCRYPTION_KEY: encryptionKeySetting,
   GOOGLE_MAPS_API_KEY: z.string().optional(),
+  ...appLinkSettings,
   // Express reads `true` as "believe any X-Forwarded-For", which would let callers pick their own address.
   TRUST_PROXY: z.union([z.stringbool().transform(Number), z.coerce.number().int().min(0), z.string()]).default(0),
   RATE_LIMIT_PER_MINUTE: z.coerce.number().int().min(0).default(1200),

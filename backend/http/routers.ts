@@ -1,6 +1,7 @@
 import { accountRouter } from "../account/account-router";
 import { activitiesRouter } from "../activities/activities-router";
 import { importsRouter } from "../activities/import/imports-router";
+import { appLinksRouter } from "../app-links/app-links-router";
 import type { ServerContext } from "../context";
 import { photoSpotsRouter } from "../discover/photo-spots-router";
 import { racesRouter } from "../discover/races-router";
@@ -29,6 +30,7 @@ import { liveRouter } from "../live/live-router";
 
 export const routers: ((context: ServerContext) => Handler[])[] = [
   healthRouter,
+  appLinksRouter,
   accountRouter,
   watchRouter,
   placesRouter,

@@ -5,7 +5,12 @@ import { expect, it } from "vitest";
 function nativeSettingsOf(project) {
   const cwd = new URL(`../../${project}/`, import.meta.url);
   const command = [createRequire(cwd).resolve("expo/bin/cli"), "config", "--type", "introspect", "--json"];
-  const env = { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" };
+  const env = {
+    ...process.env,
+    EXPO_OFFLINE: "1",
+    EXPO_NO_TELEMETRY: "1",
+    EXPO_PUBLIC_API_URL: "https://gratweg.example",
+  };
   return JSON.parse(execFileSync(process.execPath, command, { cwd, env }))._internal.modResults;
 }
 
@@ -29,10 +34,18 @@ it("marks the watch app as one for Wear OS that needs no phone", () => {
   expectTourPermissions(android.manifest);
 });
 
-it("gives the native projects what a tour needs with the screen off, and no microphone", () => {
+it("gives the native projects what a tour needs with the screen off, the server's links, and no microphone", () => {
   const { ios, android } = nativeSettingsOf("app");
   expect(ios.infoPlist.UIBackgroundModes).toEqual(expect.arrayContaining(["audio", "location"]));
   expect(ios.infoPlist.NSLocationWhenInUseUsageDescription).toContain("with the screen off");
   expect(ios.infoPlist).not.toHaveProperty("NSMicrophoneUsageDescription");
   expectTourPermissions(android.manifest);
+
+  expect(ios.entitlements["com.apple.developer.associated-domains"]).toEqual(["applinks:gratweg.example"]);
+  expect(android.manifest.manifest.application[0].activity[0]["intent-filter"]).toContainEqual(
+    expect.objectContaining({
+      $: expect.objectContaining({ "android:autoVerify": "true" }),
+      data: [{ $: { "android:scheme": "https", "android:host": "gratweg.example", "android:pathPrefix": "/app/" } }],
+    }),
+  );
 });

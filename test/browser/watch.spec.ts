@@ -54,7 +54,7 @@ test(
       await button(page, "Link watch").click();
       await watch.shows(user.user.email);
       await watch.tap("Yes");
-      await expectAccessible(page);
+      await expectAccessible(page, "WatchLink");
     });
 
     await test.step("face, departures and weather", async () => {

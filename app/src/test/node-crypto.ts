@@ -22,5 +22,6 @@ export async function aesEncryptAsync(plain, key) {
 
 export async function aesDecryptAsync(sealed, key) {
   const cipher = createDecipheriv("aes-256-gcm", key, sealed.subarray(0, 12)).setAuthTag(sealed.subarray(-16));
-  return new Uint8Array(Buffer.concat([cipher.update(sealed.subarray(12, -16)), cipher.final()]));
+  // With the zeros that older versions of Android leave at the end.
+  return new Uint8Array(Buffer.concat([cipher.update(sealed.subarray(12, -16)), cipher.final()], sealed.length - 12));
 }

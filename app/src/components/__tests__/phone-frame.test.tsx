@@ -1,11 +1,12 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { DeviceEventEmitter, KeyboardAvoidingView, Modal, StyleSheet } from "react-native";
+import { DeviceEventEmitter, KeyboardAvoidingView, Modal, StyleSheet, Text } from "react-native";
 import { Snackbar } from "react-native-paper";
 import { initialWindowMetrics } from "react-native-safe-area-context";
 import { isOnlineAtom } from "@/atoms/offline/connection-atom";
 import { snackbarAtom } from "@/atoms/snackbar-atom";
 import { renderScreen } from "@/test/render-screen";
 import { Screen } from "../layout/screen";
+import { WindowModal } from "../layout/window-modal";
 import { PlacePicker } from "../places/search/place-picker";
 
 const STATUS_BAR = 59;
@@ -31,11 +32,29 @@ test("a form makes room for the whole keyboard, also when the offline banner pus
 
 test("the search stays clear of the status bar when offline, and turns with the phone", async () => {
   const { store } = await renderScreen(<PlacePicker label="Search" onPick={jest.fn()} onClose={jest.fn()} />);
+  await screen.findByPlaceholderText("Search");
   const top = () => StyleSheet.flatten(screen.UNSAFE_getByType(KeyboardAvoidingView).props.style).paddingTop;
   expect(top()).toBe(STATUS_BAR);
   await goOffline(store);
   expect(top()).toBe(STATUS_BAR);
   expect(screen.UNSAFE_getByType(Modal).props.supportedOrientations).toContain("landscape");
+});
+
+test("on an iPhone, a modal waits for the one that it replaces, and for the one around it", async () => {
+  await renderScreen(
+    <WindowModal>
+      <Text>Photo</Text>
+      <WindowModal>
+        <Text>Question</Text>
+      </WindowModal>
+    </WindowModal>,
+  );
+  expect(screen.queryByText("Photo")).toBeNull();
+  await act(() => jest.advanceTimersByTimeAsync(500));
+  await act(() => jest.advanceTimersByTimeAsync(500));
+  expect(screen.queryByText("Question")).toBeNull();
+  fireEvent(screen.getByText("Photo"), "show");
+  expect(await screen.findByText("Question")).toBeTruthy();
 });
 
 test("a message shows above the keyboard", async () => {

@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactElement, type RefObject } from "react";
+import { useRef, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Portal } from "react-native-paper";
 import Animated, { useAnimatedStyle, type SharedValue } from "react-native-reanimated";
@@ -6,8 +6,8 @@ import Animated, { useAnimatedStyle, type SharedValue } from "react-native-reani
 const LIFTED_SCALE = 1.3;
 
 interface Props {
-  /** The marker's view on the map. */
-  from: RefObject<View | null>;
+  /** The marker's top left corner in the window. */
+  from: { x: number; y: number };
   shift: SharedValue<{ x: number; y: number }>;
   children: ReactElement;
 }
@@ -21,9 +21,7 @@ export function LiftedMarker({ from, shift, children }: Props): ReactElement {
   }));
 
   function findRest(): void {
-    screen.current?.measureInWindow((screenX, screenY) => {
-      from.current?.measureInWindow((x, y) => setRest({ left: x - screenX, top: y - screenY }));
-    });
+    screen.current?.measureInWindow((x, y) => setRest({ left: from.x - x, top: from.y - y }));
   }
 
   return (

@@ -1,5 +1,5 @@
 import type { Point } from "@gratweg/core/geo/point";
-import { useRef, useState, type ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { useSharedValue } from "react-native-reanimated";
@@ -24,14 +24,15 @@ interface Props extends MarkerHandlers {
 export function MarkerGestures({ point, onPress, onDrop, children }: Props): ReactElement {
   const { engine, setHeld } = useMap();
   const { haptics } = useServices();
-  const resting = useRef<View>(null);
-  const [isLifted, setLifted] = useState(false);
+  const [liftedFrom, setLiftedFrom] = useState<{ x: number; y: number } | null>(null);
+  // Taken from the touch: measuring the view would give its place in React's layout, not where the native map put it.
+  const corner = useSharedValue({ x: 0, y: 0 });
   // The gesture's own translation leaves out the way before it was recognised, which is long in a quick drag.
   const grip = useSharedValue({ x: 0, y: 0 });
   const shift = useSharedValue({ x: 0, y: 0 });
 
-  function lift(): void {
-    setLifted(true);
+  function lift(x: number, y: number): void {
+    setLiftedFrom({ x, y });
     haptics.play("pick");
   }
 
@@ -42,23 +43,24 @@ export function MarkerGestures({ point, onPress, onDrop, children }: Props): Rea
       haptics.play("drop");
     }
     // In the same render as the new point, or the marker would flash at its old place.
-    setLifted(false);
+    setLiftedFrom(null);
   }
 
   const drag = Gesture.Pan()
     .enabled(onDrop !== undefined)
     .minDistance(DRAG_START_DISTANCE)
-    .onBegin(({ absoluteX, absoluteY }) => {
+    .onBegin(({ x, y, absoluteX, absoluteY }) => {
+      corner.set({ x: absoluteX - x, y: absoluteY - y });
       grip.set({ x: absoluteX, y: absoluteY });
       scheduleOnRN(setHeld, true);
     })
-    .onStart(() => scheduleOnRN(lift))
+    .onStart(() => scheduleOnRN(lift, corner.get().x, corner.get().y))
     .onUpdate(({ absoluteX, absoluteY }) => {
       shift.set({ x: absoluteX - grip.get().x, y: absoluteY - grip.get().y });
     })
     .onEnd(({ absoluteX, absoluteY }, finished) => {
       if (finished) scheduleOnRN(drop, absoluteX - grip.get().x, absoluteY - grip.get().y);
-      else scheduleOnRN(setLifted, false);
+      else scheduleOnRN(setLiftedFrom, null);
     })
     .onFinalize(() => scheduleOnRN(setHeld, false));
   const tap = Gesture.Tap()
@@ -68,10 +70,10 @@ export function MarkerGestures({ point, onPress, onDrop, children }: Props): Rea
   return (
     <GestureDetector gesture={Gesture.Race(drag, tap)}>
       {/* This view stays put: on the web, a move that crosses its edge is not reported. */}
-      <View ref={resting} collapsable={false} style={isLifted && styles.leftBehind}>
+      <View collapsable={false} style={liftedFrom && styles.leftBehind}>
         {children}
-        {isLifted && (
-          <LiftedMarker from={resting} shift={shift}>
+        {liftedFrom && (
+          <LiftedMarker from={liftedFrom} shift={shift}>
             {children}
           </LiftedMarker>
         )}

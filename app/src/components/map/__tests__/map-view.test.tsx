@@ -9,6 +9,7 @@ import { fireGestureHandler } from "react-native-gesture-handler/jest-utils";
 import { RouteLine } from "@/components/routes/route-line";
 import { renderScreen } from "@/test/render-screen";
 import { pointFeature } from "@/utils/map/geojson";
+import { LiftedMarker } from "../lifted-marker";
 import { MapMarker } from "../map-marker";
 import { MapOverlay } from "../map-overlay";
 import { MapView } from "../map-view";
@@ -113,6 +114,13 @@ test("a dragged marker drops where the finger lifts, with haptics", async () => 
     ),
   });
   const [drag] = screen.UNSAFE_getByType(GestureDetector).props.gesture.toGestureArray();
+
+  await act(async () => {
+    drag.handlers.onBegin({ x: 5, y: 20, absoluteX: 105, absoluteY: 320 });
+    drag.handlers.onStart();
+  });
+  expect(screen.UNSAFE_getByType(LiftedMarker).props.from).toEqual({ x: 100, y: 300 });
+  services.haptics.play.mockClear();
 
   await act(async () =>
     fireGestureHandler(drag, [
