@@ -10,6 +10,9 @@ import { copyRows } from "./copy-rows";
 import type { ImportRun } from "./importer";
 
 const IMPORT_LOCK = "hashtext('gratweg import')";
+// The transaction of a large map lies idle for half an hour, which neither a firewall nor a role's limits may end.
+const KEEP_ALIVE_MS = 60_000;
+const NO_TIME_LIMITS = "set idle_in_transaction_session_timeout = 0; set statement_timeout = 0; set lock_timeout = 0";
 
 export interface ImportOptions {
   now: Date;
@@ -22,11 +25,12 @@ export async function withImportRun<Result>(
   options: ImportOptions,
   body: (run: ImportRun) => Promise<Result>,
 ): Promise<Result> {
-  const pool = createPool(config.DATABASE_URL);
+  const pool = createPool(config.DATABASE_URL, { keepAlive: true, keepAliveInitialDelayMillis: KEEP_ALIVE_MS });
   let client: pg.PoolClient | undefined;
   try {
     await migrate(createDb(pool));
     client = await pool.connect();
+    await client.query(NO_TIME_LIMITS);
     await waitForOtherImports(client, options);
     await client.query("begin");
     const folder = new PackFolder(config.DATA_DIR, await databaseName(client));

@@ -25,7 +25,8 @@ export class PackFolder {
     databaseName: string,
   ) {
     this.mark = createHash("sha256").update(databaseName).digest("hex").slice(0, 8);
-    this.scratchDirectory = join(packsDirectory(dataDir), `scratch-${this.mark}`);
+    // Its own, since an import that has lost its connection, and so its lock, may still be writing.
+    this.scratchDirectory = join(packsDirectory(dataDir), `scratch-${this.newVersion()}`);
   }
 
   /** Runs before an import and not after it, since servers read a replaced pack until they have loaded the new one. */
@@ -40,7 +41,7 @@ export class PackFolder {
   }
 
   async makePack(name: string, importedAt: Date): Promise<{ record: PackRecord; directory: string }> {
-    const record = { name, version: `${randomBytes(6).toString("hex")}-${this.mark}`, importedAt };
+    const record = { name, version: this.newVersion(), importedAt };
     const directory = packDirectory(this.dataDir, record);
     await mkdir(directory);
     this.made.push(directory);
@@ -62,6 +63,10 @@ export class PackFolder {
 
   removeScratch(): Promise<void> {
     return removeAll([this.scratchDirectory]);
+  }
+
+  private newVersion(): string {
+    return `${randomBytes(6).toString("hex")}-${this.mark}`;
   }
 }
 

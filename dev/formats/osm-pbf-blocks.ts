@@ -30,25 +30,28 @@ export function encodeMessage(write: (pbf: PbfWriter) => void): Uint8Array {
 }
 
 export function encodeNodes(nodes: NodeRecord[]): Uint8Array {
-  const versions = nodes.map(({ version }) => version ?? 0);
   return encodeBlock(2, [nodes], (_, pbf, numberOf) => {
-    const keysAndValues: number[] = [];
-    for (const { tags } of nodes) {
-      if (tags) keysAndValues.push(...entriesOf(tags).flat().map(numberOf));
-      keysAndValues.push(0);
+    writeDeltas(pbf, 1, nodes, ({ id }) => id);
+    if (nodes.some(({ version }) => version)) {
+      const versions = nodes.map(({ version }) => version ?? 0);
+      pbf.writeMessage(5, () => pbf.writePackedVarint(1, versions), null);
     }
-    pbf.writePackedSVarint(1, deltasOf(nodes.map(({ id }) => id)));
-    if (versions.some(Boolean)) pbf.writeMessage(5, () => pbf.writePackedVarint(1, versions), null);
-    pbf.writePackedSVarint(8, deltasOf(nodes.map(({ lat }) => Math.round(lat * UNITS_PER_DEGREE))));
-    pbf.writePackedSVarint(9, deltasOf(nodes.map(({ lon }) => Math.round(lon * UNITS_PER_DEGREE))));
-    pbf.writePackedVarint(10, keysAndValues);
+    writeDeltas(pbf, 8, nodes, ({ lat }) => Math.round(lat * UNITS_PER_DEGREE));
+    writeDeltas(pbf, 9, nodes, ({ lon }) => Math.round(lon * UNITS_PER_DEGREE));
+    const writeKeysAndValues = (): void => {
+      for (const { tags } of nodes) {
+        if (tags) for (const text of textsOf(tags)) pbf.writeVarint(numberOf(text));
+        pbf.writeVarint(0);
+      }
+    };
+    pbf.writeMessage(10, writeKeysAndValues, null);
   });
 }
 
 export function encodeWays(ways: WayRecord[]): Uint8Array {
   return encodeBlock(3, ways, (way, pbf, numberOf) => {
     writeSharedFields(way, pbf, numberOf);
-    pbf.writePackedSVarint(8, deltasOf(way.nodeIds));
+    writeDeltas(pbf, 8, way.nodeIds, (id) => id);
   });
 }
 
@@ -58,7 +61,7 @@ export function encodeRelations(relations: RelationRecord[]): Uint8Array {
     const types = relation.members.map(({ type }) => MEMBER_TYPES.indexOf(type));
     writeSharedFields(relation, pbf, numberOf);
     pbf.writePackedVarint(8, roles);
-    pbf.writePackedSVarint(9, deltasOf(relation.members.map(({ id }) => id)));
+    writeDeltas(pbf, 9, relation.members, ({ id }) => id);
     pbf.writePackedVarint(10, types);
   });
 }
@@ -81,19 +84,33 @@ function encodeBlock<Item>(
 }
 
 function writeSharedFields({ id, tags = {}, version }: ElementRecord, pbf: PbfWriter, numberOf: NumberOf): void {
-  const entries = entriesOf(tags);
-  const keys = entries.map(([key]) => numberOf(key));
-  const values = entries.map(([, value]) => numberOf(value));
+  const [keys, values]: [number[], number[]] = [[], []];
+  textsOf(tags).forEach((text, index) => (index % 2 === 0 ? keys : values).push(numberOf(text)));
   pbf.writeVarintField(1, id);
   pbf.writePackedVarint(2, keys);
   pbf.writePackedVarint(3, values);
   if (version) pbf.writeMessage(4, () => pbf.writeVarintField(1, version), null);
 }
 
-function entriesOf(tags: Tags): [string, string][] {
-  return Object.entries(tags).filter((entry): entry is [string, string] => entry[1] !== undefined);
+/** Key, value, key, value, … */
+function textsOf(tags: Tags): string[] {
+  const texts: string[] = [];
+  for (const key in tags) if (tags[key] !== undefined) texts.push(key, tags[key]);
+  return texts;
 }
 
-function deltasOf(values: readonly number[]): number[] {
-  return values.map((value, index) => (index === 0 ? value : value - values[index - 1]!));
+function writeDeltas<Item>(
+  pbf: PbfWriter,
+  field: number,
+  items: readonly Item[],
+  valueOf: (item: Item) => number,
+): void {
+  const write = (): void => {
+    for (let index = 0, before = 0; index < items.length; index++) {
+      const value = valueOf(items[index]!);
+      pbf.writeSVarint(value - before);
+      before = value;
+    }
+  };
+  if (items.length > 0) pbf.writeMessage(field, write, null);
 }

@@ -17,6 +17,8 @@ export interface OsmContents {
 }
 
 const USUAL_ELEMENTS_PER_BLOCK = 8000;
+/** What the format advises. Readers refuse twice as much. */
+const MAX_BLOCK_BYTES = 16 * 1024 * 1024;
 
 export async function writeOsmPbf(path: string, contents: OsmContents): Promise<void> {
   await pipeline(blobsOf(contents), createWriteStream(path));
@@ -25,9 +27,15 @@ export async function writeOsmPbf(path: string, contents: OsmContents): Promise<
 function* blobsOf(contents: OsmContents): Generator<Buffer> {
   const { header = {}, nodes, ways = [], relations = [], elementsPerBlock = USUAL_ELEMENTS_PER_BLOCK } = contents;
   yield deflatedBlob("OSMHeader", encodeHeader(header));
-  for (const batch of batchesOf(nodes, elementsPerBlock)) yield deflatedBlob("OSMData", encodeNodes(batch));
-  for (const batch of batchesOf(ways, elementsPerBlock)) yield deflatedBlob("OSMData", encodeWays(batch));
-  for (const batch of batchesOf(relations, elementsPerBlock)) yield deflatedBlob("OSMData", encodeRelations(batch));
+  for (const batch of batchesOf(nodes, elementsPerBlock)) yield* dataBlobs(batch, encodeNodes);
+  for (const batch of batchesOf(ways, elementsPerBlock)) yield* dataBlobs(batch, encodeWays);
+  for (const batch of batchesOf(relations, elementsPerBlock)) yield* dataBlobs(batch, encodeRelations);
+}
+
+function* dataBlobs<Item>(items: Item[], encode: (items: Item[]) => Uint8Array): Generator<Buffer> {
+  const block = encode(items);
+  if (block.length < MAX_BLOCK_BYTES || items.length === 1) yield deflatedBlob("OSMData", block);
+  else for (const half of batchesOf(items, Math.ceil(items.length / 2))) yield* dataBlobs(half, encode);
 }
 
 function* batchesOf<Item>(items: Iterable<Item>, size: number): Generator<Item[]> {

@@ -118,6 +118,15 @@ describe("an import run", () => {
     expect(await inRun(async (run) => run.packs.require(probePack))).toEqual({ runs: 3 });
   });
 
+  it("outlasts the database's limit for idle transactions", async () => {
+    const url = new URL(server.config.DATABASE_URL);
+    url.searchParams.set("options", "-c idle_in_transaction_session_timeout=1min");
+    const { rows } = await withImportRun({ ...server.config, DATABASE_URL: url.href }, options, (run) =>
+      sql`select current_setting('idle_in_transaction_session_timeout') as limit`.execute(run.db),
+    );
+    expect(rows).toEqual([{ limit: "0" }]);
+  });
+
   it("reads only the packs that it asks for", async () => {
     await inRun(async (run) => {
       await run.writePack(probePack, () => ({}));

@@ -11,7 +11,7 @@ import { SAMPLE_SOURCE } from "./pbf-header";
 import { summarise } from "./summary";
 import { surveyExtracts, type SurveyedExtract } from "./survey";
 
-/** Ways come in no order of place, so the import may hold up to 1.6 GB of terrain: the Alps at one arc-second. */
+/** Points come in no order of place, so the import may hold up to 1.6 GB of terrain: the Alps at one arc-second. */
 const CACHED_TERRAIN_TILES = 12_000;
 const MAX_SHARE_WITHOUT_TERRAIN = 0.5;
 const NO_TERRAIN: Terrain = { heightAt: () => NaN };

@@ -93,7 +93,8 @@ async function unpack(file: InputFile, blob: Buffer): Promise<Uint8Array> {
       throw new BadFile(file, `${cause} Convert it with: osmium cat in.osm.pbf -o out.osm.pbf`);
     }
   }
-  if (!deflated || rawBytes > MAX_BLOB_BYTES) throw new Error("a block has no readable data");
+  if (!deflated) throw new Error("a block has no readable data");
+  if (rawBytes > MAX_BLOB_BYTES) throw new Error("a block is too long");
   // One chunk holds it all, so the other thread never waits for this one.
   const chunkSize = rawBytes + constants.Z_DEFAULT_CHUNK;
   return promisify(inflate)(deflated, { chunkSize, maxOutputLength: MAX_BLOB_BYTES });
