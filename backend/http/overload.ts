@@ -1,23 +1,47 @@
+import type { Socket } from "node:net";
 import { getHealth } from "@gratweg/core/contract/health";
 import type { RequestHandler } from "express";
 import type pg from "pg";
-import { serverBusy } from "../workers/turns";
+import { serverBusy, type Caller } from "../workers/turns";
 
-/** Of one round of the event loop. A single slow call, or a pause of the process, refuses nobody. */
-const FULL_ROUND = { calls: 64, ms: 100 };
+/** Both must be passed: a burst of quick calls refuses nobody, and nor does a pause of the process. */
+const FULL_QUEUE = { calls: 64, ms: 100 };
 const MAX_WAITING_QUERIES = 200;
+const MAX_ROUNDS_OF_ACCEPTING = 16;
 
-/** Refuses what the request thread or the database cannot get to soon, so that what is taken is still answered fast. */
+/**
+ * Begins one call in each round of the event loop, and refuses what the request thread or the database cannot get to
+ * soon. Node accepts one connection a round, so in long rounds new callers would wait unseen, and for many seconds.
+ */
 export function shedOverload(pool: Pick<pg.Pool, "waitingCount">): RequestHandler {
-  const round = { calls: 0, startedAt: 0 };
-  return (request, _response, next) => {
-    if (round.calls++ === 0) {
-      round.startedAt = performance.now();
-      setImmediate(() => (round.calls = 0));
+  const waiting: { since: number; caller: Caller; begin: () => void }[] = [];
+  const connections = new WeakSet<Socket>();
+  let [isRoundTaken, isAccepting, roundsOfAccepting] = [false, false, 0];
+
+  function nextRound(): void {
+    const mayWait = isAccepting && roundsOfAccepting++ < MAX_ROUNDS_OF_ACCEPTING;
+    isAccepting = false;
+    isRoundTaken = waiting.length > 0;
+    if (isRoundTaken) setImmediate(nextRound);
+    if (isRoundTaken && mayWait) return;
+    roundsOfAccepting = 0;
+    const call = waiting.shift();
+    if (!call?.caller.destroyed) call?.begin();
+  }
+
+  return (request, response, next) => {
+    isAccepting ||= !connections.has(request.socket);
+    connections.add(request.socket);
+    const isQueueFull = waiting.length >= FULL_QUEUE.calls && performance.now() - waiting[0]!.since > FULL_QUEUE.ms;
+    if (isQueueFull || pool.waitingCount > MAX_WAITING_QUERIES) {
+      // A supervisor would restart a server that is only busy.
+      next(request.path === getHealth.path ? undefined : serverBusy());
+    } else if (isRoundTaken) {
+      waiting.push({ since: performance.now(), caller: response, begin: next });
+    } else {
+      isRoundTaken = true;
+      setImmediate(nextRound);
+      next();
     }
-    const isRoundFull = round.calls > FULL_ROUND.calls && performance.now() - round.startedAt > FULL_ROUND.ms;
-    const isOverloaded = isRoundFull || pool.waitingCount > MAX_WAITING_QUERIES;
-    // A supervisor would restart a server that is only busy.
-    next(isOverloaded && request.path !== getHealth.path ? serverBusy() : undefined);
   };
 }
