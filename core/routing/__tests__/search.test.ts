@@ -9,7 +9,7 @@ import { Graph } from "../graph/graph";
 import { planOnGraph } from "../plan/plan-route";
 import { replan } from "../plan/replan";
 import { snapPoint } from "../plan/snap";
-import { tripsFrom, tripsTo } from "../plan/trips";
+import { roundTripsFrom, tripsFrom, tripsTo } from "../plan/trips";
 import { travellerOf } from "../plan/wishes";
 import { costsFor } from "../profiles/traveller-costs";
 import { AllowanceSpent } from "../search/allowance";
@@ -97,6 +97,15 @@ describe.each(profileSchema.options)("%s", (profile) => {
         const query = { profile, now: NOW, budgetMin };
         expect(tripsFrom(graph, root, others, query)).toMatchObject(others.map((other) => expected([root, other])));
         expect(tripsTo(graph, root, others, query)).toMatchObject(others.map((other) => expected([other, root])));
+        const roundTrips = others.map((other) => {
+          const [out, back] = [
+            tryPlan({ profile, waypoints: [root, other] }),
+            tryPlan({ profile, waypoints: [other, root] }),
+          ];
+          if (!(out?.durationMin + back?.durationMin <= budgetMin)) return null;
+          return { out: { distanceM: out.distanceM }, back: { distanceM: back.distanceM } };
+        });
+        expect(roundTripsFrom(graph, root, others, query)).toMatchObject(roundTrips);
       }),
     );
   });
@@ -180,8 +189,20 @@ describe("a plan", () => {
 });
 
 describe("the work of a search", () => {
-  const summit = [way("0,0 -300,0", { sac_scale: "T5" }), way("-300,0 -900,0")];
-  const { graph: twoValleys, plan } = network([...grid([{}]), ...grid([{}], 9000), ...summit]);
+  const LONG_M = 12 * SIDE * STEP_M;
+  const valley = Array.from({ length: 12 }, (_, part) => grid([{}], part * SIDE * STEP_M)).flat();
+  const cutOffBy = (northM, tags) => [way(`0,${northM} -300,${northM}`, tags), way(`-300,${northM} -2900,${northM}`)];
+  const {
+    graph: twoValleys,
+    plan,
+    refusal,
+  } = network([
+    ...valley,
+    ...grid([{}], LONG_M + 9000),
+    ...cutOffBy(0, { sac_scale: "T5" }),
+    ...cutOffBy(900, { access: "private" }),
+    ...cutOffBy(1800, { "access:conditional": "no @ (Jul 01-Jul 31)" }),
+  ]);
   const within = (steps, from, to) => {
     const traveller = travellerOf({ profile: "hike" }, NOW);
     const [start, end] = [from, to].map((tap) => snapPoint(twoValleys, at(tap), traveller).position);
@@ -189,15 +210,27 @@ describe("the work of a search", () => {
   };
 
   it("ends in the first cell between networks that do not join", () => {
-    expect(within(0.8 * SIDE * SIDE, [0, 0], [9000, 0])).toBeNull();
+    expect(within(twoValleys.junctionCount / 10, [1500, 1500], [LONG_M + 9000, 0])).toBeNull();
   });
 
-  it("is a few steps where a limit cuts off either end", () => {
-    expect(within(6, [1500, 1500], [-800, 0])).toBeNull();
-    expect(within(6, [-800, 0], [1500, 1500])).toBeNull();
+  it.each([0, 1800])("is a few steps where a limit or a closure cuts off either end", (northM) => {
+    expect(within(6, [1500, 1500], [-800, northM])).toBeNull();
+    expect(within(6, [-800, northM], [1500, 1500])).toBeNull();
+  });
+
+  it("names what cuts off a far end", () => {
+    expect(refusal(`${LONG_M},0 -800,900`).cause).toBe("private");
+    expect(refusal(`-800,1800 ${LONG_M},0`).cause).toBe("closed");
+    expect(refusal(`0,0 ${LONG_M + 9000},0`).cause).toBe("disconnected");
   });
 
   it("stops at the caller's allowance", () => {
     expect(() => plan("0,0 3000,3000", {}, { allowance: { steps: 10 } })).toThrow(AllowanceSpent);
   });
+});
+
+it("names a private way at one end of a route that is too long to search without bounds", () => {
+  const chain = Array.from({ length: 7000 }, (_, index) => way(`${index * 10},0 ${index * 10 + 10},0`));
+  const { refusal } = network([...chain, way("0,0 -300,0", { access: "private" }), way("-300,0 -2900,0")]);
+  expect([refusal("70000,0 -2000,0").cause, refusal("-2000,0 70000,0").cause]).toEqual(["private", "private"]);
 });

@@ -34,7 +34,7 @@ export interface FoundLegs {
 
 export type Failure = Pick<NoRoute, "cause" | "waypointIdx" | "legIdx">;
 
-export function findLegs(query: Query): FoundLegs | Failure {
+export function findLegs(query: Query, { looksBeyondLimits = false } = {}): FoundLegs | Failure {
   const snaps: Snap[] = [];
   for (const waypoint of query.waypoints) {
     const snap = snapPoint(query.graph, waypoint, query.traveller);
@@ -47,7 +47,7 @@ export function findLegs(query: Query): FoundLegs | Failure {
   for (let legIdx = 0; legIdx < snaps.length - 1; legIdx++) {
     const [from, to] = [snaps[legIdx]!.position, snaps[legIdx + 1]!.position];
     const isRide = isRideBetween(query.waypoints[legIdx]!, query.waypoints[legIdx + 1]!);
-    const leg = isRide ? { path: { from, to, arcs: [], cost: 0 } } : findLeg(query, from, to);
+    const leg = isRide ? { path: { from, to, arcs: [], cost: 0 } } : findLeg(query, from, to, looksBeyondLimits);
     if (!leg) return { cause: "disconnected", waypointIdx: null, legIdx };
     legs.push(leg);
   }
@@ -65,10 +65,10 @@ export function findShortcut(query: Query, { path, beyondLimits }: Leg): Omit<Sh
   return { savedM: Math.round((detourCm - lengthCm(search(query, path.from, path.to, fix))) / 100), fix };
 }
 
-/** Searches with no limits first. Mostly that path keeps them, and one search has answered both questions. */
-function findLeg(query: Query, from: Position, to: Position): Leg | null {
+/** To look beyond the limits, it searches with none first. Mostly that path keeps them, and one search has answered both questions. */
+function findLeg(query: Query, from: Position, to: Position, looksBeyondLimits: boolean): Leg | null {
   const { graph, traveller } = query;
-  const best = search(query, from, to, NO_LIMITS);
+  const best = search(query, from, to, looksBeyondLimits ? NO_LIMITS : {});
   if (!best) return null;
   const costs = costsFor(graph, traveller);
   if (!isOnFoot(traveller.profile) || travelledArcs(graph, best).every((arc) => costs.allows(arc)))

@@ -32,7 +32,7 @@ export function planOnGraph(
   const liftLegs = findLiftLegs(waypoints, profile, findLift);
   if ("cause" in liftLegs) throw noRoute({ ...liftLegs, fix: null }, gradeLimit);
   const query = { graph, waypoints, traveller, allowance };
-  const found = findLegs(query);
+  const found = findLegs(query, { looksBeyondLimits: true });
   if ("cause" in found) throw noRoute(diagnose(query, found), gradeLimit);
 
   const gaps = found.snaps.flatMap(({ gapM }, waypointIdx) => {

@@ -4,9 +4,10 @@ import { paceOf } from "../../pace/pace";
 import { stretchMinutes } from "../../pace/route-time";
 import { gradeOfRank, gradeRank } from "../grade";
 import type { Graph } from "../graph/graph";
-import { extentOf, measureStep, type Path } from "../graph/position";
+import { extentOf, measureStep, type Path, type Position } from "../graph/position";
 import type { Traveller } from "../profiles/exclusion";
 import { costsFor } from "../profiles/traveller-costs";
+import { farPathFinder } from "../search/find-path";
 import { INWARD, OUTWARD, type Sense } from "../search/frontier";
 import { findPaths, type Budget } from "../search/path-tree";
 import { describerFor } from "./describe";
@@ -60,20 +61,32 @@ export interface RoundTrip {
   line(): Point3[];
 }
 
-/** To each target and back within the budget, by one search out and one back. */
+/** To each target and back within the budget. */
 export function roundTripsFrom(
   graph: Graph,
   origin: Point,
   targets: readonly Point[],
   query: TripQuery,
 ): (RoundTrip | null)[] {
-  const { traveller, search } = searchesAround(graph, origin, targets, query);
-  const outs = search(OUTWARD, query.budgetMin);
-  const quickestMin = outs.reduce((least, out) => Math.min(least, out?.trip.durationMin ?? least), query.budgetMin);
-  const backs = search(INWARD, query.budgetMin - quickestMin);
+  const traveller = travellerOf(query, query.now);
+  const start = rootAt(graph, origin, traveller);
+  const budget = timeBudget(graph, traveller, query);
+  const legFinder = (sense: Sense): ((snap: Snap, mostMin: number) => { trip: Trip; path: Path } | null) => {
+    const pathFor = farPathFinder(graph, costsFor(graph, traveller), start, sense);
+    return ({ position, gapM }, mostMin) => {
+      const path = pathFor(position);
+      const trip = path && { ...sumUp(graph, path, traveller, budget), gapM };
+      return trip && trip.durationMin <= mostMin ? { trip, path } : null;
+    };
+  };
+
+  const snaps = targets.map((target) => snapPoint(graph, target, traveller));
+  const wayOut = legFinder(OUTWARD);
+  const outs = snaps.map((snap) => (typeof snap === "string" ? null : wayOut(snap, budget.most)));
+  const wayBack = legFinder(INWARD);
   return outs.map((out, index) => {
-    const back = backs[index];
-    if (!out || !back || out.trip.durationMin + back.trip.durationMin > query.budgetMin) return null;
+    const back = out && wayBack(snaps[index] as Snap, budget.most - out.trip.durationMin);
+    if (!back) return null;
     const line = (): Point3[] => tracePaths({ graph, traveller }, [out.path, back.path]).geometry;
     return { out: out.trip, back: back.trip, line };
   });
@@ -86,35 +99,20 @@ function findTrips(
   query: TripQuery,
   sense: Sense,
 ): (Trip | null)[] {
-  const { search } = searchesAround(graph, root, others, query);
-  return search(sense, query.budgetMin).map((found) => found && found.trip);
-}
-
-interface Searches {
-  traveller: Traveller;
-  search: (sense: Sense, budgetMin: number) => ({ trip: Trip; path: Path } | null)[];
-}
-
-/** Snaps every point once, for any number of searches. */
-function searchesAround(graph: Graph, root: Point, others: readonly Point[], query: TripQuery): Searches {
   const traveller = travellerOf(query, query.now);
-  const start = snapPoint(graph, root, traveller);
-  if (typeof start === "string") {
-    throw noRoute({ cause: start, waypointIdx: 0, legIdx: null, fix: null }, traveller.gradeLimit);
-  }
+  const start = rootAt(graph, root, traveller);
   const snaps = others.map((point) => snapPoint(graph, point, traveller));
   const positions = snaps.map((snap) => (typeof snap === "string" ? null : snap.position));
-  return {
-    traveller,
-    search(sense, budgetMin) {
-      const budget = timeBudget(graph, traveller, { ...query, budgetMin });
-      const paths = findPaths(graph, costsFor(graph, traveller), start.position, positions, { sense, budget });
-      return paths.map((path, index) => {
-        const trip = path && { ...sumUp(graph, path, traveller, budget), gapM: (snaps[index] as Snap).gapM };
-        return trip && trip.durationMin <= budgetMin ? { trip, path } : null;
-      });
-    },
-  };
+  const budget = timeBudget(graph, traveller, query);
+  return findPaths(graph, costsFor(graph, traveller), start, positions, { sense, budget }).map(
+    (path, index) => path && { ...sumUp(graph, path, traveller, budget), gapM: (snaps[index] as Snap).gapM },
+  );
+}
+
+function rootAt(graph: Graph, point: Point, traveller: Traveller): Position {
+  const snap = snapPoint(graph, point, traveller);
+  if (typeof snap === "object") return snap.position;
+  throw noRoute({ cause: snap, waypointIdx: 0, legIdx: null, fix: null }, traveller.gradeLimit);
 }
 
 export function timeBudget(graph: Graph, traveller: Traveller, query: TripQuery): Budget {

@@ -6,8 +6,14 @@ import { ON_DEAD_END, UNITS_PER_DEGREE, type Hierarchy, type Hub, type Junction 
 import type { Position } from "../graph/position";
 import { fromShortCost } from "../graph/short-cost";
 import { COST_PER_M, type ArcCosts } from "./arc-costs";
-import { Frontier, INWARD, type Potential } from "./frontier";
+import { Frontier, INWARD, OUTWARD, type Potential, type Sense } from "./frontier";
 import { Numbering, resized, type Label } from "./numbering";
+
+/** Makes bounds that hold only for paths from the start that cost under the ceiling, which are less work. */
+export interface Reach {
+  start: Point;
+  ceiling: number;
+}
 
 /** A search leaves the dead end that it starts on, and enters no other. */
 class DeadEnds {
@@ -21,7 +27,7 @@ class DeadEnds {
 }
 
 /** The least cost from each hub to one goal, worked out from the hierarchy for just the hubs that a search meets. */
-class GoalBounds implements Potential {
+export class GoalBounds implements Potential {
   private readonly hierarchy: Hierarchy;
   private readonly lastCell: Frontier;
   private readonly withinCell: Potential;
@@ -31,28 +37,31 @@ class GoalBounds implements Potential {
   private costs = new Float64Array(this.hubs.capacity);
   private isFinal = new Uint8Array(this.hubs.capacity);
   private upCosts!: Uint16Array;
-  private isInReach!: (lat: number, lon: number) => boolean;
+  private isInReach?: (lat: number, lon: number) => boolean;
 
-  constructor(graph: Graph) {
+  constructor(
+    graph: Graph,
+    private readonly sense: Sense,
+  ) {
     const { hubs } = (this.hierarchy = graph.data.hierarchy!);
-    this.lastCell = new Frontier(graph, INWARD);
+    this.lastCell = new Frontier(graph, sense);
     this.withinCell = {
       at: (junction) => (this.deadEnds.blocks(hubs[junction]!) || hubs[junction]! >= 0 ? Infinity : 0),
     };
   }
 
-  /** The bounds hold for paths from the start that cost at most `ceiling`. The lower it is, the less work they are. */
-  aimAt(start: Position, goal: Position, arcCosts: ArcCosts, ceiling: number): this {
+  aimAt(goal: Position, arcCosts: ArcCosts, reach?: Reach): this {
     const { lastCell } = this;
     const { hubs, firstLinks, links } = this.hierarchy;
     const { up, down = up } = arcCosts.bounds!;
-    this.upCosts = up;
-    this.isInReach = ellipseAround(start.point, goal.point, ceiling / COST_PER_M);
+    const downCosts = this.sense === INWARD ? down : up;
+    const ceiling = reach?.ceiling ?? Infinity;
+    this.upCosts = this.sense === INWARD ? up : down;
+    this.isInReach = reach && ellipseAround(reach.start, goal.point, ceiling / COST_PER_M);
     this.hubs.clear();
     this.deadEnds.areBehind = false;
     lastCell.startAt(goal, arcCosts, this.withinCell);
     while (lastCell.nextKey !== Infinity) lastCell.settleNext();
-    this.deadEnds.areBehind = false;
 
     let hub = -1;
     for (let label = 0; label < lastCell.labelCount; label++) {
@@ -67,9 +76,19 @@ class GoalBounds implements Potential {
       const cost = this.costs[label]!;
       if (cost >= ceiling) continue;
       for (let link = firstLinks[hub]!; link < firstLinks[hub + 1]!; link++)
-        this.lower(links[link]!, cost + fromShortCost(down[link]!));
+        this.lower(links[link]!, cost + fromShortCost(downCosts[link]!));
     }
     return this;
+  }
+
+  forNewStart(): this {
+    this.deadEnds.areBehind = false;
+    return this;
+  }
+
+  raise(junction: Junction, cost: number): void {
+    const hub = this.hierarchy.hubs[junction]!;
+    if (hub >= 0 && cost > this.from(hub)) this.costs[this.hubs.labelOf(hub)] = cost;
   }
 
   /** Nothing is known inside a cell, so a search goes through each cell that it enters. */
@@ -81,14 +100,19 @@ class GoalBounds implements Potential {
 
   private from(hub: Hub): number {
     const label = this.labelFor(hub);
+    return this.isFinal[label] ? this.costs[label]! : this.finish(hub, label);
+  }
+
+  private finish(hub: Hub, label: Label): number {
     let least = this.costs[label]!;
-    if (this.isFinal[label]) return least;
     this.isFinal[label] = 1;
     const { firstLinks, links, lats, lons } = this.hierarchy;
-    if (!this.isInReach(lats[hub]! / UNITS_PER_DEGREE, lons[hub]! / UNITS_PER_DEGREE)) return least;
+    if (this.isInReach?.(lats[hub]! / UNITS_PER_DEGREE, lons[hub]! / UNITS_PER_DEGREE) === false) return least;
     for (let link = firstLinks[hub]!, end = firstLinks[hub + 1]!; link < end; link++) {
       const cost = fromShortCost(this.upCosts[link]!);
-      if (cost < least) least = Math.min(least, cost + this.from(links[link]!));
+      if (cost >= least) continue;
+      const through = cost + this.from(links[link]!);
+      if (through < least) least = through;
     }
     return (this.costs[label] = least);
   }
@@ -123,4 +147,7 @@ function ellipseAround(a: Point, b: Point, lengthM: number): (lat: number, lon: 
   return (lat, lon) => metresTo(a, lat, lon) + metresTo(b, lat, lon) <= lengthM;
 }
 
-export const goalBoundsOf = perGraph((graph) => new GoalBounds(graph));
+/** By the sense of the search from the goal. */
+export const goalBoundsOf = perGraph(
+  (graph) => [new GoalBounds(graph, OUTWARD), new GoalBounds(graph, INWARD)] as const,
+);

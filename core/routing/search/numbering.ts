@@ -11,6 +11,7 @@ export type Label = number;
  */
 export class Numbering {
   count = 0;
+  capacity = FIRST_CAPACITY;
   private keys = new Int32Array(FIRST_CAPACITY);
   /** By a key's low bits, which keeps neighbours together in the cache: the latest label with them. */
   private slots = new Int32Array(FIRST_CAPACITY);
@@ -19,10 +20,6 @@ export class Numbering {
 
   /** `onResize` lets the owner keep its arrays by label in step. */
   constructor(private readonly onResize: (capacity: number) => void) {}
-
-  get capacity(): number {
-    return this.keys.length;
-  }
 
   clear(): void {
     this.count = 0;
@@ -57,6 +54,7 @@ export class Numbering {
 
   private resize(capacity: number): void {
     const keys = this.keys.subarray(0, this.count);
+    this.capacity = capacity;
     this.keys = new Int32Array(capacity);
     this.slots = new Int32Array(capacity);
     this.earlier = new Int32Array(capacity);

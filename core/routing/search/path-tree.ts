@@ -1,9 +1,10 @@
 import type { Graph } from "../graph/graph";
 import type { Arc } from "../graph/graph-data";
-import { measureArc, type Measure, type Path, type Position } from "../graph/position";
+import { measureArc, measureStep, type Measure, type Path, type Position } from "../graph/position";
 import type { ArcCosts } from "./arc-costs";
 import { pathWithinEdge } from "./find-path";
-import { frontiersOf, OUTWARD, type Sense } from "./frontier";
+import { frontiersOf, OUTWARD, type Frontier, type Sense } from "./frontier";
+import type { Label } from "./numbering";
 
 /** A second measure of paths, such as time. It bounds the search, but has no say in which path is best. */
 export interface Budget {
@@ -13,7 +14,7 @@ export interface Budget {
 
 /**
  * One search for the paths that `findPath` gives between the root and each of many positions: from the root if the
- * sense is outward, and else to it. Every path within the budget is found; one beyond it may be, or may be null.
+ * sense is outward, and else to it. Null for a path that is beyond the budget.
  */
 export function findPaths(
   graph: Graph,
@@ -22,47 +23,92 @@ export function findPaths(
   others: readonly (Position | null)[],
   { sense, budget }: { sense: Sense; budget: Budget },
 ): (Path | null)[] {
-  const frontier = frontiersOf(graph)[sense];
-  const { firstArcs, arcs } = graph.data;
-  const isOutward = sense === OUTWARD;
-  const spentByLabel: number[] = [];
-  const costOrZero = (arc: Arc): number => (costs.allows(arc) ? costs.of(arc) : 0);
+  const tree = new PathTree(graph, costs, root, sense, budget);
+  return others.map((other) => other && tree.pathFor(other));
+}
 
-  // Junctions beyond the budget are searched on as well: one may lie on the best path to a place that a worse path
-  // reaches in time. Past the dearest arc that leaves a junction within the budget, none can.
-  let horizon = Math.max(costOrZero(2 * root.edge), costOrZero(2 * root.edge + 1));
-  frontier.startAt(root, costs);
-  while (frontier.nextKey <= horizon) {
-    const label = frontier.settleNext();
-    const arrival = frontier.arrivalOf(label);
-    const before = arrival < 0 ? 0 : spentByLabel[frontier.labelOf(graph.startOf(arrival))]!;
-    while (spentByLabel.length <= label) spentByLabel.push(Infinity);
-    if (before > budget.most) continue;
+/**
+ * Grows only as far as the position that is asked for needs. Junctions beyond the budget are searched on as well: one
+ * may lie on the best path to a place that a worse path reaches in time.
+ */
+class PathTree {
+  private readonly frontier: Frontier;
+  /** Infinity for a junction that is not settled. */
+  private readonly spentByLabel: number[] = [];
+  /** No junction that is still waiting and costs more than this is within the budget. */
+  private horizon = 0;
 
-    const arc = (arrival < 0 ? ~arrival : arrival) ^ sense;
-    const start = arrival < 0 ? root : undefined;
-    const measure = isOutward ? measureArc(graph, arc, start) : measureArc(graph, arc, undefined, start);
-    spentByLabel[label] = before + budget.spentOn(arc, measure);
-    if (spentByLabel[label] > budget.most) continue;
-    const junction = frontier.junctionOf(label);
-    for (let index = firstArcs[junction]!; index < firstArcs[junction + 1]!; index++) {
-      horizon = Math.max(horizon, frontier.costOf(label) + costOrZero(arcs[index]! ^ sense));
+  constructor(
+    private readonly graph: Graph,
+    private readonly costs: ArcCosts,
+    private readonly root: Position,
+    private readonly sense: Sense,
+    private readonly budget: Budget,
+  ) {
+    const frontier = (this.frontier = frontiersOf(graph)[sense]);
+    frontier.startAt(root, costs);
+    for (let label = 0; label < frontier.labelCount; label++) {
+      if (this.spentOn(~frontier.arrivalOf(label), root) > budget.most) continue;
+      this.horizon = Math.max(this.horizon, frontier.costOf(label));
     }
   }
 
-  return others.map((other) => {
-    if (!other) return null;
-    const [from, to] = isOutward ? [root, other] : [other, root];
+  pathFor(other: Position): Path | null {
+    const { graph, costs, frontier, root, sense } = this;
+    const [from, to] = sense === OUTWARD ? [root, other] : [other, root];
     const direct = pathWithinEdge(graph, costs, from, to);
-    const [forward, backward] = [2 * other.edge, 2 * other.edge + 1].map((arc) => {
+    let cost = direct?.cost ?? Infinity;
+    let spent = direct ? this.budget.spentOn(direct.arcs[0]!, measureStep(graph, direct, 0)) : Infinity;
+    let lastArc = -1;
+
+    const tryBy = (arc: Arc): boolean => {
       const label = frontier.labelOf(graph.startOf(arc));
-      const cost = frontier.costOf(label) + costs.ofPart(arc ^ sense, measureArc(graph, arc, undefined, other));
-      return { arc, label, cost };
-    });
-    const { arc, label, cost } = forward!.cost <= backward!.cost ? forward! : backward!;
-    if (cost >= (direct?.cost ?? Infinity)) return direct;
-    if (!frontier.isSettled(label) || spentByLabel[label]! > budget.most) return null;
-    const rest = frontier.arcsTo(graph.startOf(arc));
-    return { from, to, arcs: isOutward ? [...rest, arc] : [arc ^ 1, ...rest], cost };
-  });
+      if (!frontier.isSettled(label)) return false;
+      const through = frontier.costOf(label) + costs.ofPart(arc ^ sense, measureArc(graph, arc, undefined, other));
+      if (through < cost)
+        [cost, spent, lastArc] = [through, this.spentByLabel[label]! + this.spentOn(arc, undefined, other), arc];
+      return true;
+    };
+    const isInBudget = (): boolean => cost < Infinity && spent <= this.budget.most;
+    for (let triedForward = false, triedBackward = false; ; this.grow()) {
+      triedForward ||= tryBy(2 * other.edge);
+      triedBackward ||= tryBy(2 * other.edge + 1);
+      const { nextKey } = frontier;
+      if (nextKey >= cost || (triedForward && triedBackward) || (nextKey > this.horizon && !isInBudget())) break;
+    }
+
+    if (!isInBudget()) return null;
+    if (lastArc < 0) return direct;
+    const rest = frontier.arcsTo(graph.startOf(lastArc));
+    return { from, to, arcs: sense === OUTWARD ? [...rest, lastArc] : [lastArc ^ 1, ...rest], cost };
+  }
+
+  private grow(): void {
+    const { frontier, spentByLabel, budget } = this;
+    const { firstArcs, arcs } = this.graph.data;
+    const label = frontier.settleNext();
+    while (spentByLabel.length <= label) spentByLabel.push(Infinity);
+    const spent = (spentByLabel[label] = this.spentUpTo(label));
+    if (spent > budget.most) return;
+    const junction = frontier.junctionOf(label);
+    for (let index = firstArcs[junction]!; index < firstArcs[junction + 1]!; index++) {
+      const cost = frontier.costOf(label) + this.costs.of(arcs[index]! ^ this.sense);
+      if (cost > this.horizon && cost < Infinity && spent + this.spentOn(arcs[index]!) <= budget.most)
+        this.horizon = cost;
+    }
+  }
+
+  private spentUpTo(label: Label): number {
+    const arrival = this.frontier.arrivalOf(label);
+    if (arrival < 0) return this.spentOn(~arrival, this.root);
+    const before = this.spentByLabel[this.frontier.labelOf(this.graph.startOf(arrival))]!;
+    return before > this.budget.most ? Infinity : before + this.spentOn(arrival);
+  }
+
+  /** The arc leads away from the root, whichever way it is travelled. */
+  private spentOn(arc: Arc, near?: Position, far?: Position): number {
+    const { graph, sense } = this;
+    const measure = sense === OUTWARD ? measureArc(graph, arc, near, far) : measureArc(graph, arc ^ 1, far, near);
+    return this.budget.spentOn(arc ^ sense, measure);
+  }
 }
