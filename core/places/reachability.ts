@@ -1,11 +1,11 @@
 import { MAX_REACHABLE_SUMMITS, type ReachableSummit, type TripSnow } from "../contract/reachability";
-import { boundsOf, growBounds } from "../geo/bounds";
 import type { Point } from "../geo/point";
 import { paceOf } from "../pace/pace";
 import { stretchMinutes } from "../pace/route-time";
 import { gradeOfRank, gradeRank } from "../routing/grade";
-import { MAX_SNAP_M, STATED_GAP_M } from "../routing/plan/snap";
+import { MAX_SNAP_M, positionAtPlace, STATED_GAP_M } from "../routing/plan/snap";
 import { roundTripsFrom, type RoundTrip, type TripQuery } from "../routing/plan/trips";
+import { travellerOf } from "../routing/plan/wishes";
 import type { Surroundings } from "./radar";
 
 /** A rider's day spans a third of the Alps, and the list has room for few of those summits. */
@@ -22,9 +22,10 @@ export function reachableSummits(
   query: TripQuery,
   snowOn: (trip: RoundTrip) => TripSnow,
 ): SummitTrip[] {
+  const traveller = travellerOf(query, query.now);
   const summits = places
     .indexesNear(from, farthestM(query), { types: ["summit"], limit: MAX_SUMMITS_TRIED })
-    .filter((index) => graph.hasEdgesWithin(growBounds(boundsOf([places.pointAt(index)]), STATED_GAP_M)));
+    .filter((index) => positionAtPlace(graph, places.pointAt(index), traveller));
   const points = summits.map((index) => places.pointAt(index));
 
   return roundTripsFrom(graph, from, points, query)
