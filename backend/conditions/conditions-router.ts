@@ -34,7 +34,7 @@ export function conditionsRouter(context: ServerContext): Handler[] {
     handle(getAvalancheRegion, ({ input }) => regionById(db, input.id, clock.now())),
     new MapFiles(packs).handle(
       getSnowTile,
-      (tile) => workers.run(snowTileTask, { ...tile, freshFrom: freshFrom() }),
+      (tile, caller) => workers.run(snowTileTask, { ...tile, freshFrom: freshFrom() }, { caller }),
       snowPack,
       freshFrom,
     ),

@@ -11,16 +11,18 @@ export function sightRouter({ workers, services }: ServerContext): Handler[] {
   return [
     handle(getPanorama, async ({ input: point, request, response }) => {
       const gzip = request.acceptsEncodings("gzip") === "gzip";
-      const body = await workers.run(panoramaTask, { point, gzip });
+      const body = await workers.run(panoramaTask, { point, gzip }, { caller: response });
       if (gzip) response.set("Content-Encoding", "gzip");
       return new WrittenJson(body);
     }),
-    handle(getSunTimes, async ({ input: { day, ...point } }) => ({
-      items: await workers.run(sunTimesTask, { point, day: during(day) }),
+    handle(getSunTimes, async ({ input: { day, ...point }, response }) => ({
+      items: await workers.run(sunTimesTask, { point, day: during(day) }, { caller: response }),
     })),
-    handle(findSunSpots, async ({ input: { day, ...walk }, user }) => ({
-      items: await workers.run(sunSpotsTask, { ...withSettingsOf(user, walk), now: during(day) }),
+    handle(findSunSpots, async ({ input: { day, ...walk }, user, response }) => ({
+      items: await workers.run(sunSpotsTask, { ...withSettingsOf(user, walk), now: during(day) }, { caller: response }),
     })),
-    handle(listSunnyPlaces, ({ input: { day, ...view } }) => workers.run(sunnyPlacesTask, { view, day: during(day) })),
+    handle(listSunnyPlaces, ({ input: { day, ...view }, response }) =>
+      workers.run(sunnyPlacesTask, { view, day: during(day) }, { caller: response }),
+    ),
   ];
 }

@@ -17,6 +17,7 @@ const QUICK_GZIP = { level: 4 };
 /** Gives the answer's bytes, so that the request thread neither copies nor writes its many numbers. */
 export const panoramaTask: Task<{ point: Point; gzip: boolean }, string | Uint8Array> = {
   name: "panorama",
+  lane: "long",
   run({ point, gzip }, packs) {
     const json = JSON.stringify(panoramaFrom(landscapeIn(packs), point));
     return gzip ? gzipSync(json, QUICK_GZIP) : json;
@@ -30,11 +31,13 @@ export const sunTimesTask: Task<{ point: Point; day: Date }, SunSpell[]> = {
 
 export const sunSpotsTask: Task<Walker & { from: Point }, SunSpot[]> = {
   name: "sun-spots",
+  lane: "long",
   run: ({ from, ...walker }, packs) => sunSpotsNear(landscapeIn(packs), packs.require(graphPack), from, walker),
 };
 
 export const sunnyPlacesTask: Task<{ view: Circle; day: Date }, ReturnType<typeof sunnyPlacesIn>> = {
   name: "sunny-places",
+  lane: "long",
   run: ({ view, day }, packs) => sunnyPlacesIn(landscapeIn(packs), view, day),
 };
 

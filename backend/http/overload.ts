@@ -2,7 +2,8 @@ import type { Socket } from "node:net";
 import { getHealth } from "@gratweg/core/contract/health";
 import type { RequestHandler } from "express";
 import type pg from "pg";
-import { serverBusy, type Caller } from "../workers/turns";
+import type { Caller } from "../workers/callers";
+import { serverBusy } from "../workers/turns";
 
 /** Both must be passed: a burst of quick calls refuses nobody, and nor does a pause of the process. */
 const FULL_QUEUE = { calls: 64, ms: 100 };

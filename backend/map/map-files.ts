@@ -5,6 +5,7 @@ import type { Endpoint, ParsedInputOf } from "@gratweg/core/contract/endpoint";
 import { LRUCache } from "lru-cache";
 import type { Handler } from "../http/handler";
 import type { Packs } from "../packs/packs";
+import { SharedCallers, type Caller } from "../workers/callers";
 
 const CACHE_BYTES = 128 * 1024 * 1024;
 /** What an entry costs beside its content, so that empty tiles cannot pile up for free. */
@@ -20,7 +21,7 @@ export class Gzipped {
   constructor(readonly bytes: Uint8Array) {}
 }
 
-type Make<Input> = (input: Input) => Uint8Array | object | Promise<Uint8Array | Gzipped>;
+type Make<Input> = (input: Input, caller: Caller) => Uint8Array | object | Promise<Uint8Array | Gzipped>;
 
 /**
  * Serves what the map loads by address. Each file is made once, compressed and kept in memory. Addresses never
@@ -33,6 +34,8 @@ export class MapFiles {
     fetchMethod: (_key, _stale, { context: make }) => make(),
     ignoreFetchAbort: true,
   });
+
+  private readonly callers = new SharedCallers();
 
   constructor(private readonly packs: Packs) {}
 
@@ -47,8 +50,8 @@ export class MapFiles {
     edition?: () => string,
   ): Handler {
     const isGzipped = !endpoint.produces?.startsWith("image/");
-    const makeFile = async (input: ParsedInputOf<E>): Promise<MapFile> => {
-      const made = await make(input);
+    const makeFile = async (input: ParsedInputOf<E>, caller: Caller): Promise<MapFile> => {
+      const made = await make(input, caller);
       if (made instanceof Gzipped) return fileOf(made.bytes);
       const content = made instanceof Uint8Array ? made : Buffer.from(JSON.stringify(made));
       // A copy, since a small Buffer is a view that would keep a far larger one alive.
@@ -58,7 +61,9 @@ export class MapFiles {
       endpoint,
       respond: async ({ input, request, response }) => {
         const key = JSON.stringify([endpoint.path, input, source && this.packs.record(source)?.version, edition?.()]);
-        const file = await this.cache.forceFetch(key, { context: () => makeFile(input as ParsedInputOf<E>) });
+        const file = await this.callers.waitFor(key, response, (all) =>
+          this.cache.forceFetch(key, { context: () => makeFile(input as ParsedInputOf<E>, all) }),
+        );
         response.set({ "Cache-Control": "public, no-cache", ETag: file.etag });
         if (!isGzipped) return file.bytes;
         response.vary("Accept-Encoding");

@@ -20,7 +20,9 @@ export function placesRouter(context: ServerContext): Handler[] {
         type,
       ),
     ),
-    handle(scanRadar, async ({ input, user }) => ({ items: await radarNear(context, withSettingsOf(user, input)) })),
-    handle(findPlacesAlong, ({ input, user }) => placesAlong(context, withSettingsOf(user, input))),
+    handle(scanRadar, async ({ input, user, response }) => ({
+      items: await radarNear(context, withSettingsOf(user, input), response),
+    })),
+    handle(findPlacesAlong, ({ input, user, response }) => placesAlong(context, withSettingsOf(user, input), response)),
   ];
 }

@@ -7,6 +7,7 @@ import type { PlaceIndex } from "@gratweg/core/places/place-index";
 import { reachInTime } from "@gratweg/core/places/reach-in-time";
 import type { ServerContext } from "../context";
 import type { Db } from "../db/database";
+import type { Caller } from "../workers/callers";
 import { loadPlaceDetails } from "./load-places";
 import { placesPack } from "./places-pack";
 import { hutsNearTask, placesAlongTask } from "./radar-tasks";
@@ -17,11 +18,12 @@ const MAX_LINE_KM = 3 * MAX_ROUTE_KM;
 export async function radarNear(
   { db, packs, workers, services }: ServerContext,
   request: Travel & { from: Point },
+  caller: Caller,
 ): Promise<RadarEntry[]> {
   const now = services.clock.now();
   const start = new Date(request.startAt ?? now);
   const places = packs.require(placesPack);
-  const reached = await workers.run(hutsNearTask, { ...request, now });
+  const reached = await workers.run(hutsNearTask, { ...request, now }, { caller });
   return (await withDetails(db, places, reached, start)).map(({ place, access }) => ({
     place,
     access,
@@ -32,6 +34,7 @@ export async function radarNear(
 export async function placesAlong(
   { db, packs, workers, services }: ServerContext,
   request: LineTravel,
+  caller: Caller,
 ): Promise<PlacesAlong> {
   if (distancesAlong(request.geometry).at(-1)! > MAX_LINE_KM * 1000) {
     throw new Refusal(422, "line_too_long", `The line is longer than ${MAX_LINE_KM} km.`);
@@ -39,7 +42,7 @@ export async function placesAlong(
   const now = services.clock.now();
   const start = new Date(request.startAt ?? now);
   const places = packs.require(placesPack);
-  const found = await workers.run(placesAlongTask, { ...request, now });
+  const found = await workers.run(placesAlongTask, { ...request, now }, { caller });
   const [huts, water] = await Promise.all([
     withDetails(db, places, found.huts, start),
     withDetails(db, places, found.water, start),

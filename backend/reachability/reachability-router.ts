@@ -8,10 +8,14 @@ import { reachabilityTask } from "./reachability-task";
 
 export function reachabilityRouter({ db, workers, services }: ServerContext): Handler[] {
   return [
-    handle(findReachable, async ({ input, user }) => {
+    handle(findReachable, async ({ input, user, response }) => {
       const { lat, lon, hours, ...travel } = withSettingsOf(user, input);
       const [from, now] = [{ lat, lon }, services.clock.now()];
-      const trips = await workers.run(reachabilityTask, { ...travel, from, now, budgetMin: hours * 60 });
+      const trips = await workers.run(
+        reachabilityTask,
+        { ...travel, from, now, budgetMin: hours * 60 },
+        { caller: response },
+      );
       const tripByPlace = new Map(trips.map(({ placeId, ...trip }) => [placeId, trip]));
       const returnAfter = returnTimer(from, new Date(travel.startAt ?? now));
       const items = (await loadPlaces(db, [...tripByPlace.keys()])).map((place) => {

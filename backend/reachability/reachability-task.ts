@@ -7,6 +7,7 @@ import type { Task } from "../workers/task";
 
 export const reachabilityTask: Task<TripQuery & { from: Point }, SummitTrip[]> = {
   name: "reachability",
+  lane: "long",
   run({ from, ...query }, packs) {
     return reachableSummits(surroundingsIn(packs), from, query, (trip) => snowOnTrip(packs, trip, query.now));
   },

@@ -30,4 +30,4 @@ export function planAsJson(order: PlanOrder, packs: Packs): Uint8Array {
   return writePlanJson(planFromPacks(order, packs));
 }
 
-export const planTask: Task<PlanOrder, Uint8Array> = { name: "plan", run: planAsJson };
+export const planTask: Task<PlanOrder, Uint8Array> = { name: "plan", lane: "routing", run: planAsJson };

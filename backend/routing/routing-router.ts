@@ -10,12 +10,13 @@ const REQUEST_THREAD_STEPS = 20_000;
 
 export function routingRouter({ packs, workers, services }: ServerContext): Handler[] {
   return [
-    handle(planRoute, async ({ input, user }) => {
+    handle(planRoute, async ({ input, user, response }) => {
       const order = { request: withSettingsOf(user, input), now: services.clock.now() };
       try {
         return new WrittenJson(planAsJson({ ...order, allowance: { steps: REQUEST_THREAD_STEPS } }, packs));
       } catch (error) {
-        if (error instanceof AllowanceSpent) return new WrittenJson(await workers.run(planTask, order));
+        if (error instanceof AllowanceSpent)
+          return new WrittenJson(await workers.run(planTask, order, { caller: response }));
         throw error;
       }
     }),

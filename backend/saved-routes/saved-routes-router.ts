@@ -58,6 +58,8 @@ export function savedRoutesRouter(context: ServerContext): Handler[] {
       return sharedViewOf(await requirePublicRoute(context, { shareTokenHash: hashToken(input.token) }));
     }),
     handle(findHeights, async ({ input }) => ({ heights: await workers.run(heightsTask, input.points) })),
-    handle(findWays, async ({ input }) => ({ stretches: await workers.run(waysTask, input) })),
+    handle(findWays, async ({ input, response }) => ({
+      stretches: await workers.run(waysTask, input, { caller: response }),
+    })),
   ];
 }

@@ -17,8 +17,12 @@ export function segmentsRouter(context: ServerContext): Handler[] {
   return [
     handle(getSegment, ({ input, user }) => describeHistory(new SegmentFiles(db, user), packs, input)),
     handle(listSegmentEfforts, ({ input, user }) => pageOfEfforts(new SegmentFiles(db, user), input)),
-    handle(findSegmentsAlong, async ({ input: { line, sport }, user }) => ({
-      items: await withBests(new SegmentFiles(db, user), await workers.run(segmentsAlongTask, line), sport),
+    handle(findSegmentsAlong, async ({ input: { line, sport }, user, response }) => ({
+      items: await withBests(
+        new SegmentFiles(db, user),
+        await workers.run(segmentsAlongTask, line, { caller: response }),
+        sport,
+      ),
     })),
     handle(listRivals, async ({ input, user }) => ({ items: await findRivals(db, user, input.id) })),
     handle(getReplay, ({ input, user }) => prepareReplay(context, user, input)),

@@ -8,9 +8,9 @@ import { tourHutsTask } from "./tour-huts-task";
 
 export function stagesRouter({ db, workers, services }: ServerContext): Handler[] {
   return [
-    handle(findTourHuts, async ({ input, user }) => {
+    handle(findTourHuts, async ({ input, user, response }) => {
       const now = services.clock.now();
-      const tour = await workers.run(tourHutsTask, { request: withSettingsOf(user, input), now });
+      const tour = await workers.run(tourHutsTask, { request: withSettingsOf(user, input), now }, { caller: response });
       const ids = tour.huts.map(({ placeId }) => placeId);
       const places = await loadPlaceDetails(db, ids, new Date(input.startAt ?? now));
       // An import may have replaced the places meanwhile, and the table of days has a row for each.

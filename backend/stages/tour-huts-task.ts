@@ -8,6 +8,7 @@ import type { Task } from "../workers/task";
 
 export const tourHutsTask: Task<PlanOrder, Omit<TourHuts, "huts"> & { huts: HutStop[] }> = {
   name: "tour-huts",
+  lane: "long",
   run({ request: { waypoints, ...wishes }, now }, packs) {
     const plan = planFromPacks({ request: { ...wishes, waypoints: withoutNights(waypoints) }, now }, packs);
     const surroundings = surroundingsIn(packs);

@@ -1,14 +1,10 @@
 import { Refusal } from "@gratweg/core/contract/refusal";
+import type { Caller } from "./callers";
 
 const LONGEST_WAIT_MS = 2_000;
 /** For each place. The least lets one map view's tiles queue, however slow the last were. */
 const WAITING = { least: 8, most: 128 };
 const WEIGHT_OF_LATEST = 0.1;
-
-/** Whoever waits for a result, such as a call's `response`. */
-export interface Caller {
-  readonly destroyed: boolean;
-}
 
 export function serverBusy(): Refusal {
   return new Refusal(503, "busy", "The server is busy. Please try again in a moment.");

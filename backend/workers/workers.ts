@@ -2,9 +2,10 @@ import { availableParallelism } from "node:os";
 import type { Transferable } from "node:worker_threads";
 import type { Logger } from "pino";
 import type { Packs } from "../packs/packs";
+import type { Caller } from "./callers";
 import type { Task } from "./task";
 import { ThreadPool } from "./thread-pool";
-import { Turns, type Caller } from "./turns";
+import { Turns } from "./turns";
 
 // Each thread has its own search state and terrain cache, so memory bounds their number. More cores want more servers.
 const CORES = Math.min(availableParallelism(), 6);

@@ -1,5 +1,6 @@
 import { setImmediate as nextTurn } from "node:timers/promises";
 import { afterEach, expect, test, vi } from "vitest";
+import { SharedCallers } from "../callers";
 import { Turns } from "../turns";
 
 afterEach(() => vi.restoreAllMocks());
@@ -23,6 +24,15 @@ test("work waits for a place, in order, and is dropped once its caller has left"
   leave();
   await all;
   expect(done).toEqual(["a", "c"]);
+});
+
+test("shared work has a caller until the last has left", () => {
+  const [shared, first, second] = [new SharedCallers(), { destroyed: true }, { destroyed: false }];
+  const seen = [];
+  for (const caller of [first, second]) void shared.waitFor("tile", caller, (all) => new Promise(() => seen.push(all)));
+  expect(seen[0].destroyed).toBe(false);
+  second.destroyed = true;
+  expect(seen[0].destroyed).toBe(true);
 });
 
 test("work that fails gives its place back", async () => {
