@@ -57,6 +57,11 @@ describe("one extract", () => {
     expect(nodes).toEqual([{ id: 7, lat: 47.25, lon: 9.5, tags: { natural: "peak" } }]);
   });
 
+  it("reads a written file whose elements are too large for one block", async () => {
+    const ways = [1, 2, 3].map((id) => trail([1, 2], { id, tags: { note: String(id).repeat(12e6) } }));
+    expect((await readOsm([extractOf({ nodes: nodesOf(1, 2), ways })])).lines).toHaveLength(3);
+  });
+
   it("never bridges the missing nodes of a trail, but keeps a cut forest closed", async () => {
     const nodeIds = [9, 1, 2, 3, 4, 5, 9];
     const ways = [trail(nodeIds), { id: 2, nodeIds, tags: { landuse: "forest" } }];
