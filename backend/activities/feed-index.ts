@@ -1,5 +1,12 @@
 import { randomUUID } from "node:crypto";
-import { latestFirst, type FeedEntry, type FeedKey } from "@gratweg/core/activities/feed";
+import {
+  digestOf,
+  latestFirst,
+  type FeedDigest,
+  type FeedEntry,
+  type FeedKey,
+  type FeedSum,
+} from "@gratweg/core/activities/feed";
 import { refusalFor } from "@gratweg/core/activities/refusals";
 import { MAX_ACTIVITIES } from "@gratweg/core/contract/activities";
 import type { Account } from "../account/user-repository";
@@ -13,6 +20,8 @@ const MAX_ENTRIES_PER_PAGE = 200;
 interface Head extends FeedKey {
   endMs: number;
   count: number;
+  /** A page that version 1.0.0 wrote has none until it changes. */
+  digest?: FeedDigest;
 }
 type Page = Head & { pageId: string };
 
@@ -30,10 +39,24 @@ const entriesLabel = (id: string): string => `feed entries ${id}`;
 export async function* readEntries(
   db: Db,
   owner: Account,
-  mayHold: (page: FeedKey & { endMs: number }) => boolean = () => true,
+  mayHold: (page: Head) => boolean = () => true,
 ): AsyncGenerator<FeedEntry> {
   const pages = (await listPages(db, owner)).filter(mayHold);
   for (let count = 1; pages.length > 0; count *= 2) yield* await openPages(db, owner, pages.splice(0, count));
+}
+
+/** All of the user's activities: one by one from the pages that `needsEntries`, and summed up from the others. */
+export async function readSums(
+  db: Db,
+  owner: Account,
+  needsEntries: (digest: FeedDigest) => boolean,
+): Promise<FeedSum[]> {
+  const [sums, toOpen]: [FeedSum[], Page[]] = [[], []];
+  for (const page of await listPages(db, owner)) {
+    if (!page.digest || needsEntries(page.digest)) toOpen.push(page);
+    else sums.push(...page.digest.sums);
+  }
+  return toOpen.length > 0 ? sums.concat(await openPages(db, owner, toOpen)) : sums;
 }
 
 /** Adds or replaces an entry. Like `dropEntry`, it belongs under the account's lock. */
@@ -76,7 +99,13 @@ async function writePage(db: Db, { id: ownerId, vault }: Account, id: string, en
     return;
   }
   const endMs = Math.max(...entries.map((entry) => entry.endMs));
-  const head: Head = { id: earliest.id, startMs: earliest.startMs, endMs, count: entries.length };
+  const head: Head = {
+    id: earliest.id,
+    startMs: earliest.startMs,
+    endMs,
+    count: entries.length,
+    digest: digestOf(entries),
+  };
   const sealed = { sealedHead: vault.seal(headLabel(id), head), sealedEntries: vault.seal(entriesLabel(id), entries) };
   await db
     .insertInto("feedPages")

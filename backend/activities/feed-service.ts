@@ -1,12 +1,12 @@
 import type { ActivityRecord } from "@gratweg/core/activities/activity-record";
-import { latestFirst, matching, totalsOf, type FeedEntry, type FeedKey } from "@gratweg/core/activities/feed";
+import { latestFirst, matching, mayMatch, totalsOf, type FeedEntry, type FeedKey } from "@gratweg/core/activities/feed";
 import type { ActivityFilter } from "@gratweg/core/contract/activities";
 import type { List } from "@gratweg/core/contract/common";
 import { readCursor, toPage, type PageRequest } from "@gratweg/core/contract/paging";
 import type { Account } from "../account/user-repository";
 import type { Db } from "../db/database";
 import { loadRecords } from "./activity-repository";
-import { readEntries } from "./feed-index";
+import { readEntries, readSums } from "./feed-index";
 
 /** An import may split a page between two of the queries. */
 function inOneSnapshot<Result>(db: Db, read: (snapshot: Db) => Promise<Result>): Promise<Result> {
@@ -17,10 +17,11 @@ export function listFeed(db: Db, owner: Account, request: PageRequest & Activity
   const last = request.cursor === undefined ? undefined : readCursor(request.cursor);
   const isLeft = (key: FeedKey): boolean =>
     !last || latestFirst(key, { id: last.id, startMs: last.time.getTime() }) > 0;
-  const matches = matching(request);
+  const [matches, mayHold] = [matching(request), mayMatch(request)];
   return inOneSnapshot(db, async (snapshot) => {
     const found: FeedEntry[] = [];
-    for await (const entry of readEntries(snapshot, owner, isLeft)) {
+    const entries = readEntries(snapshot, owner, (page) => isLeft(page) && (!page.digest || mayHold(page.digest)));
+    for await (const entry of entries) {
       if (isLeft(entry) && matches(entry) && found.push(entry) > request.limit) break;
     }
     const page = toPage(found, request.limit, ({ startMs }) => new Date(startMs));
@@ -29,10 +30,8 @@ export function listFeed(db: Db, owner: Account, request: PageRequest & Activity
   });
 }
 
-export function addUpFeed(db: Db, owner: Account, filter: ActivityFilter): Promise<ReturnType<typeof totalsOf>> {
-  return inOneSnapshot(db, async (snapshot) => {
-    const entries: FeedEntry[] = [];
-    for await (const entry of readEntries(snapshot, owner)) entries.push(entry);
-    return totalsOf(entries, filter);
-  });
+export async function addUpFeed(db: Db, owner: Account, filter: ActivityFilter): Promise<ReturnType<typeof totalsOf>> {
+  // A month's sum holds no words, so a search needs the entries.
+  const needsEntries = filter.q ? mayMatch(filter) : () => false;
+  return totalsOf(await inOneSnapshot(db, (snapshot) => readSums(snapshot, owner, needsEntries)), filter);
 }

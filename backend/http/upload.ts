@@ -1,7 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { readdir, rm, stat } from "node:fs/promises";
 import { join } from "node:path";
-import { unescape } from "node:querystring";
 import { promisify } from "node:util";
 import type { Endpoint } from "@gratweg/core/contract/endpoint";
 import { Refusal, signInNeeded } from "@gratweg/core/contract/refusal";
@@ -73,8 +72,7 @@ async function receiveUpload(
     throw error instanceof Error && "syscall" in error ? error : fileNeeded();
   }
   if (!request.file) throw fileNeeded();
-  // React Native percent-encodes the name.
-  return { id, name: unescape(request.file.originalname), file, keep: false };
+  return { id, name: decodedName(request.file.originalname), file, keep: false };
 }
 
 /** What a killed server left behind. File times are the machine's, so this reads its clock. */
@@ -86,6 +84,15 @@ export async function removeAbandonedUploads(dataDir: string): Promise<void> {
     await Promise.allSettled(
       paths.map(async (path) => Date.now() - (await stat(path)).mtimeMs > ABANDONED_AFTER_MS && rm(path)),
     );
+  }
+}
+
+/** React Native percent-encodes a file's name, and browsers do not. */
+function decodedName(name: string): string {
+  try {
+    return decodeURIComponent(name);
+  } catch {
+    return name;
   }
 }
 

@@ -9,12 +9,23 @@ export interface FeedKey {
   id: string;
 }
 
-/** Enough to order, find and add up activities. */
-export interface FeedEntry extends FeedKey, Omit<Totals, "count"> {
-  endMs: number;
-  /** Where it took place, as 2027-07-31. */
+/** One activity, or with a `count` all of one month and sport. */
+export interface FeedSum extends Omit<Totals, "count"> {
+  count?: number;
+  /** Where it took place, as 2027-07-31, or as 2027-07 for a month. */
   day: string;
   sport: Sport;
+  words: string;
+}
+
+/** Enough to order, find and add up activities. */
+export interface FeedEntry extends FeedKey, FeedSum {
+  endMs: number;
+}
+
+/** Stands for many entries in the totals, and tells whether a search can find any of them. */
+export interface FeedDigest {
+  sums: FeedSum[];
   words: string;
 }
 
@@ -40,7 +51,7 @@ export function latestFirst(a: FeedKey, b: FeedKey): number {
   return b.startMs - a.startMs || Number(a.id < b.id) - Number(a.id > b.id);
 }
 
-export function matching({ q = "", sport, year }: ActivityFilter): (entry: FeedEntry) => boolean {
+export function matching({ q = "", sport, year }: ActivityFilter): (entry: FeedSum) => boolean {
   const wanted = foldWords(q);
   return (entry) =>
     (!sport || entry.sport === sport) &&
@@ -48,23 +59,46 @@ export function matching({ q = "", sport, year }: ActivityFilter): (entry: FeedE
     wanted.every((word) => entry.words.includes(word));
 }
 
-/** Of entries that come latest first. */
-export function totalsOf(entries: FeedEntry[], filter: ActivityFilter): { years: YearTotals[]; sports: Sport[] } {
-  const nothing = (): Totals => ({ count: 0, distanceM: 0, ascentM: 0, movingSeconds: 0, summitCount: 0 });
+export function digestOf(entries: FeedEntry[]): FeedDigest {
+  const sums = new Map<string, FeedSum & Totals>();
+  for (const entry of entries) {
+    const [day, { sport }] = [entry.day.slice(0, "2027-07".length), entry];
+    const sum = sums.get(day + sport) ?? { day, sport, words: "", ...nothing() };
+    sums.set(day + sport, sum);
+    addTo(sum, entry);
+  }
+  return { sums: [...sums.values()], words: [...new Set(entries.flatMap(({ words }) => words.split(" ")))].join(" ") };
+}
+
+export function mayMatch(filter: ActivityFilter): (digest: FeedDigest) => boolean {
+  const matches = matching(filter);
+  return ({ sums, words }) => sums.some((sum) => matches({ ...sum, words }));
+}
+
+export function totalsOf(sums: FeedSum[], filter: ActivityFilter): { years: YearTotals[]; sports: Sport[] } {
   const years = new Map<number, YearTotals>();
-  for (const entry of entries.filter(matching(filter))) {
-    const [year, month] = entry.day.split("-").map(Number) as [number, number];
+  for (const sum of sums.filter(matching(filter))) {
+    const [year, month] = sum.day.split("-").map(Number) as [number, number];
     const ofYear = years.get(year) ?? { year, ...nothing(), months: Array.from({ length: 12 }, nothing) };
     years.set(year, ofYear);
-    for (const totals of [ofYear, ofYear.months[month - 1]!]) {
-      totals.count++;
-      totals.distanceM += entry.distanceM;
-      // A day on the pistes is climbed by lift.
-      totals.ascentM += entry.sport === "ski" ? 0 : entry.ascentM;
-      totals.movingSeconds += entry.movingSeconds;
-      totals.summitCount += entry.summitCount;
-    }
+    for (const totals of [ofYear, ofYear.months[month - 1]!]) addTo(totals, sum);
   }
-  const done = new Set(entries.map(({ sport }) => sport));
-  return { years: [...years.values()], sports: sportSchema.options.filter((sport) => done.has(sport)) };
+  const done = new Set(sums.map(({ sport }) => sport));
+  return {
+    years: [...years.values()].sort((a, b) => b.year - a.year),
+    sports: sportSchema.options.filter((sport) => done.has(sport)),
+  };
+}
+
+function nothing(): Totals {
+  return { count: 0, distanceM: 0, ascentM: 0, movingSeconds: 0, summitCount: 0 };
+}
+
+function addTo(totals: Totals, sum: FeedSum): void {
+  totals.count += sum.count ?? 1;
+  totals.distanceM += sum.distanceM;
+  // A day on the pistes is climbed by lift.
+  totals.ascentM += sum.sport === "ski" ? 0 : sum.ascentM;
+  totals.movingSeconds += sum.movingSeconds;
+  totals.summitCount += sum.summitCount;
 }

@@ -17,11 +17,12 @@ const SPORT_TYPES: Record<Sport, string> = {
 /** Each track. A GPX route is a plan, whose times say at most when it was drawn. */
 export function outingsOfGpx(gpx: Gpx): Outing[] {
   const tracks = gpx.lines.filter(({ kind }) => kind === "track");
-  return (tracks.length > 0 ? tracks : gpx.lines).map(({ kind, name, type, segments }) => ({
+  return (tracks.length > 0 ? tracks : gpx.lines).map(({ kind, name, type, segments, rides }) => ({
     name: name ?? gpx.name,
     sport: sportNamed(type),
     device: gpx.creator,
     parts: kind === "track" ? segments : withoutTimes(segments),
+    rides,
   }));
 }
 
@@ -29,11 +30,12 @@ export function gpxOfOutings(outings: Outing[]): Gpx {
   return {
     name: null,
     creator: outings[0]?.device ?? null,
-    lines: outings.map(({ name, sport, parts }) => ({
+    lines: outings.map(({ name, sport, parts, rides }) => ({
       kind: "track",
       name,
       type: sport && SPORT_TYPES[sport],
       segments: parts,
+      rides,
     })),
   };
 }

@@ -1,7 +1,7 @@
 import type { RecordedPoint, Sport, TrackPoint } from "../contract/activities";
 import { planeDistanceM } from "../geo/plane";
 import type { Point, Point3 } from "../geo/point";
-import type { GpxPoint } from "../gpx/read-gpx";
+import type { GpxLine, GpxPoint } from "../gpx/read-gpx";
 
 /** One point of a cleaned track. */
 export interface Fix extends Point3 {
@@ -22,6 +22,8 @@ export interface Outing {
   device: string | null;
   /** What was recorded between pauses. */
   parts: GpxPoint[][];
+  /** Of a planned route, which they keep in one piece. */
+  rides?: GpxLine["rides"];
 }
 
 export function toTrackPoints(track: Track): TrackPoint[] {

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { latestFirst } from "@gratweg/core/activities/feed";
+import { latestFirst, totalsOf } from "@gratweg/core/activities/feed";
 import { madeRecording } from "@gratweg/test/support/made-activities";
 import { beforeAll, expect, test } from "vitest";
 import { dropEntry, putEntry, readEntries } from "../feed-index";
@@ -39,9 +39,20 @@ export function feedCases(server) {
     expect(years[0].months.map(({ count }) => count).join("")).toBe("100100000000");
   });
 
-  test("keeps its order while pages split and empty", async () => {
-    const { account } = await newHiker(server);
-    const entries = Array.from({ length: 210 }, (_, at) => ({ id: randomUUID(), startMs: (at * 37) % 50, endMs: 99 }));
+  test("keeps its order and totals while pages split and empty", async () => {
+    const { account, http } = await newHiker(server);
+    const entries = Array.from({ length: 210 }, (_, at) => ({
+      id: randomUUID(),
+      startMs: (at * 37) % 50,
+      endMs: 99,
+      day: `202${at % 3}-0${1 + (at % 4)}-15`,
+      sport: ["hike", "ski", "run", "hike", "hike"][at % 5],
+      words: `horn${at % 7} tal${at % 2}`,
+      distanceM: at,
+      ascentM: 2 * at,
+      movingSeconds: 60,
+      summitCount: at % 2,
+    }));
     const read = [];
     await server.db.transaction().execute(async (db) => {
       for (const entry of entries) await putEntry(db, account, entry);
@@ -49,5 +60,8 @@ export function feedCases(server) {
       for await (const entry of readEntries(db, account)) read.push(entry);
     });
     expect(read).toEqual(entries);
+    for (const filter of [{}, { sport: "ski" }, { q: "horn3 tal1" }, { q: "glacier" }]) {
+      expect((await http.get("/activities/totals").query(filter)).body).toEqual(totalsOf(entries, filter));
+    }
   });
 }

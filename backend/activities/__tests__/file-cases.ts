@@ -1,5 +1,9 @@
 import { gzipSync } from "node:zlib";
 import { activitySchema } from "@gratweg/core/contract/activities";
+import { routeOptionsSchema } from "@gratweg/core/contract/planning";
+import { writeGpx } from "@gratweg/core/gpx/write-gpx";
+import { DEFAULT_PACE } from "@gratweg/core/pace/pace";
+import { planAlong } from "@gratweg/core/saved-routes/plan-along";
 import { madeGpx, madeLine, TRAILHEAD } from "@gratweg/test/support/made-activities";
 import { expect, test } from "vitest";
 import { newHiker } from "./new-hiker";
@@ -85,6 +89,26 @@ export function fileCases(server) {
     expect([imported, skipped[0].code]).toEqual([0, "no_times"]);
     const { body } = await hiker.http.get(`/imports/routes/${skipped[0].routeId}`).expect(200);
     expect(body.items).toMatchObject([{ name: "Up the <hill> & back", plan: { profile: "hike", ascentM: 200 } }]);
+  });
+
+  test("a tour with a lift ride stays in one piece, as a route and as an activity", async () => {
+    const hiker = await newHiker(server);
+    const line = madeLine([0, 0, 0], [400, 0, 50], [400, 1500, 600], [800, 1500, 700]);
+    line[2].byLift = { name: "Hornbahn", ride: { liftId: "w1", kind: "chair", from: "bottom", durationMin: 8 } };
+    const plan = planAlong(line, { profile: "hike", pace: DEFAULT_PACE, options: routeOptionsSchema.parse({}) });
+    const gpx = writeGpx({ ...plan, name: "By lift" });
+    const { skipped } = await hiker.upload("plan.gpx", gpx);
+    const { body } = await hiker.http.get(`/imports/routes/${skipped[0].routeId}`).expect(200);
+    expect(body.items).toMatchObject([{ name: "By lift", plan: { ascentM: 150, liftLegIds: ["w1"] } }]);
+
+    let point = 0;
+    const walked = gpx.replaceAll("</ele>", () => `</ele><time>2026-07-04T08:${point++}0:00Z</time>`);
+    await hiker.upload("walked.gpx", walked);
+    expect(await hiker.feed()).toMatchObject([{ name: "By lift", ascentM: 150 }]);
+  });
+
+  test.each(["Rätikon 100%.gpx", "R%C3%A4tikon%20100%25.gpx"])("the name %s is reported as typed", async (name) => {
+    expect((await (await newHiker(server)).upload(name, "")).file).toBe("Rätikon 100%.gpx");
   });
 
   test.each([

@@ -13,6 +13,8 @@ import { offeredFile } from "./offered-routes";
 import type { ImportFiles, TrackFile } from "./track-file";
 
 const MAX_PATH_LENGTH = 300;
+/** One is stored while the job threads read the next. */
+const FILES_AT_ONCE = 3;
 
 interface ReadFile extends PreparedFile {
   isKnown?: boolean;
@@ -77,14 +79,15 @@ export function createFileImporter(
   return async (files) => {
     const first = filesFound;
     filesFound += files.length;
-    let storeLast = (): Promise<void> => Promise.resolve();
+    const readings: (() => Promise<void>)[] = [];
     for (let position = Math.max(first, begun.filesRead); position < filesFound; position++) {
       signal.throwIfAborted();
       const file = files[position - first]!;
-      // One file is stored while the next is read.
-      const [result] = await Promise.all([read(file), storeLast()]);
-      storeLast = () => store(position, file, result);
+      const reading = read(file);
+      // Its failure is thrown when its turn to be stored comes.
+      reading.catch(() => undefined);
+      if (readings.push(async () => store(position, file, await reading)) === FILES_AT_ONCE) await readings.shift()!();
     }
-    await storeLast();
+    for (const storeNext of readings) await storeNext();
   };
 }
