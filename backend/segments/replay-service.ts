@@ -49,6 +49,7 @@ export async function findRivals(db: Db, owner: Account, id: string): Promise<Ri
     .map((record) => ({
       ...outingOf(record),
       elapsedSeconds: record.elapsedSeconds,
+      distanceM: record.distanceM,
       share: closest.get(record.id)!.share,
     }))
     .sort((a, b) => descending(a.startedAt, b.startedAt));

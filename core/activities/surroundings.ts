@@ -8,6 +8,8 @@ import { hideEnds } from "./hidden-ends";
 import { partsBetweenPauses, type Fix, type Track } from "./track";
 
 const SUMMIT_WITHIN_M = 50;
+/** A hut or pass this near to the high point was the goal. */
+const GOAL_WITHIN_M = 150;
 const LOCALITY_WITHIN_M = 5_000;
 /** The first kind that is near. */
 const LOCALITY_TYPES = ["village", "hut", "pass"] as const;
@@ -18,7 +20,7 @@ export interface Surroundings extends Pick<ActivitySummary, "summits" | "localit
 }
 
 export function surroundingsOf(track: Track, places?: PlaceIndex): Surroundings {
-  const { shown } = hideEnds(track);
+  const { shown, hides } = hideEnds(track);
   const highPoint = highestFix(shown.length > 0 ? shown : track);
   if (!places) return { summits: [], locality: null, highPoint };
 
@@ -31,6 +33,9 @@ export function surroundingsOf(track: Track, places?: PlaceIndex): Surroundings 
       if (name && !summits.has(index)) summits.set(index, { id, name, lat, lon, ele, reachedAt });
     }
   }
-  const near = LOCALITY_TYPES.flatMap((type) => places.near(highPoint, LOCALITY_WITHIN_M, { types: [type] }));
+  const near = [
+    ...places.near(highPoint, GOAL_WITHIN_M, { types: ["hut", "pass"] }).filter((goal) => !hides(goal)),
+    ...LOCALITY_TYPES.flatMap((type) => places.near(highPoint, LOCALITY_WITHIN_M, { types: [type] })),
+  ];
   return { summits: [...summits.values()], locality: near.find(({ name }) => name)?.name ?? null, highPoint };
 }

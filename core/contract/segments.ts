@@ -71,6 +71,7 @@ const outingSchema = z.object({ activityId: idSchema, name: z.string(), startedA
 
 export const rivalSchema = outingSchema.extend({
   elapsedSeconds: z.number().int(),
+  distanceM: z.number(),
   /** How much of the activity's way it has in common, from 0 to 1. */
   share: z.number(),
 });

@@ -1,4 +1,6 @@
+import type { ActivitySummary } from "../contract/activities";
 import type { SummitVisit, VisitEntry } from "../contract/visits";
+import { dayInZone } from "../time/day";
 
 export interface VisitTotals {
   /** Each counted once. */
@@ -31,4 +33,25 @@ export function visitsByYear(visits: readonly SummitVisit[]): Map<string, Summit
     if (!years.get(year)?.push(visit)) years.set(year, [visit]);
   }
   return years;
+}
+
+export type PassedVisit = Pick<SummitVisit, "placeId" | "name" | "ele" | "date">;
+
+/** The summits of activities that the log lacks. A summit counts once a day. */
+export function unloggedSummits(
+  activities: readonly Pick<ActivitySummary, "summits" | "timeZone">[],
+  visits: readonly PassedVisit[],
+): PassedVisit[] {
+  const keyOf = ({ date, placeId }: PassedVisit): string => date + placeId;
+  const passed = activities.flatMap(({ summits, timeZone }) =>
+    summits.map(({ id, name, ele, reachedAt }) => ({
+      placeId: id,
+      name,
+      ele,
+      date: dayInZone(new Date(reachedAt), timeZone),
+    })),
+  );
+  const missing = new Map(passed.map((visit) => [keyOf(visit), visit]));
+  for (const visit of visits) missing.delete(keyOf(visit));
+  return [...missing.values()];
 }

@@ -42,7 +42,7 @@ test(
     await walkTo(page, 900);
     await expect(viewer.getByText("Under way")).toBeVisible(SOON);
     await expect(figure(viewer, "Expected arrival")).toContainText(/\d\d:\d\d.*to go/);
-    await expect(figure(viewer, "Last fix")).toContainText("just now");
+    await expect(figure(viewer, "Last position")).toContainText("just now");
     const before = await figure(viewer, "Position").textContent();
     await walkTo(page, route.distanceM - 150);
     await expect(figure(viewer, "Position")).not.toHaveText(before, SOON);

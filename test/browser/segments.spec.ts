@@ -81,10 +81,20 @@ test("three ascents teach a pace, fill a segment's history and can be replayed",
 
   await page.goBack();
   await page.goBack();
-  await page.getByRole("button", { name: /^Head-to-head/ }).click();
-  const lastYear = page.getByRole("button", { name: /^1 Aug 2024/ });
-  await lastYear.waitFor();
-  await expectAccessible(page, "Rivals");
-  await lastYear.click();
+  await expect(page.getByText("Your fastest of 3 times on this tour")).toBeVisible();
+  await page.getByRole("button", { name: /^Next fastest: 1 Aug 2024.*min slower/ }).click();
   await expect(figure(page, "Gap")).toContainText("Level");
+  await page.goBack();
+  await page.getByRole("button", { name: "Choose a day to race" }).click();
+  await expect(page.getByRole("button", { name: /^1 Aug 202[34]/ })).toHaveCount(2);
+  await expectAccessible(page, "Rivals");
+
+  await app.open("summit-log");
+  await page.getByRole("button", { name: "Add summits from your activities" }).click();
+  await expect(page.getByRole("dialog")).toContainText("3 visits are not in your logSonnwarte (3×)");
+  await page.getByRole("button", { name: "Add to the log" }).click();
+  await expect(figure(page, "Visits")).toContainText("3");
+  await expectAccessible(page, "SummitLog");
+  await page.getByRole("button", { name: "Add summits from your activities" }).click();
+  await expect(page.getByText("They are all in your log")).toBeVisible();
 });

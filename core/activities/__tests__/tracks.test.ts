@@ -2,6 +2,7 @@ import { describe, expect, test } from "vitest";
 import { sportSchema } from "../../contract/activities";
 import { offsetPoint } from "../../geo/plane";
 import { createGpxReader } from "../../gpx/read-gpx";
+import { buildPlaceIndex, PlaceIndex } from "../../places/place-index";
 import { cleanTrack } from "../clean-track";
 import { measureTrack } from "../figures";
 import { outingsOfGpx, writeActivityGpx } from "../gpx-outings";
@@ -9,6 +10,7 @@ import { pauseOnLifts } from "../lift-rides";
 import { nameOf } from "../names";
 import { splitsOf } from "../splits";
 import { sportNamed } from "../sports";
+import { surroundingsOf } from "../surroundings";
 import { distancesTravelled, toTrackPoints } from "../track";
 
 const START = Date.UTC(2026, 6, 4, 6);
@@ -125,4 +127,16 @@ test("a name is the given one, else the highest summits, else the place, else th
     (less) => nameOf(Object.assign(all, less)).name,
   );
   expect(names).toEqual(["Mine", "High & Middle", "Malbun", "Hike"]);
+});
+
+test("the place is the hut at the high point, unless that lies in a hidden end", () => {
+  const track = walk();
+  const placeWithHutAt = (step) => {
+    const places = [
+      { ...track[0], id: "n1", type: "village", name: "Planken", grade: null },
+      { ...track[step], id: "n2", type: "hut", name: "Gafadurahütte", grade: null },
+    ];
+    return surroundingsOf(track, new PlaceIndex(buildPlaceIndex(places))).locality;
+  };
+  expect([40, 75, 90].map(placeWithHutAt)).toEqual(["Planken", "Gafadurahütte", "Planken"]);
 });

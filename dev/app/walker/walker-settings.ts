@@ -6,6 +6,8 @@ export interface WalkerSettings {
   /** How far to the right of the route it walks. */
   strayM: number;
   hasSignal: boolean;
+  /** Gives a phone the heart rate that otherwise only a watch has. */
+  wearsStrap?: boolean;
   /** σ of the drifting position error. Read when a tour starts. */
   errorM: number;
 }

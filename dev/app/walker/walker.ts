@@ -29,7 +29,7 @@ export function createWalker(location: LocationService, hasHeartRate: boolean): 
   let [dueFixes, asideM, unstored] = [0, 0, 0];
 
   async function step(tour: LiveTour, current: Walk): Promise<void> {
-    const { stopAtM, strayM, hasSignal } = walkerSettings();
+    const { stopAtM, strayM, hasSignal, wearsStrap } = walkerSettings();
     const fix = current.fixes[current.next];
     if (!fix || (fix.alongM > (stopAtM ?? Infinity) && asideM === strayM))
       return void (standIns.isWalking = unstored > 0);
@@ -42,7 +42,7 @@ export function createWalker(location: LocationService, hasHeartRate: boolean): 
     standIns.walkedM = fix.alongM;
     const radians = current.asideDeg * RADIANS_PER_DEGREE;
     const point = offsetPoint(fix, asideM * Math.sin(radians), asideM * Math.cos(radians));
-    const hr = hasHeartRate ? fix.hr : undefined;
+    const hr = hasHeartRate || wearsStrap ? fix.hr : undefined;
     if (!hasSignal) return;
     unstored++;
     // The step does not wait for the fix to be stored, or storage would set the top speed.

@@ -15,10 +15,10 @@ interface Props {
 }
 
 export function SceneCard({ title, message, children }: Props): ReactElement {
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
   return (
     <Card style={styles.card}>
-      {height >= MIN_HEIGHT_FOR_SCENE && <RidgeScene height={128} />}
+      {height >= MIN_HEIGHT_FOR_SCENE * fontScale && <RidgeScene height={128} />}
       <View style={styles.body}>
         <View style={styles.words}>
           <Text variant="titleLarge">{title}</Text>

@@ -5,6 +5,7 @@ import { StyleSheet } from "react-native";
 import { Figure } from "@/components/display/figure";
 import { Row } from "@/components/layout/row";
 import { SPACE } from "@/constants/layout";
+import { useIsTextLarge } from "@/hooks/useFontScale";
 import { useFormat } from "@/hooks/useFormat";
 
 interface Props {
@@ -16,13 +17,14 @@ interface Props {
 export function MainFigures({ figures, more = [] }: Props): ReactElement {
   const { t } = useTranslation(["activities", "planner"]);
   const format = useFormat();
+  const cell = useIsTextLarge() ? styles.half : styles.third;
   return (
     <Row wrap gap={SPACE.md} style={styles.grid}>
-      <Figure label={t("planner:figures.distance")} value={format.distance(figures.distanceM)} style={styles.cell} />
-      <Figure label={t("planner:figures.ascent")} value={format.height(figures.ascentM)} style={styles.cell} />
-      <Figure label={t("figures.moving")} value={format.duration(figures.movingSeconds / 60)} style={styles.cell} />
+      <Figure label={t("planner:figures.distance")} value={format.distance(figures.distanceM)} style={cell} />
+      <Figure label={t("planner:figures.ascent")} value={format.height(figures.ascentM)} style={cell} />
+      <Figure label={t("figures.moving")} value={format.duration(figures.movingSeconds / 60)} style={cell} />
       {more.map((figure) => (
-        <Figure key={figure.label} {...figure} size="small" style={styles.cell} />
+        <Figure key={figure.label} {...figure} size="small" style={cell} />
       ))}
     </Row>
   );
@@ -30,5 +32,6 @@ export function MainFigures({ figures, more = [] }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   grid: { alignItems: "flex-start" },
-  cell: { minWidth: "27%" },
+  third: { minWidth: "27%" },
+  half: { minWidth: "47%" },
 });

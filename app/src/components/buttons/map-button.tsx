@@ -16,12 +16,18 @@ interface Props extends IconButtonProps {
 
 /** A control that floats over the map. */
 export function MapButton({ icon, label, onPress, color, disabled, active, busy, count = 0 }: Props): ReactElement {
-  const { colors } = useTheme();
+  const { colors, dark } = useTheme();
   const ink = active ? colors.onPrimary : (color ?? colors.onSurface);
 
   return (
     <Tappable aria-label={label} aria-busy={busy} onPress={() => onPress()} disabled={disabled} style={styles.target}>
-      <View style={[styles.face, { backgroundColor: active ? colors.primary : colors.surface }]}>
+      <View
+        style={[
+          styles.face,
+          { backgroundColor: active ? colors.primary : colors.surface },
+          dark && { borderWidth: 1, borderColor: colors.outline },
+        ]}
+      >
         {busy ? <ActivityIndicator aria-hidden color={ink} /> : <Icon name={icon} color={ink} />}
       </View>
       {count > 0 && (

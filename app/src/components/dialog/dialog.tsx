@@ -5,9 +5,10 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { signInRequestAtom } from "@/atoms/account/session-atom";
 import { RADIUS, SPACE } from "@/constants/layout";
+import { FONT_SCALE } from "@/constants/typography";
 import { useTheme } from "@/hooks/useTheme";
 import { Button, type Props as ButtonProps } from "../buttons/button";
-import { Text } from "../display/text";
+import { FontScaleLimit, Text } from "../display/text";
 import { useModalInsets } from "../layout/banner-room";
 import { Row } from "../layout/row";
 import { WindowModal } from "../layout/window-modal";
@@ -57,17 +58,20 @@ export function Dialog({
         />
         <KeyboardAvoidingView behavior="padding" style={styles.centre}>
           <View style={[styles.dialog, look]}>
-            <Text role="heading" variant="titleLarge" style={styles.title}>
-              {title}
-            </Text>
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {message ? <Text muted>{message}</Text> : null}
-              {children}
-            </ScrollView>
-            <Row wrap style={styles.actions}>
-              <Button kind="text" label={dismissLabel ?? t(confirm ? "cancel" : "close")} onPress={onDismiss} />
-              {confirm && <Button {...confirm} />}
-            </Row>
+            {/* Whatever opened it may stand in a bar that limits its text. */}
+            <FontScaleLimit value={FONT_SCALE.most}>
+              <Text role="heading" variant="titleLarge" style={styles.title}>
+                {title}
+              </Text>
+              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+                {message ? <Text muted>{message}</Text> : null}
+                {children}
+              </ScrollView>
+              <Row wrap style={styles.actions}>
+                <Button kind="text" label={dismissLabel ?? t(confirm ? "cancel" : "close")} onPress={onDismiss} />
+                {confirm && <Button {...confirm} />}
+              </Row>
+            </FontScaleLimit>
           </View>
         </KeyboardAvoidingView>
       </GestureHandlerRootView>

@@ -24,7 +24,7 @@ export function StepRow({ title, subtitle, onPress, previous, next, onStep }: Pr
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="bodySmall" muted numberOfLines={1}>
+          <Text variant="bodySmall" muted style={styles.subtitle}>
             {subtitle}
           </Text>
         ) : null}
@@ -34,4 +34,8 @@ export function StepRow({ title, subtitle, onPress, previous, next, onStep }: Pr
   );
 }
 
-const styles = StyleSheet.create({ row: { padding: SPACE.xs }, middle: { flex: 1, alignItems: "center" } });
+const styles = StyleSheet.create({
+  row: { padding: SPACE.xs },
+  middle: { flex: 1, alignItems: "center" },
+  subtitle: { textAlign: "center" },
+});

@@ -6,6 +6,7 @@ import { Text } from "@/components/display/text";
 import { Card } from "@/components/layout/card";
 import { IconPlate } from "@/components/places/icon-plate";
 import { SPACE } from "@/constants/layout";
+import { useIsTextLarge } from "@/hooks/useFontScale";
 
 interface Props {
   icon: IconName;
@@ -14,17 +15,22 @@ interface Props {
 }
 
 export function ToolTile({ icon, label, onPress }: Props): ReactElement {
+  const isTextLarge = useIsTextLarge();
   return (
     <Tappable onPress={onPress} style={styles.tile}>
-      <Card style={styles.card}>
+      <Card style={[styles.card, isTextLarge && styles.row]}>
         <IconPlate icon={icon} />
-        <Text variant="titleSmall">{label}</Text>
+        <Text variant="titleSmall" style={styles.label}>
+          {label}
+        </Text>
       </Card>
     </Tappable>
   );
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, flexBasis: 100, alignSelf: "stretch" },
+  tile: { flexGrow: 1 },
+  row: { flexDirection: "row", alignItems: "center" },
+  label: { flexShrink: 1 },
   card: { flexGrow: 1, gap: SPACE.sm, padding: SPACE.md },
 });

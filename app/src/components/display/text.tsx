@@ -2,7 +2,7 @@ import { Children, createContext, Fragment, use, type ReactElement, type ReactNo
 import { Text as NativeText, type TextProps } from "react-native";
 import { FONT_SCALE, TYPE_SCALE } from "@/constants/typography";
 import { useTheme } from "@/hooks/useTheme";
-import { HOURS_AND_MINUTES } from "@/utils/format/quantities";
+import { QUANTITY } from "@/utils/format/quantities";
 import { unbroken } from "./unbroken";
 
 export interface Props extends TextProps {
@@ -23,13 +23,13 @@ export function Text({ variant = "bodyMedium", muted = false, color, style, chil
   const limit = Math.min(use(FontScaleLimit), Math.max(FONT_SCALE.tight, LARGEST_BODY_SIZE / fonts[variant].fontSize));
   return (
     <NativeText maxFontSizeMultiplier={limit} {...text} style={[fonts[variant], { color: ink }, style]}>
-      {Children.map(children, withWholeDurations)}
+      {Children.map(children, withWholeQuantities)}
     </NativeText>
   );
 }
 
-function withWholeDurations(child: ReactNode): ReactNode {
-  const parts = typeof child === "string" ? child.split(HOURS_AND_MINUTES) : [];
+function withWholeQuantities(child: ReactNode): ReactNode {
+  const parts = typeof child === "string" ? child.split(QUANTITY) : [];
   // One that stands alone breaks only where it could not fit at all.
   if (parts.filter(Boolean).length < 2) return child;
   return parts.map((part, index) => <Fragment key={index}>{index % 2 ? unbroken(part) : part}</Fragment>);

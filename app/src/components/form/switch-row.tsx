@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { SPACE } from "@/constants/layout";
+import { useIsTextLarge } from "@/hooks/useFontScale";
 import { useTheme } from "@/hooks/useTheme";
 import { Tappable } from "../buttons/tappable";
 import { Icon, type IconName } from "../display/icon";
@@ -18,6 +19,7 @@ interface Props {
 /** The whole row is the switch, since the platform's own is too small for a cold thumb. */
 export function SwitchRow({ label, hint, icon, value, onChange, style }: Props): ReactElement {
   const { colors } = useTheme();
+  const isTextLarge = useIsTextLarge();
   return (
     <Tappable
       role="switch"
@@ -27,7 +29,7 @@ export function SwitchRow({ label, hint, icon, value, onChange, style }: Props):
       onPress={() => onChange(!value)}
       style={[styles.row, style]}
     >
-      {icon && <Icon name={icon} color={colors.primary} />}
+      {icon && !isTextLarge && <Icon name={icon} color={colors.primary} />}
       <View style={styles.texts}>
         <Text variant="titleSmall">{label}</Text>
         {hint ? (

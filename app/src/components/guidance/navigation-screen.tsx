@@ -2,6 +2,8 @@ import { useAtomValue } from "jotai";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { tourViewAtom } from "@/atoms/guidance/tour-atom";
+import { FontScaleLimit } from "@/components/display/text";
+import { FONT_SCALE } from "@/constants/typography";
 import { useSign } from "@/hooks/guidance/useSign";
 import { TourMap } from "./map/tour-map";
 import { TourPanel } from "./panel/tour-panel";
@@ -16,9 +18,12 @@ export function NavigationScreen(): ReactElement {
   if (!tour) return <RecordSetup />;
   return (
     <View style={styles.fill}>
-      <SignPanel sign={sign} />
-      <TourMap tour={tour} banners={banners} />
-      <TourPanel tour={tour} />
+      {/* The text is large already, and any larger it would leave no map. */}
+      <FontScaleLimit value={FONT_SCALE.tight}>
+        <SignPanel sign={sign} />
+        <TourMap tour={tour} banners={banners} />
+        <TourPanel tour={tour} />
+      </FontScaleLimit>
     </View>
   );
 }

@@ -4,7 +4,9 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { tourViewAtom } from "@/atoms/guidance/tour-atom";
+import { FontScaleLimit } from "@/components/display/text";
 import { SPACE } from "@/constants/layout";
+import { FONT_SCALE } from "@/constants/typography";
 import { useSign } from "@/hooks/guidance/useSign";
 import { Tappable } from "../buttons/tappable";
 import { Icon } from "../display/icon";
@@ -24,12 +26,14 @@ export function TourBar(): ReactElement | null {
     <Tappable onPress={() => navigation.navigate("Navigation")} style={[styles.bar, { backgroundColor: colors.fill }]}>
       <SignSymbol symbol={symbol} size={36} color={colors.symbol} />
       <View style={styles.texts}>
-        <Text variant="titleMedium" color={colors.text} numberOfLines={1}>
-          {distance ? `${distance} · ${title}` : title}
-        </Text>
-        <Text variant="bodySmall" color={colors.text}>
-          {t("start.open")}
-        </Text>
+        <FontScaleLimit value={FONT_SCALE.tight}>
+          <Text variant="titleMedium" color={colors.text} numberOfLines={1}>
+            {distance ? `${distance} · ${title}` : title}
+          </Text>
+          <Text variant="bodySmall" color={colors.text}>
+            {t("start.open")}
+          </Text>
+        </FontScaleLimit>
       </View>
       <Icon name="chevron-up" color={colors.text} />
     </Tappable>

@@ -20,7 +20,7 @@ export function PanoramaScreen({ route: { params } }: Props): ReactElement {
   const query = useApiQuery(getPanorama, point, { keep: KEPT_PANORAMAS, staleTime: FRESH_FOR_MS });
 
   return (
-    <Screen title={name ? t("from", { name }) : t("title")} scroll={false}>
+    <Screen title={name ? t("from", { name }) : t("title")} scroll={!query.data}>
       <QueryState query={query}>{(panorama) => <PanoramaView point={point} panorama={panorama} />}</QueryState>
     </Screen>
   );

@@ -6,7 +6,9 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View, type LayoutRectangle } from "react-native";
 import { MapButton } from "@/components/buttons/map-button";
 import { Badge } from "@/components/display/badge";
+import { FontScaleLimit } from "@/components/display/text";
 import { SPACE, TOUCH_TARGET } from "@/constants/layout";
+import { FONT_SCALE } from "@/constants/typography";
 import { useHeading } from "@/hooks/discover/useHeading";
 import { useMapInfo } from "@/hooks/map/useMapInfo";
 import { useTheme } from "@/hooks/useTheme";
@@ -31,7 +33,7 @@ export function PanoramaView({ point, panorama }: Props): ReactElement {
   const zoomBy = (step: number): void => setZoom(clamp(zoom + step, 0, SCALES.length - 1));
 
   return (
-    <>
+    <FontScaleLimit value={FONT_SCALE.tight}>
       <View style={styles.picture} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
         {size && (
           <Scene
@@ -61,7 +63,7 @@ export function PanoramaView({ point, panorama }: Props): ReactElement {
         </View>
       </View>
       <PanoramaPanel point={point} peaks={panorama.peaks} headingDeg={heading.targetDeg} onTurn={heading.turnTo} />
-    </>
+    </FontScaleLimit>
   );
 }
 

@@ -1,5 +1,5 @@
 import type { Point } from "@gratweg/core/geo/point";
-import { useMemo, type ReactElement } from "react";
+import { useMemo, type ReactElement, type ReactNode } from "react";
 import type { StyleProp, ViewStyle } from "react-native";
 import { MapMarker } from "@/components/map/map-marker";
 import { TrailMap } from "@/components/map/trail-map";
@@ -11,9 +11,10 @@ interface Props {
   line: readonly Point[];
   interactive?: boolean;
   style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
 }
 
-export function CourseMap({ line, ...map }: Props): ReactElement {
+export function CourseMap({ line, children, ...map }: Props): ReactElement {
   const bounds = useMemo(() => boundsAround(line), [line]);
   return (
     <TrailMap {...map} openingView={{ bounds }}>
@@ -24,6 +25,7 @@ export function CourseMap({ line, ...map }: Props): ReactElement {
       <MapMarker point={line[0]!}>
         <WaypointPin index={0} count={2} />
       </MapMarker>
+      {children}
     </TrailMap>
   );
 }

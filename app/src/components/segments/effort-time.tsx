@@ -4,6 +4,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Text } from "@/components/display/text";
+import { SPACE } from "@/constants/layout";
+import { useIsTextLarge } from "@/hooks/useFontScale";
 import { useTheme } from "@/hooks/useTheme";
 import { stopwatch } from "@/utils/format/stopwatch";
 
@@ -16,8 +18,9 @@ interface Props {
 export function EffortTime({ seconds, standing }: Props): ReactElement {
   const { t } = useTranslation("segments");
   const { tones } = useTheme();
+  const isTextLarge = useIsTextLarge();
   return (
-    <View style={styles.time}>
+    <View style={isTextLarge ? styles.line : styles.time}>
       <Text variant="titleSmall" style={styles.digits}>
         {stopwatch(seconds)}
       </Text>
@@ -36,5 +39,6 @@ export function EffortTime({ seconds, standing }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   time: { alignItems: "flex-end", gap: 2 },
+  line: { flexShrink: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: SPACE.sm },
   digits: { fontVariant: ["tabular-nums"] },
 });

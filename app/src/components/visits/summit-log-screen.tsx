@@ -12,6 +12,7 @@ import { OfflineLabel } from "@/components/status/offline-label";
 import { QueryState } from "@/components/status/query-state";
 import { SkeletonRows } from "@/components/status/skeleton-rows";
 import { useVisits } from "@/hooks/visits/useVisits";
+import { FromActivitiesRow } from "./from-activities-row";
 import { LogTotals } from "./log-totals";
 import { LogYear } from "./log-year";
 import { VisitDialog } from "./visit-dialog";
@@ -42,6 +43,7 @@ export function SummitLogScreen(): ReactElement {
             )
           }
         </QueryState>
+        {query.isSuccess && <FromActivitiesRow />}
         {[...visitsByYear(visits)].map(([year, ofYear]) => (
           <LogYear key={year} year={year} visits={ofYear} onEdit={setEdited} />
         ))}

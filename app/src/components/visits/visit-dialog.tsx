@@ -35,9 +35,9 @@ export function VisitDialog({ subject, onDismiss }: Props): ReactElement {
   if (isLeaving) {
     return (
       <Dialog
-        title={t("log.discardTitle")}
-        dismissLabel={t("log.keepEditing")}
-        confirm={{ kind: "danger", label: t("log.discard"), onPress: onDismiss }}
+        title={t("common:discard.title")}
+        dismissLabel={t("common:discard.stay")}
+        confirm={{ kind: "danger", label: t("common:discard.confirm"), onPress: onDismiss }}
         onDismiss={() => setLeaving(false)}
       />
     );

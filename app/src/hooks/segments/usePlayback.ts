@@ -1,5 +1,6 @@
 import { least } from "d3-array";
 import { useEffect, useState } from "react";
+import { useReducedMotion } from "react-native-reanimated";
 
 export const SPEEDS = [5, 15, 60, 300];
 /** A replay opens at the speed that makes it last about this long. */
@@ -19,7 +20,7 @@ export interface Playback {
 
 export function usePlayback(totalS: number): Playback {
   const [seconds, setSeconds] = useState(0);
-  const [isStarted, setStarted] = useState(false);
+  const [isStarted, setStarted] = useState(!useReducedMotion());
   const [speed, setSpeed] = useState(() => least(SPEEDS, (each) => Math.abs(Math.log(totalS / each / PLEASANT_S)))!);
   const isPlaying = isStarted && seconds < totalS;
 

@@ -24,8 +24,8 @@ export interface QuantityFormat {
 const SHORT_UNIT_BELOW = 999.5;
 const DECIMAL_BELOW = 99.95;
 
-/** Finds what `duration` writes. Broken after its "h", it would read as a shorter time. */
-export const HOURS_AND_MINUTES = /(\d+ h \d\d min)/;
+/** Finds a number with its unit, which a line must not break: "4 h" alone would read as a shorter time. */
+export const QUANTITY = /(\d+ h \d\d min|\d[\d.,]{0,9} (?:(?:min|k?m|mi|ft|mph|bpm)(?:\/h)?(?![\wäöü])|%))/;
 
 function duration(minutes: number): string {
   const whole = Math.round(Math.abs(minutes));

@@ -51,7 +51,7 @@ export function headingWords(wording: Wording, way: WayOn & { headingDeg: number
   return `${heading} ${wayWords(wording, way, "on")}`.trim();
 }
 
-/** Heard at every turn, a list of stops buries the one place that matters. It stays on the screen. */
+/** Heard at every turn, a list of stops buries the one place that matters. On the screen it comes last. */
 function nameWorthGiving({ name, towards }: WayOn, manner: Wording["manner"]): WayOn["name"] | null {
   if (!name || !towards) return name;
   return name === towards || (manner === "spoken" && LIST_OF_STOPS.test(name)) ? null : name;
@@ -62,7 +62,10 @@ function wayWords({ t, manner }: Wording, way: WayOn, relation: "on" | "onto"): 
   const name = nameWorthGiving(way, manner);
   const title = name && TRAIL_NUMBER.test(name) ? t("way.number", { name }) : name;
   const unnamed = relation === "onto" && wayType !== "lift" && wayType !== "unknown" && t(`ontoKind.${wayType}`);
-  return [title ? t(`way.${relation}`, { name: title }) : unnamed, towards && t("way.towards", { place: towards })]
-    .filter(Boolean)
-    .join(", ");
+  const parts = [
+    title ? t(`way.${relation}`, { name: title }) : unnamed,
+    towards && t("way.towards", { place: towards }),
+  ];
+  if (name && LIST_OF_STOPS.test(name)) parts.reverse();
+  return parts.filter(Boolean).join(", ");
 }

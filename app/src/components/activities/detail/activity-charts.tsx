@@ -6,6 +6,7 @@ import { activityCursorAtom } from "@/atoms/activities/cursor-atom";
 import { Card } from "@/components/layout/card";
 import { ElevationProfile } from "@/components/routes/elevation/elevation-profile";
 import type { ProfileMark } from "@/components/routes/elevation/profile-parts";
+import { distanceAt } from "@/hooks/activities/useCourse";
 import { useFormat } from "@/hooks/useFormat";
 import { useTheme } from "@/hooks/useTheme";
 import type { ActivityProps } from "./activity-props";
@@ -26,16 +27,15 @@ export function ActivityCharts({ activity, course }: ActivityProps): ReactElemen
     ],
     [colors],
   );
-  const marks = useMemo(() => {
-    const times = track.map(({ time }) => time);
-    return activity.summits.map(({ reachedAt }): ProfileMark => {
-      return {
-        atM: distancesM[lastIndexAtMost(times, Date.parse(reachedAt))]!,
+  const marks = useMemo(
+    () =>
+      activity.summits.map(({ reachedAt }): ProfileMark => ({
+        atM: distanceAt(course, reachedAt),
         symbol: "image-filter-hdr",
         colors: tones.good,
-      };
-    });
-  }, [activity.summits, track, distancesM, tones]);
+      })),
+    [activity.summits, course, tones],
+  );
   if (activity.distanceM === 0) return null;
 
   function describe(atM: number): string[] {

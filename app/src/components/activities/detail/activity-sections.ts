@@ -1,6 +1,7 @@
 import type { Activity } from "@gratweg/core/contract/activities";
 import type { ComponentType } from "react";
 import { SegmentsSection } from "@/components/segments/list/segments-section";
+import { RivalsSection } from "@/components/segments/replay/rivals-section";
 import { ActivityCharts } from "./activity-charts";
 import { ActivityPhotos } from "./activity-photos";
 import type { ActivityProps } from "./activity-props";
@@ -16,6 +17,7 @@ export const ACTIVITY_SECTIONS: ComponentType<ActivityProps>[] = [
   ActivityCharts,
   SummitsSection,
   ActivityPhotos,
+  RivalsSection,
   SegmentsSection,
   SplitsSection,
   ReuseSection,

@@ -1,5 +1,5 @@
 import type { PassedSummit } from "@gratweg/core/contract/activities";
-import { dayInZone } from "@gratweg/core/time/day";
+import { unloggedSummits } from "@gratweg/core/places/summit-log";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -21,10 +21,10 @@ export function SummitsSection({ activity }: ActivityProps): ReactElement | null
   const { add } = useVisitChanges();
   if (activity.summits.length === 0) return null;
 
+  const unlogged = unloggedSummits([activity], visits);
+
   function renderRow({ id: placeId, name, ele, reachedAt }: PassedSummit): ReactElement {
-    const date = dayInZone(new Date(reachedAt), activity.timeZone);
-    const isLogged = isOwn(activity) && visits.some((visit) => visit.placeId === placeId && visit.date === date);
-    const log = (): void => void add({ placeId, name, ele }, { date, note: "" });
+    const missing = unlogged.find((visit) => visit.placeId === placeId);
     return (
       <ListRow
         key={placeId}
@@ -33,11 +33,18 @@ export function SummitsSection({ activity }: ActivityProps): ReactElement | null
         subtitle={[ele !== null && format.height(ele), format.inZone(activity.timeZone).clock(reachedAt)]
           .filter(Boolean)
           .join(" · ")}
-        value={isLogged && <Badge tone="good" icon="check" label={t("summits.logged")} />}
+        value={isOwn(activity) && !missing && <Badge tone="good" icon="check" label={t("summits.logged")} />}
         action={
           isOwn(activity) &&
-          !isLogged &&
-          !query.isLoading && <Button kind="text" icon="plus" label={t("summits.log")} onPress={log} />
+          missing &&
+          !query.isLoading && (
+            <Button
+              kind="text"
+              icon="plus"
+              label={t("summits.log")}
+              onPress={() => void add(missing, { date: missing.date, note: "" })}
+            />
+          )
         }
         onPress={() => navigation.navigate("Place", { id: placeId })}
       />

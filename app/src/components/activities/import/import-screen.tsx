@@ -14,8 +14,8 @@ export function ImportScreen(): ReactElement {
     <Screen title={t("import.title")}>
       <SignInGate icon="tray-arrow-down" reason={t("import.signIn")}>
         <FilesCard />
-        <SourcesSection />
         <ImportStatus />
+        <SourcesSection />
         <ImportReports />
         <ExportGuides />
       </SignInGate>

@@ -1,4 +1,4 @@
-import type { SunSpot } from "@gratweg/core/contract/discover";
+import type { SunnyPlace } from "@gratweg/core/contract/discover";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -13,15 +13,17 @@ import { useFormat } from "@/hooks/useFormat";
 import { sunClock } from "@/utils/panorama/sun-clock";
 
 interface Props {
-  spot: SunSpot;
+  spot: SunnyPlace;
+  /** How far it is. */
+  way: string;
 }
 
-export function SunSpotRow({ spot: { place, sunrise, sunset, durationMin } }: Props): ReactElement {
+export function SunSpotRow({ spot: { place, sunrise, sunset }, way }: Props): ReactElement {
   const { t } = useTranslation("discover");
   const navigation = useNavigation();
   const format = useFormat();
   const words = usePlaceWords();
-  const facts = [t("sun.walk", { time: format.duration(durationMin) }), place.ele !== null && format.height(place.ele)];
+  const facts = [way, place.ele !== null && format.height(place.ele)];
 
   return (
     <ListRow

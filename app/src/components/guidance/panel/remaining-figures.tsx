@@ -23,7 +23,7 @@ export function RemainingFigures({ course, state: { guidance, recorder, time } }
   const { distanceM, minutes, ascentM } = remainingOf(course, guidance);
   const height = format.height(pointAt(course, guidance.alongM).ele);
   return (
-    <Row wrap spread>
+    <Row spread>
       <TourFigure
         label={t("distanceLeft")}
         value={format.distance(distanceM)}

@@ -12,11 +12,14 @@ interface Props {
 /** The largest size of which three fit side by side on a small phone. */
 export function TourFigure({ value, ...texts }: Props): ReactElement {
   const text = (
-    <Text variant="headlineSmall" style={styles.value}>
+    <Text variant="headlineSmall" allowFontScaling={false} style={styles.value}>
       {value}
     </Text>
   );
   return <Figure {...texts} value={text} style={styles.figure} />;
 }
 
-const styles = StyleSheet.create({ figure: { alignSelf: "flex-start" }, value: { fontVariant: ["tabular-nums"] } });
+const styles = StyleSheet.create({
+  figure: { flexShrink: 1, alignSelf: "flex-start" },
+  value: { fontVariant: ["tabular-nums"] },
+});

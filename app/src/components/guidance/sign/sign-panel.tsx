@@ -22,8 +22,7 @@ export function SignPanel({ sign: { tone, symbol, distance, title, detail, then 
   const { top, left, right } = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const colors = SIGN_COLORS[tone];
-  // This text is large already, and at the system's largest sizes it would leave no map.
-  const ink = { color: colors.text, maxFontSizeMultiplier: 1.3 };
+  const ink = { color: colors.text };
   const ground = { backgroundColor: colors.fill, paddingTop: top, paddingLeft: left, paddingRight: right };
 
   return (

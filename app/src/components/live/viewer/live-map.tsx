@@ -3,16 +3,17 @@ import { getLiveRoute, type Live, type LiveRoute } from "@gratweg/core/contract/
 import { keepPreviousData } from "@tanstack/react-query";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { TrackLine } from "@/components/activities/detail/track-line";
 import { MapButton } from "@/components/buttons/map-button";
+import { screenContent } from "@/components/layout/screen";
 import { MapDot } from "@/components/map/map-dot";
+import { POSITION_BLUE } from "@/components/map/own-position";
 import { TrailMap } from "@/components/map/trail-map";
 import { EmptyState } from "@/components/status/empty-state";
 import { SPACE } from "@/constants/layout";
 import { useApiQuery } from "@/hooks/api/useApiQuery";
 import { useFormat } from "@/hooks/useFormat";
-import { useTheme } from "@/hooks/useTheme";
 import { boundsAround } from "@/utils/map/camera";
 import { KeepInView } from "./keep-in-view";
 
@@ -26,7 +27,7 @@ interface Props {
 
 export function LiveMap({ token, live: { state, position, routeRevision: revision } }: Props): ReactElement {
   const { t } = useTranslation("live");
-  const { tones } = useTheme();
+
   const format = useFormat();
   const [follows, setFollows] = useState(true);
   const [height, setHeight] = useState(0);
@@ -38,13 +39,13 @@ export function LiveMap({ token, live: { state, position, routeRevision: revisio
   if (points.length === 0) {
     const cause = state === "locating" ? state : "hidden";
     return (
-      <View style={styles.area}>
+      <ScrollView tabIndex={0} style={styles.area} contentContainerStyle={screenContent}>
         <EmptyState
           icon="map-marker-off-outline"
           title={t("notYet")}
           message={t(cause, { distance: format.distance(HIDDEN_END_M) })}
         />
-      </View>
+      </ScrollView>
     );
   }
   const bounds = boundsAround(points);
@@ -52,7 +53,7 @@ export function LiveMap({ token, live: { state, position, routeRevision: revisio
     <View style={styles.area} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
       <TrailMap openingView={{ bounds }} interactive onUserMove={() => setFollows(false)}>
         <TrackLine track={route} />
-        <MapDot id="live-position" point={position} color={tones.info.text} />
+        <MapDot id="live-position" point={position} color={POSITION_BLUE} />
         {follows && <KeepInView key={height} bounds={bounds} />}
       </TrailMap>
       <View style={styles.control}>
@@ -63,6 +64,6 @@ export function LiveMap({ token, live: { state, position, routeRevision: revisio
 }
 
 const styles = StyleSheet.create({
-  area: { flex: 1, minHeight: 200, justifyContent: "center" },
+  area: { flex: 1, minHeight: 200 },
   control: { position: "absolute", top: SPACE.sm, right: SPACE.sm },
 });

@@ -6,6 +6,7 @@ import { ScrollView, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Badge } from "@/components/display/badge";
 import { Figure } from "@/components/display/figure";
+import { Columns } from "@/components/layout/columns";
 import { Row } from "@/components/layout/row";
 import { screenContent } from "@/components/layout/screen";
 import { Notice } from "@/components/status/notice";
@@ -58,38 +59,31 @@ export function LivePanel({ live, isUnreachable }: Props): ReactElement {
       {isOld && !isUnreachable && state !== "arrived" && (
         <Notice tone="caution" title={t("noNews")} message={t("noNewsHint")} />
       )}
-      <Row style={styles.figures}>
-        <Figure
-          label={t("lastFix")}
-          value={fixAt ? age : t("unknown")}
-          note={fixAt ? when(fixAt) : undefined}
-          style={styles.half}
-        />
+      <Columns>
+        <Figure label={t("lastFix")} value={fixAt ? age : t("unknown")} note={fixAt ? when(fixAt) : undefined} />
         <Figure
           label={t("arrival")}
           value={remaining ? when(remaining.arriveAt) : t(state === "arrived" ? "state.arrived" : "unknown")}
           note={remaining ? t("remaining", { distance: format.distance(remaining.distanceM) }) : undefined}
-          style={styles.half}
         />
-      </Row>
+      </Columns>
       {segment && (
-        <Row style={styles.figures}>
+        <Columns>
           <Figure
             size="small"
             label={t("segment")}
             value={segmentWords.name(segment)}
             note={segmentWords.extent(segment)}
-            style={styles.half}
           />
           {climbEfficiency !== null && (
             <Figure
               size="small"
               label={t("efficiency")}
               value={format.number(climbEfficiency, 2)}
-              style={styles.half}
+              note={t("efficiencyNote")}
             />
           )}
-        </Row>
+        </Columns>
       )}
       {fixAt && !position && (
         <Figure
@@ -113,6 +107,4 @@ export function LivePanel({ live, isUnreachable }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   panel: { flexGrow: 0, borderTopWidth: StyleSheet.hairlineWidth },
-  figures: { alignItems: "flex-start" },
-  half: { flex: 1 },
 });

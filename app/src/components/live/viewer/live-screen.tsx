@@ -28,7 +28,7 @@ export function LiveScreen({ route: { params } }: StaticScreenProps<{ token: str
   if (hasEnded(query.error) && endedToken !== token) setEndedToken(token);
 
   return (
-    <Screen title={t("title")} scroll={false}>
+    <Screen title={t("title")} scroll={endedToken === token || !query.data}>
       {endedToken === token ? (
         <EmptyState icon="access-point-off" title={t("ended")} message={t("endedHint", { hours: LIVE_HOURS })} />
       ) : (

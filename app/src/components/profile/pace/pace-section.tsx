@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { Figure } from "@/components/display/figure";
 import { Text } from "@/components/display/text";
 import { Card } from "@/components/layout/card";
-import { Row } from "@/components/layout/row";
+import { Columns } from "@/components/layout/columns";
 import { Section } from "@/components/layout/section";
 import { SPACE } from "@/constants/layout";
 import { useFormat } from "@/hooks/useFormat";
@@ -28,20 +28,18 @@ export function PaceSection(): ReactElement {
     <Section title={t("title")}>
       <Card rows>
         <View style={styles.pace}>
-          <Row style={styles.figures}>
+          <Columns>
             <Figure
               label={t("climbRate")}
               value={format.climbRate(climbRateMh)}
               note={climbSource === "manual" ? t("typed") : sourceOf("climbs", climbs.length)}
-              style={styles.half}
             />
             <Figure
               label={t("runFactor")}
               value={`× ${format.number(runFactor, 2)}`}
               note={sourceOf("runs", runs.length)}
-              style={styles.half}
             />
-          </Row>
+          </Columns>
           {hasCurve && <CurveChart curves={curves} />}
           <Text variant="bodySmall" muted>
             {hasCurve ? t("curveHint") : t("howToTeach", { gain: format.height(MIN_GAIN_M) })}
@@ -55,6 +53,4 @@ export function PaceSection(): ReactElement {
 
 const styles = StyleSheet.create({
   pace: { padding: SPACE.lg, gap: SPACE.md },
-  figures: { alignItems: "flex-start" },
-  half: { flex: 1 },
 });

@@ -2,14 +2,13 @@ import type { PastPrediction } from "@gratweg/core/contract/learned-pace";
 import { overrunOf, typicalError } from "@gratweg/core/pace/learning/past-predictions";
 import { Fragment, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 import { Circle, Line } from "react-native-svg";
 import { Plot } from "@/components/charts/plot";
 import { PlotKey } from "@/components/charts/plot-key";
 import { Figure } from "@/components/display/figure";
 import { Text } from "@/components/display/text";
 import { Card } from "@/components/layout/card";
-import { Row } from "@/components/layout/row";
+import { Columns } from "@/components/layout/columns";
 import { useFormat } from "@/hooks/useFormat";
 import { useTheme } from "@/hooks/useTheme";
 import { axisOver, type Axis } from "@/utils/charts/plot-scales";
@@ -39,7 +38,7 @@ export function PredictionsCard({ predictions }: Props): ReactElement {
 
   return (
     <Card>
-      <Row>
+      <Columns>
         {PACES.map((pace) => (
           <Figure
             key={pace}
@@ -47,10 +46,9 @@ export function PredictionsCard({ predictions }: Props): ReactElement {
             label={t(`predictions.${pace}`)}
             value={`± ${percent(typicalError(predictions, pace))}`}
             note={t("predictions.typical")}
-            style={styles.half}
           />
         ))}
-      </Row>
+      </Columns>
       <Plot label={t("predictions.chart")} x={outings} y={errors}>
         {({ x, y }) => (
           <>
@@ -80,5 +78,3 @@ export function PredictionsCard({ predictions }: Props): ReactElement {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ half: { flex: 1 } });

@@ -2,12 +2,11 @@ import type { RankedAttempt, SegmentDetail } from "@gratweg/core/contract/segmen
 import { isClimb } from "@gratweg/core/segments/listing";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 import { Figure } from "@/components/display/figure";
 import { Text } from "@/components/display/text";
 import { SegmentedChoice } from "@/components/form/segmented-choice";
 import { Card } from "@/components/layout/card";
-import { Row } from "@/components/layout/row";
+import { Columns } from "@/components/layout/columns";
 import { useFormat } from "@/hooks/useFormat";
 import { stopwatch } from "@/utils/format/stopwatch";
 import { HistoryChart, type Measure } from "./history-chart";
@@ -26,23 +25,23 @@ export function ProgressCard({ segment, attempts, openedId }: Props): ReactEleme
   const opened = attempts.find(({ id }) => id === openedId);
   const measures: Measure[] = isClimb(segment) ? ["seconds", "avgHr", "climbEfficiency"] : ["seconds", "avgHr"];
   const figure = (label: string, { seconds, startedAt }: RankedAttempt): ReactElement => (
-    <Figure size="large" label={label} value={stopwatch(seconds)} note={format.date(startedAt)} style={styles.half} />
+    <Figure size="large" label={label} value={stopwatch(seconds)} note={format.date(startedAt)} />
   );
 
   if (segment.best.effortCount === 1) {
     return (
       <Card>
-        <Row>{figure(t("best"), segment.best)}</Row>
+        {figure(t("best"), segment.best)}
         <Text muted>{t("onlyOnce")}</Text>
       </Card>
     );
   }
   return (
     <Card>
-      <Row>
+      <Columns minWidth={88}>
         {figure(t("best"), segment.best)}
         {opened ? figure(t("thisEffort"), opened) : figure(t("latest"), attempts.at(-1)!)}
-      </Row>
+      </Columns>
       {attempts.some(({ avgHr }) => avgHr !== null) && (
         <SegmentedChoice
           label={t("chart.shows")}
@@ -60,5 +59,3 @@ export function ProgressCard({ segment, attempts, openedId }: Props): ReactEleme
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ half: { flex: 1 } });

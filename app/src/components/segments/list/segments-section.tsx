@@ -1,22 +1,24 @@
 import type { Effort, PublicEffort } from "@gratweg/core/contract/efforts";
 import { holdsRecord, isListed } from "@gratweg/core/segments/listing";
-import { useNavigation } from "@react-navigation/native";
+import { group } from "d3-array";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { isOwn, type ActivityProps } from "@/components/activities/detail/activity-props";
 import { Button } from "@/components/buttons/button";
-import { ListRow } from "@/components/display/list-row";
 import { Card } from "@/components/layout/card";
 import { Section } from "@/components/layout/section";
 import { Notice } from "@/components/status/notice";
+import { distanceAt } from "@/hooks/activities/useCourse";
+import { useSegmentWords } from "@/hooks/segments/useSegmentWords";
 import { EffortRow } from "./effort-row";
 
 const FIRST_ROWS = 6;
 const MORE_ROWS = 40;
 
-export function SegmentsSection({ activity }: ActivityProps): ReactElement | null {
+export function SegmentsSection({ activity, course }: ActivityProps): ReactElement | null {
   const { t } = useTranslation("segments");
-  const navigation = useNavigation();
+
+  const words = useSegmentWords();
   const [rows, setRows] = useState(FIRST_ROWS);
   const [isUnfolded, setUnfolded] = useState(false);
   const efforts: (Effort | PublicEffort)[] = activity.efforts;
@@ -25,7 +27,10 @@ export function SegmentsSection({ activity }: ActivityProps): ReactElement | nul
   const listed = isUnfolded ? efforts : efforts.filter(isListed);
   const own = isOwn(activity) ? activity.efforts.filter(isListed) : [];
   const recordCount = own.filter(holdsRecord).length;
-  const [moreCount, foldedCount] = [listed.length - rows, efforts.length - listed.length];
+  // A button for one more row would take that row's room.
+  const shown = listed.length <= rows + 1 ? listed : listed.slice(0, rows);
+  const namesakes = group(listed, ({ segment }) => words.name(segment));
+  const [moreCount, foldedCount] = [listed.length - shown.length, efforts.length - listed.length];
 
   function showMore(): void {
     if (moreCount <= 0) setUnfolded(true);
@@ -36,8 +41,15 @@ export function SegmentsSection({ activity }: ActivityProps): ReactElement | nul
     <Section title={t("title")}>
       {recordCount > 0 && <Notice tone="good" icon="trophy" title={t("list.records", { count: recordCount })} />}
       <Card rows>
-        {listed.slice(0, rows).map((effort) => (
-          <EffortRow key={effort.id} effort={effort} sport={activity.sport} />
+        {shown.map((effort) => (
+          <EffortRow
+            key={effort.id}
+            effort={effort}
+            sport={activity.sport}
+            afterM={
+              namesakes.get(words.name(effort.segment))!.length > 1 ? distanceAt(course, effort.startedAt) : undefined
+            }
+          />
         ))}
         {(moreCount > 0 || foldedCount > 0) && (
           <Button
@@ -52,16 +64,6 @@ export function SegmentsSection({ activity }: ActivityProps): ReactElement | nul
           />
         )}
       </Card>
-      {own.some(({ effortCount }) => effortCount > 1) && (
-        <Card rows>
-          <ListRow
-            icon="play-circle-outline"
-            title={t("replay.title")}
-            subtitle={t("replay.invitation")}
-            onPress={() => navigation.navigate("Rivals", { id: activity.id })}
-          />
-        </Card>
-      )}
     </Section>
   );
 }

@@ -3,6 +3,7 @@ import { raceOf } from "@gratweg/core/segments/race";
 import { useMemo, type ReactElement } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { FontScaleLimit } from "@/components/display/text";
 import { screenContent } from "@/components/layout/screen";
 import { MapDot } from "@/components/map/map-dot";
 import { MapMarker } from "@/components/map/map-marker";
@@ -10,6 +11,7 @@ import { TrailMap } from "@/components/map/trail-map";
 import { Icon } from "@/components/display/icon";
 import { RouteLine } from "@/components/routes/route-line";
 import { SPACE } from "@/constants/layout";
+import { FONT_SCALE } from "@/constants/typography";
 import { usePlayback } from "@/hooks/segments/usePlayback";
 import { useTheme } from "@/hooks/useTheme";
 import { boundsAround } from "@/utils/map/camera";
@@ -46,9 +48,11 @@ export function ReplayView({ replay }: Props): ReactElement {
         style={[styles.panel, { backgroundColor: colors.surface }]}
         contentContainerStyle={[screenContent, styles.content, { paddingBottom: SPACE.lg + insets.bottom }]}
       >
-        <Scoreboard replay={replay} race={race} seconds={seconds} />
-        <GapChart race={race} course={own.points} seconds={seconds} onSeek={playback.seek} />
-        <PlaybackControls playback={playback} isOver={seconds >= race.seconds} />
+        <FontScaleLimit value={FONT_SCALE.tight}>
+          <Scoreboard replay={replay} race={race} seconds={seconds} />
+          <GapChart race={race} course={own.points} seconds={seconds} onSeek={playback.seek} />
+          <PlaybackControls playback={playback} isOver={seconds >= race.seconds} />
+        </FontScaleLimit>
       </ScrollView>
     </>
   );

@@ -40,7 +40,7 @@ test("once the app is swiped away on Android, the spare voice speaks", async () 
 
 test.each([
   ["spoken", "Steg - Silum - Gaflei", "Sattel", "onto the path, towards Sattel"],
-  ["written", "Steg - Silum - Gaflei", "Sattel", "onto Steg - Silum - Gaflei, towards Sattel"],
+  ["written", "Steg - Silum - Gaflei", "Sattel", "towards Sattel, onto Steg - Silum - Gaflei"],
   ["spoken", "Steg - Gaflei", null, "onto Steg - Gaflei"],
   ["spoken", "Fürstin-Gina-Weg", "Sattel", "onto Fürstin-Gina-Weg, towards Sattel"],
   ["spoken", "Kleinsteg", "Kleinsteg", "onto the path, towards Kleinsteg"],
