@@ -27,7 +27,7 @@ test("a car-free summit comes down to another stop, and one tap opens its plan @
     /Door to door 08:30 – 15:45.*to Westtal.*09:00 – 12:36.*from Osttal.*T1.*snow.*2 h 14 min to spare/,
   );
   await expect(page.getByRole("button", { name: "Schwarzhorn" })).toBeHidden();
-  await expectAccessible(page);
+  await expectAccessible(page, "Reachability");
 
   const [, onFoot] = (await summit.innerText()).match(/(\d\sh\s\d+\smin) on foot/);
   await summit.click();
@@ -72,7 +72,7 @@ test.describe("with no signal", () => {
     await expect(card(page, "Jochhütte")).toContainText(/1\.3 km.*T1.*17:00/);
     await expect(card(page, "Osttal")).toContainText(/Leaves 15:00.*the last one today.*to Stadt/);
     await expect(card(page, "Westtal")).toBeHidden();
-    await expectAccessible(page);
+    await expectAccessible(page, "Escape");
     await button(card(page, "Jochhütte"), "Guide me there").click();
     await expect.poll(() => heard.map(({ text }) => text).join()).toMatch(/onto Almweg.*arrived at Jochhütte/);
 

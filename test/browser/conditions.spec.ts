@@ -36,7 +36,7 @@ test("the Weather tab shows a week for my position, a summit and a point, and sa
   await expect(group(page, "Thunder")).toContainText("11:00–17:00");
   await expect(group(now, "Freezing level")).toContainText("1,500 m");
   await expect(page.getByText("Deutscher Wetterdienst, issued Tue 17 Feb, 06:00.")).toBeVisible();
-  await expectAccessible(page);
+  await expectAccessible(page, "Weather");
 
   await expect(group(page, "Best window")).toContainText("Wed 18 Feb, 08:00–11:00");
   await button(page, "Show").click();
@@ -53,6 +53,7 @@ test("the Weather tab shows a week for my position, a summit and a point, and sa
   await button(page, "Pick a point on the map").click();
   await mapIsIdle(page);
   await page.mouse.click(195, 300);
+  await expectAccessible(page, "WeatherPoint");
   await button(page, "Show the weather there").click();
   await expect(now).toContainText(/47\.\d+, 9\.\d+\s+1,[45]\d\d m/);
 
@@ -94,7 +95,7 @@ test("a route is coloured by temperature and warns of snow, without waiting for 
     ];
     expect([mildGreen > mildRed, mildGreen > mildBlue, coldBlue > coldGreen]).toEqual([true, true, true]);
   }).toPass();
-  await expectAccessible(page);
+  await expectAccessible(page, "Map");
 
   await button(page, /^Weather/).press("Enter");
   await button(page, "Use").press("Enter");
@@ -146,7 +147,7 @@ test("the winter map opens runs, lifts, trails and the bulletin, and none of the
   await button(card, /^Testtal/).click();
   for (const text of ["below 1,800 m", "Wind slab", "slopes facing N, NE", "Warndienst"])
     await expect(page.getByText(text)).toBeVisible();
-  await expectAccessible(page);
+  await expectAccessible(page, "Bulletin");
 
   await app.setClock("2026-02-20T09:00:00+01:00");
   await app.open(mapLink(at(2000, -500), 11.5));

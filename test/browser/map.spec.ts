@@ -14,7 +14,7 @@ test("the map opens on the sample valley, and its centre stands in for a missing
   await app.open();
   await mapIsIdle(page);
   await expect(page.getByText("Sample data: an invented valley")).toBeVisible();
-  await expectAccessible(page);
+  await expectAccessible(page, "Map");
 
   const opening = zoom();
   const { x, y } = await pixelOf(page, village);

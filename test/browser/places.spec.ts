@@ -53,7 +53,7 @@ test("acceptance 6: a hut that closes at 17:00 and is 2 h 45 away at 14:00 gets 
   await expect(page.getByText("15 min before closing")).toBeVisible();
   await expect(page.getByRole("listitem").nth(0)).toHaveText("Today09:00–17:00");
   await expect(page.getByRole("listitem").nth(4)).toHaveText("Mon 19 JulClosed");
-  await expectAccessible(page);
+  await expectAccessible(page, "Place");
 
   await app.setClock(onThursdayAt("13:45"));
   await expect(page.getByText("In time", { exact: true })).toBeVisible();
@@ -70,7 +70,7 @@ test("the radar judges each place at arrival, from my position or from pasted co
   await app.open("radar");
   await expect(button(page, "Hirsch")).toContainText("Closed on arrival");
   await expect(button(page, "Grünhütte")).toContainText(/Arrive 16:45 · 2 h 45 min.*Tight/);
-  await expectAccessible(page);
+  await expectAccessible(page, "Radar");
 
   await search(page, "From your position", `${spring.lat}, ${spring.lon}`, "Coordinates");
   await expect(button(page, "Grünhütte")).toContainText(/Arrive 14:45.*In time/);

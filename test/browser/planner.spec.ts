@@ -3,7 +3,7 @@ import { expectAccessible } from "./support/accessibility";
 import { openSignedIn } from "./support/account";
 import { SPOTS, test, WHOLE_SLOPE } from "./support/even-slope";
 import { expect } from "./support/fixtures";
-import { centreOfElement, dragOnMap, mapIsIdle, pixelOf, tapMap } from "./support/map";
+import { centreOfElement, dragOnMap, mapIsIdle, mapOf, pixelOf, tapMap } from "./support/map";
 import { figure, plannerOf, planThrough, waypointMarker } from "./support/planner";
 
 const { trailhead, bend, saddle, farCorner, crag, westEnd, eastEnd } = SPOTS;
@@ -109,9 +109,11 @@ test("acceptance 4: 8 km and 800 m up take 4 h 00 min at 4 km/h and 400 m/h", as
   await expect(figure(page, "Descent")).toHaveText("Descent0 m");
   await expect(figure(page, "Time")).toContainText("4 h 00 min");
 
+  await press(page, /^Leave now/);
+  await press(page, "Increase Breaks");
+  await press(page, "Done");
   await press(page, "Show or hide the details");
   await press(page, /Start and breaks/);
-  await press(page, "Increase Breaks");
   await expect(plannerOf(page)).toContainText(/Arrive 12:1[45]/);
   await expect(figure(page, "Signpost time")).toContainText("3 h 40 min");
   await expect(figure(page, "Time")).toContainText("4 h 00 min");
@@ -143,10 +145,25 @@ test("a route is edited without dragging, and is still there after a restart wit
   await press(page, "Delete Finish");
   await press(page, "Move Start down");
   await expect(figure(page, "Descent")).toHaveText("Descent0 m");
+  await expect(distance).toContainText("4.0 km");
+
+  const row = (name) => page.getByRole("listitem").getByRole("button", { name });
+  await row(/^Start/).press("Enter");
+  await page.getByRole("searchbox").fill(`${bend.lat}, ${bend.lon}`);
+  await page.keyboard.press("Enter");
+  await expect(distance).toContainText("6.0 km");
+  for (const name of ["Profile", "Map"]) await page.getByRole("tab", { name }).click();
   await mapIsIdle(page);
+  const handle = await centreOfElement(page.getByRole("button", { name: "Show or hide the details" }));
+  expect(handle.y, "the sheet stays up").toBeLessThan(50);
 
   await page.route(ROUTING, (route) => route.abort());
   await app.restart();
-  await expect(distance).toContainText("4.0 km");
+  await expect(distance).toContainText("6.0 km");
   await expectMarkerAt(page, "Finish", crag);
+
+  await mapOf(page).locator("canvas").press("ArrowLeft");
+  await page.getByText("Enter taps here").waitFor();
+  await page.keyboard.press("Enter");
+  await expect(waypointMarker(page, "Waypoint 1")).toBeAttached();
 });

@@ -27,7 +27,7 @@ test("a visitor plans, signs in to save, comes back to the plan, and edits it la
 
   await button(page, "Saved").press("Enter");
   await expect(page.getByRole("heading", { name: "Sunday", level: 2 })).toBeVisible();
-  await expectAccessible(page);
+  await expectAccessible(page, "SavedRoute");
   await button(page, "Edit").click();
   const ascent = await figure(page, "Ascent").textContent();
   await button(page, "Reverse").press("Enter");
@@ -63,7 +63,7 @@ test("a GPX file becomes a route, which is duplicated, found, completed and dele
   await expect(page.getByRole("heading", { name: "Pfälzerhütte (copy)" })).toBeVisible();
   await page.getByRole("switch", { name: "Completed" }).click();
   await button(page, /^Back$/).click();
-  await expectAccessible(page);
+  await expectAccessible(page, "SavedRoutes");
 
   const cards = page.getByRole("button", { name: "Pfälzerhütte" });
   await expect(cards).toHaveCount(2);
@@ -90,7 +90,7 @@ test("a route is shared as an image, as GPX and by a link that can be revoked", 
   await button(page, "Sign in").click();
   await completeSignIn(page, server, hiker.user.email);
   await page.getByAltText("Picture of the tour").waitFor({ timeout: 60_000 });
-  await expectAccessible(page);
+  await expectAccessible(page, "ShareRoute");
 
   const picture = sharp((await download(page, "Share image")).bytes);
   expect(await picture.metadata()).toMatchObject({ format: "jpeg", width: 1080, height: 1620 });
@@ -106,7 +106,7 @@ test("a route is shared as an image, as GPX and by a link that can be revoked", 
   const visitor = await (await context.browser().newContext()).newPage();
   await visitor.goto(await page.evaluate(() => navigator.clipboard.readText()));
   await expect(visitor.getByRole("heading", { name: NAME })).toBeVisible();
-  await expectAccessible(visitor);
+  await expectAccessible(visitor, "SharedRoute");
 
   await page.getByRole("switch", { name: "Public" }).click();
   await expect(page.getByText("Only you can see this route.")).toBeVisible();

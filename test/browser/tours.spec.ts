@@ -52,7 +52,7 @@ test("acceptance 9: each of a tour's four stages has its profile, and their sums
     expect(Math.abs(sum / (await numberOf(region(page, "Whole tour"), name)) - 1)).toBeLessThan(0.01);
   }
   await expect(days[0]).toContainText(HUT_TOUR[1].name);
-  await expectAccessible(page);
+  await expectAccessible(page, "Stages");
 
   await button(days[2], "Change the hut").click();
   const other = button(page.getByRole("dialog"), /Day 3:/).first();
@@ -80,7 +80,7 @@ test("a reachable summit opens with the same time, and a lift takes its share of
   const summit = button(page, new RegExp(`^${SUMMITS.sonnwarte.name}`));
   // The sample snow is of the real day, so its verdict goes by when the test runs.
   await expect(summit).toContainText(/back \d\d:\d\d.*T2.*(snow data outdated|no snow seen|under snow)/);
-  await expectAccessible(page);
+  await expectAccessible(page, "Reachability");
   const [, time, back] = (await summit.textContent()).match(/(\d+\sh\s\d\d\smin) · back (\d\d:\d\d)/);
   await summit.click();
   await expect(figure(page, "Time")).toContainText(time);
@@ -96,7 +96,7 @@ test("a reachable summit opens with the same time, and a lift takes its share of
   await button(cableCar, "Ride down").click();
   await expect(plannerOf(page)).toContainText(/Sonnwartbahn downGet on.*In time.*last ride 16:30/);
   expect(await numberOf(plannerOf(page), "Ascent")).toBeLessThan(ascentM - 400);
-  await expectAccessible(page);
+  await expectAccessible(page, "Map");
 
   await app.setClock("2027-07-15T15:30:00+02:00");
   await figure(page, "Tour check").getByRole("button").click();

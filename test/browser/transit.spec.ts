@@ -38,7 +38,7 @@ test("acceptance 5: planning at 23:30 after the last bus shows the next morning'
     /41.*S1.*tomorrow.*06:06.*06:58.*Valdrun Dorfplatz.*Weiherstadt.*Ride 44 min · 1 change/,
   ]);
   await expect(page.getByText("Sample timetable, not for real travel")).toBeVisible();
-  await expectAccessible(page);
+  await expectAccessible(page, "Journey");
 
   await button(page, "Later").click();
   await expect(journeys(page).nth(3)).toContainText("09:06");
@@ -54,17 +54,19 @@ test("a board counts down and marks the last departures, and a departure or an i
   await app.setClock(at(8, 0));
   await app.setPosition({ lat: valdrun.point.lat + 0.002, lon: valdrun.point.lon });
   await app.open("stops");
-  await button(page, /^Valdrun Dorfplatz/)
-    .first()
-    .click();
+  const stop = button(page, /^Valdrun Dorfplatz/).first();
+  await stop.waitFor();
+  await expectAccessible(page, "Transit");
+  await stop.click();
   await choose(page, "Last today");
   await expect(button(page, /Bus 41/)).toHaveText([/Hintervaldrun.*Last.*19:23/, /Sarnbruck.*Last.*20:06/]);
-  await expectAccessible(page);
+  await expectAccessible(page, "Stop");
   await choose(page, "Next");
   await app.setClock(at(8, 10));
   await button(page, /08:23 in 13 min/).click();
   const itinerary = page.getByRole("group", { name: "Itinerary" });
   await expect(itinerary).toContainText(/Your position.*Walk.*08:23.*Dorfplatz.*08:30.*Seewirt.*08:39.*Hintervaldrun/);
+  await expectAccessible(page, "Trip");
 
   const found = await fetch(`${server.url}/places?type=inn&q=${INNS.gafreinalm.name}`);
   await app.open(`places/${(await found.json()).items[0].id}`);

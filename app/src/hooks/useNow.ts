@@ -1,24 +1,24 @@
-import { useEffect, useState } from "react";
+import { useMemo, useSyncExternalStore } from "react";
 import { useServices } from "./useServices";
 
 const CHECK_EVERY_MS = 1000;
 
+const checks = new Set<() => void>();
+let timer: ReturnType<typeof setInterval> | undefined;
+
+/** One timer for all, so that a screen moves on to the next minute in one render. */
+function checkRegularly(check: () => void): () => void {
+  if (checks.size === 0) timer = setInterval(() => checks.forEach((each) => each()), CHECK_EVERY_MS);
+  checks.add(check);
+  return () => {
+    checks.delete(check);
+    if (checks.size === 0) clearInterval(timer);
+  };
+}
+
 /** The clock's time, cut to whole steps: the same object until the next step begins. */
 export function useNow(stepMs = 60_000): Date {
   const { clock } = useServices();
-  const [now, setNow] = useState(() => cut(clock.now(), stepMs));
-
-  useEffect(() => {
-    const timer = setInterval(() => {
-      const next = cut(clock.now(), stepMs);
-      if (next.getTime() !== now.getTime()) setNow(next);
-    }, CHECK_EVERY_MS);
-    return () => clearInterval(timer);
-  }, [clock, stepMs, now]);
-
-  return now;
-}
-
-function cut(time: Date, stepMs: number): Date {
-  return new Date(Math.floor(time.getTime() / stepMs) * stepMs);
+  const time = useSyncExternalStore(checkRegularly, () => Math.floor(clock.now().getTime() / stepMs) * stepMs);
+  return useMemo(() => new Date(time), [time]);
 }

@@ -6,6 +6,7 @@ import { EmptyState } from "@/components/status/empty-state";
 import { OfflineLabel } from "@/components/status/offline-label";
 import { QueryState } from "@/components/status/query-state";
 import { SkeletonRows } from "@/components/status/skeleton-rows";
+import { NoHome } from "@/components/transit/no-home";
 import { TimetableNotices } from "@/components/transit/timetable-notices";
 import { useApiQuery } from "@/hooks/api/useApiQuery";
 import { useTravel } from "@/hooks/places/useTravel";
@@ -36,7 +37,7 @@ export function CarFreeSummits({ hours, profile, leaveAt }: Props): ReactElement
       state.data?.journeys.some(({ depart }) => new Date(depart) < now) === true && ASK_AGAIN_MS,
   });
 
-  if (!home) return <EmptyState icon="bus" title={t("transit:home.question")} message={t("transit:home.why")} />;
+  if (!home) return <NoHome />;
   return (
     <>
       <OfflineLabel query={query} />

@@ -4,8 +4,7 @@ import type { FootProfile } from "@gratweg/core/pace/pace";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Text } from "@/components/display/text";
-import { GrowingRows } from "@/components/layout/growing-rows";
-import { Section } from "@/components/layout/section";
+import { SummitList } from "@/components/reachability/summit-list";
 import { SummitMap } from "@/components/reachability/summit-map";
 import { useOpenPlanner } from "@/hooks/routes/useOpenPlanner";
 import { usePreferences } from "@/hooks/usePreferences";
@@ -39,20 +38,14 @@ export function OutingList({ home, profile, items, journeys }: Props): ReactElem
   return (
     <>
       <SummitMap from={home} summits={items} onPress={open} />
-      <Section
+      <SummitList
+        summits={items}
         title={count < MAX_CAR_FREE_SUMMITS ? t("tours:log.summitCount", { count }) : t("soonest", { total: count })}
       >
-        <GrowingRows items={items}>
-          {(summit) => (
-            <OutingRow
-              key={summit.place.id}
-              summit={summit}
-              journeys={journeysOf(summit)}
-              onPress={() => open(summit)}
-            />
-          )}
-        </GrowingRows>
-      </Section>
+        {(summit) => (
+          <OutingRow key={summit.place.id} summit={summit} journeys={journeysOf(summit)} onPress={() => open(summit)} />
+        )}
+      </SummitList>
       <Text variant="bodySmall" muted>
         {`${t(`note.${profile}`)} ${t("tours:reach.limit", { grade: gradeLimit })}`}
       </Text>

@@ -22,6 +22,8 @@ export function createGlMap(container: HTMLElement, view: OpeningView, interacti
     maxZoom: MAX_ZOOM,
     maxPitch: MAX_PITCH,
     attributionControl: false,
+    // The library stills the camera for those who ask for less motion, but goes on fading labels in and out.
+    ...(matchMedia("(prefers-reduced-motion)").matches && { fadeDuration: 0 }),
     ...toOptions(view),
   });
 }

@@ -9,6 +9,8 @@ const MAP_GESTURE_EVENTS = ["mousedown", "touchstart", "click", "dblclick"];
 function createHost(touchable: boolean): HTMLElement {
   const element = document.createElement("div");
   element.style.pointerEvents = touchable ? "auto" : "none";
+  // What can be dragged lies over flags and labels, whichever came later.
+  if (touchable) element.style.zIndex = "1";
   for (const type of MAP_GESTURE_EVENTS) element.addEventListener(type, (event) => event.stopPropagation());
   return element;
 }

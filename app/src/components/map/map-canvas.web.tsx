@@ -70,7 +70,7 @@ export function MapCanvas({
       role="group"
       aria-label={accessibilityLabel}
       aria-busy={busy}
-      style={{ position: "absolute", inset: 0, pointerEvents: interactive ? "auto" : "none" }}
+      style={{ position: "absolute", inset: 0, isolation: "isolate", pointerEvents: interactive ? "auto" : "none" }}
     >
       <GlContext value={context}>{children}</GlContext>
     </div>

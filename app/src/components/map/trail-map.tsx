@@ -3,11 +3,14 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { Badge } from "@/components/display/badge";
+import { FontScaleLimit } from "@/components/display/text";
 import { SPACE, TOUCH_TARGET } from "@/constants/layout";
+import { FONT_SCALE } from "@/constants/typography";
 import { useGoogleBase } from "@/hooks/map/useGoogleBase";
 import { useMapInfo } from "@/hooks/map/useMapInfo";
 import { useMapStyle } from "@/hooks/map/useMapStyle";
 import type { Padding, Viewport } from "@/utils/map/map-types";
+import { KeyCursor } from "./key-cursor";
 import { MapAttribution } from "./map-attribution";
 import { MapView, type MapViewProps } from "./map-view";
 
@@ -19,7 +22,7 @@ interface Props extends Omit<MapViewProps, "mapStyle" | "accessibilityLabel" | "
 }
 
 /** What screens use: a `MapView` with our own map, its credits, and the label on sample data. */
-export function TrailMap({ covered, look, style, onViewportChange, ...view }: Props): ReactElement {
+export function TrailMap({ covered, look, style, onViewportChange, children, ...view }: Props): ReactElement {
   const { t } = useTranslation("planner");
   const mapStyle = useMapStyle(look);
   const { onSourceError } = useGoogleBase();
@@ -39,10 +42,15 @@ export function TrailMap({ covered, look, style, onViewportChange, ...view }: Pr
         accessibilityLabel={t("map.label")}
         onSourceError={onSourceError}
         onViewportChange={handleViewport}
-      />
+      >
+        {children}
+        {view.onPress && <KeyCursor covered={covered} />}
+      </MapView>
       <View style={[styles.credits, { left: covered?.left ?? 0, bottom: covered?.bottom ?? 0 }]}>
-        {isSample && <Badge label={t("map.sample")} tone="caution" icon="flask-outline" />}
-        {viewport && <MapAttribution viewport={viewport} />}
+        <FontScaleLimit value={FONT_SCALE.tight}>
+          {isSample && <Badge label={t("map.sample")} tone="caution" icon="flask-outline" />}
+          {viewport && <MapAttribution viewport={viewport} />}
+        </FontScaleLimit>
       </View>
     </View>
   );

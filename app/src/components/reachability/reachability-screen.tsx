@@ -19,6 +19,7 @@ import { useTravel } from "@/hooks/places/useTravel";
 import { useDebounced } from "@/hooks/useDebounced";
 import { useFormat } from "@/hooks/useFormat";
 import { useNow } from "@/hooks/useNow";
+import { usePreferences } from "@/hooks/usePreferences";
 import { ReachableSummits } from "./reachable-summits";
 
 const FIRST_HOURS = 6;
@@ -28,6 +29,7 @@ export function ReachabilityScreen(): ReactElement {
   const { t } = useTranslation(["tours", "carFree"]);
   const format = useFormat();
   const origin = useOrigin();
+  const { home } = usePreferences();
   const [profile, setProfile] = useState(useTravel().profile);
   const [hours, setHours] = useState(FIRST_HOURS);
   const [startAt, setStartAt] = useState<string>();
@@ -46,30 +48,42 @@ export function ReachabilityScreen(): ReactElement {
         value={isCarFree}
         onChange={setCarFree}
       />
-      <Card rows>
-        {isCarFree ? <HomeRow subtitle={t("carFree:how")} /> : <OriginRow origin={origin} subtitle={t("reach.how")} />}
-        <View style={styles.choices}>
-          {!isCarFree && <ProfilePicker value={profile} onChange={setProfile} />}
-          <Stepper
-            {...REACH_HOURS}
-            label={t("reach.hours")}
-            value={hours}
-            step={0.5}
-            format={(value) => t(isCarFree ? "carFree:upTo" : "stages.upTo", { time: format.duration(value * 60) })}
-            onChange={setHours}
-          />
+      {(!isCarFree || home) && (
+        <Card rows>
           {isCarFree ? (
-            <StartTimeField label={t("carFree:leaveAt")} value={leaveAt} onChange={setLeaveAt} />
+            <HomeRow subtitle={t("carFree:how")} />
           ) : (
-            <StartTimeField value={startAt} onChange={setStartAt} />
+            <OriginRow origin={origin} subtitle={t("reach.how")} />
           )}
-        </View>
-      </Card>
+          <View style={styles.choices}>
+            {!isCarFree && <ProfilePicker value={profile} onChange={setProfile} />}
+            <Stepper
+              {...REACH_HOURS}
+              label={t("reach.hours")}
+              value={hours}
+              step={0.5}
+              format={(value) => t(isCarFree ? "carFree:upTo" : "stages.upTo", { time: format.duration(value * 60) })}
+              onChange={setHours}
+            />
+            {isCarFree ? (
+              <StartTimeField label={t("carFree:leaveAt")} value={leaveAt} onChange={setLeaveAt} />
+            ) : (
+              <StartTimeField value={startAt} onChange={setStartAt} />
+            )}
+          </View>
+        </Card>
+      )}
       {isCarFree && (
         <CarFreeSummits hours={settledHours} profile={isOnFoot(profile) ? profile : "hike"} leaveAt={leaveAt} />
       )}
       {!isCarFree && origin && (
-        <ReachableSummits from={origin.waypoint} hours={settledHours} profile={profile} startAt={startAt} />
+        <ReachableSummits
+          from={origin.waypoint}
+          hours={settledHours}
+          profile={profile}
+          startAt={startAt}
+          onUseTransit={() => setCarFree(true)}
+        />
       )}
     </Screen>
   );

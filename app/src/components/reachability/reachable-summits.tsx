@@ -6,8 +6,6 @@ import { MAX_SNAP_M } from "@gratweg/core/routing/plan/snap";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Text } from "@/components/display/text";
-import { GrowingRows } from "@/components/layout/growing-rows";
-import { Section } from "@/components/layout/section";
 import { EmptyState } from "@/components/status/empty-state";
 import { Notice } from "@/components/status/notice";
 import { OfflineLabel } from "@/components/status/offline-label";
@@ -22,6 +20,7 @@ import { useFormat } from "@/hooks/useFormat";
 import { useNow } from "@/hooks/useNow";
 import { spotOfPlace, waypointAt } from "@/utils/places/spot";
 import type { Waypoint } from "@/utils/routes/draft";
+import { SummitList } from "./summit-list";
 import { SummitMap } from "./summit-map";
 import { SummitRow } from "./summit-row";
 
@@ -31,9 +30,10 @@ interface Props {
   profile: Profile;
   /** Left out, the tour starts now. */
   startAt: string | undefined;
+  onUseTransit: () => void;
 }
 
-export function ReachableSummits({ from, hours, profile, startAt }: Props): ReactElement {
+export function ReachableSummits({ from, hours, profile, startAt, onUseTransit }: Props): ReactElement {
   const { t } = useTranslation(["tours", "planner"]);
   const format = useFormat();
   const now = useNow();
@@ -61,29 +61,33 @@ export function ReachableSummits({ from, hours, profile, startAt }: Props): Reac
       <QueryState query={query} skeleton={<SkeletonRows count={4} />}>
         {({ items }) =>
           items.length === 0 ? (
-            <EmptyState icon="image-filter-hdr" title={t("reach.empty")} message={t("reach.emptyHint")} />
+            <EmptyState
+              icon="image-filter-hdr"
+              title={t("reach.empty")}
+              message={t("reach.emptyHint")}
+              action={{ icon: "bus", label: t("reach.byTransit"), onPress: onUseTransit }}
+            />
           ) : (
             <>
               <SummitMap from={from} summits={items} onPress={open} />
-              <Section
+              <SummitList
+                summits={items}
                 title={
                   items.length < MAX_REACHABLE_SUMMITS
                     ? t("log.summitCount", { count: items.length })
                     : t("reach.quickest", { total: items.length })
                 }
               >
-                <GrowingRows items={items}>
-                  {(summit) => {
-                    const { returnAt, afterDusk } = returnAfter(summit.durationMin);
-                    const back = { duration: format.duration(summit.durationMin), time: clockOrDay(returnAt) };
-                    return (
-                      <SummitRow key={summit.place.id} summit={{ ...summit, afterDusk }} onPress={() => open(summit)}>
-                        <Text variant="labelLarge">{t("reach.back", back)}</Text>
-                      </SummitRow>
-                    );
-                  }}
-                </GrowingRows>
-              </Section>
+                {(summit) => {
+                  const { returnAt, afterDusk } = returnAfter(summit.durationMin);
+                  const back = { duration: format.duration(summit.durationMin), time: clockOrDay(returnAt) };
+                  return (
+                    <SummitRow key={summit.place.id} summit={{ ...summit, afterDusk }} onPress={() => open(summit)}>
+                      <Text variant="labelLarge">{t("reach.back", back)}</Text>
+                    </SummitRow>
+                  );
+                }}
+              </SummitList>
               {isOnFoot(profile) && (
                 <Text variant="bodySmall" muted>
                   {t("reach.limit", { grade: travel.gradeLimit })}

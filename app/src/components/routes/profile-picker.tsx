@@ -7,6 +7,7 @@ import { Icon } from "@/components/display/icon";
 import { Text } from "@/components/display/text";
 import { Row } from "@/components/layout/row";
 import { RADIUS } from "@/constants/layout";
+import { FONT_SCALE } from "@/constants/typography";
 import { useTheme } from "@/hooks/useTheme";
 import { PROFILE_ICONS } from "./route-icons";
 
@@ -33,7 +34,7 @@ export function ProfilePicker({ value, onChange }: Props): ReactElement {
             style={[styles.choice, selected && { backgroundColor: colors.primary }]}
           >
             <Icon name={PROFILE_ICONS[profile]} size={20} color={ink} />
-            <Text variant="labelSmall" color={ink} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+            <Text variant="labelSmall" color={ink} numberOfLines={1} maxFontSizeMultiplier={FONT_SCALE.tight}>
               {t(`profile.${profile}`)}
             </Text>
           </Tappable>

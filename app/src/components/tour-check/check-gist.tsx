@@ -16,7 +16,7 @@ interface Props extends CheckProps {
   onPress: () => void;
 }
 
-/** The one worst thing and the turn-back time. It keeps its height while it waits, so that the sheet stands still. */
+/** The one worst thing and the turn-back time. */
 export function CheckGist({ check, wordsOf, turnBacks: [turnBack], isOpen, onPress }: Props): ReactElement {
   const { t } = useTranslation("check");
   const { findings, days, isPending } = check;
@@ -60,6 +60,6 @@ export function CheckGist({ check, wordsOf, turnBacks: [turnBack], isOpen, onPre
 }
 
 const styles = StyleSheet.create({
-  gist: { paddingLeft: SPACE.sm, paddingRight: SPACE.xs, paddingVertical: 5, borderRadius: RADIUS },
+  gist: { flexGrow: 1, paddingLeft: SPACE.sm, paddingRight: SPACE.xs, paddingVertical: 5, borderRadius: RADIUS },
   text: { flex: 1 },
 });

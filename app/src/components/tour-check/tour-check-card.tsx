@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import type { PlanProps } from "@/components/routes/planner/plan-props";
 import { RaiseSheetContext } from "@/components/routes/planner/raise-sheet";
+import { SteadyHeight } from "@/components/routes/planner/steady-height";
 import { OfflineLabel } from "@/components/status/offline-label";
 import { SPACE } from "@/constants/layout";
 import { useFindingLines } from "@/hooks/tour-check/useFindingLines";
@@ -25,7 +26,9 @@ export function TourCheckCard({ plan, timeline }: PlanProps): ReactElement {
 
   return (
     <View role="group" aria-label={t("title")} style={styles.card}>
-      <CheckGist {...told} isOpen={isOpen} onPress={toggle} />
+      <SteadyHeight isLoading={check.isPending && !isOpen}>
+        <CheckGist {...told} isOpen={isOpen} onPress={toggle} />
+      </SteadyHeight>
       <OfflineLabel query={check.query} />
       {isOpen && <CheckList {...told} plan={plan} />}
     </View>

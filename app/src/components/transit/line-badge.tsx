@@ -42,7 +42,7 @@ export function LineBadge({ service: { line, mode, vehicle } }: Props): ReactEle
 
 const styles = StyleSheet.create({
   badge: {
-    minWidth: 50,
+    minWidth: 56,
     maxWidth: 136,
     borderRadius: RADIUS / 2,
     paddingVertical: 2,

@@ -8,6 +8,7 @@ import { useCallback } from "react";
 import { CONDITIONS_REFRESH, conditionsQuery } from "@/api/conditions";
 import { useNow } from "@/hooks/useNow";
 import { useServices } from "@/hooks/useServices";
+import { sharedResult } from "@/utils/shared-result";
 
 export interface Outlook extends RouteOutlook {
   /** With these two, `routeOutlook` judges any other start. */
@@ -15,19 +16,24 @@ export interface Outlook extends RouteOutlook {
   spots: RouteSpot[];
 }
 
-/** An answer belongs to one line, and many parts of the planner ask about it at once. */
-const spotsByAnswer = new WeakMap<RouteConditions, RouteSpot[]>();
+const spotsOf = sharedResult((line: RoutePlan["geometry"], conditions: RouteConditions) =>
+  routeSpots(conditions.forecasts, line),
+);
+
+const outlookOf = sharedResult(
+  (timeline: Timeline, conditions: RouteConditions, spots: RouteSpot[], time: number): Outlook => ({
+    ...routeOutlook(conditions, spots, timeline, new Date(time)),
+    conditions,
+    spots,
+  }),
+);
 
 /** Weather, snow and avalanche danger on this timeline. Only a new line asks the server. */
 export function useRouteOutlook(plan: RoutePlan, timeline: Timeline): UseQueryResult<Outlook> {
   const now = useNow();
   const { geometry } = plan;
   const select = useCallback(
-    (conditions: RouteConditions): Outlook => {
-      const spots = spotsByAnswer.get(conditions) ?? routeSpots(conditions.forecasts, geometry);
-      spotsByAnswer.set(conditions, spots);
-      return { ...routeOutlook(conditions, spots, timeline, now), conditions, spots };
-    },
+    (conditions: RouteConditions) => outlookOf(timeline, conditions, spotsOf(geometry, conditions), now.getTime()),
     [geometry, timeline, now],
   );
   // Comparing two outlooks would walk every forecast once for each spot.

@@ -4,6 +4,7 @@ import { useWindowDimensions, type LayoutChangeEvent } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { isPlanningAtom } from "@/atoms/draft-atom";
 import type { Padding } from "@/utils/map/map-types";
+import { whileShown } from "@/utils/while-shown";
 
 export const PANEL_WIDTH = 400;
 const PANEL_FROM_WIDTH = 760;
@@ -38,8 +39,7 @@ export function useHomeLayout(): HomeLayout {
       bottom: planner === "sheet" ? Math.min(sheetHeight ?? Infinity, maxRestingHeight) : 0,
       left: insets.left + (planner === "panel" ? PANEL_WIDTH : 0),
     },
-    // On the web, a tab that is hidden measures nothing.
-    onLayout: ({ nativeEvent }) => nativeEvent.layout.height > 0 && setHeight(nativeEvent.layout.height),
+    onLayout: whileShown((layout) => setHeight(layout.height)),
     onSheetRest,
   };
 }

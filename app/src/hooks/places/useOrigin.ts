@@ -19,11 +19,11 @@ export interface Origin {
 export function useOrigin(): Origin | null {
   const chosen = useAtomValue(chosenOriginAtom);
   const viewport = useAtomValue(viewportAtom);
-  const { position } = usePosition();
+  const { position, isExpected } = usePosition();
   const [settled, setSettled] = useState(position);
   if (position && (!settled || planeDistanceM(settled, position) > MOVED_M)) setSettled(position);
 
   if (chosen) return { kind: "chosen", waypoint: waypointAt(chosen) };
   if (position && settled) return { kind: "position", waypoint: waypointAt(settled) };
-  return viewport && { kind: "centre", waypoint: viewport.center };
+  return viewport && !isExpected ? { kind: "centre", waypoint: viewport.center } : null;
 }

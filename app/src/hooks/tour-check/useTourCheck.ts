@@ -19,9 +19,9 @@ export interface CheckedTour extends TourCheck, Omit<KnownFacts, "facts"> {
 export function useTourCheck(plan: RoutePlan, timeline: Timeline): CheckedTour {
   const now = useNow();
   const { geometry, stages } = plan;
-  const { facts, ...status } = useTourFacts(plan, timeline);
-  const connections = useWayHome(geometry.at(-1)!, returnDayOf(walkEndSeenAt(timeline.endAt, now))).data;
-  const wayHome = useOwnWayHome(plan) ? null : connections;
+  const { facts, isPending, query } = useTourFacts(plan, timeline);
+  const connections = useWayHome(geometry.at(-1)!, returnDayOf(walkEndSeenAt(timeline.endAt, now)));
+  const wayHome = useOwnWayHome(plan) ? null : connections.data;
   const turn = useMemo(() => (stages.length === 0 ? turningPointOf(geometry) : null), [geometry, stages]);
   const turnsOnSummit = useIsSummit(turn?.point);
   const endsOnSummit = useIsSummit(highEndOf(geometry));
@@ -29,10 +29,19 @@ export function useTourCheck(plan: RoutePlan, timeline: Timeline): CheckedTour {
     () => checkTour(plan, timeline, { ...facts, wayHome, endsOnSummit }, now),
     [plan, timeline, facts, wayHome, endsOnSummit, now],
   );
-  return { ...check, ...status, turnsOnSummit };
+  const awaitsWayHome = wayHome === undefined && connections.isFetching;
+  const awaitsSummit = turnsOnSummit === undefined || endsOnSummit === undefined;
+  return {
+    ...check,
+    query,
+    isPending: isPending || awaitsWayHome || awaitsSummit,
+    turnsOnSummit: turnsOnSummit ?? false,
+  };
 }
 
-function useIsSummit(point: Point | undefined): boolean {
+/** Undefined while the first call is under way. */
+function useIsSummit(point: Point | undefined): boolean | undefined {
   const near = point && { type: "summit" as const, lat: point.lat, lon: point.lon, radiusM: ON_SUMMIT_M, limit: 1 };
-  return Boolean(useApiQuery(listPlaces, near ?? null, { keep: true }).data?.items.length);
+  const { data, isLoading } = useApiQuery(listPlaces, near ?? null, { keep: true });
+  return isLoading ? undefined : Boolean(data?.items.length);
 }

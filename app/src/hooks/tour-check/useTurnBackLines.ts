@@ -1,11 +1,14 @@
 import type { DayCheck } from "@gratweg/core/tour-check/check-day";
 import { daysToCome } from "@gratweg/core/tour-check/check-tour";
 import { plannedTurnBack } from "@gratweg/core/tour-check/turn-back";
+import { sharedResult } from "@/utils/shared-result";
 import { dotted, type FindingLine } from "@/utils/tour-check/finding-line";
 import { adviceWords, deadlineWords, marginWords, onDay, uncountedWords } from "@/utils/tour-check/turn-back-words";
 import { useNow } from "../useNow";
 import { useCheckWording } from "./useCheckWording";
 import type { CheckedTour } from "./useTourCheck";
+
+const turnBackOf = sharedResult((day: DayCheck, time: number) => plannedTurnBack(day, new Date(time)));
 
 /** One for each day that is not over. */
 export function useTurnBackLines({ days, turnsOnSummit: isSummit }: CheckedTour): FindingLine[] {
@@ -14,7 +17,7 @@ export function useTurnBackLines({ days, turnsOnSummit: isSummit }: CheckedTour)
   const { t } = wording;
 
   function lineOf(day: DayCheck): FindingLine {
-    const turn = plannedTurnBack(day, now);
+    const turn = turnBackOf(day, now.getTime());
     const uncounted = uncountedWords(wording, day.uncounted, turn?.deadline);
     if (!turn) return { title: t("margin.none"), reason: uncounted };
     return {

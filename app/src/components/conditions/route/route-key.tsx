@@ -48,7 +48,7 @@ export function RouteKey({ plan, timeline }: PlanProps): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  key: { marginTop: -SPACE.sm },
+  key: { marginTop: SPACE.xs, rowGap: 0 },
   scale: { width: 72, borderRadius: 3, overflow: "hidden" },
   step: { flex: 1, height: 6 },
 });

@@ -7,13 +7,14 @@ import { StyleSheet, View } from "react-native";
 import { Tappable } from "@/components/buttons/tappable";
 import { Text } from "@/components/display/text";
 import { RADIUS, SPACE } from "@/constants/layout";
+import { FONT_SCALE } from "@/constants/typography";
 import { useFormat } from "@/hooks/useFormat";
 import { useNow } from "@/hooks/useNow";
 import { useTheme } from "@/hooks/useTheme";
 import { WeatherIcon } from "./weather-icon";
 
 /** Seven columns leave no room for larger text. Each column's label says it all. */
-const FITTED = { numberOfLines: 1, maxFontSizeMultiplier: 1.15 };
+const FITTED = { numberOfLines: 1, maxFontSizeMultiplier: FONT_SCALE.tight };
 
 interface Props {
   days: readonly WeatherDay[];

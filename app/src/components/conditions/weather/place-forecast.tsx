@@ -15,7 +15,7 @@ import { ForecastSource } from "./forecast-source";
 import { ForecastView } from "./forecast-view";
 
 const HEIGHTS_M = { min: 0, max: 4750, step: 250 };
-const SKELETON = [164, 56, 420].map((height) => <Skeleton key={height} height={height} />);
+export const FORECAST_SKELETON = [164, 56, 420].map((height) => <Skeleton key={height} height={height} />);
 
 /** From 1,604 m the steps lead to 1,750 m and 1,500 m. */
 function roundStep(from: number, to: number): number {
@@ -38,7 +38,7 @@ export function PlaceForecast({ place, ...choice }: Props): ReactElement {
   const name = place.name ?? coordinatesText(place);
 
   return (
-    <QueryState query={query} skeleton={SKELETON}>
+    <QueryState query={query} skeleton={FORECAST_SKELETON}>
       {(forecast) => (
         <>
           <OfflineLabel query={query} />

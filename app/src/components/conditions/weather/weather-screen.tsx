@@ -7,9 +7,10 @@ import { IconButton } from "@/components/buttons/icon-button";
 import { Screen } from "@/components/layout/screen";
 import { PlacePicker } from "@/components/places/search/place-picker";
 import { EmptyState } from "@/components/status/empty-state";
+import { Loading } from "@/components/status/loading";
 import { useWeatherPlace } from "@/hooks/conditions/useWeatherPlace";
 import { useHere } from "@/hooks/map/useHere";
-import { PlaceForecast } from "./place-forecast";
+import { FORECAST_SKELETON, PlaceForecast } from "./place-forecast";
 
 export function WeatherScreen({ route }: StaticScreenProps<{ date?: string } | undefined>): ReactElement {
   const { t } = useTranslation("conditions");
@@ -46,6 +47,8 @@ export function WeatherScreen({ route }: StaticScreenProps<{ date?: string } | u
           date={route.params?.date}
           onSelectDate={(date) => navigation.dispatch(CommonActions.setParams({ date }))}
         />
+      ) : place === undefined ? (
+        <Loading skeleton={FORECAST_SKELETON} />
       ) : (
         <EmptyState icon="weather-partly-cloudy" title={t("place.none")} action={search} />
       )}

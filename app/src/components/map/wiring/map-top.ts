@@ -1,7 +1,8 @@
 import type { ComponentType } from "react";
+import { MapKeys } from "@/components/conditions/winter/map-keys";
+import { MapShortcuts } from "@/components/map/home/map-shortcuts";
 import { MapSearch } from "@/components/places/search/map-search";
 import { PlannerToolbar } from "@/components/routes/planner/planner-toolbar";
-import { MapKeys } from "@/components/conditions/winter/map-keys";
 
 /** Stacked at the top of the Map tab, to the left of the controls. */
-export const MAP_TOP: ComponentType[] = [MapSearch, PlannerToolbar, MapKeys];
+export const MAP_TOP: ComponentType[] = [MapSearch, MapShortcuts, PlannerToolbar, MapKeys];

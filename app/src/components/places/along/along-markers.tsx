@@ -1,10 +1,9 @@
-import { MAP_PALETTES } from "@gratweg/core/map/style/palette";
 import { useMemo, type ReactElement } from "react";
 import { MapOverlay } from "@/components/map/map-overlay";
 import type { PlanProps } from "@/components/routes/planner/plan-props";
 import { usePlacesAlong } from "@/hooks/places/usePlacesAlong";
 import { useTheme } from "@/hooks/useTheme";
-import { clusterLayers, MARKER_CLUSTER, markerLayers, placeFeatures, placeLook } from "../layers/marker-layers";
+import { MARKER_CLUSTER, markerLayers, placeFeatures, placeLook } from "../layers/marker-layers";
 
 const TOUCHING = { ...MARKER_CLUSTER, radius: 24 };
 
@@ -13,10 +12,10 @@ export function AlongMarkers({ plan }: Pick<PlanProps, "plan">): ReactElement {
   const { dark } = useTheme();
   const along = usePlacesAlong(plan).data;
   const [hutLayers, waterLayers] = useMemo(() => {
-    const { waterText, halo } = MAP_PALETTES[dark ? "dark" : "light"];
     const look = placeLook(dark);
-    const clusters = clusterLayers("water-along", waterText, halo);
-    return [markerLayers("huts-along", look), [...markerLayers("water-along", look), ...clusters]];
+    // Sources that touch show as one. With their count, they would pass for a numbered waypoint.
+    const sources = markerLayers("water-along", { ...look, icon: "water" }).map(({ filter, ...layer }) => layer);
+    return [markerLayers("huts-along", look), sources];
   }, [dark]);
   const [huts, water] = useMemo(() => {
     const places = [...(along?.huts ?? []), ...(along?.water ?? [])].map(({ place }) => ({ ...place, name: "" }));

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Text } from "@/components/display/text";
-import { Card } from "@/components/layout/card";
+import { HutRows } from "@/components/places/hut-rows";
 import type { PlanProps } from "@/components/routes/planner/plan-props";
 import { SheetSection } from "@/components/routes/planner/sheet-section";
 import { OfflineLabel } from "@/components/status/offline-label";
@@ -11,7 +11,6 @@ import { SkeletonRows } from "@/components/status/skeleton-rows";
 import { SPACE } from "@/constants/layout";
 import { useHutVisits } from "@/hooks/places/useHutVisits";
 import { usePlacesAlong } from "@/hooks/places/usePlacesAlong";
-import { HutRow } from "../hut-row";
 
 const STATES = ["open", "unknown", "closed"] as const;
 
@@ -39,17 +38,7 @@ export function HutsSection({ plan, timeline }: PlanProps): ReactElement {
         summary={query.data ? counts.join(" · ") || t("along.none") : query.error ? t("along.notKnown") : undefined}
       >
         <QueryState query={query} compact skeleton={<SkeletonRows count={2} />}>
-          {() =>
-            visits.length === 0 ? (
-              <Text muted>{t("radar.emptyAlong")}</Text>
-            ) : (
-              <Card rows>
-                {visits.map(({ place, way, reach }, index) => (
-                  <HutRow key={index} place={place} way={way} reach={reach} />
-                ))}
-              </Card>
-            )
-          }
+          {() => (visits.length === 0 ? <Text muted>{t("radar.emptyAlong")}</Text> : <HutRows rows={visits} />)}
         </QueryState>
       </SheetSection>
       <View style={styles.offline}>

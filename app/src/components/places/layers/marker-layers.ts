@@ -23,7 +23,13 @@ export function placeLook(isDark: boolean): MarkerLook {
   return {
     halo,
     icon: ["get", "kind"],
-    color: ["case", ["==", ["get", "kind"], "hut"], hut, ["==", ["get", "untested"], true], softText, waterText],
+    // Nested, since MapLibre on iOS can crash on a "case" with several conditions.
+    color: [
+      "case",
+      ["==", ["get", "kind"], "hut"],
+      hut,
+      ["case", ["==", ["get", "untested"], true], softText, waterText],
+    ],
   };
 }
 

@@ -2,10 +2,10 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Badge } from "@/components/display/badge";
 import { ChipChoice } from "@/components/form/chip-choice";
-import { Card } from "@/components/layout/card";
 import { Row } from "@/components/layout/row";
+import { HutRows } from "@/components/places/hut-rows";
 import { EmptyState } from "@/components/status/empty-state";
-import { HutRow, type HutRowProps } from "../hut-row";
+import type { HutRowProps } from "../hut-row";
 
 const FILTERS = {
   all: () => true,
@@ -41,11 +41,7 @@ export function RadarList({ rows, whenEmpty }: Props): ReactElement {
       {shown.length === 0 ? (
         <EmptyState icon="filter-outline" title={t("radar.emptyTitle")} message={t("radar.emptyFiltered")} />
       ) : (
-        <Card rows>
-          {shown.map(({ place, way, reach }, index) => (
-            <HutRow key={index} place={place} way={way} reach={reach} />
-          ))}
-        </Card>
+        <HutRows rows={shown} />
       )}
     </>
   );

@@ -8,9 +8,10 @@ import { Icon } from "@/components/display/icon";
 import { Text } from "@/components/display/text";
 import { FloatingCard } from "@/components/map/floating-card";
 import { SPACE } from "@/constants/layout";
+import { FONT_SCALE } from "@/constants/typography";
 import { useShowOnMap } from "@/hooks/map/useShowOnMap";
 import { usePickOnMap } from "@/hooks/places/usePickOnMap";
-import { boundsAround, TRAIL_ZOOM } from "@/utils/map/camera";
+import { TRAIL_ZOOM } from "@/utils/map/camera";
 import type { Spot } from "@/utils/places/spot";
 import { PlacePicker } from "./place-picker";
 
@@ -26,15 +27,15 @@ export function MapSearch(): ReactElement {
 
   function pick(spot: Spot): void {
     pickOnMap(spot);
-    const { waypoints } = store.get(draftAtom);
-    showOnMap(waypoints.length > 1 ? { bounds: boundsAround(waypoints) } : { center: spot, zoom: TRAIL_ZOOM });
+    const draft = store.get(draftAtom);
+    showOnMap(draft.waypoints.length > 1 ? { draft } : { center: spot, zoom: TRAIL_ZOOM });
   }
 
   return (
     <FloatingCard>
       <Tappable aria-label={label} onPress={() => setOpen(true)} style={styles.field}>
         <Icon name="magnify" />
-        <Text variant="bodyLarge" muted numberOfLines={1} style={styles.label}>
+        <Text variant="bodyLarge" muted numberOfLines={1} maxFontSizeMultiplier={FONT_SCALE.tight} style={styles.label}>
           {label}
         </Text>
       </Tappable>

@@ -6,8 +6,8 @@ import { IconButton } from "@/components/buttons/icon-button";
 import { SearchField } from "@/components/form/search-field";
 import { useModalInsets } from "@/components/layout/banner-room";
 import { Row } from "@/components/layout/row";
-import { WindowModal } from "@/components/layout/window-modal";
 import { screenContent } from "@/components/layout/screen";
+import { WindowModal } from "@/components/layout/window-modal";
 import { CONTENT_MAX_WIDTH, SPACE } from "@/constants/layout";
 import { usePlaceSearch } from "@/hooks/places/usePlaceSearch";
 import { useTheme } from "@/hooks/useTheme";
@@ -22,12 +22,14 @@ interface Props {
   type?: PlaceType;
   offersPosition?: boolean;
   onPick: (spot: Spot) => void;
+  /** Offers to leave the search for a tap on the map. */
+  onUseMap?: () => void;
   /** Also called after a pick. */
   onClose: () => void;
 }
 
 /** The search, over the whole screen. Render it while it is open. */
-export function PlacePicker({ label, type, offersPosition = false, onPick, onClose }: Props): ReactElement {
+export function PlacePicker({ label, type, offersPosition = false, onPick, onUseMap, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { top, bottom, left, right } = useModalInsets();
@@ -36,6 +38,12 @@ export function PlacePicker({ label, type, offersPosition = false, onPick, onClo
     onClose();
     onPick(spot);
   });
+
+  function leaveForMap(): void {
+    onClose();
+    onUseMap?.();
+  }
+
   const ground = { backgroundColor: colors.background, paddingTop: top, paddingLeft: left, paddingRight: right };
 
   return (
@@ -60,7 +68,7 @@ export function PlacePicker({ label, type, offersPosition = false, onPick, onClo
           {text.trim() ? (
             <SearchResults text={text.trim()} search={search} />
           ) : (
-            <SearchSuggestions search={search} offersPosition={offersPosition} />
+            <SearchSuggestions search={search} offersPosition={offersPosition} onUseMap={onUseMap && leaveForMap} />
           )}
         </ScrollView>
       </KeyboardAvoidingView>

@@ -15,10 +15,11 @@ import { PlaceRow } from "../place-row";
 interface Props {
   search: PlaceSearch;
   offersPosition: boolean;
+  onUseMap?: () => void;
 }
 
 /** What the search shows before anything is typed. */
-export function SearchSuggestions({ search, offersPosition }: Props): ReactElement {
+export function SearchSuggestions({ search, offersPosition, onUseMap }: Props): ReactElement {
   const { t } = useTranslation("places");
   const { locate } = usePosition();
   const [isLocating, startLocating] = useTransition();
@@ -41,6 +42,14 @@ export function SearchSuggestions({ search, offersPosition }: Props): ReactEleme
             chevron={false}
             onPress={() => startLocating(pickPosition)}
           />
+          {onUseMap && (
+            <ListRow
+              icon={<IconPlate icon="map-marker-radius-outline" />}
+              title={t("search.onMap")}
+              chevron={false}
+              onPress={onUseMap}
+            />
+          )}
         </Card>
       )}
       {hasNoPosition && <Notice tone="caution" message={t("search.noPosition")} />}

@@ -10,6 +10,7 @@ import { Row } from "@/components/layout/row";
 import { SPACE } from "@/constants/layout";
 import { useFormat } from "@/hooks/useFormat";
 import { profileShape } from "@/utils/routes/profile-shape";
+import { whileShown } from "@/utils/while-shown";
 import { AXIS_WIDTH, axisLabel, LABEL_HEIGHT, LevelLabel } from "./level-label";
 import { ProfileCursor } from "./profile-cursor";
 import { ProfileDrawing, STRIP_HEIGHT } from "./profile-drawing";
@@ -72,7 +73,7 @@ export function ElevationProfile(props: Props): ReactElement {
     <View role="group" aria-label={t("elevation.title")} style={styles.profile}>
       <View
         style={[styles.besideAxis, { minHeight: height + STRIP_HEIGHT }]}
-        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        onLayout={whileShown((layout) => setWidth(layout.width))}
       >
         {width > 0 && <ProfileDrawing shape={shape} tints={tints} strip={strip} />}
         {levelsM.map((levelM) => (
@@ -99,7 +100,7 @@ export function ElevationProfile(props: Props): ReactElement {
       ) : (
         <Row aria-hidden spread style={styles.besideAxis}>
           {["0", distanceTo(lengthM / 2), distanceTo(lengthM)].map((text, index) => (
-            <Text key={index} muted style={axisLabel}>
+            <Text key={index} muted allowFontScaling={false} style={axisLabel}>
               {text}
             </Text>
           ))}

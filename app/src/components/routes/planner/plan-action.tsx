@@ -5,6 +5,7 @@ import { Tappable } from "@/components/buttons/tappable";
 import { Icon } from "@/components/display/icon";
 import { Text } from "@/components/display/text";
 import { RADIUS, SPACE } from "@/constants/layout";
+import { FONT_SCALE } from "@/constants/typography";
 import { useCurrentPlan } from "@/hooks/routes/useCurrentPlan";
 import { useTheme } from "@/hooks/useTheme";
 
@@ -28,7 +29,7 @@ export function PlanAction({ icon, label, onPress, primary, busy, disabled }: Pr
       style={[styles.action, { backgroundColor: primary ? colors.primary : colors.primaryContainer }]}
     >
       {busy ? <ActivityIndicator aria-hidden color={ink} /> : icon && <Icon name={icon} size={20} color={ink} />}
-      <Text variant="labelSmall" color={ink} numberOfLines={1}>
+      <Text variant="labelSmall" color={ink} numberOfLines={1} maxFontSizeMultiplier={FONT_SCALE.tight}>
         {label}
       </Text>
     </Tappable>

@@ -8,10 +8,12 @@ import { useTranslation } from "react-i18next";
 import { scrubbedMAtom } from "@/atoms/draft-atom";
 import { RouteKey } from "@/components/conditions/route/route-key";
 import { useTemperatureTints } from "@/components/conditions/route/useConditionProfile";
+import { useRouteOutlook } from "@/hooks/conditions/useRouteOutlook";
 import { useFormat } from "@/hooks/useFormat";
 import { ElevationProfile } from "../elevation/elevation-profile";
 import { routeStrip } from "../elevation/route-strip";
 import type { PlanProps } from "./plan-props";
+import { SteadyHeight } from "./steady-height";
 import { useProfileMarks } from "./wiring/useProfileMarks";
 
 export function PlanProfile({ plan, timeline }: PlanProps): ReactElement {
@@ -20,6 +22,7 @@ export function PlanProfile({ plan, timeline }: PlanProps): ReactElement {
   const [scrubbedM, setScrubbedM] = useAtom(scrubbedMAtom);
   const marks = useProfileMarks({ plan, timeline });
   const tints = useTemperatureTints({ plan, timeline });
+  const { isPending } = useRouteOutlook(plan, timeline);
   const strip = useMemo(() => routeStrip(plan, timeline.distancesM), [plan, timeline]);
 
   function wayOf({ grade, surface, ride }: Stretch): string {
@@ -33,7 +36,7 @@ export function PlanProfile({ plan, timeline }: PlanProps): ReactElement {
   }
 
   return (
-    <>
+    <SteadyHeight isLoading={isPending}>
       <ElevationProfile
         line={plan.geometry}
         marks={marks}
@@ -45,6 +48,6 @@ export function PlanProfile({ plan, timeline }: PlanProps): ReactElement {
         describe={describe}
       />
       <RouteKey plan={plan} timeline={timeline} />
-    </>
+    </SteadyHeight>
   );
 }

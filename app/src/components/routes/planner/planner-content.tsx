@@ -2,8 +2,11 @@ import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Row } from "@/components/layout/row";
+import { DRAFT_NOTICES } from "@/components/routes/planner/wiring/plan-notices";
 import { SPACE } from "@/constants/layout";
 import { useCurrentPlan } from "@/hooks/routes/useCurrentPlan";
+import { useFrameLater } from "@/hooks/useFrameLater";
+import { whileShown } from "@/utils/while-shown";
 import { LevelPicker } from "./level-picker";
 import { LimitsSection } from "./limits-section";
 import { PlanParts } from "./plan-parts";
@@ -12,10 +15,9 @@ import { PlannerHead } from "./planner-head";
 import { TimingSection } from "./timing-section";
 import { WaypointsSection } from "./waypoints-section";
 import { PLAN_ACTIONS } from "./wiring/plan-actions";
-import { PLAN_NOTICES } from "./wiring/plan-notices";
 import { DRAFT_SECTIONS } from "./wiring/plan-sections";
 
-const OVERVIEW = [...PLAN_NOTICES, LevelPicker, PlanProfile];
+const OVERVIEW = [...DRAFT_NOTICES, LevelPicker, PlanProfile];
 
 interface Props {
   /** The heights of the two blocks after which the sheet can rest. */
@@ -27,23 +29,25 @@ export const PlannerContent = memo(function PlannerContent({ onHeadHeight, onOve
   const { t } = useTranslation("planner");
   const current = useCurrentPlan();
   const { plan } = current;
+  // The figures and the line come first. What takes longer to draw follows a frame later.
+  const detailed = useFrameLater(plan) ?? plan;
 
   return (
     <View role="region" aria-label={t("title")}>
-      <View style={styles.block} onLayout={({ nativeEvent }) => onHeadHeight?.(nativeEvent.layout.height)}>
+      <View style={styles.block} onLayout={whileShown(({ height }) => onHeadHeight?.(height))}>
         <PlannerHead current={current} />
       </View>
-      <View style={plan && styles.block} onLayout={({ nativeEvent }) => onOverviewHeight?.(nativeEvent.layout.height)}>
-        {plan && (
+      <View style={plan && styles.block} onLayout={whileShown(({ height }) => onOverviewHeight?.(height))}>
+        {plan && detailed && (
           <>
-            <PlanParts parts={OVERVIEW} plan={plan} />
+            <PlanParts parts={OVERVIEW} plan={detailed} />
             <Row wrap gap={6}>
               <PlanParts parts={PLAN_ACTIONS} plan={plan} />
             </Row>
           </>
         )}
       </View>
-      {plan && <PlanParts parts={DRAFT_SECTIONS} plan={plan} />}
+      {plan && detailed && <PlanParts parts={DRAFT_SECTIONS} plan={detailed} />}
       <WaypointsSection current={current} />
       <TimingSection current={current} />
       <LimitsSection current={current} />

@@ -13,11 +13,11 @@ import { ProfilePicker } from "../profile-picker";
 import { NextStep } from "./next-step";
 import { NoRouteNotice } from "./no-route-notice";
 import { PlanParts } from "./plan-parts";
-import { PlanSummary } from "./plan-summary";
+import { DraftSummary } from "./plan-summary";
 
 /** Most answers come sooner, and a spinner would only flicker. */
 const SPINNER_AFTER_MS = 250;
-const SUMMARY = [PlanSummary];
+const SUMMARY = [DraftSummary];
 
 interface Props {
   current: CurrentPlan;

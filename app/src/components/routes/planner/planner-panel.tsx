@@ -11,7 +11,7 @@ export function PlannerPanel(): ReactElement {
   const { top, left } = useSafeAreaInsets();
   return (
     <FloatingCard style={[styles.panel, { top, left }]}>
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
         <PlannerContent />
       </ScrollView>
     </FloatingCard>

@@ -1,9 +1,10 @@
 import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from "react";
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { FloatingCard } from "@/components/map/floating-card";
 import { SPACE } from "@/constants/layout";
+import { useFontScale } from "@/hooks/useFontScale";
 import { useTheme } from "@/hooks/useTheme";
 import { PlannerContent } from "./planner-content";
 import { RaiseSheetContext } from "./raise-sheet";
@@ -35,7 +36,7 @@ export function PlannerSheet({ screenHeight, maxRestingHeight, onRest }: Props):
     [openingStop],
   );
 
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const gistHeight = openingStop === 0 ? GIST_HEIGHT * fontScale : 0;
   const stops = useMemo(() => {
     const head = HANDLE_HEIGHT + headHeight;
@@ -63,7 +64,7 @@ export function PlannerSheet({ screenHeight, maxRestingHeight, onRest }: Props):
       backgroundComponent={SheetBackground}
       onChange={setStop}
     >
-      <BottomSheetScrollView>
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <RaiseSheetContext value={raise}>
           <PlannerContent onHeadHeight={setHeadHeight} onOverviewHeight={setOverviewHeight} />
         </RaiseSheetContext>

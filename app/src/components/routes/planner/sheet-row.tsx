@@ -1,9 +1,10 @@
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Tappable } from "@/components/buttons/tappable";
 import { Icon, type IconName } from "@/components/display/icon";
 import { Text } from "@/components/display/text";
 import { SPACE } from "@/constants/layout";
+import { useIsTextLarge } from "@/hooks/useFontScale";
 import { useTheme } from "@/hooks/useTheme";
 
 export interface SheetRowProps {
@@ -21,6 +22,7 @@ interface Props extends SheetRowProps {
 
 export function SheetRow({ icon, title, summary, expanded, onPress }: Props): ReactElement {
   const { colors } = useTheme();
+  const isStacked = useIsTextLarge();
   const chevron = expanded === undefined ? "chevron-right" : expanded ? "chevron-up" : "chevron-down";
   return (
     <Tappable
@@ -29,12 +31,14 @@ export function SheetRow({ icon, title, summary, expanded, onPress }: Props): Re
       style={[styles.row, { borderColor: colors.outlineVariant }]}
     >
       <Icon name={icon} color={colors.primary} />
-      <Text variant="titleSmall" style={styles.title}>
-        {title}
-      </Text>
-      <Text variant="bodySmall" muted numberOfLines={2} style={styles.summary}>
-        {summary}
-      </Text>
+      <View style={[styles.texts, !isStacked && styles.inLine]}>
+        <Text variant="titleSmall" style={styles.title}>
+          {title}
+        </Text>
+        <Text variant="bodySmall" muted style={!isStacked && styles.summary}>
+          {summary}
+        </Text>
+      </View>
       <Icon name={chevron} color={colors.outline} />
     </Tappable>
   );
@@ -50,6 +54,8 @@ const styles = StyleSheet.create({
     paddingRight: SPACE.md,
     borderTopWidth: 1,
   },
-  title: { flexShrink: 1, marginLeft: SPACE.xs },
+  texts: { flex: 1, marginLeft: SPACE.xs, paddingVertical: 6 },
+  inLine: { flexDirection: "row", alignItems: "center", gap: SPACE.sm },
+  title: { flexShrink: 1 },
   summary: { flex: 1, textAlign: "right" },
 });

@@ -8,7 +8,6 @@ import { Row } from "@/components/layout/row";
 import { PlanParts } from "@/components/routes/planner/plan-parts";
 import { PlanProfile } from "@/components/routes/planner/plan-profile";
 import { PlanSummary } from "@/components/routes/planner/plan-summary";
-import { ShortcutOffer } from "@/components/routes/planner/shortcut-offer";
 import { PLAN_NOTICES } from "@/components/routes/planner/wiring/plan-notices";
 import { STORED_SECTIONS } from "@/components/routes/planner/wiring/plan-sections";
 import { PROFILE_ICONS } from "@/components/routes/route-icons";
@@ -20,8 +19,7 @@ import { DrawnLineNotice } from "./drawn-line-notice";
 import { RouteMap } from "./route-map";
 
 const SUMMARY = [PlanSummary];
-// The offer of a shortcut would edit the draft.
-const OVERVIEW = [...PLAN_NOTICES.filter((notice) => notice !== ShortcutOffer), PlanProfile];
+const OVERVIEW = [...PLAN_NOTICES, PlanProfile];
 
 interface Props {
   route: SharedRoute;
@@ -46,7 +44,7 @@ export function RouteView({ route, badges, notices, children }: Props): ReactEle
         <RouteMap plan={plan} isLarge={isMapLarge} onResize={() => setMapLarge(!isMapLarge)} />
       </View>
       <View style={[styles.details, { backgroundColor: colors.surface }, isMapLarge && styles.hidden]}>
-        <ScrollView contentContainerStyle={styles.column}>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.column}>
           <View style={styles.overview}>
             <Text role="heading" aria-level={2} variant="headlineSmall">
               {route.name}

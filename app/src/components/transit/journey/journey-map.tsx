@@ -12,6 +12,7 @@ import { RouteLine } from "@/components/routes/route-line";
 import { SPACE } from "@/constants/layout";
 import { boundsAround } from "@/utils/map/camera";
 import type { MapCamera } from "@/utils/map/map-types";
+import { whileShown } from "@/utils/while-shown";
 import { JourneyLines } from "./journey-lines";
 
 /** Room for the stops' names. */
@@ -40,7 +41,7 @@ export function JourneyMap({ journey, focus, plan, children }: Props): ReactElem
 
   return (
     <>
-      <View style={styles.map} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
+      <View style={styles.map} onLayout={whileShown((layout) => setHeight(layout.height))}>
         <TrailMap ref={camera} openingView={{ bounds, padding: PADDING }}>
           {plan && <RouteLine line={plan.geometry} stretches={plan.stretches} />}
           {journey && <JourneyLines journey={journey} />}
@@ -55,7 +56,9 @@ export function JourneyMap({ journey, focus, plan, children }: Props): ReactElem
         </View>
       </View>
       <View style={isLarge ? styles.hidden : styles.below}>
-        <ScrollView contentContainerStyle={[screenContent, styles.content]}>{children}</ScrollView>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[screenContent, styles.content]}>
+          {children}
+        </ScrollView>
       </View>
     </>
   );

@@ -8,12 +8,11 @@ import { SegmentedChoice } from "@/components/form/segmented-choice";
 import { Card } from "@/components/layout/card";
 import { Screen, screenContent } from "@/components/layout/screen";
 import { OriginRow } from "@/components/places/origin-row";
-import { EmptyState } from "@/components/status/empty-state";
+import { NoHome } from "@/components/transit/no-home";
 import { SPACE } from "@/constants/layout";
 import type { When } from "@/hooks/transit/useJourneys";
 import { useWayHome } from "@/hooks/transit/useWayHome";
 import { usePreferences } from "@/hooks/usePreferences";
-import { HomePicker } from "../home-picker";
 import { HomeRow } from "../home-row";
 import { JourneySearch } from "./journey-search";
 import type { Outing } from "./outing";
@@ -28,7 +27,6 @@ export function OutingView({ out, back, origin, opensWith = "out", ...shared }: 
   const { home } = usePreferences();
   const [direction, setDirection] = useState(opensWith);
   const [ownTimes, setOwnTimes] = useState<Partial<Record<Direction, When>>>({});
-  const [isPicking, setPicking] = useState(false);
   const isOut = direction === "out";
   const meeting = isOut ? out : back;
   const when = ownTimes[direction] ?? meeting.when;
@@ -65,14 +63,8 @@ export function OutingView({ out, back, origin, opensWith = "out", ...shared }: 
           </Card>
         </JourneySearch>
       ) : (
-        <EmptyState
-          icon="home-map-marker"
-          title={t("home.question")}
-          message={t("home.why")}
-          action={{ label: t("home.choose"), onPress: () => setPicking(true) }}
-        />
+        <NoHome />
       )}
-      {isPicking && <HomePicker onClose={() => setPicking(false)} />}
     </Screen>
   );
 }

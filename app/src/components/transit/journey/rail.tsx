@@ -1,7 +1,8 @@
 import type { Leg } from "@gratweg/core/contract/journeys";
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { SPACE } from "@/constants/layout";
+import { useFontScale } from "@/hooks/useFontScale";
 import { useTheme } from "@/hooks/useTheme";
 
 const TIME_WIDTH = 58;
@@ -19,7 +20,7 @@ interface Props {
 /** One row of an itinerary: a time, a piece of the line down its side, and what happens there. */
 export function Rail({ time, above, below, hasDot = false, children }: Props): ReactElement {
   const { colors, tones } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const looks = {
     ride: { width: 4, backgroundColor: tones.info.text },
     walk: { width: 2, backgroundColor: colors.outline },

@@ -10,6 +10,7 @@ import { useConditionWords } from "@/hooks/conditions/useConditionWords";
 import { useFormat } from "@/hooks/useFormat";
 import { useTheme } from "@/hooks/useTheme";
 import { CHART_HOURS, type ChartProps } from "@/utils/conditions/chart-shape";
+import { whileShown } from "@/utils/while-shown";
 import { FreezingPanel } from "./freezing-panel";
 import { HourCursor } from "./hour-cursor";
 import { HourHeads } from "./hour-heads";
@@ -43,7 +44,7 @@ export function HourlyChart({ hours, windows, ele }: Props): ReactElement {
   }
 
   return (
-    <View style={styles.chart} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+    <View style={styles.chart} onLayout={whileShown((layout) => setWidth(layout.width))}>
       {runsOf(hours, shadeOf).map(({ first, last }) => (
         <View
           key={first}
