@@ -14,7 +14,7 @@ import { createLog } from "./log";
 import { PackLoader } from "./packs/pack-loader";
 import { repeat } from "./repeat";
 import type { ServerServices } from "./services";
-import { createRequestWorkers } from "./workers/workers";
+import { createJobWorkers, createRequestWorkers } from "./workers/workers";
 
 const SHARE_COUNTS_MS = 1_000;
 
@@ -26,10 +26,12 @@ export interface RunningServer {
   close(): Promise<void>;
 }
 
+/** `threadNiceness` ranks worker threads below the one that every call passes through, and jobs as far below those. */
 export async function startServer(
   config: ServerConfig,
   services: ServerServices,
   webAppDirectory?: string,
+  threadNiceness = 0,
 ): Promise<RunningServer> {
   // The opening_hours library reads the process's zone.
   process.env.TZ = ALPINE_TIME_ZONE;
@@ -46,9 +48,12 @@ export async function startServer(
   const stopping = new AbortController();
   const following = loader.follow(stopping.signal);
 
-  const workers = createRequestWorkers(loader.packs, log);
+  const workers = createRequestWorkers(loader.packs, log, threadNiceness);
   const context: ServerContext = { config, services, db, keys, log, workers, packs: loader.packs };
-  const stopJobs = await startJobs(context, pool);
+  const stopJobs = await startJobs(
+    { ...context, workers: createJobWorkers(loader.packs, log, 2 * threadNiceness) },
+    pool,
+  );
 
   const counts = new CallCounts(context);
   const sharing = repeat(() => counts.share().catch(() => undefined), SHARE_COUNTS_MS, stopping.signal);

@@ -27,7 +27,8 @@ export function createApp(context: ServerContext, webAppDirectory?: string, gate
     app.use("/app", serveWebApp(webAppDirectory));
     app.get("/", (_request, response) => response.redirect("/app/"));
   }
-  for (const gate of gates) app.use(gate);
+  // Their refusals are answered here, which is cheaper than passing every route on the way to the end.
+  app.use(...gates, answerErrors(log));
 
   mountHandlers(app, context, handlers);
   let description: object | undefined;

@@ -4,6 +4,9 @@ import type { AddressInfo } from "node:net";
 import { OperatorError } from "../command";
 import type { ServerConfig } from "../config";
 
+// Past Node's 511, a rush of callers would be dropped instead of being told to wait.
+const MAX_CONNECTIONS_WAITING = 4096;
+
 export const TIMEOUTS_MS = {
   headers: 30_000,
   /** Without a byte in either direction. */
@@ -35,7 +38,7 @@ export async function startHttpServer(
     },
     app,
   ).setTimeout(timeouts.silence);
-  await once(http.listen(PORT, HOST), "listening").catch((error: unknown) => {
+  await once(http.listen(PORT, HOST, MAX_CONNECTIONS_WAITING), "listening").catch((error: unknown) => {
     throw new OperatorError(`Cannot listen on ${HOST}:${PORT} (${String(error)}). Set another PORT or HOST.`);
   });
   return {

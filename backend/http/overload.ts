@@ -8,7 +8,7 @@ import { serverBusy } from "../workers/turns";
 /** Both must be passed: a burst of quick calls refuses nobody, and nor does a pause of the process. */
 const FULL_QUEUE = { calls: 64, ms: 100 };
 const MAX_WAITING_QUERIES = 200;
-const MAX_ROUNDS_OF_ACCEPTING = 16;
+const MAX_ACCEPTING_MS = 5;
 
 /**
  * Begins one call in each round of the event loop, and refuses what the request thread or the database cannot get to
@@ -17,15 +17,16 @@ const MAX_ROUNDS_OF_ACCEPTING = 16;
 export function shedOverload(pool: Pick<pg.Pool, "waitingCount">): RequestHandler {
   const waiting: { since: number; caller: Caller; begin: () => void }[] = [];
   const connections = new WeakSet<Socket>();
-  let [isRoundTaken, isAccepting, roundsOfAccepting] = [false, false, 0];
+  let [isRoundTaken, isAccepting] = [false, false];
+  let acceptingSince: number | undefined;
 
   function nextRound(): void {
-    const mayWait = isAccepting && roundsOfAccepting++ < MAX_ROUNDS_OF_ACCEPTING;
+    const mayWait = isAccepting && performance.now() - (acceptingSince ??= performance.now()) < MAX_ACCEPTING_MS;
     isAccepting = false;
     isRoundTaken = waiting.length > 0;
     if (isRoundTaken) setImmediate(nextRound);
     if (isRoundTaken && mayWait) return;
-    roundsOfAccepting = 0;
+    acceptingSince = undefined;
     const call = waiting.shift();
     if (!call?.caller.destroyed) call?.begin();
   }

@@ -11,16 +11,14 @@ import {
 import type pg from "pg";
 import type { ServerContext } from "../context";
 import { repeat } from "../repeat";
-import { createJobWorkers } from "../workers/workers";
 import { jobs } from "./jobs";
 import { Presence, PRESENCE_INTERVAL_MS } from "./presence";
 
 const JOBS_AT_ONCE = 4;
 const RESTART_AFTER_MS = 2_000;
 
-/** Runs jobs until the function that it resolves to is called. They get threads of their own, so no request waits. */
-export async function startJobs(server: ServerContext, pgPool: pg.Pool): Promise<() => Promise<void>> {
-  const context = { ...server, workers: createJobWorkers(server.packs, server.log) };
+/** Runs jobs until the function that it resolves to is called. */
+export async function startJobs(context: ServerContext, pgPool: pg.Pool): Promise<() => Promise<void>> {
   const stopping = new AbortController();
   const tasks = jobs.map((job): [string, Task] => [
     job.name,
@@ -41,7 +39,7 @@ export async function startJobs(server: ServerContext, pgPool: pg.Pool): Promise
     ),
   };
   await runMigrations({ ...options });
-  const report = (err: unknown): void => server.log.error({ err }, "Background jobs are interrupted");
+  const report = (err: unknown): void => context.log.error({ err }, "Background jobs are interrupted");
   const runOnce = (): Promise<void> => runUntilStopped(options, new Presence(pgPool), report, stopping.signal);
   const running = repeat(() => runOnce().catch(report), RESTART_AFTER_MS, stopping.signal);
   return async () => {

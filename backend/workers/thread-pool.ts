@@ -14,6 +14,7 @@ interface PoolOptions {
   maxThreads: number;
   /** After so long without work, a thread gives its memory back. */
   idleTimeout: number;
+  niceIncrement: number;
   /** A task that runs longer is ended with its thread. */
   taskTimeoutMs: number;
 }

@@ -22,12 +22,17 @@ export interface Workers {
   close(): Promise<void>;
 }
 
-export function createRequestWorkers(packs: Packs, log: Logger): Workers {
+export function createRequestWorkers(packs: Packs, log: Logger, niceIncrement = 0): Workers {
   const routing = new Turns(Math.max(2, Math.floor(CORES / 2)));
   const others = new Turns(Math.max(2, CORES - 1));
   const long = new Turns(Math.ceil(others.places / 2));
   const maxThreads = routing.places + others.places;
-  const threads = new ThreadPool(packs, log, { maxThreads, idleTimeout: Infinity, taskTimeoutMs: 90_000 });
+  const threads = new ThreadPool(packs, log, {
+    maxThreads,
+    niceIncrement,
+    idleTimeout: Infinity,
+    taskTimeoutMs: 90_000,
+  });
   return {
     run<Input, Result>(task: Task<Input, Result>, input: Input, { caller, transferList }: RunOptions = {}) {
       const work = (): Promise<Result> => threads.run(task, input, { transferList });
@@ -40,7 +45,7 @@ export function createRequestWorkers(packs: Packs, log: Logger): Workers {
 }
 
 /** Jobs have threads of their own, so that no request waits for one. */
-export function createJobWorkers(packs: Packs, log: Logger): Workers {
+export function createJobWorkers(packs: Packs, log: Logger, niceIncrement: number): Workers {
   const maxThreads = CORES > 2 ? 2 : 1;
-  return new ThreadPool(packs, log, { maxThreads, idleTimeout: 300_000, taskTimeoutMs: 1_800_000 });
+  return new ThreadPool(packs, log, { maxThreads, niceIncrement, idleTimeout: 300_000, taskTimeoutMs: 1_800_000 });
 }
