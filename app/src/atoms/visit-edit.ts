@@ -28,3 +28,11 @@ export const visitEdit: EditKind<VisitChange> = {
     }
   },
 };
+
+/** Several new visits, after which the log is read again only once. */
+export const visitBatchEdit: EditKind<SummitVisit[]> = {
+  name: "summit visits",
+  describe: (visits) => [...new Set(visits.map(({ name }) => name))].join(", "),
+  invalidates: [listVisits],
+  send: (visits, context) => Promise.all(visits.map((visit) => visitEdit.send({ type: "save", visit }, context))),
+};

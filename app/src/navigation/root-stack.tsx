@@ -5,12 +5,14 @@ import { StyleSheet, View } from "react-native";
 import { TourBar } from "@/components/guidance/tour-bar";
 import { AppFrame } from "@/components/layout/app-frame";
 import { TabBar } from "@/components/layout/tab-bar";
+import { CrashBoundary } from "@/components/status/crash-boundary";
+import { CrashScreen } from "@/components/status/crash-screen";
 import { SCREENS, TABS } from "./screens";
 
 function screenLayout({ route, children }: { route: { name: string }; children: ReactElement }): ReactElement {
   return (
     <View testID={`${route.name} screen`} style={styles.screen}>
-      {children}
+      <CrashBoundary fallback={CrashScreen}>{children}</CrashBoundary>
     </View>
   );
 }

@@ -2,7 +2,7 @@ import { settingsEdit } from "../account/settings-sync";
 import { activityEdit } from "../activities/activity-edit";
 import type { EditKind } from "./edit-kind";
 import { routeEdit } from "../saved-routes/route-edit";
-import { visitEdit } from "../visit-edit";
+import { visitBatchEdit, visitEdit } from "../visit-edit";
 import { watchRouteEdit } from "../watch-route-edit";
 import { recordingEdit } from "../guidance/recording-edit";
 
@@ -12,6 +12,7 @@ export const EDIT_KINDS: EditKind<unknown>[] = [
   routeEdit,
   watchRouteEdit,
   visitEdit,
+  visitBatchEdit,
   activityEdit,
   recordingEdit,
 ];

@@ -2,7 +2,6 @@ import { Children, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { SPACE } from "@/constants/layout";
 import { useFontScale } from "@/hooks/useFontScale";
-import { Row } from "./row";
 
 interface Props {
   /** Of a column, at the usual text size. */
@@ -14,13 +13,13 @@ interface Props {
 export function Columns({ minWidth = 120, children }: Props): ReactElement {
   const column = [styles.column, { flexBasis: minWidth * useFontScale() }];
   return (
-    <Row wrap style={styles.columns}>
+    <View style={styles.columns}>
       {Children.map(children, (child) => child && <View style={column}>{child}</View>)}
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  columns: { alignItems: "stretch", rowGap: SPACE.md },
+  columns: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACE.sm, rowGap: SPACE.md },
   column: { flexGrow: 1, maxWidth: "100%" },
 });

@@ -1,4 +1,5 @@
 import { Unreachable } from "@gratweg/core/contract/client";
+import { Refusal } from "@gratweg/core/contract/refusal";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { describeError } from "@/utils/describe-error";
@@ -15,12 +16,15 @@ interface Props {
 export function ErrorState({ error, onRetry, compact = false }: Props): ReactElement {
   const { t } = useTranslation();
   const offline = error instanceof Unreachable;
+  const isGone = error instanceof Refusal && error.status === 404;
   const content = {
     icon: offline ? "cloud-off-outline" : "alert-circle-outline",
     message: describeError(error),
-    action: onRetry && { label: t("retry"), onPress: onRetry },
+    action: onRetry && !isGone ? { label: t("retry"), onPress: onRetry } : undefined,
   } as const;
 
   if (compact) return <Notice tone={offline ? "neutral" : "danger"} {...content} />;
-  return <EmptyState title={t(offline ? "offline.banner" : "errors.title")} {...content} />;
+  return (
+    <EmptyState title={t(offline ? "offline.banner" : isGone ? "errors.notFound" : "errors.title")} {...content} />
+  );
 }

@@ -19,7 +19,7 @@ export function FromActivitiesRow(): ReactElement | null {
   const { t } = useTranslation("activities");
   const { api } = useServices();
   const { visits } = useVisits();
-  const { add } = useVisitChanges();
+  const { addPassed } = useVisitChanges();
   const totals = useApiQuery(getActivityTotals, {}, { keep: true }).data;
   const search = useMutation({
     async mutationFn() {
@@ -40,11 +40,11 @@ export function FromActivitiesRow(): ReactElement | null {
     missing,
     ({ length }) => length,
     ({ name }) => name,
-  ).map(([name, count]) => (count > 1 ? `${name} (${count}×)` : name));
+  ).map(([name, count]) => (count > 1 ? `${name}\u00a0(${count}×)` : name));
 
-  async function logAll(): Promise<void> {
+  function logAll(): void {
     search.reset();
-    for (const visit of missing) if (!(await add(visit, { date: visit.date, note: "" }))) return;
+    void addPassed(missing);
   }
 
   return (
@@ -62,7 +62,7 @@ export function FromActivitiesRow(): ReactElement | null {
         visible={search.isSuccess}
         title={missing.length > 0 ? t("summits.missing", { count: missing.length }) : t("summits.complete")}
         message={names.join(", ")}
-        confirm={missing.length > 0 ? { label: t("summits.add"), onPress: () => void logAll() } : undefined}
+        confirm={missing.length > 0 ? { label: t("summits.add"), onPress: logAll } : undefined}
         onDismiss={search.reset}
       />
     </>

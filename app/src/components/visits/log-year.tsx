@@ -25,7 +25,7 @@ export function LogYear({ year, visits, onEdit }: Props): ReactElement {
   const format = useFormat();
   return (
     <View role="region" aria-label={year} style={styles.year}>
-      <Row spread>
+      <Row spread wrap>
         <Text role="heading" aria-level={2} variant="titleMedium">
           {year}
         </Text>

@@ -29,6 +29,7 @@ export function SummitLogScreen(): ReactElement {
     <Screen title={t("log.title")} actions={visits.length > 0 && <IconButton icon="plus" {...search} />}>
       <SignInGate icon="flag-variant-outline" reason={t("log.signIn")}>
         <OfflineLabel query={query} />
+        {query.isSuccess && <FromActivitiesRow />}
         <QueryState query={query} compact={visits.length > 0} skeleton={<SkeletonRows count={4} />}>
           {() =>
             visits.length > 0 ? (
@@ -43,7 +44,7 @@ export function SummitLogScreen(): ReactElement {
             )
           }
         </QueryState>
-        {query.isSuccess && <FromActivitiesRow />}
+
         {[...visitsByYear(visits)].map(([year, ofYear]) => (
           <LogYear key={year} year={year} visits={ofYear} onEdit={setEdited} />
         ))}

@@ -18,7 +18,7 @@ export function SummitsSection({ activity }: ActivityProps): ReactElement | null
   const navigation = useNavigation();
   const format = useFormat();
   const { visits, query } = useVisits();
-  const { add } = useVisitChanges();
+  const { addPassed } = useVisitChanges();
   if (activity.summits.length === 0) return null;
 
   const unlogged = unloggedSummits([activity], visits);
@@ -38,12 +38,7 @@ export function SummitsSection({ activity }: ActivityProps): ReactElement | null
           isOwn(activity) &&
           missing &&
           !query.isLoading && (
-            <Button
-              kind="text"
-              icon="plus"
-              label={t("summits.log")}
-              onPress={() => void add(missing, { date: missing.date, note: "" })}
-            />
+            <Button kind="text" icon="plus" label={t("summits.log")} onPress={() => void addPassed([missing])} />
           )
         }
         onPress={() => navigation.navigate("Place", { id: placeId })}

@@ -21,6 +21,7 @@ import { TextField } from "@/components/form/text-field";
 import { Screen } from "@/components/layout/screen";
 import { CallStatus } from "@/components/status/call-status";
 import { Notice } from "@/components/status/notice";
+import { useSession } from "@/hooks/account/useSession";
 import { useApiMutation } from "@/hooks/api/useApiMutation";
 import { useGoBack } from "@/hooks/useGoBack";
 import { useSnackbar } from "@/hooks/useSnackbar";
@@ -34,6 +35,7 @@ type Props = StaticScreenProps<{ lat: number | string; lon: number | string; nam
 
 export function AddSpotScreen({ route: { params } }: Props): ReactElement {
   const { t } = useTranslation("discover");
+  const session = useSession();
   const goBack = useGoBack();
   const snackbar = useSnackbar();
   const [id] = useState(newId);
@@ -68,7 +70,7 @@ export function AddSpotScreen({ route: { params } }: Props): ReactElement {
   );
 
   return (
-    <Screen title={t("add.title")} footer={footer}>
+    <Screen title={t("add.title")} footer={session && footer}>
       <SignInGate icon="camera-outline" reason={t("spots.signInToAdd")}>
         <Text muted>{t("add.public")}</Text>
         <PhotoField value={file.value} onChange={file.onChange} isMissing={Boolean(errors.file)} />
