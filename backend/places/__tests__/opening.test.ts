@@ -91,6 +91,12 @@ test.each([
   ["DE", "05-27", "open"],
   ["CH", "05-27", "holiday"],
   ["CH", "05-06", "open"],
+  ["CH", "03-26", "holiday"],
+  ["CH", "05-17", "holiday"],
+  ["CH", "09-20", "holiday"],
+  ["CH", "09-21", "closed"],
+  ["LI", "03-19", "holiday"],
+  ["IT", "05-17", "holiday"],
 ])("in %s, a place that opens on holidays reads on %s as %s", (country, day, expected) => {
   expect(reading("Su,PH 10:00-18:00", day, { country })).toBe(expected);
 });
