@@ -3,15 +3,17 @@ import { centreOf, type Bounds } from "@gratweg/core/geo/bounds";
 import { planeDistanceM } from "@gratweg/core/geo/plane";
 import type { PlaceIndex } from "@gratweg/core/places/place-index";
 
+/** Distances in the plane are rough across a continent. */
+const CORNER_SLACK = 1.2;
+
 export function markersIn(
   places: PlaceIndex,
   bounds: Bounds,
   type: PlaceType,
 ): { items: PlaceSummary[]; total: number } {
-  const indexes = places.indexesWithin(bounds, [type]);
+  const [west, south, , north] = bounds;
   const centre = centreOf(bounds);
-  const distancesM = new Float64Array(indexes.map((index) => planeDistanceM(centre, places.pointAt(index))));
-  const beyondM = distancesM.toSorted()[MAX_MARKERS] ?? Infinity;
-  const nearest = indexes.filter((_, position) => distancesM[position]! < beyondM);
-  return { items: nearest.map((index) => places.at(index)), total: indexes.length };
+  const radiusM = CORNER_SLACK * Math.max(...[south, north].map((lat) => planeDistanceM(centre, { lat, lon: west })));
+  const items = places.near(centre, radiusM, { types: [type], within: bounds, limit: MAX_MARKERS });
+  return { items, total: items.length < MAX_MARKERS ? items.length : places.countWithin(bounds, type) };
 }

@@ -42,7 +42,11 @@ export function sunnyPlacesIn(
   view: Circle,
   day: Date,
 ): { items: SunnyPlace[]; isComplete: boolean } {
-  const places = landscape.places.near(view, view.radiusM, { types: SUN_SPOT_TYPES }).filter(({ grade }) => grade);
+  const places = landscape.places.near(view, view.radiusM, {
+    types: SUN_SPOT_TYPES,
+    isGraded: true,
+    limit: MAX_JUDGED_IN_VIEW + 1,
+  });
   return {
     items: places
       .slice(0, MAX_JUDGED_IN_VIEW)

@@ -1,6 +1,7 @@
+import { quickselect, range } from "d3-array";
 import KDBush from "kdbush";
 import { PLACE_TYPES, type PlaceSummary, type PlaceType } from "../contract/places";
-import { boundsOf, growBounds, type Bounds } from "../geo/bounds";
+import { boundsContain, boundsOf, growBounds, type Bounds } from "../geo/bounds";
 import { planeDistanceM } from "../geo/plane";
 import type { Point } from "../geo/point";
 import { gradeOfRank, gradeRank } from "../routing/grade";
@@ -46,13 +47,19 @@ export function buildPlaceIndex(places: readonly PlaceSummary[]): PlaceIndexData
 
 export interface NearOptions {
   types?: readonly PlaceType[];
+  /** Only places that have a mapped approach. */
+  isGraded?: true;
+  within?: Bounds;
   limit?: number;
 }
+
+type FindWithin = (bounds: Bounds) => number[];
 
 /** Every place by position, for engines that cannot wait for a query. A place is known by its index. */
 export class PlaceIndex {
   readonly count: number;
   private readonly tree: KDBush;
+  private readonly findersByType = new Map<PlaceType, FindWithin>();
 
   constructor(private readonly data: PlaceIndexData) {
     this.count = data.types.length;
@@ -88,21 +95,42 @@ export class PlaceIndex {
   }
 
   indexesWithin(bounds: Bounds, types?: readonly PlaceType[]): number[] {
-    const indexes = this.tree.range(...bounds);
-    return types ? indexes.filter((index) => types.includes(this.typeAt(index))) : indexes;
+    if (!types) return this.tree.range(...bounds);
+    return ([] as number[]).concat(...types.map((type) => this.finderOf(type)(bounds)));
+  }
+
+  /** Lists nothing, so that a view of half a million stops costs a millisecond or two. */
+  countWithin([west, south, east, north]: Bounds, type: PlaceType): number {
+    const { types, lats, lons } = this.data;
+    const code = PLACE_TYPES.indexOf(type);
+    let count = 0;
+    for (let index = 0; index < types.length; index++) {
+      if (types[index] !== code || lats[index]! < south || lats[index]! > north) continue;
+      if (lons[index]! >= west && lons[index]! <= east) count++;
+    }
+    return count;
   }
 
   /** Nearest first. */
-  indexesNear(point: Point, radiusM: number, { types, limit = Infinity }: NearOptions = {}): number[] {
+  indexesNear(
+    point: Point,
+    radiusM: number,
+    { types, isGraded, within, limit = Infinity }: NearOptions = {},
+  ): number[] {
+    const isWanted = (index: number): boolean =>
+      (!isGraded || this.data.grades[index]! > 0) && (!within || boundsContain(within, this.pointAt(index)));
     // The circle grows until it holds enough, so a wide radius costs nothing where places are dense.
     for (let reachM = limit === Infinity ? radiusM : FIRST_RADIUS_M; ; reachM *= 2) {
       const withinM = Math.min(reachM, radiusM);
-      const found = this.indexesWithin(growBounds(boundsOf([point]), withinM), types)
-        .map((index) => ({ index, distanceM: planeDistanceM(point, this.pointAt(index)) }))
-        .filter(({ distanceM }) => distanceM <= withinM);
-      if (found.length < limit && withinM < radiusM) continue;
-      found.sort((a, b) => a.distanceM - b.distanceM || a.index - b.index);
-      return found.slice(0, limit).map(({ index }) => index);
+      const indexes = this.indexesWithin(growBounds(boundsOf([point]), withinM), types).filter(isWanted);
+      const distancesM = indexes.map((index) => planeDistanceM(point, this.pointAt(index)));
+      const cutOffM = indexes.length > limit ? quickselect(distancesM.slice(), limit)[limit]! : Infinity;
+      if (cutOffM > withinM && withinM < radiusM) continue;
+      return range(indexes.length)
+        .filter((at) => distancesM[at]! <= Math.min(cutOffM, withinM))
+        .sort((a, b) => distancesM[a]! - distancesM[b]! || indexes[a]! - indexes[b]!)
+        .slice(0, limit)
+        .map((at) => indexes[at]!);
     }
   }
 
@@ -114,5 +142,22 @@ export class PlaceIndex {
   /** The name of the nearest place that has one. */
   nameNear(point: Point, radiusM: number): string | null {
     return this.near(point, radiusM).find(({ name }) => name)?.name ?? null;
+  }
+
+  /** Each type gets a tree of its own when first asked for, or a wide search for huts would visit every spring. */
+  private finderOf(type: PlaceType): FindWithin {
+    if (!this.findersByType.has(type)) this.findersByType.set(type, this.buildFinder(PLACE_TYPES.indexOf(type)));
+    return this.findersByType.get(type)!;
+  }
+
+  private buildFinder(code: number): FindWithin {
+    const { types, lats, lons } = this.data;
+    if (types.every((each) => each === code)) return (bounds) => this.indexesWithin(bounds);
+    const indexes: number[] = [];
+    for (let index = types.indexOf(code); index >= 0; index = types.indexOf(code, index + 1)) indexes.push(index);
+    const tree = new KDBush(indexes.length);
+    for (const index of indexes) tree.add(lons[index]!, lats[index]!);
+    tree.finish();
+    return (bounds) => tree.range(...bounds).map((position) => indexes[position]!);
   }
 }

@@ -58,6 +58,11 @@ export class Horizon {
     return this;
   }
 
+  /** Follows the line no further. */
+  end(line: number): void {
+    this.resumeAtM[line] = Infinity;
+  }
+
   private steepestAt(distanceM: number): number {
     return (HIGHEST_GROUND_M - this.eye.ele - dropM(distanceM)) / distanceM;
   }

@@ -1,10 +1,10 @@
 import { millisecondsInMinute } from "date-fns/constants";
 import { getPosition } from "suncalc";
 import type { SunEvent, SunSpell } from "../contract/panorama";
-import type { Point, Point3 } from "../geo/point";
+import { RADIANS_PER_DEGREE, type Point, type Point3 } from "../geo/point";
 import { daylightAt } from "../time/daylight";
 import { Horizon } from "./horizon";
-import { degreesOfSlope, roundDegrees, type WideTerrain } from "./sight";
+import { roundDegrees, type WideTerrain } from "./sight";
 
 /** As in an almanac, the sun is up while its upper edge is. */
 const SUN_RADIUS_DEG = 0.27;
@@ -33,13 +33,20 @@ export function sunPath(point: Point, from: Date, to: Date, stepMin = 1): SunPos
 /** When the sun stands above the real skyline between two times, to the minute. */
 export function sunSpellsBetween(terrain: WideTerrain, eye: Point3, from: Date, to: Date): SunSpell[] {
   const path = sunPath(eye, from, to);
-  const { slopes, unknownSlopes } = new Horizon(
+  const sunSlopes = path.map(({ altitudeDeg }) =>
+    Math.tan(Math.min(90, altitudeDeg + SUN_RADIUS_DEG) * RADIANS_PER_DEGREE),
+  );
+  const horizon = new Horizon(
     terrain,
     eye,
     path.map(({ azimuthDeg }) => azimuthDeg),
-  ).advanceTo();
-  const clears = (minute: number, horizon: Float64Array): boolean =>
-    minute < path.length && path[minute]!.altitudeDeg + SUN_RADIUS_DEG > degreesOfSlope(horizon[minute]!);
+  );
+  // Each line points at the sun, so it leaps over low ground, and the first ground above it settles the matter.
+  horizon.slopes.set(sunSlopes);
+  horizon.onRise = (minute) => horizon.end(minute);
+  const { slopes, unknownSlopes } = horizon.advanceTo();
+  const clears = (minute: number, ground: Float64Array): boolean =>
+    minute < path.length && sunSlopes[minute]! >= ground[minute]!;
   // Where terrain is missing, the earth is still there: the sun counts from the flat horizon up.
   const isSunny = (minute: number): boolean =>
     clears(minute, slopes) && (clears(minute, unknownSlopes) || path[minute]!.altitudeDeg + SUN_RADIUS_DEG > 0);
