@@ -26,6 +26,7 @@ export const serverSettings = storageSettings.extend({
   MAIL_FROM: z.string(),
   ENCRYPTION_KEY: encryptionKeySetting,
   GOOGLE_MAPS_API_KEY: z.string().optional(),
+  TERRAIN_CREDIT: z.string().trim().optional(),
   ...appLinkSettings,
   // Express reads `true` as "believe any X-Forwarded-For", which would let callers pick their own address.
   TRUST_PROXY: z.union([z.stringbool().transform(Number), z.coerce.number().int().min(0), z.string()]).default(0),

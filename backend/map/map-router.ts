@@ -36,6 +36,7 @@ export function mapRouter({ config, packs, workers }: ServerContext): Handler[] 
     handle(getMapInfo, () => ({
       region: regionSchema.nullable().parse(packs.find(regionPack) ?? null),
       hasGoogleBase: config.GOOGLE_MAPS_API_KEY !== undefined,
+      terrainCredit: config.TERRAIN_CREDIT,
     })),
     files.handle(getMapStyle, ({ theme }) => buildMapStyle({ baseUrl: config.PUBLIC_URL, theme })),
     files.handle(getFeatureTile, featureTile, featureTilesPack),

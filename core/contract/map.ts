@@ -28,7 +28,11 @@ export const getMapInfo = defineEndpoint({
   path: "/map/info",
   summary: "The imported region, or null before the first import",
   input: noInput,
-  answer: z.object({ region: regionSchema.nullable(), hasGoogleBase: z.boolean() }),
+  answer: z.object({
+    region: regionSchema.nullable(),
+    hasGoogleBase: z.boolean(),
+    terrainCredit: z.string().optional(),
+  }),
 });
 export type MapInfo = z.infer<typeof getMapInfo.answer>;
 

@@ -20,7 +20,7 @@ async function sessionsMadeByFiveTiles() {
 beforeAll(async () => {
   google = await startGoogleMock(() => server.clock.now());
   server = await startTestServer({
-    settings: { GOOGLE_MAPS_API_KEY: GOOGLE_KEY },
+    settings: { GOOGLE_MAPS_API_KEY: GOOGLE_KEY, TERRAIN_CREDIT: "NASA SRTM" },
     services: { googleTilesUrl: google.url },
   });
 });
@@ -36,7 +36,9 @@ it("shares one session, and keeps no tile", async () => {
 });
 
 it("passes on Google's tile, its caching rule and its credit, but never the key", async () => {
-  const info = await server.http.get("/map/info").expect(200, { region: null, hasGoogleBase: true });
+  const info = await server.http
+    .get("/map/info")
+    .expect(200, { region: null, hasGoogleBase: true, terrainCredit: "NASA SRTM" });
   const image = await tile().expect("Cache-Control", "private, max-age=3600").expect(200, google.tile);
   await server.http.get("/map/google/de/credit").query(VIEW).expect(200, { copyright: GOOGLE_COPYRIGHT });
   expect(JSON.stringify([info.headers, image.headers])).not.toContain(GOOGLE_KEY);

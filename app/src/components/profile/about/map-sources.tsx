@@ -4,10 +4,20 @@ import { Divider } from "react-native-paper";
 import { useMapInfo } from "@/hooks/map/useMapInfo";
 import { DataSource } from "./data-source";
 
+/** Terrain files do not name their publisher. The last credit is worded by its licence. */
+const USUAL_TERRAIN_CREDITS = [
+  "Sonny's LiDAR terrain models (sonny.4lima.de), CC BY 4.0",
+  "NASA SRTM",
+  "Produced using Copernicus WorldDEM-30 © DLR e.V. 2010-2014 and © Airbus Defence and Space GmbH 2014-2018 " +
+    "provided under COPERNICUS by the European Union and ESA; all rights reserved",
+];
+
 export function MapSources(): ReactElement {
   const { t } = useTranslation("profile");
   const info = useMapInfo().data;
   const isSample = info?.region?.isSample;
+  const publishers = info?.terrainCredit ? [info.terrainCredit] : [t("about.usualTerrain"), ...USUAL_TERRAIN_CREDITS];
+  const terrainCredit = [t("about.terrainCredit"), ...(isSample ? [] : publishers)].join("\n");
 
   return (
     <>
@@ -20,7 +30,7 @@ export function MapSources(): ReactElement {
         url="https://www.openstreetmap.org/copyright"
       />
       <Divider />
-      <DataSource icon="terrain" title={t("about.terrain")} credit={t("about.terrainCredit")} isSample={isSample} />
+      <DataSource icon="terrain" title={t("about.terrain")} credit={terrainCredit} isSample={isSample} />
       {info?.hasGoogleBase && (
         <>
           <Divider />
