@@ -1,8 +1,8 @@
 import { mkdtemp, rm, writeFile } from "node:fs/promises";
 import { join } from "node:path";
+import { OperatorError } from "@gratweg/backend/command";
 import { importPaths } from "@gratweg/backend/importers/import-paths";
 import { withImportRun } from "@gratweg/backend/importers/import-run";
-import { BadFile } from "@gratweg/backend/importers/importer";
 import { importers } from "@gratweg/backend/importers/importers";
 import { sortInputFiles } from "@gratweg/backend/importers/input-files";
 import { PackLoader } from "@gratweg/backend/packs/pack-loader";
@@ -54,7 +54,7 @@ describe("damaged input is read or clearly refused, with no crash, hang or runaw
   test.each(OPERATOR_FILES)("$name", async (file) => {
     const { name, wrap = (content) => content } = file;
     const faults = await withImportRun(config, options, (run) =>
-      fuzz(file, async (content) => tryImport(run, name, await wrap(content)), BadFile),
+      fuzz(file, async (content) => tryImport(run, name, await wrap(content)), OperatorError),
     );
     expect(faults).toEqual({});
   });

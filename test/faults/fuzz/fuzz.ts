@@ -6,7 +6,10 @@ const RUNAWAY = { cpuSeconds: 10, mib: 500 };
 
 /** JavaScript's and PostgreSQL's own words, which tell nobody what is wrong with a file. */
 const UNCLEAR =
-  /Cannot (read|destructure|convert)|is not (a function|iterable)|Invalid (time value|(\w+ )+length)|out(side the bounds| of range)|allocation failed|(?<!received )\b(undefined|NaN)\b|\[object|invalid (input syntax|byte sequence)|violates|unsupported Unicode|ON CONFLICT/;
+  /Cannot (read|destructure|convert)|is not (a function|iterable)|Invalid (time value|(\w+ )+length)|out(side the bounds| of range)|allocation failed|\b(undefined|NaN)\b|\[object|invalid (input syntax|byte sequence)|violates|unsupported Unicode|ON CONFLICT/;
+
+/** They may follow the cause in brackets. */
+const DETAIL = / \(.*\)\.$/s;
 
 function holdsNoNumber(value) {
   if (typeof value === "number") return !Number.isFinite(value);
@@ -18,7 +21,7 @@ async function faultOf(read, RefusalClass) {
   const before = process.resourceUsage();
   const fault = await (async () => read())().then(
     (result) => holdsNoNumber(result) && "A figure is no number",
-    (error) => (!(error instanceof RefusalClass) || UNCLEAR.test(error.message)) && String(error),
+    (error) => (!(error instanceof RefusalClass) || UNCLEAR.test(error.message.replace(DETAIL, ""))) && String(error),
   );
   const after = process.resourceUsage();
   if (after.userCPUTime - before.userCPUTime > RUNAWAY.cpuSeconds * 1e6) return "It hangs";
@@ -32,7 +35,7 @@ async function faultOf(read, RefusalClass) {
 export async function fuzz({ sample, text, share = 1 }, read, RefusalClass) {
   const good = Buffer.from(sample ?? text);
   await read(good);
-  const count = Math.ceil(COPIES * share);
+  const count = Math.max(2, Math.round(COPIES * share));
   const faults = {};
   for (const copy of [...mutationsOf(good, count), ...(text ? editsOf(good, 2 * count) : [])]) {
     const fault = await faultOf(() => read(copy), RefusalClass);
