@@ -1,3 +1,4 @@
+import { availableParallelism } from "node:os";
 import { defineConfig } from "@playwright/test";
 import { findChromium, PHONE } from "./browser/support/chromium";
 
@@ -8,8 +9,8 @@ export default defineConfig({
   forbidOnly: Boolean(process.env.CI),
   retries: process.env.CI ? 2 : 0,
   reporter: "list",
-  // A worker is a server and a browser that draws the map without a graphics card: it fills about four cores.
-  workers: "25%",
+  // A worker is a server and a browser that draws the map without a graphics card: it fills more than one core.
+  workers: Math.max(2, Math.floor(availableParallelism() * 0.75)),
   timeout: 240_000,
   expect: { timeout: 45_000 },
   use: {

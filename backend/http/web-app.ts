@@ -1,10 +1,10 @@
 import { extname } from "node:path";
-import compression from "compression";
-import express, { Router } from "express";
+import { Router } from "express";
+import serveCompressed from "express-static-gzip";
 import { contentSecurityPolicy } from "helmet";
 
 // Expo puts a hash of the content in these files' names.
-const HASHED_FILE = /[.-][0-9a-f]{32}(@\dx)?\.\w+$/;
+const HASHED_FILE = /[.-][0-9a-f]{32}(@\dx)?\.[\w.]+$/;
 
 /** Serves the exported web app. An address that names no file is one of the app's own links. */
 export function serveWebApp(directory: string): Router {
@@ -19,10 +19,13 @@ export function serveWebApp(directory: string): Router {
           upgradeInsecureRequests: null,
         },
       }),
-      compression(),
-      express.static(directory, {
-        setHeaders: (response, path) => {
-          if (HASHED_FILE.test(path)) response.setHeader("Cache-Control", "public, max-age=31536000, immutable");
+      serveCompressed(directory, {
+        enableBrotli: true,
+        orderPreference: ["br"],
+        serveStatic: {
+          setHeaders: (response, path) => {
+            if (HASHED_FILE.test(path)) response.setHeader("Cache-Control", "public, max-age=31536000, immutable");
+          },
         },
       }),
     )

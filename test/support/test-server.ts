@@ -8,10 +8,11 @@ import { createScratchStorage } from "@gratweg/dev/server/scratch-storage";
 import { SettableClock } from "@gratweg/dev/server/settable-clock";
 import getPort from "get-port";
 import supertest from "supertest";
+import { inject } from "vitest";
 
 /** The real server on a database and port of its own. */
 export async function startTestServer({ settings = {}, services = {} } = {}) {
-  const storage = await createScratchStorage();
+  const storage = await createScratchStorage(inject("migratedStorage"));
   const inbox = await startInbox();
   const config = readSettings(serverSettings, {
     ...localSettings(storage.config, await getPort()),
