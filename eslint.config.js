@@ -28,6 +28,14 @@ const MAY_IMPORT = {
   ...Object.fromEntries(APP_LAYERS.map((layer, index) => [layer, [...APP_LAYERS.slice(index + 1), "core"]])),
 };
 
+// The types of the DOM and of ES2022 promise these, but Hermes and React Native lack them.
+const NOT_ON_PHONES = {
+  globals:
+    "Atomics crypto document FinalizationRegistry indexedDB localStorage location navigator SharedArrayBuffer WebAssembly window",
+  ofIntl: "DisplayNames ListFormat RelativeTimeFormat Segmenter",
+  message: "A phone lacks it, and no browser test would show that.",
+};
+
 const ELEMENTS = [
   ...APP_LAYERS.map((layer) => ({ type: layer, pattern: `app/src/${layer}` })),
   ...["core", "backend", "app", "watch", "dev", "test", "bench"].map((folder) => ({ type: folder, pattern: folder })),
@@ -89,6 +97,23 @@ export default defineConfig([
             allow: { to: { element: { types: [type, ...types] } } },
           })),
         },
+      ],
+    },
+  },
+  {
+    files: ["{core,app/src,watch/src}/**/*.{ts,tsx}"],
+    ignores: [...TESTS, "**/*.web.{ts,tsx}", "**/gl-*.ts", "**/start-service-worker.ts"],
+    rules: {
+      "no-restricted-globals": [
+        "error",
+        ...NOT_ON_PHONES.globals.split(" ").map((name) => ({ name, message: NOT_ON_PHONES.message })),
+      ],
+      "no-restricted-properties": [
+        "error",
+        ...NOT_ON_PHONES.ofIntl
+          .split(" ")
+          .map((property) => ({ object: "Intl", property, message: NOT_ON_PHONES.message })),
+        { property: "throwIfAborted", message: NOT_ON_PHONES.message },
       ],
     },
   },

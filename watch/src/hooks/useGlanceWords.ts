@@ -1,6 +1,7 @@
 import type { GlanceRow } from "@gratweg/core/transit/board/glance";
 import { minutesInHour } from "date-fns/constants";
 import { useTranslation } from "react-i18next";
+import { useOfflineWords } from "@/hooks/offline/useOfflineWords";
 import { useTransitWords } from "@/hooks/transit/useTransitWords";
 import { useFormat } from "@/hooks/useFormat";
 import { useNow } from "@/hooks/useNow";
@@ -19,9 +20,10 @@ interface GlanceWords {
 }
 
 export function useGlanceWords(): GlanceWords {
-  const { t } = useTranslation(["transit", "watch", "common"]);
+  const { t } = useTranslation(["transit", "watch"]);
   const format = useFormat();
   const words = useTransitWords();
+  const offlineWords = useOfflineWords();
   const now = useNow();
   return {
     next({ next, minutes, isNextDay }) {
@@ -37,7 +39,7 @@ export function useGlanceWords(): GlanceWords {
       [
         kind !== "published" && t("notForTravel", { kind: t(`kind.${kind}`) }),
         coverage !== "covered" && t(`coverage.${coverage}`),
-        keptAt !== undefined && t("common:offline.label", { time: format.dayAndClock(new Date(keptAt)) }),
+        ...(keptAt === undefined ? [] : offlineWords(keptAt)),
       ].filter((doubt) => doubt !== false),
   };
 }

@@ -33,7 +33,7 @@ export function Pill({ label, note, icon, kind = "plain", busy = false, onPress,
       style={[styles.pill, { backgroundColor: fill }, style]}
     >
       {busy ? <ActivityIndicator aria-hidden color={text} /> : sign}
-      <View style={icon ? styles.beside : styles.alone}>
+      <View style={icon || note ? styles.beside : styles.alone}>
         <Text variant="labelLarge" color={text} numberOfLines={2} style={styles.label}>
           {label}
         </Text>

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { accountAtom } from "@/atoms/account/session-atom";
 import { endSession } from "@/atoms/account/sign-in";
 import { useSnackbar } from "@/hooks/useSnackbar";
-import { Line } from "../kit/line";
+import { EmailLine } from "../kit/email-line";
 import { Page } from "../kit/page";
 import { Pill } from "../kit/pill";
 import { Question } from "../kit/question";
@@ -27,7 +27,7 @@ export function AccountScreen(): ReactElement {
         />
       ) : (
         <>
-          <Line>{account?.email}</Line>
+          {account && <EmailLine email={account.email} />}
           <Pill icon="link-variant-off" label={t("unlink.action")} onPress={() => setAsking(true)} />
         </>
       )}

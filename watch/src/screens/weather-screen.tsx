@@ -8,6 +8,7 @@ import { WeatherIcon } from "@/components/conditions/weather/weather-icon";
 import { Text } from "@/components/display/text";
 import { Row } from "@/components/layout/row";
 import { useConditionWords } from "@/hooks/conditions/useConditionWords";
+import { useOfflineWords } from "@/hooks/offline/useOfflineWords";
 import { useFormat } from "@/hooks/useFormat";
 import { useNow } from "@/hooks/useNow";
 import { useHere } from "../hooks/useHere";
@@ -21,14 +22,13 @@ import { Waiting } from "../kit/waiting";
 const HOURS_SHOWN = 12;
 
 export function WeatherScreen(): ReactElement {
-  const { t } = useTranslation(["conditions", "common"]);
-  const format = useFormat();
+  const { t } = useTranslation("conditions");
   const here = useHere();
   const query = useLocalForecast(here.position);
-  const updated = format.dayAndClock(new Date(query.dataUpdatedAt));
+  const [offline, ...date] = useOfflineWords()(query.dataUpdatedAt);
   return (
     <Page title={t("weather")}>
-      {query.isRefetchError && <Plate tone="neutral" title={t("common:offline.label", { time: updated })} />}
+      {query.isRefetchError && <Plate tone="neutral" title={offline} details={date} />}
       {query.data ? (
         <NextHours {...query.data} />
       ) : here.position ? (

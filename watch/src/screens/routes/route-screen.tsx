@@ -9,6 +9,7 @@ import { GradeBadge } from "@/components/display/grade-badge";
 import { GuideBadge } from "@/components/guidance/start/guide-badge";
 import { Row } from "@/components/layout/row";
 import { SPACE } from "@/constants/layout";
+import { useStageWords } from "@/hooks/guidance/useStageWords";
 import { useStartTour } from "@/hooks/guidance/useStartTour";
 import { useSavedRoute } from "@/hooks/saved-routes/useSavedRoute";
 import { useFormat } from "@/hooks/useFormat";
@@ -32,19 +33,21 @@ function RouteStart({ route }: { route: Route }): ReactElement {
   const { start, isStarting } = useStartTour(route, useScreens().closeAll);
   const isUnderWay = useAtomValue(tourHeadAtom) !== null;
   const nextDay = useAtomValue(nextDaysAtom)[route.id] ?? 0;
-  const days = route.stages.map((_, index) => t("day", { day: index + 1 }));
+  const days = route.stages.map(useStageWords());
+  const whole = { title: t(isUnderWay ? "switch" : "label"), subtitle: "" };
   return (
     <>
       <Line variant="titleSmall">{route.name}</Line>
       <Line
         muted
       >{`${format.distance(route.distanceM)} ↑${format.height(route.ascentM)} ↓${format.height(route.descentM)}`}</Line>
-      {(days.length > 0 ? days : [t(isUnderWay ? "switch" : "label")]).map((label, day) => (
+      {(days.length > 0 ? days : [whole]).map(({ title, subtitle }, day) => (
         <Pill
           key={day}
-          icon="navigation-variant"
+          icon={subtitle ? undefined : "navigation-variant"}
           kind={day === nextDay ? "primary" : "plain"}
-          label={label}
+          label={title}
+          note={subtitle}
           busy={isStarting}
           onPress={() => start(route, day)}
         />

@@ -7,7 +7,7 @@ import { Badge } from "@/components/display/badge";
 import { ListRow } from "@/components/display/list-row";
 import { Card } from "@/components/layout/card";
 import type { StartableRoute } from "@/hooks/guidance/useStartTour";
-import { useFormat } from "@/hooks/useFormat";
+import { useStageWords } from "@/hooks/guidance/useStageWords";
 
 interface Props {
   route: StartableRoute;
@@ -17,18 +17,15 @@ interface Props {
 
 export function DayDialog({ route, onPick, onDismiss }: Props): ReactElement {
   const { t } = useTranslation("guidance");
-  const format = useFormat();
+  const stageWords = useStageWords();
   const nextDay = useAtomValue(nextDaysAtom)[route.id ?? ""] ?? 0;
   return (
     <Dialog title={t("start.whichDay")} onDismiss={onDismiss}>
       <Card rows>
-        {route.stages.map(({ dayIndex, hutName, distanceM, ascentM }) => (
+        {route.stages.map((stage, dayIndex) => (
           <ListRow
             key={dayIndex}
-            title={
-              hutName ? t("start.dayTo", { day: dayIndex + 1, hut: hutName }) : t("start.day", { day: dayIndex + 1 })
-            }
-            subtitle={`${format.distance(distanceM)} · ↑ ${format.height(ascentM)}`}
+            {...stageWords(stage)}
             value={dayIndex === nextDay ? <Badge tone="good" label={t("start.next")} /> : undefined}
             onPress={() => onPick(dayIndex)}
           />
