@@ -1,5 +1,6 @@
-import type { Place, PlaceDetail } from "@gratweg/core/contract/places";
+import type { Opening, Place, PlaceDetail } from "@gratweg/core/contract/places";
 import { isHutOrInn } from "@gratweg/core/places/place-kinds";
+import { LRUCache } from "lru-cache";
 import type { Db } from "../db/database";
 import { describeFromFacts } from "./describe-place";
 import { selectHutEntries, selectPlaces, type HutEntry, type PlaceRow } from "./place-repository";
@@ -8,6 +9,12 @@ interface PlaceRecord {
   row: PlaceRow;
   listed?: HutEntry;
 }
+
+/** Working out the hours of a radar's inns would hold up the request thread for 20 ms each time. */
+const openings = new LRUCache<string, Opening, () => Opening>({
+  max: 4_000,
+  memoMethod: (_key, _stale, { context: workOut }) => workOut(),
+});
 
 /** In the order of `ids`, without those that are not there. */
 export async function loadPlaces(db: Db, ids: string[]): Promise<Place[]> {
@@ -21,7 +28,9 @@ export async function loadPlaceDetails(db: Db, ids: string[], at: Date): Promise
   return (await loadRecords(db, ids)).map((record) => {
     const { row, listed } = record;
     const opensAndCloses = isHutOrInn(row.type) || row.openingHours !== null || listed !== undefined;
-    return { ...toPlace(record), opening: opensAndCloses ? openingOf(row, listed, window) : null };
+    if (!opensAndCloses) return { ...toPlace(record), opening: null };
+    const opening = openings.memo(JSON.stringify([record, window]), { context: () => openingOf(row, listed, window) });
+    return { ...toPlace(record), opening };
   });
 }
 

@@ -1,5 +1,6 @@
 import { SNOW_COLORS } from "@gratweg/core/conditions/snow-colors";
 import { RASTER_TILE_PIXELS as SIZE, type Tile } from "@gratweg/core/map/tile";
+import { encodeRasterTile } from "../../map/tiles/raster-tile";
 import type { Task } from "../../workers/task";
 import { CELLS_ACROSS, dayNumber, dayOf, hasSnow, NEVER_SEEN, STORED_ZOOMS } from "./snow-cells";
 import { snowPack } from "./snow-pack";
@@ -21,8 +22,7 @@ const INKS = {
 /** Only ground that was lately seen free of snow is left clear. */
 export const snowTileTask: Task<Tile & { freshFrom: string }, Uint8Array> = {
   name: "snow-tile",
-  async run({ z, x, y, freshFrom }, packs) {
-    const { default: sharp } = await import("sharp");
+  run({ z, x, y, freshFrom }, packs) {
     const storedZoom = STORED_ZOOMS.findLast((zoom) => zoom <= z)!;
     const scale = 2 ** (z - storedZoom);
     const stored = packs.find(snowPack)?.tile({ z: storedZoom, x: Math.floor(x / scale), y: Math.floor(y / scale) });
@@ -38,8 +38,7 @@ export const snowTileTask: Task<Tile & { freshFrom: string }, Uint8Array> = {
         pixels[row * SIZE + column] = inkOf(hasSnow(cell), isFresh, (row + column) % HATCH.period < HATCH.width);
       }
     }
-    const image = sharp(new Uint8Array(pixels.buffer), { raw: { width: SIZE, height: SIZE, channels: 4 } });
-    return image.webp({ lossless: true, effort: 0 }).toBuffer();
+    return encodeRasterTile(pixels.buffer);
   },
 };
 

@@ -3,6 +3,7 @@ import { RASTER_TILE_PIXELS as SIZE, type Tile } from "@gratweg/core/map/tile";
 import { clamp, lerp } from "@gratweg/core/math/interpolate";
 import type { Task } from "../../workers/task";
 import { sampleHeights, type HeightGrid } from "./height-grid";
+import { encodeRasterTile } from "./raster-tile";
 
 // After the Swiss manner: warm light from the north-west, cool shade, and more contrast towards the summits.
 const SUN_ALTITUDE = 42 * RADIANS_PER_DEGREE;
@@ -23,14 +24,11 @@ const OPACITY_STEPS = 85;
 
 export const reliefTileTask: Task<Tile, Uint8Array> = {
   name: "relief-tile",
-  async run(tile, packs) {
-    const { default: sharp } = await import("sharp");
+  run(tile, packs) {
     const grid = sampleHeights(packs, tile, SIZE, 0.5);
     const pixels = new Uint8ClampedArray(SIZE * SIZE * 4);
     if (grid) shade(grid, pixels);
-    return sharp(pixels, { raw: { width: SIZE, height: SIZE, channels: 4 } })
-      .webp({ lossless: true, effort: 0 })
-      .toBuffer();
+    return encodeRasterTile(pixels.buffer);
   },
 };
 
