@@ -1,3 +1,4 @@
+import { finished } from "node:stream";
 import { Refusal } from "@gratweg/core/contract/refusal";
 import type { ErrorRequestHandler } from "express";
 import type { Logger } from "pino";
@@ -8,7 +9,7 @@ const RETRY_AFTER_S = 2;
 
 export function answerErrors(log: Logger): ErrorRequestHandler {
   // Express knows an error handler by its four parameters.
-  return (error: unknown, _request, response, _next) => {
+  return (error: unknown, request, response, _next) => {
     const refusal = toRefusal(error);
     if (refusal.status >= 500 && refusal !== error) log.error({ err: error }, "A request failed");
     if (response.headersSent) {
@@ -21,7 +22,11 @@ export function answerErrors(log: Logger): ErrorRequestHandler {
       response.setHeader("Retry-After", 60 * Number(refusal.details.retryAfterMin) || RETRY_AFTER_S);
     }
     response.status(refusal.status).type("json").set("Cache-Control", "no-store");
-    response.json({ code: refusal.code, message: refusal.message, ...refusal.details });
+    const body = JSON.stringify({ code: refusal.code, message: refusal.message, ...refusal.details });
+    response.setHeader("Content-Length", Buffer.byteLength(body));
+    response.write(body);
+    // Closing on a body that is still arriving would reset the connection, and the caller would never read why.
+    finished(request.resume(), () => response.end());
   };
 }
 

@@ -10,7 +10,7 @@ export interface VisitTables {
     id: string;
     ownerId: string;
     placeDayHash: Buffer;
-    /** Null once deleted. The row stays, so that neither a queued edit nor an import brings the visit back. */
+    /** Null once deleted. The row stays, so that no queued edit brings the visit back. */
     sealedVisit: Sealed<SummitVisit> | null;
   };
 }
@@ -29,11 +29,6 @@ export async function findVisit(db: Db, owner: Account, id: string): Promise<Sum
   const own = db.selectFrom("summitVisits").select("sealedVisit").where("ownerId", "=", owner.id);
   const row = await own.where("id", "=", id).executeTakeFirst();
   return row && (row.sealedVisit ? owner.vault.open(labelOf(id), row.sealedVisit) : "deleted");
-}
-
-export async function wasEverLogged(db: Db, owner: Account, visit: PlaceDay): Promise<boolean> {
-  const own = db.selectFrom("summitVisits").select("id").where("ownerId", "=", owner.id);
-  return Boolean(await own.where("placeDayHash", "=", hashOf(owner, visit)).executeTakeFirst());
 }
 
 export async function countVisits(db: Db, owner: Account): Promise<number> {

@@ -9,7 +9,7 @@ import { jsonFile, type ExportPart } from "../account/data-export";
 import type { Account } from "../account/user-repository";
 import type { Db } from "../db/database";
 import { loadPlaces } from "../places/load-places";
-import { countVisits, findVisit, selectVisits, storeVisit, wasEverLogged } from "./visit-repository";
+import { countVisits, findVisit, selectVisits, storeVisit } from "./visit-repository";
 
 /** Safe to repeat. Call it under the account's lock. */
 export async function applyVisitEdit(db: Db, owner: Account, edit: VisitEdit, now: Date): Promise<SummitVisit> {
@@ -37,18 +37,6 @@ export async function applyVisitEdit(db: Db, owner: Account, edit: VisitEdit, no
   const copy = await findVisit(db, owner, base.copyId);
   if (copy) return copy === "deleted" ? current : copy;
   return storeVisit(db, owner, { ...current, id: base.copyId, date, note });
-}
-
-/**
- * Logs the summits of an outing, but none that was logged for its day before, even if the user has since deleted
- * that visit. Call it under the account's lock.
- */
-export async function logClimbedSummits(db: Db, owner: Account, placeIds: string[], climbedAt: Date): Promise<void> {
-  for (const summit of await loadSummits(db, placeIds)) {
-    const visit = visitTo(summit, owner, alpineDayOf(climbedAt));
-    if (await wasEverLogged(db, owner, visit)) continue;
-    if ((await countVisits(db, owner)) < MAX_VISITS) await storeVisit(db, owner, visit);
-  }
 }
 
 export const exportVisits: ExportPart = async ({ db }, user) => {

@@ -1,3 +1,6 @@
+import { once } from "node:events";
+import { connect } from "node:net";
+import { promisify } from "node:util";
 import { gzipSync } from "node:zlib";
 import { startTestServer } from "@gratweg/test/support/test-server";
 import { afterAll, expect, test } from "vitest";
@@ -40,6 +43,14 @@ test("a body over 10 MB is refused, also when it comes compressed", async () => 
     .serialize((same) => same)
     .send(gzipSync(body))
     .expect(413);
+});
+
+test("a refusal that comes before the body is read reaches the caller, and the connection is not reset", async () => {
+  const socket = connect(server.config.PORT, "127.0.0.1");
+  socket.write("PUT /routes HTTP/1.1\r\nHost: a\r\nConnection: close\r\nContent-Length: 9000000\r\n\r\n");
+  expect(String(await once(socket, "data"))).toMatch(/^HTTP\/1.1 401.*Please sign in/s);
+  await promisify(socket.write).call(socket, " ".repeat(9e6));
+  expect(await once(socket, "close")).toEqual([false]);
 });
 
 test("a worker thread starts, and names a task that is not listed", async () => {

@@ -51,7 +51,7 @@ test("calls are refused while many wait for the database", () => {
   expect(callOn(shedOverload({ waitingCount: 201 })).state).toBe("busy");
 });
 
-test("unfinished bodies cannot fill the memory, and small ones still pass", async () => {
+test("unfinished bodies cannot fill the memory, small ones still pass, and abandoned ones make room", async () => {
   const begin = (bytes, body) => {
     const headers = { "content-length": String(bytes), "content-type": "application/json" };
     const request = Object.assign(new PassThrough(), { headers, is: () => "json" });
@@ -67,4 +67,11 @@ test("unfinished bodies cannot fill the memory, and small ones still pass", asyn
   small.request.end();
   await small.read;
   expect(small.request.body).toEqual([]);
+
+  for (const { request } of large) request.destroy();
+  await nextRound();
+  const next = begin(spaces.length + 2, spaces);
+  next.request.end("[]");
+  await next.read;
+  expect(next.request.body).toEqual([]);
 });
