@@ -75,7 +75,7 @@ function HourRow(hour: WeatherHour): ReactElement {
   const format = useFormat();
   const words = useConditionWords();
   const { time, condition, isDaylight, tempC, windKmh } = hour;
-  const wind = windKmh === null ? t("unknown") : format.speed(windKmh);
+  const wind = windKmh === null ? t("unknown") : format.speed(windKmh, 0);
   return (
     <Row
       spread
