@@ -3,7 +3,8 @@ import { lastIndexAtMost } from "../math/interpolate";
 import { DEFAULT_PACE } from "../pace/pace";
 import { walkingMinutes } from "../pace/walking-time";
 import type { Run } from "./run";
-import type { ChangeRules } from "./timetable-data";
+import type { Timetable } from "./timetable";
+import type { ChangeRules, Stop } from "./timetable-data";
 
 /** In a rule, in place of a line or trip. */
 export const ANY = -1;
@@ -38,14 +39,40 @@ export function ruleForChange(left: Run, exit: number, boarded: Run, entry: numb
   return undefined;
 }
 
+/** The least and the most seconds that a change from or to a run's call can take, whatever run calls at the other stop. */
+export function rangeOfChange(
+  run: Run,
+  position: number,
+  other: Stop,
+  end: "from" | "to",
+): { least: number; most: number } {
+  const { changeRules: rules, stops, trips } = run.feed;
+  const [here, there] = [run.feedStopAt(position), other - run.firstStop];
+  const pair = end === "from" ? here * stops.sites.length + there : there * stops.sites.length + here;
+  const [ownTrips, ownLines, otherTrips, otherLines] =
+    end === "from"
+      ? [rules.fromTrips, rules.fromLines, rules.toTrips, rules.toLines]
+      : [rules.toTrips, rules.toLines, rules.fromTrips, rules.fromLines];
+  const [row, range] = [trips.rows[run.trip]!, { least: Infinity, most: -Infinity }];
+  const widen = (seconds: number): typeof range =>
+    Object.assign(range, { least: Math.min(range.least, seconds), most: Math.max(range.most, seconds) });
+  for (let rule = lastIndexAtMost(rules.pairs, pair); rule >= 0 && rules.pairs[rule] === pair; rule--) {
+    if (!fits(ownTrips[rule]!, row) || !fits(ownLines[rule]!, run.line)) continue;
+    widen(rules.seconds[rule]!);
+    if (otherTrips[rule] === ANY && otherLines[rule] === ANY) return range;
+  }
+  return widen(estimateBetween(run.timetable, run.stopAt(position), other));
+}
+
 export function secondsToChange(left: Run, exit: number, boarded: Run, entry: number): number {
-  const { timetable } = left;
   return (
     ruleForChange(left, exit, boarded, entry) ??
-    estimateChangeSeconds(
-      planeDistanceM(timetable.pointOf(left.stopAt(exit)), timetable.pointOf(boarded.stopAt(entry))),
-    )
+    estimateBetween(left.timetable, left.stopAt(exit), boarded.stopAt(entry))
   );
+}
+
+function estimateBetween(timetable: Timetable, a: Stop, b: Stop): number {
+  return estimateChangeSeconds(planeDistanceM(timetable.pointOf(a), timetable.pointOf(b)));
 }
 
 export function isForAllTrips({ fromLines, toLines, fromTrips, toTrips }: ChangeRules, rule: number): boolean {

@@ -20,13 +20,15 @@ export class Run {
   readonly line: number;
   readonly lastPosition: number;
   private readonly firstCall: number;
-  private readonly firstStop: Stop;
+  readonly firstStop: Stop;
+  private readonly start: Seconds;
+  private readonly timing: number;
 
   constructor(
     readonly timetable: Timetable,
     readonly pattern: number,
     readonly trip: number,
-    private readonly dayIndex: number,
+    readonly dayIndex: number,
   ) {
     const { feeds, patternFeeds, firstPatterns, firstStops } = timetable.data;
     const feedIndex = patternFeeds[pattern]!;
@@ -36,6 +38,8 @@ export class Run {
     this.firstCall = this.feed.patterns.firstCalls[own]!;
     this.lastPosition = this.feed.patterns.firstCalls[own + 1]! - this.firstCall - 1;
     this.firstStop = firstStops[feedIndex]!;
+    this.start = this.feed.calendar.dayStarts[dayIndex]! + this.feed.trips.starts[trip]!;
+    this.timing = this.feed.trips.timings[trip]!;
   }
 
   get lineName(): string {
@@ -93,9 +97,9 @@ export class Run {
     return index === 0 ? null : textAt(this.feed.texts, index);
   }
 
-  private timeAt(slot: number): Seconds {
-    const { calendar, trips, offsets } = this.feed;
-    return calendar.dayStarts[this.dayIndex]! + trips.starts[this.trip]! + offsets[trips.timings[this.trip]! + slot]!;
+  /** Each position has two slots: its arrival, and then its departure. */
+  timeAt(slot: number): Seconds {
+    return this.start + this.feed.offsets[this.timing + slot]!;
   }
 }
 

@@ -89,6 +89,26 @@ export interface Changes {
   isRuled: Uint8Array;
 }
 
+/**
+ * The stations as nodes, linked by the least time between them on any day. The quickest way between two leads up to
+ * nodes of higher numbers, through the core, and down again.
+ */
+export interface Shortcuts {
+  stopNodes: Uint32Array;
+  /** Nodes below it are linked only to higher ones. */
+  firstOfCore: number;
+  firstLinks: Uint32Array;
+  nodes: Uint32Array;
+  seconds: Uint32Array;
+}
+
+/** What spares a search most of the timetable. */
+export interface Guides {
+  shortcuts: Shortcuts;
+  /** By visit: the parts of the day in which it is made. */
+  hours: Int32Array;
+}
+
 export interface TimetableData {
   feeds: FeedData[];
   /** By feed. */
@@ -105,4 +125,6 @@ export interface TimetableData {
   visits: { firsts: Uint32Array; patterns: Uint32Array; positions: Uint16Array };
   changesFrom: Changes;
   changesTo: Changes;
+  /** A pack without them is searched more slowly. */
+  guides?: Guides;
 }

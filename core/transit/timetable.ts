@@ -33,7 +33,11 @@ export class Timetable {
   }
 
   zoneOf(stop: Stop): string {
-    return this.locate(stop).feed.facts.timeZone;
+    return this.feedOf(stop).facts.timeZone;
+  }
+
+  feedOf(stop: Stop): FeedData {
+    return this.data.feeds[lastIndexAtMost(this.data.firstStops, stop)]!;
   }
 
   nameOf(station: Station): string {

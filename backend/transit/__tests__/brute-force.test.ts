@@ -9,7 +9,7 @@ import { timetableOf } from "./tiny-timetable";
 
 // Times are minutes from the start of Monday, 5 July 2027. Trips of Monday and of Tuesday mingle around midnight.
 const MONDAY = Date.parse("2027-07-05T00:00:00+02:00") / 1000;
-const [EVENING, MORNING] = [20 * 60, 34 * 60];
+const [EVENING, NIGHT_END, MORNING] = [20 * 60, 28 * 60, 34 * 60];
 const STOPS = [..."ABCDEFGH"];
 const SERVICES = { daily: "1111111", mondays: "1000000", tuesdays: "0100000" };
 const seconds = (minutes) => MONDAY + minutes * 60;
@@ -38,6 +38,18 @@ const network = (lastStart) =>
       footpath: fc.record({ stops: fc.shuffledSubarray(STOPS, { minLength: 2, maxLength: 2 }), minutes: fc.nat(9) }),
     }),
   );
+
+/** Every third line runs through the night to its second stop, and the others only on either side of it. */
+function withNightTrains(drawn) {
+  drawn.lines.forEach(({ trips }, line) => {
+    for (const trip of trips) {
+      trip.start = (trip.start % 60) + [23.5, 22, 29][line % 3] * 60;
+      if (line % 3 === 0) trip.hops[1].ride = 300 + 4 * trip.hops[1].ride;
+      if (line % 3 === 1) trip.start += 6 * trip.hops[3].ride;
+    }
+  });
+  return drawn;
+}
 
 async function build({ lines, changeMin, footpath }) {
   const trips = lines.flatMap(({ stops, flags, trips: all }, name) =>
@@ -103,20 +115,23 @@ function everyJourney(trips, changes) {
   );
   const found = new Map();
   const add = (journey) => {
-    const key = [journey.from, journey.to, journey.depart, journey.arrive, journey.waitsLong].join();
+    const key = [journey.from, journey.to, journey.depart, journey.arrive, journey.waited, journey.waitsLong].join();
     if (!found.has(key)) found.set(key, journey);
   };
-  for (const ride of rides) add({ ...ride, rides: 1, waitsLong: false });
+  for (const ride of rides) add({ ...ride, rides: 1, waited: 0, waitsLong: false });
   for (const journey of found.values()) {
     for (const [, there, minutes] of changes.filter(([here]) => here === journey.to)) {
       for (const { from, to, depart, arrive } of rides) {
         if (from !== there || depart < journey.arrive + minutes) continue;
+        const waited = journey.waited + depart - journey.arrive;
+        const isOvernight = journey.depart < NIGHT_END && arrive > NIGHT_END;
         add({
           ...journey,
           to,
           arrive,
           rides: journey.rides + 1,
-          waitsLong: journey.waitsLong || depart - journey.arrive > 180,
+          waited: Math.min(waited, 181),
+          waitsLong: journey.waitsLong || (isOvernight ? waited : depart - journey.arrive) > 180,
         });
       }
     }
@@ -154,26 +169,43 @@ test("ranges forwards and backwards, and the searches to and from all stops, agr
 });
 
 test("with long waits about, each journey found can be made without one, and none of the best is missed", async () => {
-  let refused = 0;
-  const property = fc.asyncProperty(network(31 * 60), async (drawn) => {
-    for (const { relation, all } of await build(drawn)) {
-      const times = ({ depart, arrive }) => `${seconds(depart)} ${seconds(arrive)}`;
-      const allowed = all.filter(({ waitsLong }) => !waitsLong).map(times);
-      const doubtful = all.filter(({ waitsLong }) => waitsLong).map(times);
-      const best = unbeaten(all).map(times);
-      for (const [sense, from, until] of [
-        [FORWARD, EVENING, MORNING],
-        [BACKWARD, MORNING, EVENING],
-      ]) {
-        const found = [...connectionsFrom(relation, sense, seconds(from), seconds(until))].map(
-          ({ depart, arrive }) => `${depart} ${arrive}`,
-        );
-        expect(allowed).toEqual(expect.arrayContaining(found));
-        expect(found).toEqual(expect.arrayContaining(best.filter((journey) => !doubtful.includes(journey))));
+  let [refused, hidden] = [0, 0];
+  const property = fc.asyncProperty(
+    fc.oneof(network(31 * 60), network(31 * 60).map(withNightTrains)),
+    async (drawn) => {
+      for (const { relation, all } of await build(drawn)) {
+        const times = ({ depart, arrive }) => `${seconds(depart)} ${seconds(arrive)}`;
+        const allowed = all.filter(({ waitsLong }) => !waitsLong).map(times);
+        const doubtful = all.filter(({ waitsLong }) => waitsLong).map(times);
+        const best = unbeaten(all).map(times);
+        // A refused journey with the same first or last ride, and no slower, shows that this one only passes the time.
+        const dawdles = ({ depart, arrive }) =>
+          all.some(
+            (other) =>
+              other.waitsLong &&
+              ((other.depart === depart && other.arrive <= arrive) ||
+                (other.arrive === arrive && other.depart >= depart)),
+          );
+        const straight = unbeaten(all.filter(({ waitsLong }) => !waitsLong))
+          .filter((each) => !dawdles(each))
+          .map(times);
+        for (const [sense, from, until] of [
+          [FORWARD, EVENING, MORNING],
+          [BACKWARD, MORNING, EVENING],
+        ]) {
+          const found = [...connectionsFrom(relation, sense, seconds(from), seconds(until))].map(
+            ({ depart, arrive }) => `${depart} ${arrive}`,
+          );
+          expect(allowed).toEqual(expect.arrayContaining(found));
+          expect(found).toEqual(expect.arrayContaining(best.filter((journey) => !doubtful.includes(journey))));
+          expect(found).toEqual(expect.arrayContaining(straight));
+        }
+        hidden += straight.filter((journey) => !best.includes(journey)).length;
+        refused += best.filter((journey) => !allowed.includes(journey)).length;
       }
-      refused += best.filter((journey) => !allowed.includes(journey)).length;
-    }
-  });
-  await fc.assert(property, { seed: 2027, numRuns: 10, endOnFailure: true });
+    },
+  );
+  await fc.assert(property, { seed: 2027, numRuns: 12, endOnFailure: true });
   expect(refused).toBeGreaterThan(5);
+  expect(hidden).toBeGreaterThan(0);
 });

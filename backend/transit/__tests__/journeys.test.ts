@@ -72,6 +72,31 @@ describe("no journey waits more than 3 hours", () => {
     const { journeys, last } = (await timetableOf({ trips })).search("A", "C", "06:00");
     expect([...journeys, last].map(told)).toEqual(Array(2).fill("A 07:30 D 11:00, D 11:10 C 14:00"));
   });
+
+  test("nor one that sets out many hours sooner", async () => {
+    const trips = ["A 12:00, B 12:30", "B 17:00, C 17:30", "A 07:30, D 14:00", "D 14:10, C 18:00"];
+    const { journeys } = (await timetableOf({ trips })).search("A", "C", "06:00");
+    expect(journeys.map(told)).toEqual(["A 07:30 D 14:00, D 14:10 C 18:00"]);
+  });
+
+  test("nor does a wait overnight hide the bus to a night train", async () => {
+    const buses = ["09", "14", "19"].map((hour) => `A ${hour}:00, D ${hour}:30`);
+    const trips = [...buses, "D 20:00, E 30:30", "E 06:40, C 07:00", "A 21:00, B 22:00", "B 05:00, C 06:30"];
+    const { search } = await timetableOf({ trips });
+    const { journeys, last } = search("A", "C", "08:00");
+    const arriving = search("A", "C", "2027-07-06T08:00:00+02:00", "arriveBy").journeys;
+    expect([...journeys, last, ...arriving].map(told)).toEqual(
+      Array(3).fill("A 19:00 D 19:30, D 20:00 E 06:30, E 06:40 C 07:00"),
+    );
+  });
+
+  test.each([
+    ["04:00", "A 23:00 B 23:30, B 01:30 D 03:00, D 04:00 C 05:00"],
+    ["04:01", null],
+  ])("in all, where it goes on through the night: the last bus at %s", async (time, expected) => {
+    const { search } = await timetableOf({ trips: ["A 23:00, B 23:30", "B 25:30, D 27:00", `D ${time}, C 05:00`] });
+    expect(told(search("A", "C", "20:00").last)).toBe(expected);
+  });
 });
 
 describe("days count from noon less 12 hours", () => {
@@ -131,6 +156,16 @@ describe("changes", () => {
     expect(journey).toMatchObject({ changes: 0, rideMin: 60, legs: [{ staysOnBoard: false }, { staysOnBoard: true }] });
   });
 
+  test("in the same vehicle are not hidden by a bus that arrives just before it", async () => {
+    const trips = [
+      { calls: "A 08:00, B 08:30", block_id: "x" },
+      { calls: "B 08:30, C 09:00", block_id: "x", line: "2" },
+      { calls: "A 08:05, B 08:29", line: "3" },
+    ];
+    const { search } = await timetableOf({ trips });
+    expect(search("A", "C", "07:00").journeys.map(told)).toEqual(["A 08:00 B 08:30, B 08:30 C 09:00"]);
+  });
+
   test("lead on foot into another feed, whose ids are its own", async () => {
     const rail = {
       fileName: "rail.zip",
@@ -177,6 +212,23 @@ test("a train that two feeds time differently must be reached by the earlier tim
   expect(search("A", "D", "10:00", "arriveBy").journeys.map(told)).toEqual(both);
   expect(search("B", "D", "08:01").journeys.map(told)).toEqual(["B 09:00 D 09:50"]);
   expect(search("B", "D", "09:01").last).toBeNull();
+});
+
+test("a change after a train that two feeds time differently allows for the later arrival", async () => {
+  const train = (calls) => ({ line: "S2", calls, type: 2 });
+  const { search } = await timetableOf(
+    { trips: [train("A 08:00, B 08:30"), "B 08:34, C 09:00", "B 09:34, C 10:00"] },
+    {
+      fileName: "abroad.zip",
+      operator: "Bahn",
+      stops: { X: [40, 0, { stop_name: "A Bahnhof" }], Y: [10_040, 0, { stop_name: "B Bahnhof" }] },
+      trips: [train("W 05:00, X 08:00 pickup_type=1, Y 08:35/08:36, D 09:00")],
+    },
+  );
+  for (const when of [["07:00"], ["12:00", "arriveBy"]]) {
+    expect(search("A", "C", ...when).journeys.map(told)).toEqual(["A 08:00 B 08:35, B 09:34 C 10:00"]);
+    expect(search("A", "D", ...when).journeys.map(told)).toEqual(["A 08:00 B 08:30, B 08:36 D 09:00"]);
+  }
 });
 
 test("a night train is found behind a quicker journey that waits all night", async () => {

@@ -3,7 +3,7 @@ import { USUAL_WALK } from "../../transit/journey/relation";
 import { Walks, type Network } from "../../transit/journey/walks";
 import type { Ride } from "../../transit/run";
 import { Corridor } from "../../transit/search/corridor";
-import { raptorOf } from "../../transit/search/raptor";
+import { reachAll } from "../../transit/search/reach";
 import { BACKWARD } from "../../transit/search/sense";
 import type { Access } from "../../transit/search/sweep";
 import type { Station } from "../../transit/timetable-data";
@@ -33,12 +33,18 @@ export class Homeward {
   /** Of each station's rides of a day, by one search for all. */
   among(ridesByStation: readonly Ride[][], day: Day): Ride[] {
     const { stopsAtHome: sources, corridor } = this;
-    const raptor = raptorOf(this.network.timetable, BACKWARD);
-    raptor.search({ sources, targets: [], time: travelDayStart(day + 1), limit: travelDayStart(day), corridor });
+    const { ready } = reachAll(
+      this.network.timetable,
+      BACKWARD,
+      sources,
+      travelDayStart(day + 1),
+      travelDayStart(day),
+      corridor,
+    ).labels;
     /** How late one may be at the best stop that the ride reaches in time. */
     const latestBeyond = ({ run, from }: Ride): number =>
       run.exitsAfter(from).reduce((best, exit) => {
-        const latest = BACKWARD * raptor.ready[run.stopAt(exit)]!;
+        const latest = BACKWARD * ready[run.stopAt(exit)]!;
         return run.arrivalAt(exit) <= latest ? Math.max(best, latest) : best;
       }, -Infinity);
 

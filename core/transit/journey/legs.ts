@@ -69,10 +69,11 @@ function changeLeg(before: Ride | undefined, { run, from, depart }: Ride): WalkL
   return [{ type: "walk", ...between, ...figures, geometry: [left, boarded] }];
 }
 
-function rideLeg(before: Ride | undefined, { run, from, to, depart }: Ride): RideLeg {
+function rideLeg(before: Ride | undefined, { run, from, to, depart, arrive }: Ride): RideLeg {
   const calls = [
     callAt(run, from, depart),
-    ...run.exitsAfter(from).flatMap((exit) => (exit <= to ? callAt(run, exit, run.arrivalAt(exit)) : [])),
+    ...run.exitsAfter(from).flatMap((exit) => (exit < to ? callAt(run, exit, run.arrivalAt(exit)) : [])),
+    callAt(run, to, arrive),
   ];
   const [entry, exit] = [calls[0]!, calls.at(-1)!];
   return {

@@ -1,5 +1,5 @@
 import { secondsInDay } from "date-fns/constants";
-import { nearEnd, type Connection, type Relation } from "../search/connection";
+import { nearEnd, type Connection, type Relation } from "../search/searcher";
 import { connectionsFrom, simplerConnection, startAlike } from "../search/ranges";
 import { FORWARD, type Sense } from "../search/sense";
 import { calendarDayOf, travelDayStart, type Seconds } from "../transit-day";

@@ -5,8 +5,9 @@ import {
   type JourneyProblem,
   type JourneyRequest,
 } from "../../contract/journeys";
+import { onceForEach } from "../../functions/once-for-each";
 import { coverageOn, worseCoverage } from "../coverage";
-import type { Connection, Relation } from "../search/connection";
+import type { Connection, Relation } from "../search/searcher";
 import { firstConnection, lastConnection } from "../search/ranges";
 import { BACKWARD, FORWARD } from "../search/sense";
 import type { Timetable } from "../timetable";
@@ -33,21 +34,24 @@ export function planJourneys(network: Network, request: JourneyRequest): Journey
   const at = new Date((departAt ?? arriveBy)!);
   const time = secondsOf(at);
   const [setOut, getIn] = [new Walks(network, from, "start", request, at), new Walks(network, to, "end", request, at)];
-  const relate = (walks: WalkLengths): WalkedRelation => relationBetween(timetable, setOut, getIn, walks);
+  const relations = new Map<string, WalkedRelation>();
+  /** Longer walks that lead to no more stops give the same relation. */
+  function relate(walks: WalkLengths): WalkedRelation {
+    const relation = relationBetween(timetable, setOut, getIn, walks);
+    const stops = `${relation.starts.length} ${relation.ends.length}`;
+    if (!relations.has(stops)) relations.set(stops, relation);
+    return relations.get(stops)!;
+  }
   const describe = (relation: WalkedRelation, found: Connection): Journey => journeyOn(relation, found, request);
 
   function withLeastWalking(
     search: (relation: Relation) => Connection | null,
   ): { relation: WalkedRelation; journey: Journey } | undefined {
-    const tried = new Set<string>();
-    for (const walks of WALKS_TO_TRY) {
-      const relation = relate(walks);
-      const stops = `${relation.starts.length} ${relation.ends.length}`;
-      const found = tried.has(stops) ? null : search(relation);
-      if (found) return { relation, journey: describe(relation, found) };
-      tried.add(stops);
-    }
-    return undefined;
+    const searchOnce = onceForEach(search);
+    // The longest walks include all others.
+    if (!searchOnce(relate(WALKS_TO_TRY[0])) && !searchOnce(relate(WALKS_TO_TRY.at(-1)!))) return undefined;
+    const relation = relate(WALKS_TO_TRY.find((walks) => searchOnce(relate(walks)))!);
+    return { relation, journey: describe(relation, searchOnce(relation)!) };
   }
 
   const usual = relate(WALKS_TO_TRY[0]);
@@ -59,8 +63,9 @@ export function planJourneys(network: Network, request: JourneyRequest): Journey
     return { ...noJourneys("withinWalk"), ...validity };
   }
 
-  const last = withLeastWalking((relation) => lastConnection(relation, day));
-  const next = withLeastWalking((relation) => firstConnection(relation, day + 1));
+  const nextOn = onceForEach((relation: Relation) => firstConnection(relation, day + 1));
+  const last = withLeastWalking((relation) => lastConnection(relation, day, nextOn(relation)));
+  const next = withLeastWalking(nextOn);
   const relation = (last ?? next)?.relation ?? usual;
   const page = pageOfConnections(relation, departAt ? FORWARD : BACKWARD, time, limit);
   const hasLeft = last !== undefined && secondsOf(last.journey.depart) < time;

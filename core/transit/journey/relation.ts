@@ -1,6 +1,6 @@
 import type { Journey, JourneyRequest } from "../../contract/journeys";
 import { planeDistanceM } from "../../geo/plane";
-import type { Connection, Relation } from "../search/connection";
+import type { Connection, Relation } from "../search/searcher";
 import type { Timetable } from "../timetable";
 import { journeyOf } from "./legs";
 import type { Walk, Walks } from "./walks";

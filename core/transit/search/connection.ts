@@ -1,29 +1,30 @@
 import { secondsInHour } from "date-fns/constants";
-import type { Ride } from "../run";
-import type { Timetable } from "../timetable";
-import { travelDayOf, type Seconds } from "../transit-day";
-import { Corridor } from "./corridor";
-import { raptorOf } from "./raptor";
+import { travelDayOf, travelDayStart, type Seconds } from "../transit-day";
+import { quickestConnection } from "./quickest";
+import { nearEnd, Searcher, type Connection, type Relation } from "./searcher";
 import { FORWARD, opposite, type Sense } from "./sense";
-import { MAX_WAIT_SECONDS, type Access, type Sweep } from "./sweep";
-import { atEarliestTimes } from "./twin-leads";
+import { waitsTooLong, withShortWaits, type Span } from "./short-waits";
 
-/** Most journeys take no longer. Trying that span first keeps a search off the lines that run only hours later. */
-const LIKELY = { seconds: 2 * secondsInHour, metresPerSecond: 12 };
+/** How long after the night's end a night train may bring one home. */
+export const MAX_OVERNIGHT_SECONDS = 12 * secondsInHour;
 
-/** Between which stops to search. Neither list is empty, or holds a stop twice. */
-export interface Relation {
-  timetable: Timetable;
-  starts: readonly Access[];
-  ends: readonly Access[];
-  maxRides?: number;
+/** What has been found for a relation. A list that runs to the day's end asks again what its last journey has asked. */
+interface Findings {
+  searcher: Searcher;
+  emptySpans: Span[];
+  /** By signed time. */
+  firsts: Map<number, Connection>;
+  /** By their end. */
+  nights: Map<Seconds, { span: Span; connections: Connection[] }>;
 }
 
-/** Its times include the walks at both ends. */
-export interface Connection {
-  rides: Ride[];
-  depart: Seconds;
-  arrive: Seconds;
+const findings = new WeakMap<Relation, Findings>();
+
+function findingsOf(relation: Relation): Findings {
+  if (!findings.has(relation)) {
+    findings.set(relation, { searcher: new Searcher(relation), emptySpans: [], firsts: new Map(), nights: new Map() });
+  }
+  return findings.get(relation)!;
 }
 
 /**
@@ -31,84 +32,85 @@ export interface Connection {
  * leaves last; backwards the one that leaves last, and of those arrives first. Then the one with the fewest rides.
  */
 export function bestConnection(relation: Relation, sense: Sense, time: Seconds, limit: Seconds): Connection | null {
-  // An early arrival can make a wait too long, so a search that limits waits may not drop later ones. Searching
-  // without the limit and checking afterwards is far quicker, and never sends anyone in circles to pass the time.
-  let wayRound: Connection | null = null;
-  const until = (): Seconds => (wayRound ? nearEnd(wayRound, opposite(sense)) : limit);
-  for (let from = time; ;) {
-    const quickest = tightest(relation, sense, from, until(), false);
-    if (!quickest || !waitsTooLong(quickest)) return quickest ?? wayRound;
-    // A through service, such as a night train, has no wait at all.
-    if (from === time) wayRound = tightest({ ...relation, maxRides: 1 }, sense, time, limit, false);
-    if (travelDayOf(quickest.depart) === travelDayOf(quickest.arrive)) {
-      wayRound = findWayRound(relation, sense, from, until(), nearEnd(quickest, sense)) ?? wayRound;
-    }
-    from = nearEnd(quickest, sense) + sense;
-  }
+  if (sense * (limit - time) < findingsOf(relation).searcher.leastSeconds) return null;
+  // Day by day, since whoever may wait all night could be anywhere by then, and no bound would spare a search anything.
+  const zone = zoneOf(relation);
+  const dawn = travelDayStart(sense === FORWARD ? travelDayOf(time, zone) + 1 : travelDayOf(time - 1, zone), zone);
+  if (sense * limit <= sense * dawn) return withinDay(relation, sense, time, limit);
+  const sameDay = withinDay(relation, sense, time, dawn);
+  if (sameDay) return sameDay;
+  const otherDay = bestConnection(relation, sense, dawn, limit);
+  return overNight(relation, sense, time, dawn, limitToBeat(otherDay, sense, limit)) ?? otherDay;
 }
 
-/** The end at which a search in this sense begins. */
-export function nearEnd({ depart, arrive }: Connection, sense: Sense): Seconds {
-  return sense === FORWARD ? depart : arrive;
-}
-
-function waitsTooLong({ rides }: Connection): boolean {
-  return rides.some((ride, index) => index > 0 && ride.depart - rides[index - 1]!.arrive > MAX_WAIT_SECONDS);
-}
-
-/** A slower connection without a long wait, hidden by a quicker one with such a wait that sets out at `hiddenAt`. */
-function findWayRound(
+/** The best of those that set out before a night's end and arrive after it. */
+export function overNight(
   relation: Relation,
   sense: Sense,
   time: Seconds,
+  dawn: Seconds,
   limit: Seconds,
-  hiddenAt: Seconds,
 ): Connection | null {
-  for (let lead = Math.min(MAX_WAIT_SECONDS, Math.abs(hiddenAt - time)); ; lead = Math.max(0, lead - secondsInHour)) {
-    const found = tightest(relation, sense, hiddenAt - sense * lead, limit, true);
-    if (found || lead === 0) return found;
+  const { searcher, nights } = findingsOf(relation);
+  const [earliest, asked] = spanOf(time, limit, sense);
+  const span: Span = [earliest, Math.min(asked, dawn + MAX_OVERNIGHT_SECONDS)];
+  let night = nights.get(dawn);
+  if (!night || !liesWithin(span, night.span)) {
+    const find = (): Connection[] => withShortWaits(searcher, [span[0], dawn - 1], [dawn + 1, span[1]], "inAll");
+    nights.set(dawn, (night = { span, connections: searcher.byEveryFeed(find) }));
   }
+  return firstOf(
+    night.connections.filter(({ depart, arrive }) => depart < dawn && liesWithin([depart, arrive], span)),
+    sense,
+  );
 }
 
-/** Searches there and back: the way back, fenced in by the way there, takes the slack out of the near end. */
-function tightest(
-  relation: Relation,
-  sense: Sense,
-  time: Seconds,
-  limit: Seconds,
-  isImpatient: boolean,
-): Connection | null {
-  const { timetable, starts, ends } = relation;
-  const turnRound = (found: Connection, back: Sense): Connection => {
-    const fence = raptorOf(timetable, opposite(back));
-    const span = { time: nearEnd(found, back), limit: nearEnd(found, opposite(back)) };
-    return sweep(relation, back, { ...span, isImpatient, fence }) ?? found;
-  };
-  const corridor = new Corridor(timetable.pointOf(starts[0]!.stop), timetable.pointOf(ends[0]!.stop));
-  const upTo = (end: Seconds): Connection | null => sweep(relation, sense, { time, limit: end, isImpatient, corridor });
-  const likely = time + sense * (LIKELY.seconds + Math.round(corridor.lengthM / LIKELY.metresPerSecond));
-  const loose = (sense * likely < sense * limit ? upTo(likely) : null) ?? upTo(limit);
-  if (!loose) return null;
-  const tight = turnRound(loose, opposite(sense));
-  if (sense !== FORWARD || tight.rides.length <= 2) return tight;
-  // A backward search takes each ride in between as late as it can. The earliest leaves a later one to fall back on.
-  return tight.depart === loose.depart ? loose : turnRound(tight, FORWARD);
+export function limitToBeat(found: Connection | null, sense: Sense, limit: Seconds): Seconds {
+  return found ? nearEnd(found, opposite(sense)) - sense : limit;
 }
 
-function sweep(
-  { timetable, starts, ends, maxRides }: Relation,
-  sense: Sense,
-  { time, limit, isImpatient, corridor, fence }: Omit<Sweep, "sources" | "targets">,
-): Connection | null {
-  const [sources, targets] = sense === FORWARD ? [starts, ends] : [ends, starts];
-  const order = { sources, targets, maxRides, time, limit, isImpatient, corridor, fence };
-  const raptor = raptorOf(timetable, sense);
-  const rides = atEarliestTimes(raptor.search(order), (leads) => raptor.search({ ...order, leads }));
-  const [first, last] = [rides[0], rides.at(-1)];
-  if (!first || !last) return null;
-  return {
-    rides,
-    depart: first.depart - starts.find(({ stop }) => stop === first.run.stopAt(first.from))!.seconds,
-    arrive: last.arrive + ends.find(({ stop }) => stop === last.run.stopAt(last.to))!.seconds,
-  };
+export function zoneOf({ timetable, starts }: Relation): string {
+  return timetable.zoneOf(starts[0]!.stop);
+}
+
+function withinDay(relation: Relation, sense: Sense, time: Seconds, limit: Seconds): Connection | null {
+  const { searcher, emptySpans, firsts } = findingsOf(relation);
+  if (emptySpans.some((empty) => liesWithin(spanOf(time, limit, sense), empty))) return null;
+  const found = firsts.get(sense * time) ?? searchDay(searcher, sense, time, limit);
+  if (found) firsts.set(sense * time, found);
+  emptySpans.push(spanOf(time, limitToBeat(found, sense, limit), sense));
+  return found;
+}
+
+/** Searching without the limit on waits and checking afterwards is far quicker, and nearly always enough. */
+function searchDay(searcher: Searcher, sense: Sense, time: Seconds, limit: Seconds): Connection | null {
+  const quickestFrom = (from: Seconds): Connection | null =>
+    searcher.byEveryFeed(() => quickestConnection(searcher, sense, from, limit));
+  let [from, found] = [time, quickestFrom(time)];
+  while (found && waitsTooLong(found)) {
+    from = nearEnd(found, sense) + sense;
+    found = quickestFrom(from);
+  }
+  if (from === time) return found;
+  // Those that were refused may hide a slower one that sets out no later.
+  const [near, far] = [spanOf(time, from, sense), spanOf(time, limitToBeat(found, sense, limit), sense)];
+  const [departing, arriving] = sense === FORWARD ? [near, far] : [far, near];
+  return (
+    firstOf(
+      searcher.byEveryFeed(() => withShortWaits(searcher, departing, arriving, "eachTime")),
+      sense,
+    ) ?? found
+  );
+}
+
+function firstOf(byDeparture: Connection[], sense: Sense): Connection | null {
+  return byDeparture.at(sense === FORWARD ? 0 : -1) ?? null;
+}
+
+function spanOf(time: Seconds, limit: Seconds, sense: Sense): Span {
+  return sense === FORWARD ? [time, limit] : [limit, time];
+}
+
+function liesWithin(inner: Span, outer: Span): boolean {
+  return outer[0] <= inner[0] && inner[1] <= outer[1];
 }

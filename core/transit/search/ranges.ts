@@ -1,14 +1,16 @@
-import { secondsInDay, secondsInHour } from "date-fns/constants";
+import { secondsInDay } from "date-fns/constants";
 import { isSameService } from "../twins";
-import { LOOK_AHEAD_DAYS, travelDayStart, type Day, type Seconds } from "../transit-day";
-import { bestConnection, nearEnd, type Connection, type Relation } from "./connection";
+import { LOOK_AHEAD_DAYS, travelDayOf, travelDayStart, type Day, type Seconds } from "../transit-day";
+import { tightened } from "./between";
+import { bestConnection, limitToBeat, MAX_OVERNIGHT_SECONDS, overNight, zoneOf } from "./connection";
+import { nearEnd, Searcher, type Connection, type Relation } from "./searcher";
 import { BACKWARD, FORWARD, type Sense } from "./sense";
+import { waitsTooLong } from "./short-waits";
 
 const MAX_JOURNEY_SECONDS = secondsInDay;
-/** How long after the night's end a night train may bring one home. */
-const MAX_OVERNIGHT_SECONDS = 12 * secondsInHour;
 /** What one change less is worth, at either end. */
 const SIMPLER_WITHIN_SECONDS = 15 * 60;
+const SIMPLER_BREADTH = 400;
 
 /** Every connection that no other beats at both ends, setting out (backwards: arriving) from `time` to `until`. */
 export function* connectionsFrom(
@@ -17,7 +19,7 @@ export function* connectionsFrom(
   time: Seconds,
   until: Seconds,
 ): Generator<Connection> {
-  for (let from = time; ;) {
+  for (let from = time; sense * from <= sense * until;) {
     const found = bestConnection(relation, sense, from, until + sense * MAX_JOURNEY_SECONDS);
     if (!found || sense * nearEnd(found, sense) > sense * until) return;
     yield found;
@@ -28,20 +30,19 @@ export function* connectionsFrom(
 /** The first connection of a day, or of the next that has one. */
 export function firstConnection(relation: Relation, day: Day): Connection | null {
   const start = dayStart(relation, day);
-  // Most days have one, and a short span spares the search the other days of every line that does not run.
-  return (
-    bestConnection(relation, FORWARD, start, start + MAX_JOURNEY_SECONDS) ??
-    bestConnection(relation, FORWARD, start, start + LOOK_AHEAD_DAYS * secondsInDay + MAX_OVERNIGHT_SECONDS)
-  );
+  return bestConnection(relation, FORWARD, start, start + LOOK_AHEAD_DAYS * secondsInDay + MAX_OVERNIGHT_SECONDS);
 }
 
-/** The latest connection that sets out before a day's night ends and still gets there. */
-export function lastConnection(relation: Relation, day: Day): Connection | null {
+/** The latest connection that sets out before a day's night ends, and gets there before the next day's first. */
+export function lastConnection(
+  relation: Relation,
+  day: Day,
+  next: Connection | null = firstConnection(relation, day + 1),
+): Connection | null {
   const [start, nightEnd] = [dayStart(relation, day), dayStart(relation, day + 1)];
-  const latest = nightEnd + MAX_OVERNIGHT_SECONDS;
-  let last = bestConnection(relation, FORWARD, nightEnd, latest) ?? bestConnection(relation, BACKWARD, latest, start);
-  while (last && last.depart >= nightEnd) last = bestConnection(relation, BACKWARD, last.arrive - 1, start);
-  return last;
+  const latest = limitToBeat(next, FORWARD, Infinity);
+  const sameDay = bestConnection(relation, BACKWARD, nightEnd, start);
+  return overNight(relation, BACKWARD, latest, nightEnd, limitToBeat(sameDay, BACKWARD, start)) ?? sameDay;
 }
 
 /** One with fewer changes that takes little longer, and stays between two times. */
@@ -51,12 +52,14 @@ export function simplerConnection(
   [earliest, latest]: [Seconds, Seconds],
 ): Connection | null {
   if (rides.length === 1) return null;
-  return bestConnection(
-    { ...relation, maxRides: rides.length - 1 },
-    FORWARD,
-    Math.max(earliest, depart - SIMPLER_WITHIN_SECONDS),
-    Math.min(latest, arrive + SIMPLER_WITHIN_SECONDS),
-  );
+  const searcher = new Searcher(relation);
+  const from = Math.max(earliest, depart - SIMPLER_WITHIN_SECONDS);
+  const limit = Math.min(latest, arrive + SIMPLER_WITHIN_SECONDS);
+  const order = { limit, maxRides: rides.length - 1, breadth: SIMPLER_BREADTH };
+  const found = searcher.byEveryFeed(() => tightened(searcher, searcher.search(FORWARD, from, order), order.maxRides));
+  if (!found) return null;
+  const isOvernight = found.arrive > dayStart(relation, travelDayOf(found.depart, zoneOf(relation)) + 1);
+  return waitsTooLong(found, isOvernight ? "inAll" : "eachTime") ? null : found;
 }
 
 /** Whether both begin with the same vehicle, as two feeds have it. */
@@ -64,6 +67,6 @@ export function startAlike(a: Connection, b: Connection): boolean {
   return isSameService(a.rides[0]!, b.rides[0]!);
 }
 
-function dayStart({ timetable, starts }: Relation, day: Day): Seconds {
-  return travelDayStart(day, timetable.zoneOf(starts[0]!.stop));
+function dayStart(relation: Relation, day: Day): Seconds {
+  return travelDayStart(day, zoneOf(relation));
 }

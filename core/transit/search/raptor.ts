@@ -1,116 +1,112 @@
-import { secondsToChange } from "../change-rules";
+import { rangeOfChange, secondsToChange } from "../change-rules";
 import { Run, type Ride } from "../run";
 import type { Timetable } from "../timetable";
-import { CALL, type Stop } from "../timetable-data";
+import type { Changes, Stop } from "../timetable-data";
+import type { Seconds } from "../transit-day";
 import { PatternQueue } from "./pattern-queue";
 import { NO_RIDE, RideLog } from "./ride-log";
 import { RunCursor } from "./run-cursor";
-import { BACKWARD, entrySide, FORWARD, type Sense } from "./sense";
-import { MAX_RIDES, MAX_WAIT_SECONDS, type Sweep } from "./sweep";
+import { entrySide, FORWARD, noEntryFlag, opposite, type Sense } from "./sense";
+import { FLAG, StopLabels } from "./stop-labels";
+import { MAX_WAIT_SECONDS, type Access, type LowerBounds, type Sweep } from "./sweep";
 
 const NONE = -1;
+/** In a narrow search, a minute still to go counts as so many that have passed. */
+const GREED = 5;
 
 /**
  * Delling, Pajor and Werneck, "Round-Based Public Transit Routing" (2012): round n finds what n rides reach.
- * The arrays are made once, and a search clears only what the one before it touched. Times are signed by the sense.
+ * It drops whatever cannot reach a target by the limit. Times are signed by the sense.
  */
-class Raptor {
-  /** By stop: when one can get on there, and when a ride gets there. */
-  readonly ready: Float64Array;
-  readonly arrived: Float64Array;
-  readonly touched: Stop[] = [];
-  private readonly readyBy: Int32Array;
-  private readonly arrivedBy: Int32Array;
-  private readonly isMarked: Uint8Array;
-  private readonly isRuled: Uint8Array;
-  private readonly secondsToTarget: Int32Array;
+export class Raptor implements LowerBounds {
+  readonly labels: StopLabels;
+  /** Whether it has dropped stops to keep to its breadth, and so may have missed something. */
+  isNarrowed = false;
+  hasGivenUp = false;
+  private readonly changes: Changes;
   private readonly queue: PatternQueue;
   private readonly log: RideLog;
   private readonly cursor: RunCursor;
-  private marked: Stop[] = [];
-  private reached: Stop[] = [];
+  private sweep!: Sweep;
   private limit = Infinity;
   private best = NO_RIDE;
-  private lastOfEarlierRounds = NO_RIDE;
-  private isImpatient = false;
-  private corridor: Sweep["corridor"];
-  private fence: Sweep["fence"];
-  private leads: Sweep["leads"];
 
   constructor(
     private readonly timetable: Timetable,
-    private readonly sense: Sense,
+    readonly sense: Sense,
   ) {
-    const { stopCount, data } = timetable;
-    this.ready = new Float64Array(stopCount).fill(Infinity);
-    this.arrived = new Float64Array(stopCount).fill(Infinity);
-    this.readyBy = new Int32Array(stopCount);
-    this.arrivedBy = new Int32Array(stopCount).fill(NO_RIDE);
-    this.isMarked = new Uint8Array(stopCount);
-    this.isRuled = new Uint8Array(stopCount);
-    this.secondsToTarget = new Int32Array(stopCount).fill(NONE);
-    this.queue = new PatternQueue(data, sense);
+    this.changes = sense === FORWARD ? timetable.data.changesFrom : timetable.data.changesTo;
+    this.labels = new StopLabels(this.changes);
+    this.queue = new PatternQueue(timetable, sense);
     this.log = new RideLog(timetable);
-    this.cursor = new RunCursor(data, sense);
+    this.cursor = new RunCursor(timetable.data, sense);
+  }
+
+  begin({ targets, limit, ahead, maxRides, patience, maxStops, breadth, corridor, fence, twins }: Sweep): this {
+    // Always in one shape, which the loops below rely on for their speed.
+    this.sweep = { targets, limit, ahead, maxRides, patience, maxStops, breadth, corridor, fence, twins };
+    this.limit = this.sense * limit;
+    this.best = NO_RIDE;
+    this.isNarrowed = this.hasGivenUp = false;
+    this.labels.clear(targets);
+    this.log.clear(this.limit);
+    return this;
+  }
+
+  /** Whether it reached a target sooner. Called again for an earlier time, it follows only what that improves. */
+  search(sources: readonly Access[], time: Seconds): boolean {
+    const { labels, queue, best } = this;
+    const { maxRides = Infinity, maxStops = Infinity, breadth = Infinity } = this.sweep;
+    for (const { stop, seconds } of sources) {
+      const ready = this.sense * time + seconds;
+      if (this.isWorthWaiting(stop, ready)) labels.mark(stop, ready, NO_RIDE);
+    }
+    for (let round = 0; round < maxRides && labels.marked.length > 0; round++) {
+      this.hasGivenUp = labels.touched.length > maxStops;
+      if (this.hasGivenUp) break;
+      for (const stop of labels.marked) queue.addAt(stop, labels.soonestAt(stop), this.latestAt(stop));
+      queue.drain((pattern, firstMark, finalMark) => this.ride(pattern, firstMark, finalMark));
+      labels.unmark();
+      if (labels.reached.length > breadth) this.narrow(breadth);
+      labels.drainArrivals((stop, arrival, ride) => this.change(stop, arrival, ride));
+    }
+    return this.best !== best;
   }
 
   /** The fewest rides that reach a target soonest, in the order of travel. None if no target is reached. */
-  search(sweep: Sweep): Ride[] {
-    const { sources, targets, time, limit, maxRides = MAX_RIDES, isImpatient = false, corridor, fence, leads } = sweep;
-    const { queue } = this;
-    this.clear();
-    this.limit = this.sense * limit;
-    this.isImpatient = isImpatient;
-    this.corridor = corridor;
-    this.fence = fence;
-    this.leads = leads;
-    for (const { stop, seconds } of targets) this.secondsToTarget[stop] = seconds;
-    for (const { stop, seconds } of sources) this.mark(stop, this.sense * time + seconds, NO_RIDE, 0);
-    for (let round = 0; round < maxRides && this.marked.length > 0; round++) {
-      for (const pattern of queue.collect(this.marked, this.ready, this.limit)) {
-        this.ride(pattern, queue.firstMarkOf(pattern), queue.finalMarkOf(pattern));
-      }
-      this.unmark();
-      this.change();
-    }
-    for (const { stop } of targets) this.secondsToTarget[stop] = NONE;
+  rides(): Ride[] {
     const rides = this.log.trace(this.best);
     return this.sense === FORWARD ? rides.reverse() : rides;
   }
 
-  private clear(): void {
-    for (const stop of this.touched) {
-      this.ready[stop] = this.arrived[stop] = Infinity;
-      this.arrivedBy[stop] = NO_RIDE;
-    }
-    this.touched.length = 0;
-    this.unmark();
-    this.log.clear();
-    this.queue.clear();
-    this.best = this.lastOfEarlierRounds = NO_RIDE;
+  at(stop: Stop): number {
+    return this.labels.arrived[stop]!;
   }
 
-  private touch(stop: Stop): void {
-    if (this.ready[stop] === Infinity && this.arrived[stop] === Infinity) this.touched.push(stop);
+  private narrow(breadth: number): void {
+    const { ahead } = this.sweep;
+    this.isNarrowed = true;
+    this.labels.keepBest(breadth, (stop) => this.at(stop) + GREED * ahead.at(stop));
   }
 
-  private mark(stop: Stop, time: number, ride: number, isRuled: number): void {
-    this.touch(stop);
-    if (!this.isMarked[stop]) this.marked.push(stop);
-    this.isMarked[stop] = 1;
-    this.ready[stop] = time;
-    this.readyBy[stop] = ride;
-    this.isRuled[stop] = isRuled;
+  /** The last moment at which getting on is of use. */
+  private latestAt(stop: Stop): number {
+    const { ahead, fence } = this.sweep;
+    const latest = this.limit - ahead.at(stop);
+    return fence ? Math.min(latest, -fence.at(stop)) : latest;
   }
 
-  private unmark(): void {
-    for (const stop of this.marked) this.isMarked[stop] = 0;
-    this.marked = [];
+  private isWorthWaiting(stop: Stop, time: number): boolean {
+    if (time >= this.labels.ready[stop]!) return false;
+    this.labels.touch(stop);
+    return time <= this.latestAt(stop);
   }
 
   /** Goes along a pattern on the earliest run that can be caught so far. */
   private ride(pattern: number, firstMark: number, finalMark: number): void {
-    const { sense, cursor, ready, arrived, isMarked, fence, corridor } = this;
+    const { sense, cursor, labels } = this;
+    const { ready, arrived, flags: stopFlags } = labels;
+    const { ahead, corridor, patience } = this.sweep;
     const { feeds, patternFeeds, firstPatterns, firstStops } = this.timetable.data;
     const feedIndex = patternFeeds[pattern]!;
     const { patterns, calls, trips, offsets, calendar, stops } = feeds[feedIndex]!;
@@ -119,113 +115,150 @@ class Raptor {
     const callCount = patterns.firstCalls[pattern - firstPatterns[feedIndex]! + 1]! - firstCall;
     const { stops: callStops, flags: callFlags } = calls;
     const side = entrySide(sense);
-    const noEntry = sense === FORWARD ? CALL.noPickUp : CALL.noDropOff;
-    const noExit = sense === FORWARD ? CALL.noDropOff : CALL.noPickUp;
-    const leads = this.leads?.patterns.has(pattern) ? this.leads : undefined;
+    const noEntry = noEntryFlag(sense);
+    const noExit = noEntryFlag(opposite(sense));
+    const twins = this.sweep.twins?.patterns.has(pattern) ? this.sweep.twins : undefined;
     let trip = NONE;
     let dayIndex = 0;
     let start = 0;
     let timing = 0;
     let entry = 0;
     let before = NO_RIDE;
-    let spare = 0;
+    let waited = 0;
+    let isOfUse = false;
 
     cursor.open(pattern);
     for (let position = firstMark; position >= 0 && position < callCount; position += sense) {
+      if (!isOfUse && Math.imul(sense, position - finalMark) > 0) return;
       const own = callStops[firstCall + position]!;
       const flags = callFlags[firstCall + position]!;
       const stop = firstStop + own;
-      let time = trip === NONE ? Infinity : sense * (start + offsets[timing + 2 * position + 1 - side]!);
-      if (leads && sense === BACKWARD) time += leads.at(pattern, position, -time);
-      if (time > this.limit) {
-        if (sense === FORWARD ? position > finalMark : position < finalMark) return;
-      } else if (time < arrived[stop]! && !(flags & noExit)) {
-        const isOfUse =
-          (!fence || time + fence.ready[stop]! <= 0) &&
-          (!corridor || corridor.contains(stops.lats[own]!, stops.lons[own]!));
-        if (isOfUse) this.arrive(stop, time, this.log.add(pattern, trip, dayIndex, entry, position, before));
+      if (isOfUse && !(flags & noExit)) {
+        const slot = 2 * position + 1 - side;
+        const time =
+          sense * (start + offsets[timing + slot]!) + (twins ? twins.marginAt({ pattern, trip, dayIndex }, slot) : 0);
+        if (time < arrived[stop]! || stopFlags[stop]! & FLAG.hasRules) {
+          labels.touch(stop);
+          isOfUse = time + ahead.at(stop) <= this.limit;
+          if (isOfUse && (!corridor || corridor.contains(stops.lats[own]!, stops.lons[own]!))) {
+            this.arrive(stop, time, this.log.add(pattern, trip, dayIndex, entry, position, before, time, waited));
+          }
+        }
       }
-      if (!isMarked[stop] || flags & noEntry) continue;
+      if (!(stopFlags[stop]! & FLAG.isMarked) || flags & noEntry) continue;
       const onBoard = trip === NONE ? Infinity : sense * (start + offsets[timing + 2 * position + side]!);
-      let wait = onBoard - ready[stop]!;
-      if (wait < 0 || (leads && this.hasTwinLeft(pattern, position, stop, onBoard))) continue;
-      if (trip === NONE || this.isRuled[stop] || this.isImpatient || wait >= cursor.headwayBefore(trip, position)) {
-        if (!this.catchRun(pattern, position, stop, Math.min(onBoard, this.limit))) continue;
-        if (cursor.trip !== trip || cursor.dayIndex !== dayIndex) spare = -1;
-        ({ trip, dayIndex } = cursor);
-        start = calendar.dayStarts[dayIndex]! + trips.starts[trip]!;
-        timing = trips.timings[trip]!;
-        wait = cursor.time - ready[stop]!;
+      if (trip !== NONE && !patience && !(stopFlags[stop]! & FLAG.hasChances)) {
+        const wait = onBoard - ready[stop]!;
+        if (wait < 0 || wait < cursor.headwayBefore(trip, position)) continue;
       }
-      // Of the stops at which the same run can be caught, the one with most time to spare is the best to change at.
-      if (wait <= spare) continue;
-      spare = wait;
+      const after = this.catchRun(pattern, position, stop, onBoard);
+      if (after === undefined) continue;
+      if (trip !== NONE && Math.imul(sense, cursor.dayIndex - dayIndex || cursor.trip - trip) >= 0) continue;
+      ({ trip, dayIndex } = cursor);
+      start = calendar.dayStarts[dayIndex]! + trips.starts[trip]!;
+      timing = trips.timings[trip]!;
       entry = position;
-      before = this.readyBy[stop]!;
+      before = after;
+      waited = after === NO_RIDE ? 0 : this.log.waitedBefore(after) + cursor.time - this.log.arrivalOf(after);
+      isOfUse = true;
     }
   }
 
-  /** Moves the cursor to the first run that can be caught at a marked stop. */
-  private catchRun(pattern: number, position: number, stop: Stop, latest: number): boolean {
-    const { cursor } = this;
-    if (!cursor.seek(position, this.ready[stop]!, latest)) return false;
-    while (this.hasTwinLeft(pattern, position, stop, cursor.time)) if (!cursor.advance(latest)) return false;
-    if (this.readyBy[stop] === NO_RIDE || !(this.isRuled[stop] || this.isImpatient)) return true;
-    const before = this.log.rideAt(this.readyBy[stop]!);
-    const isForward = this.sense === FORWARD;
-    do {
-      const wait = cursor.time - (isForward ? before.arrive : -before.depart);
-      if (this.isImpatient && wait > MAX_WAIT_SECONDS) return false;
-      if (!this.isRuled[stop]) return true;
-      const run = new Run(this.timetable, pattern, cursor.trip, cursor.dayIndex);
-      const needed = isForward
-        ? secondsToChange(before.run, before.to, run, position)
-        : secondsToChange(run, position, before.run, before.from);
-      if (wait >= needed) return true;
-    } while (cursor.advance(latest));
-    return false;
+  /** Moves the cursor to the first run that can be caught at a marked stop by then, and gives the ride before it. */
+  private catchRun(pattern: number, position: number, stop: Stop, onBoard: number): number | undefined {
+    const { ready, readyBy, flags } = this.labels;
+    const latest = Math.min(onBoard, this.latestAt(stop));
+    const after = this.seekAfter(readyBy[stop]!, pattern, position, ready[stop]!, latest, false)
+      ? readyBy[stop]
+      : undefined;
+    return flags[stop]! & FLAG.hasChances ? this.takeChances(pattern, position, stop, latest, after) : after;
   }
 
-  private hasTwinLeft(pattern: number, position: number, stop: Stop, time: number): boolean {
-    if (!this.leads || this.sense === BACKWARD) return false;
-    return time - this.leads.at(pattern, position, time) < this.ready[stop]!;
+  /** The same for an earlier run than the cursor's, which only a rule lets one catch. */
+  private takeChances(
+    pattern: number,
+    position: number,
+    stop: Stop,
+    latest: number,
+    sure: number | undefined,
+  ): number | undefined {
+    const { cursor } = this;
+    let [after, { trip, dayIndex, time }] = [sure, cursor];
+    for (const chance of this.labels.chancesAt(stop)) {
+      if (!this.seekAfter(chance.ride, pattern, position, chance.time, after === undefined ? latest : time - 1, true))
+        continue;
+      ({ trip, dayIndex, time } = cursor);
+      after = chance.ride;
+    }
+    Object.assign(cursor, { trip, dayIndex, time });
+    return after;
+  }
+
+  private seekAfter(
+    ride: number,
+    pattern: number,
+    position: number,
+    ready: number,
+    until: number,
+    isRuled: boolean,
+  ): boolean {
+    const { cursor } = this;
+    const { patience, twins } = this.sweep;
+    const latest = patience && ride !== NO_RIDE && ready <= until ? Math.min(until, this.endOfPatience(ride)) : until;
+    let isFound = ready <= latest && cursor.seek(position, ready, latest);
+    if (!isRuled && !twins?.patterns.has(pattern)) return isFound;
+    while (isFound && !this.isInTime(ride, pattern, position, ready, isRuled)) isFound = cursor.advance(latest);
+    return isFound;
+  }
+
+  private endOfPatience(ride: number): number {
+    const { log } = this;
+    return log.arrivalOf(ride) + MAX_WAIT_SECONDS - (this.sweep.patience === "inAll" ? log.waitedBefore(ride) : 0);
+  }
+
+  /** For the cursor's run, by the rules and by every feed. */
+  private isInTime(ride: number, pattern: number, position: number, ready: number, isRuled: boolean): boolean {
+    const { cursor, sense, log } = this;
+    const run = new Run(this.timetable, pattern, cursor.trip, cursor.dayIndex);
+    const leaves = cursor.time - (this.sweep.twins?.marginAt(run, 2 * position + entrySide(sense)) ?? 0);
+    if (!isRuled || leaves < ready) return leaves >= ready;
+    const left = log.rideAt(ride);
+    const needed =
+      sense === FORWARD
+        ? secondsToChange(left.run, left.to, run, position)
+        : secondsToChange(run, position, left.run, left.from);
+    return leaves - log.arrivalOf(ride) >= needed;
   }
 
   private arrive(stop: Stop, time: number, ride: number): void {
-    this.touch(stop);
-    if (this.arrivedBy[stop]! <= this.lastOfEarlierRounds) this.reached.push(stop);
-    this.arrived[stop] = time;
-    this.arrivedBy[stop] = ride;
-    if (this.secondsToTarget[stop] === NONE) return;
-    const atTarget = time + this.secondsToTarget[stop]!;
+    this.labels.arrive(stop, time, ride);
+    const atTarget = time + this.labels.walkToTargetFrom(stop);
     if (atTarget < this.limit || (atTarget === this.limit && this.best === NO_RIDE)) {
       this.limit = atTarget;
       this.best = ride;
     }
   }
 
-  private change(): void {
-    const { data } = this.timetable;
-    const { firsts, stops, seconds, isRuled } = this.sense === FORWARD ? data.changesFrom : data.changesTo;
-    const { ready, limit, fence } = this;
-    for (const from of this.reached) {
-      const ride = this.arrivedBy[from]!;
-      this.lastOfEarlierRounds = Math.max(this.lastOfEarlierRounds, ride);
-      for (let change = firsts[from]!; change < firsts[from + 1]!; change++) {
-        const time = this.arrived[from]! + seconds[change]!;
-        const stop = stops[change]!;
-        const isOfUse = time < ready[stop]! && time <= limit && (!fence || time + fence.arrived[stop]! <= 0);
-        if (isOfUse) this.mark(stop, time, ride, isRuled[change]!);
-      }
+  private change(from: Stop, arrival: number, ride: number): void {
+    const { firsts, stops, seconds, isRuled } = this.changes;
+    for (let change = firsts[from]!, end = firsts[from + 1]!; change < end; change++) {
+      const time = arrival + seconds[change]!;
+      const stop = stops[change]!;
+      if (isRuled[change]) this.changeByRules(arrival, ride, stop, time);
+      else if (this.isWorthWaiting(stop, time)) this.labels.mark(stop, time, ride);
     }
-    this.reached = [];
   }
-}
 
-const raptors = new WeakMap<Timetable, [Raptor, Raptor]>();
-
-export function raptorOf(timetable: Timetable, sense: Sense): Raptor {
-  if (!raptors.has(timetable))
-    raptors.set(timetable, [new Raptor(timetable, FORWARD), new Raptor(timetable, BACKWARD)]);
-  return raptors.get(timetable)![sense === FORWARD ? 0 : 1];
+  private changeByRules(arrival: number, ride: number, stop: Stop, atBest: number): void {
+    const { labels } = this;
+    if (!this.isWorthWaiting(stop, atBest)) return;
+    const left = this.log.rideAt(ride);
+    const { least, most } =
+      this.sense === FORWARD
+        ? rangeOfChange(left.run, left.to, stop, "from")
+        : rangeOfChange(left.run, left.from, stop, "to");
+    const [perhaps, surely] = [Math.max(atBest, arrival + least), Math.max(atBest, arrival + most)];
+    if (perhaps < surely && this.isWorthWaiting(stop, perhaps)) labels.addChance(stop, perhaps, ride);
+    if (this.isWorthWaiting(stop, surely)) labels.mark(stop, surely, ride);
+  }
 }

@@ -1,9 +1,10 @@
 import type { Timetable } from "../timetable";
 import type { Stop } from "../timetable-data";
 import type { Seconds } from "../transit-day";
-import { raptorOf } from "./raptor";
+import type { Raptor } from "./raptor";
 import { BACKWARD, FORWARD, type Sense } from "./sense";
-import type { Access } from "./sweep";
+import { NO_BOUNDS, type Access, type Sweep } from "./sweep";
+import { toolsOf } from "./tools";
 
 // Neither search limits the waits on the way, so confirm what is offered to a user with `bestConnection`.
 
@@ -14,7 +15,7 @@ export function earliestArrivals(
   departAt: Seconds,
   until: Seconds,
 ): Map<Stop, Seconds> {
-  return reachAll(timetable, FORWARD, starts, departAt, until);
+  return timesOf(reachAll(timetable, FORWARD, starts, departAt, until));
 }
 
 /** One search: the latest departure, not before `since`, from every stop from which the end is reached in time. */
@@ -23,19 +24,25 @@ export function latestDepartures(
   ends: readonly Access[],
   arriveBy: Seconds,
   since: Seconds,
+  corridor?: Sweep["corridor"],
 ): Map<Stop, Seconds> {
-  return reachAll(timetable, BACKWARD, ends, arriveBy, since);
+  return timesOf(reachAll(timetable, BACKWARD, ends, arriveBy, since, corridor));
 }
 
-function reachAll(
+export function reachAll(
   timetable: Timetable,
   sense: Sense,
   sources: readonly Access[],
   time: Seconds,
   limit: Seconds,
-): Map<Stop, Seconds> {
-  const raptor = raptorOf(timetable, sense);
-  raptor.search({ sources, targets: [], time, limit });
-  const reached = raptor.touched.filter((stop) => raptor.arrived[stop] !== Infinity);
-  return new Map(reached.map((stop) => [stop, sense * raptor.arrived[stop]!]));
+  corridor?: Sweep["corridor"],
+): Raptor {
+  const raptor = toolsOf(timetable).raptorFor(sense).begin({ targets: [], limit, ahead: NO_BOUNDS, corridor });
+  raptor.search(sources, time);
+  return raptor;
+}
+
+function timesOf(raptor: Raptor): Map<Stop, Seconds> {
+  const reached = raptor.labels.touched.filter((stop) => raptor.at(stop) !== Infinity);
+  return new Map(reached.map((stop) => [stop, raptor.sense * raptor.at(stop)]));
 }

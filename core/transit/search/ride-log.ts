@@ -2,20 +2,35 @@ import { rideOn, Run, type Ride } from "../run";
 import type { Timetable } from "../timetable";
 
 export const NO_RIDE = -1;
-const FIELDS = 6;
+const FIELDS = 8;
+/** One large search must not hold its memory for good. */
+const KEPT_RIDES = 1 << 17;
 
 /** The rides that a search has found worth taking, each with the one before it. */
 export class RideLog {
   private values = new Int32Array(1024 * FIELDS);
   private length = 0;
+  private origin = 0;
 
   constructor(private readonly timetable: Timetable) {}
 
-  clear(): void {
+  /** Times are held as seconds from `origin`. */
+  clear(origin: number): void {
+    this.origin = origin;
+    if (this.values.length > KEPT_RIDES * FIELDS) this.values = new Int32Array(KEPT_RIDES * FIELDS);
     this.length = 0;
   }
 
-  add(pattern: number, trip: number, dayIndex: number, entry: number, exit: number, before: number): number {
+  add(
+    pattern: number,
+    trip: number,
+    dayIndex: number,
+    entry: number,
+    exit: number,
+    before: number,
+    arrival: number,
+    waited: number,
+  ): number {
     const at = this.length;
     if (at === this.values.length) {
       const larger = new Int32Array(2 * at);
@@ -29,6 +44,8 @@ export class RideLog {
     values[at + 3] = Math.min(entry, exit);
     values[at + 4] = Math.max(entry, exit);
     values[at + 5] = before;
+    values[at + 6] = arrival - this.origin;
+    values[at + 7] = waited;
     this.length += FIELDS;
     return at;
   }
@@ -37,6 +54,16 @@ export class RideLog {
     const { values } = this;
     const run = new Run(this.timetable, values[at]!, values[at + 1]!, values[at + 2]!);
     return rideOn(run, values[at + 3]!, values[at + 4]!);
+  }
+
+  /** Signed by the search's sense. */
+  arrivalOf(at: number): number {
+    return this.origin + this.values[at + 6]!;
+  }
+
+  /** Between all rides up to this one. */
+  waitedBefore(at: number): number {
+    return this.values[at + 7]!;
   }
 
   /** From this ride back to where the search began. */

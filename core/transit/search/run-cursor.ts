@@ -1,8 +1,8 @@
 import { secondsInDay, secondsInHour } from "date-fns/constants";
 import { runsOn } from "../timetable";
-import type { FeedData, TimetableData } from "../timetable-data";
+import type { FeedData, Stop, TimetableData } from "../timetable-data";
 import { SHORTEST_DAY_SECONDS } from "../transit-day";
-import { entrySide, FORWARD, type Sense } from "./sense";
+import { entrySide, FORWARD, noEntryFlag, type Sense } from "./sense";
 
 /** Finds the runs of one pattern at a time, on any day, and allocates nothing. Its times are signed by its sense. */
 export class RunCursor {
@@ -10,10 +10,13 @@ export class RunCursor {
   dayIndex = 0;
   time = Infinity;
   private feed!: FeedData;
+  private starts!: Int32Array;
+  private timings!: Uint32Array;
+  private offsets!: Int32Array;
   /** The pattern's first trip in the order of the search, and how many it has. */
   private nearTrip = 0;
   private tripCount = 0;
-  private lastPosition = 0;
+  private firstCall = 0;
   private slot = 0;
 
   constructor(
@@ -24,9 +27,15 @@ export class RunCursor {
   open(pattern: number): void {
     const feedIndex = this.data.patternFeeds[pattern]!;
     const own = pattern - this.data.firstPatterns[feedIndex]!;
-    this.feed = this.data.feeds[feedIndex]!;
+    const feed = this.data.feeds[feedIndex]!;
+    if (feed !== this.feed) {
+      this.feed = feed;
+      this.offsets = feed.offsets;
+      this.starts = feed.trips.starts;
+      this.timings = feed.trips.timings;
+    }
     const { firstTrips, firstCalls } = this.feed.patterns;
-    this.lastPosition = firstCalls[own + 1]! - firstCalls[own]! - 1;
+    this.firstCall = firstCalls[own]!;
     this.tripCount = firstTrips[own + 1]! - firstTrips[own]!;
     this.nearTrip = this.sense === FORWARD ? firstTrips[own]! : firstTrips[own + 1]! - 1;
   }
@@ -47,14 +56,18 @@ export class RunCursor {
     return this.scan(this.dayIndex, Math.abs(this.trip - this.nearTrip) + 1, this.time, latest);
   }
 
-  /** Whether any run is under way at some moment between two times. */
-  runsBetween(earliest: number, latest: number): boolean {
-    const far = this.sense === FORWARD ? this.lastPosition : 0;
-    if (!this.seek(far, earliest, latest + secondsInDay)) return false;
-    const rank = Math.abs(this.trip - this.nearTrip);
-    const atFar = this.timeOfDay(rank);
-    this.slot = 2 * (this.lastPosition - far) + entrySide(this.sense);
-    return this.time - atFar + this.timeOfDay(rank) <= latest;
+  /** Stands in turn on each run that can be got on at a stop between two times. */
+  visitCalls(stop: Stop, earliest: number, latest: number, visit: (pattern: number, position: number) => void): void {
+    const { firsts, patterns, positions } = this.data.visits;
+    for (let at = firsts[stop]!; at < firsts[stop + 1]!; at++) {
+      this.open(patterns[at]!);
+      let isFound = this.letsOn(positions[at]!) && this.seek(positions[at]!, earliest, latest);
+      for (; isFound; isFound = this.advance(latest)) visit(patterns[at]!, positions[at]!);
+    }
+  }
+
+  letsOn(position: number): boolean {
+    return (this.feed.calls.flags[this.firstCall + position]! & noEntryFlag(this.sense)) === 0;
   }
 
   /** At least how long before a trip the one ahead of it calls at a position. */
@@ -93,8 +106,7 @@ export class RunCursor {
   }
 
   private timeOfDay(rank: number): number {
-    const { trips, offsets } = this.feed;
     const trip = this.sense === FORWARD ? this.nearTrip + rank : this.nearTrip - rank;
-    return Math.imul(this.sense, trips.starts[trip]! + offsets[trips.timings[trip]! + this.slot]!);
+    return Math.imul(this.sense, this.starts[trip]! + this.offsets[this.timings[trip]! + this.slot]!);
   }
 }

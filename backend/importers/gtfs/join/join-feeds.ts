@@ -6,8 +6,10 @@ import type { FeedData, TimetableData } from "@gratweg/core/transit/timetable-da
 import { cumsum } from "d3-array";
 import { groupIndexes } from "../group-indexes";
 import { buildChanges, type ServedStop } from "./changes";
+import { shortcutsOf } from "./hops";
 import { sitesOf, type Site } from "./sites";
 import { joinSites } from "./stations";
+import { listVisits } from "./visits";
 
 /** In search, a stop ranks below the village that it is named after, and a busy one above a quiet one. */
 const FAME = { most: 0.4, fromTrips: 1_000 };
@@ -22,10 +24,7 @@ export function joinFeeds(feeds: FeedData[], terrain?: Terrain): TimetableData {
     firstSites: firstsOf(({ sites }) => sites.lats.length),
     firstPatterns: firstsOf(({ patterns }) => patterns.lines.length),
   };
-  const { patternFeeds, visits } = listVisits(
-    numbering,
-    firstsOf(({ calls }) => calls.stops.length),
-  );
+  const { patternFeeds, visits, hours } = listVisits(numbering);
 
   const sites = feeds.flatMap(sitesOf);
   const stations = joinSites(sites.filter(({ trips }) => trips > 0));
@@ -44,6 +43,8 @@ export function joinFeeds(feeds: FeedData[], terrain?: Terrain): TimetableData {
     Uint32Array.from(served, ({ station }) => station),
     stations.length,
   );
+  const changes = buildChanges(numbering, served, terrain);
+  const shortcuts = shortcutsOf({ ...numbering, ...changes, siteStations }, stations.length);
   return {
     ...numbering,
     patternFeeds,
@@ -52,36 +53,8 @@ export function joinFeeds(feeds: FeedData[], terrain?: Terrain): TimetableData {
     stations: buildPlaceIndex(stations.map(([site]) => placeOf(site!, terrain))),
     stationNames: buildNameIndex(stations.map(namesOf)),
     stationStops: { firsts: byStation.firsts, stops: byStation.indexes.map((index) => served[index]!.stop) },
-    ...buildChanges(numbering, served, terrain),
-  };
-}
-
-function listVisits(
-  { feeds, firstStops, firstPatterns }: Pick<TimetableData, "feeds" | "firstStops" | "firstPatterns">,
-  firstCalls: Uint32Array,
-): Pick<TimetableData, "patternFeeds" | "visits"> {
-  const callCount = firstCalls.at(-1)!;
-  const [stops, owners, positions] = [
-    new Uint32Array(callCount),
-    new Uint32Array(callCount),
-    new Uint16Array(callCount),
-  ];
-  const patternFeeds = new Uint16Array(firstPatterns.at(-1)!);
-  feeds.forEach(({ patterns, calls }, feed) => {
-    patternFeeds.fill(feed, firstPatterns[feed], firstPatterns[feed + 1]);
-    patterns.lines.forEach((_, pattern) => {
-      for (let call = patterns.firstCalls[pattern]!; call < patterns.firstCalls[pattern + 1]!; call++) {
-        stops[firstCalls[feed]! + call] = firstStops[feed]! + calls.stops[call]!;
-        owners[firstCalls[feed]! + call] = firstPatterns[feed]! + pattern;
-        positions[firstCalls[feed]! + call] = call - patterns.firstCalls[pattern]!;
-      }
-    });
-  });
-  const { firsts, indexes } = groupIndexes(stops, firstStops.at(-1)!);
-  const patterns = indexes.map((call) => owners[call]!);
-  return {
-    patternFeeds,
-    visits: { firsts, patterns, positions: positions.map((_, visit) => positions[indexes[visit]!]!) },
+    ...changes,
+    guides: { shortcuts, hours },
   };
 }
 
