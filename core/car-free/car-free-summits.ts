@@ -12,7 +12,8 @@ import { HomeLinks, type Link } from "./home-links";
 import { outingPlanner, type Outing } from "./outings";
 import { findTrailheads, type Region } from "./trailheads";
 
-const MAX_SUMMITS_TRIED = 5 * MAX_CAR_FREE_SUMMITS;
+/** Many are too hard, too long or without a way home. */
+const SUMMITS = { roundStations: 1.5 * MAX_CAR_FREE_SUMMITS, tried: 2 * MAX_CAR_FREE_SUMMITS };
 
 export type CarFreeTrips = Omit<CarFreeDay, "items"> & {
   items: (Omit<CarFreeSummit, "place"> & { placeId: string })[];
@@ -41,9 +42,10 @@ export function carFreeSummits(
   const homeStops = links.stopsAtHome.map(({ stop }) => stop);
   if (homeStops.length === 0) return { ...NO_TIMETABLE, problem: "noStopAtStart" };
 
+  const { arrivals, departures } = links.stationTimes(places, SUMMITS.roundStations);
   const planOuting = outingPlanner(region, links, query);
   const outings: Outing[] = [];
-  for (const found of findTrailheads(region, links.arrivals(), links.departures(), query).slice(0, MAX_SUMMITS_TRIED)) {
+  for (const found of findTrailheads(region, arrivals, departures, query, SUMMITS.tried)) {
     const outing = planOuting(found);
     if (outing && outings.push(outing) === MAX_CAR_FREE_SUMMITS) break;
   }

@@ -1,17 +1,22 @@
+import { sort } from "d3-array";
 import { secondsInHour } from "date-fns/constants";
 import { MAX_APPROACH_HOURS } from "../contract/car-free";
 import type { Journey, Walker } from "../contract/journeys";
 import { onceForEach } from "../functions/once-for-each";
 import type { Point } from "../geo/point";
+import type { PlaceIndex } from "../places/place-index";
 import { journeyOn, relationBetween, USUAL_WALK, type WalkedRelation } from "../transit/journey/relation";
 import { Walks, type Network, type Walk } from "../transit/journey/walks";
 import { bestConnection } from "../transit/search/connection";
-import { lastConnection } from "../transit/search/ranges";
 import { earliestArrivals, latestDepartures } from "../transit/search/reach";
 import type { Connection } from "../transit/search/searcher";
 import { BACKWARD, FORWARD } from "../transit/search/sense";
 import type { Station, Stop } from "../transit/timetable-data";
 import { secondsOf, travelDayOf, travelDayStart, type Day, type Seconds } from "../transit/transit-day";
+import { Catchment } from "./catchment";
+
+/** Of the longest approach, tried in turn: each reaches about three times as many stops as the one before. */
+const APPROACH_SHARES = [0.3, 0.45, 0.7, 1];
 
 /** A connection whose journey is written out only if it is offered. */
 export interface Link extends Connection {
@@ -51,16 +56,26 @@ export class HomeLinks {
     );
   }
 
-  /** The earliest that a ride gets to each station. */
-  arrivals(): Map<Station, Seconds> {
-    const until = this.since + MAX_APPROACH_HOURS * secondsInHour;
-    return this.byStation(earliestArrivals(this.network.timetable, this.stopsAtHome, this.since, until), Math.min);
-  }
-
-  /** The latest that a ride leaves each station and still gets home before the night ends. */
-  departures(): Map<Station, Seconds> {
+  /**
+   * The earliest that a ride gets to each station, and the latest that one leaves it and gets home before the night
+   * ends. Stations that are reached after those round which so many summits stand are left out.
+   */
+  stationTimes(places: PlaceIndex, enoughSummits: number): Record<"arrivals" | "departures", Map<Station, Seconds>> {
+    const { timetable } = this.network;
+    const [catchment, arrivals] = [new Catchment(places), new Map<Station, Seconds>()];
+    for (const share of APPROACH_SHARES) {
+      if (catchment.summitCount >= enoughSummits) break;
+      const until = this.since + share * MAX_APPROACH_HOURS * secondsInHour;
+      const reached = this.byStation(earliestArrivals(timetable, this.stopsAtHome, this.since, until), Math.min);
+      for (const [station, time] of sort(reached, ([, time]) => time)) {
+        if (catchment.summitCount >= enoughSummits) break;
+        arrivals.set(station, time);
+        catchment.add(timetable.stations.pointAt(station));
+      }
+    }
     const ends = this.walksHome.within(USUAL_WALK.extraMin);
-    return this.byStation(latestDepartures(this.network.timetable, ends, this.homeBy, this.since), Math.max);
+    const latest = latestDepartures(timetable, ends, this.homeBy, this.since, catchment);
+    return { arrivals, departures: this.byStation(latest, Math.max) };
   }
 
   /** The first there, or if that is too early, the last that is not late. */
@@ -85,7 +100,7 @@ export class HomeLinks {
 
   readonly last = onceForEach((station: Station): Journey | null => {
     const relation = this.relationBack(station);
-    return linkOf(relation, lastConnection(relation, this.day), "back")?.journey() ?? null;
+    return linkOf(relation, bestConnection(relation, BACKWARD, this.homeBy, this.since), "back")?.journey() ?? null;
   });
 
   /** Leaves out the station at home, to which there is no journey. */

@@ -15,6 +15,14 @@ interface Source {
   handicapMin: number;
 }
 
+interface Flood {
+  sense: Sense;
+  minutesOn: (arc: Arc) => number;
+  budgetMin: number;
+  /** It ends once it has passed about so many. */
+  maxTargets: number;
+}
+
 export interface Reached {
   source: Source;
   minutes: number;
@@ -44,7 +52,7 @@ export function nearestSources(
   graph: Graph,
   sources: readonly Source[],
   targets: readonly (Position | null)[],
-  { sense, minutesOn, budgetMin }: { sense: Sense; minutesOn: (arc: Arc) => number; budgetMin: number },
+  { sense, minutesOn, budgetMin, maxTargets }: Flood,
 ): (Reached | undefined)[] {
   const frontier = frontiersOf(graph)[sense];
   const endsOf = (position: Position, along: Sense): { junction: number; minutes: number }[] =>
@@ -61,8 +69,10 @@ export function nearestSources(
     horizon = Math.max(horizon, handicapMin + budgetMin);
   });
   const sourceByLabel: (Source | undefined)[] = [];
-  while (frontier.nextKey <= horizon) {
+  const atTargets = new Set(targets.flatMap((target) => (target ? graph.endOf(2 * target.edge) : [])));
+  for (let passed = 0; frontier.nextKey <= horizon && passed < maxTargets;) {
     const label = frontier.settleNext();
+    if (atTargets.has(frontier.junctionOf(label))) passed++;
     const arrival = frontier.arrivalOf(label);
     while (sourceByLabel.length <= label) sourceByLabel.push(undefined);
     sourceByLabel[label] = arrival < 0 ? sources[~arrival] : sourceByLabel[frontier.labelOf(graph.startOf(arrival))];

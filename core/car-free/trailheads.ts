@@ -31,6 +31,7 @@ export function findTrailheads(
   arrivals: Map<Station, Seconds>,
   departures: Map<Station, Seconds>,
   query: TripQuery,
+  maxTargets: number,
 ): Trailheads[] {
   const traveller = travellerOf(query, query.now);
   const positionOf = onceForEach((station: Station) =>
@@ -47,7 +48,7 @@ export function findTrailheads(
       const position = positionOf(station);
       return position ? { station, position, handicapMin: (weight * time) / secondsInMinute } : [];
     });
-    return nearestSources(graph, sources, tops, { sense, minutesOn, budgetMin: query.budgetMin });
+    return nearestSources(graph, sources, tops, { sense, minutesOn, budgetMin: query.budgetMin, maxTargets });
   };
   const [earliest, shortestUp] = [search(OUTWARD, arrivals, 1), search(OUTWARD, arrivals, 0)];
   const [latest, shortestDown] = [search(INWARD, departures, -1), search(INWARD, departures, 0)];

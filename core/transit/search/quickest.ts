@@ -5,7 +5,11 @@ import { nearEnd, type Connection, type Searcher } from "./searcher";
 import { opposite, type Sense } from "./sense";
 
 /** What a journey is expected to lose against its least time, until one has been found. */
-const FIRST_LOSS = { seconds: 80 * secondsInMinute, share: 0.2 };
+function firstLossOf({ isLarge, leastSeconds }: Searcher): number {
+  // In a small timetable a second search costs more than a generous first.
+  return (isLarge ? 35 : 75) * secondsInMinute + 0.5 * leastSeconds;
+}
+
 /** Multiples of the expected loss that are tried in turn, as long as a guess that is too high costs little. */
 const GUESSES = { factors: [1, 1.4], least: 20 * secondsInMinute, most: 140 * secondsInMinute };
 const SKETCH_BREADTHS = [100, 1_000];
@@ -17,7 +21,7 @@ const CUT_OFF_STOPS = 100;
  * the time that it may lose, so all of this only looks for a limit that is not much too late.
  */
 export function quickestConnection(searcher: Searcher, sense: Sense, time: Seconds, limit: Seconds): Connection | null {
-  const { leastSeconds, lostSeconds = FIRST_LOSS.seconds + FIRST_LOSS.share * leastSeconds } = searcher;
+  const { leastSeconds, lostSeconds = firstLossOf(searcher) } = searcher;
   const atBest = searcher.firstSettingOut(sense, time, limit) + sense * leastSeconds;
   const lastArrivalBy = (end: Seconds): Seconds => searcher.firstSettingOut(opposite(sense), end, time);
   function noted(found: Connection | null): Connection | null {
