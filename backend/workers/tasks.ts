@@ -2,6 +2,7 @@ import { activityTasks } from "../activities/activity-tasks";
 import { sightTasks } from "../discover/sight-tasks";
 import { contourTileTask } from "../map/tiles/contour-tile";
 import { reliefTileTask } from "../map/tiles/relief-tile";
+import { placeMarkersTask } from "../places/place-markers";
 import { hutsNearTask, placesAlongTask } from "../places/radar-tasks";
 import { planTask } from "../routing/plan-task";
 import { heightsTask } from "../saved-routes/heights-task";
@@ -19,6 +20,7 @@ import { escapeTask } from "../escape/escape-task";
 export const tasks: Task<unknown, unknown>[] = [
   planTask,
   guideTask,
+  placeMarkersTask,
   hutsNearTask,
   placesAlongTask,
   reliefTileTask,
