@@ -12,12 +12,17 @@ const PLAUSIBLE: Partial<Record<SeriesField, [min: number, max: number]>> = {
 
 const siteSchema = pointSchema.extend({ ele: heightSchema });
 
+export function isPlausibleTime(time: number): boolean {
+  return time > Date.UTC(1900, 0) && time < Date.UTC(2200, 0);
+}
+
 export function firstOfHourlySteps(times: readonly number[]): number {
   const [first] = times;
   if (first === undefined) throw new Error("has no forecast times.");
   if (times.some((time, step) => time !== first + step * millisecondsInHour)) {
     throw new Error("does not have one step for each hour.");
   }
+  if (!isPlausibleTime(first)) throw new Error("has no valid forecast times.");
   return Math.round(first / millisecondsInHour);
 }
 

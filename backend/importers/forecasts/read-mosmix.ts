@@ -2,7 +2,7 @@ import type { PointSeries } from "@gratweg/core/contract/weather";
 import { millisecondsInHour } from "date-fns/constants";
 import { SaxesParser } from "saxes";
 import { SAMPLE_SOURCE } from "../osm/pbf-header";
-import { checkedForecast, firstOfHourlySteps } from "./checked-forecast";
+import { checkedForecast, firstOfHourlySteps, isPlausibleTime } from "./checked-forecast";
 import { USED_ELEMENTS, valuesOfElements } from "./mosmix-elements";
 
 const TEXT_TAGS = new Set([
@@ -56,11 +56,12 @@ export async function* readMosmix(chunks: AsyncIterable<Buffer>): AsyncGenerator
 
   function readStation(): PointSeries {
     const firstHour = firstOfHourlySteps(times);
+    if (!texts.get("name")) throw new Error("has a station without a name.");
     const [lon = NaN, lat = NaN, ele = NaN] = (texts.get("coordinates") ?? "").split(",").map(parseFloat);
     const publisher = texts.get("Issuer") || "Deutscher Wetterdienst";
     // Some files leave the issue time empty. The first step is always the hour after it.
     const issuedAt = new Date(texts.get("IssueTime") || times[0]! - millisecondsInHour).toJSON();
-    if (!issuedAt) throw new Error("has no valid issue time.");
+    if (!isPlausibleTime(Date.parse(issuedAt))) throw new Error("has no valid issue time.");
     const head = { id: `mosmix:${texts.get("name")}`, name: texts.get("description") || null, lat, lon, ele };
     const values = valuesOfElements(elements);
     elements.clear();
