@@ -39,10 +39,11 @@ test(
     await viewer.goto(link);
     await expect(viewer.getByText("Nothing to show yet")).toBeVisible(SOON);
 
-    await walkTo(page, 900);
+    await walkTo(page, 900, { wearsStrap: true });
     await expect(viewer.getByText("Under way")).toBeVisible(SOON);
     await expect(figure(viewer, "Expected arrival")).toContainText(/\d\d:\d\d.*to go/);
     await expect(figure(viewer, "Last position")).toContainText("just now");
+    await expect(figure(viewer, "Climbing efficiency")).toContainText(/\d\.\d\d/, SOON);
     const before = await figure(viewer, "Position").textContent();
     await walkTo(page, route.distanceM - 150);
     await expect(figure(viewer, "Position")).not.toHaveText(before, SOON);

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 import { Text } from "@/components/display/text";
+import { RADIUS, SPACE } from "@/constants/layout";
 import { useTheme } from "@/hooks/useTheme";
 import { compassPoint } from "@/utils/panorama/compass";
 
@@ -30,11 +31,14 @@ export function CompassRuler({ headingDeg, scale, width }: Props): ReactElement 
         <Path d={ticks.join("")} stroke={colors.onSurface} strokeOpacity={0.55} />
         <Path d={`M${width / 2} 0v${HEIGHT}`} stroke={colors.route} strokeWidth={2} />
       </Svg>
-      <Text variant="titleSmall" style={styles.reading}>
+      <Text variant="titleSmall" style={[styles.reading, { backgroundColor: colors.surface }]}>
         {`${t(`compass.${compassPoint(headingDeg)}`)} ${wrapDegrees(Math.round(headingDeg))}°`}
       </Text>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ ruler: { alignItems: "center" }, reading: { fontVariant: ["tabular-nums"] } });
+const styles = StyleSheet.create({
+  ruler: { alignItems: "center" },
+  reading: { paddingHorizontal: SPACE.sm, borderRadius: RADIUS, overflow: "hidden", fontVariant: ["tabular-nums"] },
+});

@@ -26,7 +26,7 @@ export const PeakFlag = memo(function PeakFlag({ label, projection, height, isCh
   const { colors } = useTheme();
   const format = useFormat();
   const [fill, ink] = isChosen ? [colors.accent, colors.onAccent] : [colors.surface, colors.onSurface];
-  const text = { color: ink, numberOfLines: 1, maxFontSizeMultiplier: LABEL.maxFontScale };
+  const text = { color: ink, numberOfLines: 1 };
   const pole = {
     left: (label.azimuthDeg * projection.scale) % STRIP_WIDTH,
     top: label.y,

@@ -2,6 +2,7 @@ import type { Panorama } from "@gratweg/core/contract/panorama";
 import type { Point } from "@gratweg/core/geo/point";
 import { useMemo, type ReactElement } from "react";
 import { StyleSheet, useWindowDimensions, View, type LayoutRectangle } from "react-native";
+import { FONT_SCALE } from "@/constants/typography";
 import type { Heading } from "@/hooks/discover/useHeading";
 import { useSunTrack } from "@/hooks/discover/useSunTrack";
 import { hasRoomForFigures, LABEL, nearestPeak, placeLabels, type PeakLabel } from "@/utils/panorama/labels";
@@ -23,7 +24,7 @@ interface Props {
 
 /** Each strip and label is drawn once. Turning only moves them. */
 export function Scene({ point, panorama, size, scale, heading, onZoom }: Props): ReactElement {
-  const labelHeight = LABEL.height * Math.min(useWindowDimensions().fontScale, LABEL.maxFontScale);
+  const labelHeight = LABEL.height * Math.min(useWindowDimensions().fontScale, FONT_SCALE.tight);
   const projection = useMemo(() => project(panorama.skyline, scale, size), [panorama, scale, size]);
   const labels = useMemo(
     () => placeLabels(panorama.peaks, projection, labelHeight),

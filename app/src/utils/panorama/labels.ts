@@ -4,7 +4,7 @@ import { turnDegrees } from "@gratweg/core/terrain/sight";
 import { TOUCH_TARGET } from "@/constants/layout";
 import type { Projection } from "./projection";
 
-export const LABEL = { slantDeg: 60, height: 22, maxLength: 280, maxFontScale: 1.4 };
+export const LABEL = { slantDeg: 60, height: 22, maxLength: 280 };
 const LABEL_GAP = 3;
 const ABOVE_SKYLINE = 28;
 /** A label starts above the highest ground this far to either side, which lines neighbours up. */

@@ -22,7 +22,13 @@ export function SegmentsSection({ activity, course }: ActivityProps): ReactEleme
   const [rows, setRows] = useState(FIRST_ROWS);
   const [isUnfolded, setUnfolded] = useState(false);
   const efforts: (Effort | PublicEffort)[] = activity.efforts;
-  if (efforts.length === 0) return null;
+  if (efforts.length === 0) {
+    return isOwn(activity) && activity.distanceM > 0 ? (
+      <Section title={t("title")}>
+        <Notice tone="neutral" icon="timer-outline" message={t("list.none")} />
+      </Section>
+    ) : null;
+  }
 
   const listed = isUnfolded ? efforts : efforts.filter(isListed);
   const own = isOwn(activity) ? activity.efforts.filter(isListed) : [];
