@@ -7,7 +7,7 @@ import { opposite, type Sense } from "./sense";
 /** What a journey is expected to lose against its least time, until one has been found. */
 function firstLossOf({ isLarge, leastSeconds }: Searcher): number {
   // In a small timetable a second search costs more than a generous first.
-  return (isLarge ? 35 : 75) * secondsInMinute + 0.5 * leastSeconds;
+  return (isLarge ? 50 : 75) * secondsInMinute + 0.5 * leastSeconds;
 }
 
 /** Multiples of the expected loss that are tried in turn, as long as a guess that is too high costs little. */

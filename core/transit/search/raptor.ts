@@ -135,11 +135,11 @@ export class Raptor implements LowerBounds {
       const stop = firstStop + own;
       if (isOfUse && !(flags & noExit)) {
         const slot = 2 * position + 1 - side;
-        const time =
-          sense * (start + offsets[timing + slot]!) + (twins ? twins.marginAt({ pattern, trip, dayIndex }, slot) : 0);
+        const margin = twins ? twins.marginAt({ pattern, trip, dayIndex }, slot) : 0;
+        const time = sense * (start + offsets[timing + slot]!) + margin;
         if (time < arrived[stop]! || stopFlags[stop]! & FLAG.hasRules) {
           labels.touch(stop);
-          isOfUse = time + ahead.at(stop) <= this.limit;
+          isOfUse = time - margin + ahead.at(stop) <= this.limit;
           if (isOfUse && (!corridor || corridor.contains(stops.lats[own]!, stops.lons[own]!))) {
             this.arrive(stop, time, this.log.add(pattern, trip, dayIndex, entry, position, before, time, waited));
           }
