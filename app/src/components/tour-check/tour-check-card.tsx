@@ -1,11 +1,13 @@
 import { useContext, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { FontScaleLimit } from "@/components/display/text";
 import type { PlanProps } from "@/components/routes/planner/plan-props";
 import { RaiseSheetContext } from "@/components/routes/planner/raise-sheet";
 import { SteadyHeight } from "@/components/routes/planner/steady-height";
 import { OfflineLabel } from "@/components/status/offline-label";
 import { SPACE } from "@/constants/layout";
+import { FONT_SCALE } from "@/constants/typography";
 import { useFindingLines } from "@/hooks/tour-check/useFindingLines";
 import { useTourCheck } from "@/hooks/tour-check/useTourCheck";
 import { useTurnBackLines } from "@/hooks/tour-check/useTurnBackLines";
@@ -27,7 +29,9 @@ export function TourCheckCard({ plan, timeline }: PlanProps): ReactElement {
   return (
     <View role="group" aria-label={t("title")} style={styles.card}>
       <SteadyHeight isLoading={check.isPending && !isOpen}>
-        <CheckGist {...told} isOpen={isOpen} onPress={toggle} />
+        <FontScaleLimit value={FONT_SCALE.tight}>
+          <CheckGist {...told} isOpen={isOpen} onPress={toggle} />
+        </FontScaleLimit>
       </SteadyHeight>
       <OfflineLabel query={check.query} />
       {isOpen && <CheckList {...told} plan={plan} />}

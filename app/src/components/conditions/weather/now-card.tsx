@@ -29,7 +29,7 @@ export function NowCard({ name, ele, hour, isSample, isOutdated }: Props): React
   return (
     <View role="region" aria-label={t("forecast.now")} style={styles.card}>
       <SkyBackdrop hour={isOutdated ? undefined : hour} />
-      <Row spread>
+      <Row spread wrap>
         <Text role="heading" aria-level={2} variant="titleLarge" color={INK} style={styles.shrink}>
           {name}
           {ele !== null && <Text color={INK}>{`  ${format.height(ele)}`}</Text>}

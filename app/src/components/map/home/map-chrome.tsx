@@ -1,7 +1,9 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import { FontScaleLimit } from "@/components/display/text";
 import { renderEach } from "@/components/layout/render-each";
 import { SPACE } from "@/constants/layout";
+import { FONT_SCALE } from "@/constants/typography";
 import type { Padding } from "@/utils/map/map-types";
 import { MAP_CARDS } from "../wiring/map-cards";
 import { MAP_CONTROLS } from "../wiring/map-controls";
@@ -25,11 +27,15 @@ export function MapChrome({ covered }: Props): ReactElement {
   return (
     <View style={[styles.stack, styles.chrome, covered]}>
       <View style={[styles.stack, styles.head]}>
-        <View style={[styles.stack, styles.top]}>{top}</View>
+        <View style={[styles.stack, styles.top]}>
+          <FontScaleLimit value={FONT_SCALE.tight}>{top}</FontScaleLimit>
+        </View>
         <View style={[styles.stack, styles.controls]}>{controls}</View>
       </View>
       <View style={[styles.stack, styles.foot]}>
-        <View style={[styles.stack, styles.cards]}>{cards}</View>
+        <View style={[styles.stack, styles.cards]}>
+          <FontScaleLimit value={FONT_SCALE.tight}>{cards}</FontScaleLimit>
+        </View>
         <View style={styles.locate}>
           <LocateButton />
         </View>

@@ -10,7 +10,6 @@ import { Text } from "@/components/display/text";
 import { Row } from "@/components/layout/row";
 import { FloatingCard } from "@/components/map/floating-card";
 import { SPACE } from "@/constants/layout";
-import { FONT_SCALE } from "@/constants/typography";
 import { useTheme } from "@/hooks/useTheme";
 
 /** The ways from the map to other screens. They give way to the planner, whose sheet has their answers for the route. */
@@ -32,9 +31,7 @@ export function MapShortcuts(): ReactElement | null {
         <Tappable key={screen} aria-label={title} onPress={() => navigation.navigate(screen)}>
           <FloatingCard style={styles.face}>
             <Icon name={icon} size={18} color={colors.primary} />
-            <Text variant="labelMedium" maxFontSizeMultiplier={FONT_SCALE.tight}>
-              {word}
-            </Text>
+            <Text variant="labelMedium">{word}</Text>
           </FloatingCard>
         </Tappable>
       ))}

@@ -7,7 +7,7 @@ import { shownLayersAtom } from "@/atoms/map-layers-atom";
 import { IconButton } from "@/components/buttons/icon-button";
 import { MapButton } from "@/components/buttons/map-button";
 import { SeasonChoice } from "@/components/conditions/winter/season-choice";
-import { Text } from "@/components/display/text";
+import { FontScaleLimit, Text } from "@/components/display/text";
 import { SwitchRow } from "@/components/form/switch-row";
 import { BannerRoomContext } from "@/components/layout/banner-room";
 import { Row } from "@/components/layout/row";
@@ -15,6 +15,7 @@ import { WindowModal } from "@/components/layout/window-modal";
 import { FloatingCard } from "@/components/map/floating-card";
 import { MAP_LAYERS } from "@/components/map/wiring/map-layers";
 import { SPACE, TOUCH_TARGET } from "@/constants/layout";
+import { FONT_SCALE } from "@/constants/typography";
 
 const PAST_CONTROLS = TOUCH_TARGET + 2 * SPACE.sm;
 
@@ -47,16 +48,18 @@ export function LayerMenu(): ReactElement {
               <IconButton icon="close" label={t("common:close")} onPress={close} />
             </Row>
             <ScrollView contentContainerStyle={styles.switches}>
-              <SeasonChoice />
-              {MAP_LAYERS.map(({ id, icon, label }) => (
-                <SwitchRow
-                  key={id}
-                  icon={icon}
-                  label={label()}
-                  value={shown.includes(id)}
-                  onChange={(isOn) => setShown(isOn ? [...shown, id] : shown.filter((other) => other !== id))}
-                />
-              ))}
+              <FontScaleLimit value={FONT_SCALE.tight}>
+                <SeasonChoice />
+                {MAP_LAYERS.map(({ id, icon, label }) => (
+                  <SwitchRow
+                    key={id}
+                    icon={icon}
+                    label={label()}
+                    value={shown.includes(id)}
+                    onChange={(isOn) => setShown(isOn ? [...shown, id] : shown.filter((other) => other !== id))}
+                  />
+                ))}
+              </FontScaleLimit>
             </ScrollView>
           </FloatingCard>
         </WindowModal>

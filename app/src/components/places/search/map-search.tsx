@@ -8,7 +8,6 @@ import { Icon } from "@/components/display/icon";
 import { Text } from "@/components/display/text";
 import { FloatingCard } from "@/components/map/floating-card";
 import { SPACE } from "@/constants/layout";
-import { FONT_SCALE } from "@/constants/typography";
 import { useShowOnMap } from "@/hooks/map/useShowOnMap";
 import { usePickOnMap } from "@/hooks/places/usePickOnMap";
 import { TRAIL_ZOOM } from "@/utils/map/camera";
@@ -35,7 +34,7 @@ export function MapSearch(): ReactElement {
     <FloatingCard>
       <Tappable aria-label={label} onPress={() => setOpen(true)} style={styles.field}>
         <Icon name="magnify" />
-        <Text variant="bodyLarge" muted numberOfLines={1} maxFontSizeMultiplier={FONT_SCALE.tight} style={styles.label}>
+        <Text variant="bodyLarge" muted numberOfLines={1} style={styles.label}>
           {label}
         </Text>
       </Tappable>

@@ -1,9 +1,11 @@
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { FontScaleLimit } from "@/components/display/text";
 import { Row } from "@/components/layout/row";
 import { DRAFT_NOTICES } from "@/components/routes/planner/wiring/plan-notices";
 import { SPACE } from "@/constants/layout";
+import { FONT_SCALE } from "@/constants/typography";
 import { useCurrentPlan } from "@/hooks/routes/useCurrentPlan";
 import { useFrameLater } from "@/hooks/useFrameLater";
 import { whileShown } from "@/utils/while-shown";
@@ -35,7 +37,10 @@ export const PlannerContent = memo(function PlannerContent({ onHeadHeight, onOve
   return (
     <View role="region" aria-label={t("title")}>
       <View style={styles.block} onLayout={whileShown(({ height }) => onHeadHeight?.(height))}>
-        <PlannerHead current={current} />
+        {/* Any larger, it would leave no map on a small phone. */}
+        <FontScaleLimit value={FONT_SCALE.tight}>
+          <PlannerHead current={current} />
+        </FontScaleLimit>
       </View>
       <View style={plan && styles.block} onLayout={whileShown(({ height }) => onOverviewHeight?.(height))}>
         {plan && detailed && (

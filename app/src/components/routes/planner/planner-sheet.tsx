@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { FloatingCard } from "@/components/map/floating-card";
 import { SPACE } from "@/constants/layout";
+import { FONT_SCALE } from "@/constants/typography";
 import { useFontScale } from "@/hooks/useFontScale";
 import { useTheme } from "@/hooks/useTheme";
 import { PlannerContent } from "./planner-content";
@@ -36,7 +37,7 @@ export function PlannerSheet({ screenHeight, maxRestingHeight, onRest }: Props):
     [openingStop],
   );
 
-  const fontScale = useFontScale();
+  const fontScale = Math.min(useFontScale(), FONT_SCALE.tight);
   const gistHeight = openingStop === 0 ? GIST_HEIGHT * fontScale : 0;
   const stops = useMemo(() => {
     const head = HANDLE_HEIGHT + headHeight;

@@ -6,9 +6,10 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Tappable } from "@/components/buttons/tappable";
 import { Badge } from "@/components/display/badge";
-import { Text } from "@/components/display/text";
+import { FontScaleLimit, Text } from "@/components/display/text";
 import { Row } from "@/components/layout/row";
 import { SPACE } from "@/constants/layout";
+import { FONT_SCALE } from "@/constants/typography";
 import { useTransitWords } from "@/hooks/transit/useTransitWords";
 import { useTheme } from "@/hooks/useTheme";
 import { BookingBadge } from "../booking-badge";
@@ -36,7 +37,9 @@ export function DepartureRow({ departure, now }: Props): ReactElement {
       onPress={() => navigation.navigate("Trip", { stopId, time, line, headsign })}
       style={[styles.row, { borderColor: colors.outlineVariant, backgroundColor: colors.surface }]}
     >
-      <LineBadge service={departure} />
+      <FontScaleLimit value={FONT_SCALE.tight}>
+        <LineBadge service={departure} />
+      </FontScaleLimit>
       <View style={styles.where}>
         <Text variant="titleSmall">{headsign}</Text>
         {details || isLast || booking ? (
@@ -51,7 +54,12 @@ export function DepartureRow({ departure, now }: Props): ReactElement {
       </View>
       <View style={styles.when}>
         <ClockTime time={time} isApproximate={departure.isApproximate} />
-        <Text variant="labelMedium" muted color={minutes <= SOON_MIN ? tones.good.text : undefined}>
+        <Text
+          variant="labelMedium"
+          muted
+          maxFontSizeMultiplier={FONT_SCALE.tight}
+          color={minutes <= SOON_MIN ? tones.good.text : undefined}
+        >
           {words.day(time, now) ?? toGo}
         </Text>
       </View>
