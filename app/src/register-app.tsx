@@ -5,7 +5,7 @@ import { useEffect, type ReactElement } from "react";
 import { App } from "@/app";
 import type { Services } from "@/services/services";
 import { openTourSession } from "@/services/guidance/open-session";
-import { speakWithoutScreen } from "@/services/guidance/speech";
+import { reviveSpeech } from "@/services/guidance/speech";
 import { openWidget } from "@/services/widget/widget-keeper";
 
 /** What every entry point calls, with the outside world that it has built. */
@@ -14,7 +14,7 @@ export function registerApp(services: Services): void {
   openWidget(services);
   void preventAutoHideAsync();
   registerRootComponent(function Root(): ReactElement {
-    useEffect(() => speakWithoutScreen, []);
+    useEffect(() => reviveSpeech(), []);
     return <App services={services} />;
   });
 }

@@ -1,4 +1,4 @@
-import { requireOptionalNativeModule } from "expo";
+import { reloadAppAsync } from "expo";
 import { setAudioModeAsync, setIsAudioActiveAsync } from "expo-audio";
 import { speak, stop } from "expo-speech";
 import { Platform } from "react-native";
@@ -9,15 +9,9 @@ const VOICES = Platform.OS === "android" ? { en: "en", de: "de" } : { en: "en-GB
 /** No sentence takes this long. A phone call can halt the voice without a word of it, and all later ones would wait. */
 const STUCK_AFTER_MS = 30_000;
 
-/** In `app/modules/spare-voice`. */
-interface SpareVoice {
-  say(text: string, language: string): Promise<void>;
-  stop(): Promise<void>;
-}
-
 let unfinished = 0;
 let movedOnAt = 0;
-let spareVoice: SpareVoice | null = null;
+let hadScreen = false;
 let lastTurn = Promise.resolve();
 
 /** In order, so that no sentence overtakes another. A device without speech stays silent, and the banners still show. */
@@ -42,7 +36,6 @@ function onFinished(): void {
 
 export const deviceSpeech: Speech = {
   say(text, language) {
-    if (spareVoice) return inTurn(() => spareVoice?.say(text, language));
     if (Platform.OS === "web" && !("speechSynthesis" in globalThis)) return;
     if (unfinished > 0 && performance.now() - movedOnAt > STUCK_AFTER_MS) deviceSpeech.stop();
     if (unfinished++ === 0) movedOnAt = performance.now();
@@ -50,14 +43,17 @@ export const deviceSpeech: Speech = {
     inTurn(() => speak(text, { language: VOICES[language], onDone: onFinished, onError: onFinished }));
   },
   stop() {
-    if (spareVoice) return inTurn(() => spareVoice?.stop());
     unfinished = 0;
     inTurn(stop);
     onFinished();
   },
 };
 
-/** On Android, expo-speech shuts its engine down for good when the app is swiped away, while a tour goes on. */
-export function speakWithoutScreen(): void {
-  spareVoice = requireOptionalNativeModule<SpareVoice>("SpareVoice");
+/**
+ * For each time that the app gets a screen. On Android, expo-speech shuts its engine down with the first one and never
+ * starts another, while a tour keeps the process alive. Only a reload makes the module anew; the tour is stored.
+ */
+export function reviveSpeech(): void {
+  if (Platform.OS === "android" && hadScreen) reloadAppAsync("The speech engine was shut down").catch(() => {});
+  hadScreen = true;
 }
