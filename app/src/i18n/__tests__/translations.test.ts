@@ -10,6 +10,8 @@ function outline(texts, path = "") {
   }
   const names = new Set([...texts.matchAll(/{{\s*(\w+)/g)].map(([, name]) => name));
   names.delete("count");
+  // The server's message is English, so only that language can quote it.
+  if (path.includes("/refusals/")) names.delete("message");
   return [`${path} ${[...names].sort()}`];
 }
 
