@@ -1,4 +1,4 @@
-import { secondsInHour } from "date-fns/constants";
+import { secondsInDay, secondsInHour } from "date-fns/constants";
 import { travelDayOf, travelDayStart, type Seconds } from "../transit-day";
 import { quickestConnection } from "./quickest";
 import { nearEnd, Searcher, type Connection, type Relation } from "./searcher";
@@ -32,13 +32,14 @@ function findingsOf(relation: Relation): Findings {
  * leaves last; backwards the one that leaves last, and of those arrives first. Then the one with the fewest rides.
  */
 export function bestConnection(relation: Relation, sense: Sense, time: Seconds, limit: Seconds): Connection | null {
-  if (sense * (limit - time) < findingsOf(relation).searcher.leastSeconds) return null;
+  if (isKnownEmpty(relation, spanOf(time, limit, sense))) return null;
   // Day by day, since whoever may wait all night could be anywhere by then, and no bound would spare a search anything.
   const zone = zoneOf(relation);
   const dawn = travelDayStart(sense === FORWARD ? travelDayOf(time, zone) + 1 : travelDayOf(time - 1, zone), zone);
   if (sense * limit <= sense * dawn) return withinDay(relation, sense, time, limit);
   const sameDay = withinDay(relation, sense, time, dawn);
   if (sameDay) return sameDay;
+  ruleOutAtOnce(relation, spanOf(time, limit, sense));
   const otherDay = bestConnection(relation, sense, dawn, limit);
   return overNight(relation, sense, time, dawn, limitToBeat(otherDay, sense, limit)) ?? otherDay;
 }
@@ -54,6 +55,7 @@ export function overNight(
   const { searcher, nights } = findingsOf(relation);
   const [earliest, asked] = spanOf(time, limit, sense);
   const span: Span = [earliest, Math.min(asked, dawn + MAX_OVERNIGHT_SECONDS)];
+  if (isKnownEmpty(relation, span)) return null;
   let night = nights.get(dawn);
   if (!night || !liesWithin(span, night.span)) {
     const find = (): Connection[] => withShortWaits(searcher, [span[0], dawn - 1], [dawn + 1, span[1]], "inAll");
@@ -73,9 +75,23 @@ export function zoneOf({ timetable, starts }: Relation): string {
   return timetable.zoneOf(starts[0]!.stop);
 }
 
+function isKnownEmpty(relation: Relation, span: Span): boolean {
+  const { searcher, emptySpans } = findingsOf(relation);
+  return span[1] - span[0] < searcher.leastSeconds || emptySpans.some((empty) => liesWithin(span, empty));
+}
+
+/** Where a feed between two large ones has expired, one search can show what each day's would, the day before's too. */
+function ruleOutAtOnce(relation: Relation, [earliest, latest]: Span): void {
+  const { searcher, emptySpans } = findingsOf(relation);
+  if (!searcher.hasFlooded || latest - earliest < 3 * secondsInDay) return;
+  searcher.hasFlooded = false;
+  const since = earliest - secondsInDay - secondsInHour;
+  if (searcher.search(FORWARD, since, { limit: latest }).rides().length === 0) emptySpans.push([since, latest]);
+}
+
 function withinDay(relation: Relation, sense: Sense, time: Seconds, limit: Seconds): Connection | null {
   const { searcher, emptySpans, firsts } = findingsOf(relation);
-  if (emptySpans.some((empty) => liesWithin(spanOf(time, limit, sense), empty))) return null;
+  if (isKnownEmpty(relation, spanOf(time, limit, sense))) return null;
   const found = firsts.get(sense * time) ?? searchDay(searcher, sense, time, limit);
   if (found) firsts.set(sense * time, found);
   emptySpans.push(spanOf(time, limitToBeat(found, sense, limit), sense));

@@ -56,5 +56,6 @@ function afterSketch(searcher: Searcher, sense: Sense, time: Seconds, limit: Sec
     // Hours of slack, such as before a bus that runs twice a day, cost little where no run arrives to use them.
     return bestBetween(searcher, sense, time, far - sense) ?? bestBetween(searcher, sense, near, far);
   }
-  return bestBetween(searcher, sense, time, limit);
+  searcher.hasFlooded = true;
+  return tightened(searcher, searcher.search(sense, time, { limit }));
 }

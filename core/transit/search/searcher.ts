@@ -40,6 +40,8 @@ export class Searcher {
   readonly leastSeconds: number;
   /** What the last connection found lost on the way against that. */
   lostSeconds: number | undefined;
+  /** Whether it has had to search a whole day of the corridor. */
+  hasFlooded = false;
   readonly isLarge: boolean;
   private readonly tools: Tools;
   private readonly corridor: Corridor;
