@@ -2,7 +2,7 @@ import { serverBusy } from "@gratweg/backend/workers/turns";
 import { Unreachable } from "@gratweg/core/contract/client";
 import { notFound } from "@gratweg/core/contract/refusal";
 import { expect, onTestFinished, test, vi } from "vitest";
-import { createQueryClient } from "@/api/query-client";
+import { createAnswerCache } from "@/api/answer-cache";
 
 test.each([
   ["a busy server", 3, serverBusy()],
@@ -12,7 +12,7 @@ test.each([
   vi.useFakeTimers();
   onTestFinished(() => void vi.useRealTimers());
   const queryFn = vi.fn().mockRejectedValue(error);
-  const shown = createQueryClient()
+  const shown = createAnswerCache()
     .fetchQuery({ queryKey: ["call"], queryFn })
     .catch((thrown) => thrown);
   await vi.advanceTimersByTimeAsync(1_999);

@@ -1,7 +1,7 @@
 import type { ApiClient } from "@gratweg/core/contract/client";
 import type { AnswerOf, Endpoint, InputOf } from "@gratweg/core/contract/endpoint";
 import { skipToken, type UseQueryOptions } from "@tanstack/react-query";
-import { queryKeys } from "@/constants/query-keys";
+import { cacheKeys } from "@/constants/cache-keys";
 
 export interface KeepOption {
   /** Stores the answer on the device, to show without a connection. For large answers, a number says how many. */
@@ -23,7 +23,7 @@ export function apiQuery<E extends Endpoint>(
   { keep = false }: KeepOption = {},
 ): Pick<UseQueryOptions<AnswerOf<E>>, "queryKey" | "queryFn" | "meta"> {
   return {
-    queryKey: queryKeys.call(endpoint, input),
+    queryKey: cacheKeys.call(endpoint, input),
     queryFn: input === null ? skipToken : ({ signal }) => api.call(endpoint, input, { signal }),
     meta: queryMeta(endpoint, keep),
   };

@@ -3,7 +3,7 @@ import { findConditionsAlong } from "@gratweg/core/contract/conditions";
 import type { RoutePlan } from "@gratweg/core/contract/planning";
 import type { QueryKey } from "@tanstack/react-query";
 import { millisecondsInMinute } from "date-fns/constants";
-import { queryKeys } from "@/constants/query-keys";
+import { cacheKeys } from "@/constants/cache-keys";
 import { apiQuery } from "./api-query";
 import { lineKey } from "./line-key";
 
@@ -11,7 +11,7 @@ import { lineKey } from "./line-key";
 export const CONDITIONS_REFRESH = { refetchInterval: 15 * millisecondsInMinute };
 
 export function conditionsKey(plan: RoutePlan): QueryKey {
-  return [...queryKeys.endpoint(findConditionsAlong), lineKey(plan)];
+  return [...cacheKeys.endpoint(findConditionsAlong), lineKey(plan)];
 }
 
 export function conditionsQuery(

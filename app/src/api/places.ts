@@ -5,7 +5,7 @@ import type { RoutePlan } from "@gratweg/core/contract/planning";
 import type { QueryKey } from "@tanstack/react-query";
 import { startOfDay } from "date-fns/startOfDay";
 import { ridesIn } from "@gratweg/core/lifts/rides";
-import { queryKeys } from "@/constants/query-keys";
+import { cacheKeys } from "@/constants/cache-keys";
 import { IN_THE_ALPS } from "@/utils/format/times";
 import { apiQuery } from "./api-query";
 import { lineKey } from "./line-key";
@@ -32,7 +32,7 @@ export function placesAlongKey({ profile, options, waypoints, distanceM }: Route
   const { gradeLimit, allowFerrata, allowGlacier, startAt } = options;
   const day = startAt ? startOfDay(startAt, IN_THE_ALPS).getTime() : null;
   const line = lineKey({ waypoints, distanceM });
-  return [...queryKeys.endpoint(findPlacesAlong), line, day, { profile, gradeLimit, allowFerrata, allowGlacier }];
+  return [...cacheKeys.endpoint(findPlacesAlong), line, day, { profile, gradeLimit, allowFerrata, allowGlacier }];
 }
 
 export function startingNow(plan: RoutePlan): RoutePlan {

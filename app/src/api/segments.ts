@@ -3,7 +3,7 @@ import type { AnswerOf } from "@gratweg/core/contract/endpoint";
 import type { RoutePlan } from "@gratweg/core/contract/planning";
 import { findSegmentsAlong } from "@gratweg/core/contract/segments";
 import type { UseQueryOptions } from "@tanstack/react-query";
-import { queryKeys } from "@/constants/query-keys";
+import { cacheKeys } from "@/constants/cache-keys";
 import { apiQuery } from "./api-query";
 import { lineKey } from "./line-key";
 
@@ -13,6 +13,6 @@ export function segmentsQuery(
 ): Pick<UseQueryOptions<AnswerOf<typeof findSegmentsAlong>>, "queryKey" | "queryFn" | "meta"> {
   return {
     ...apiQuery(api, findSegmentsAlong, { sport: plan.profile, line: plan.geometry }, { keep: true }),
-    queryKey: [...queryKeys.endpoint(findSegmentsAlong), plan.profile, lineKey(plan)],
+    queryKey: [...cacheKeys.endpoint(findSegmentsAlong), plan.profile, lineKey(plan)],
   };
 }

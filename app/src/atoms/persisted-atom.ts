@@ -4,7 +4,7 @@ import { i18n } from "@/i18n/i18n";
 import { removeAll } from "@/services/storage/storage";
 import { readValues, writeValue } from "@/services/storage/stored-values";
 import { servicesAtom } from "./services-atom";
-import { snackbarAtom } from "./snackbar-atom";
+import { shownSnackbarAtom } from "./snackbar-atom";
 
 const PREFIX = "state/";
 
@@ -56,7 +56,7 @@ export function persistedAtom<Value>(
       set(cell, update);
       if (Object.is(get(cell), before)) return;
       writeValue(get(servicesAtom).storage, key, get(cell)).catch(() => {
-        set(snackbarAtom, { text: i18n.t("errors.storage") });
+        set(shownSnackbarAtom, { text: i18n.t("errors.storage") });
       });
     },
   );

@@ -1,5 +1,5 @@
 import { atom } from "jotai";
-import { createQueryClient } from "@/api/query-client";
+import { createAnswerCache } from "@/api/answer-cache";
 import type { Services } from "@/services/services";
 
 const handedInAtom = atom<Services | null>(null);
@@ -13,4 +13,4 @@ export const servicesAtom = atom(
   (_get, set, services: Services) => set(handedInAtom, services),
 );
 
-export const queryClientAtom = atom(createQueryClient);
+export const queryClientAtom = atom(createAnswerCache);

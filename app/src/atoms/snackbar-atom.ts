@@ -5,4 +5,4 @@ export interface SnackbarMessage {
   action?: { label: string; onPress: () => void };
 }
 
-export const snackbarAtom = atom<SnackbarMessage | null>(null);
+export const shownSnackbarAtom = atom<SnackbarMessage | null>(null);

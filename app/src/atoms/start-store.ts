@@ -12,7 +12,7 @@ import { loadOutbox } from "./offline/outbox-atom";
 import { watchConnection } from "./offline/watch-connection";
 import { loadPersistedAtom } from "./persisted-atom";
 import { queryClientAtom, servicesAtom } from "./services-atom";
-import { snackbarAtom } from "./snackbar-atom";
+import { shownSnackbarAtom } from "./snackbar-atom";
 import type { Store } from "./store";
 
 /** An answer that comes late to a spent store must not be written to the erased device. */
@@ -43,6 +43,6 @@ export async function startStore(store: Store, services: Services, tasks = BACKG
   const connection = watchConnection(store, services);
   store.set(servicesAtom, { ...services, storage, api: guardSession(store, connection.api) });
   const stop = stopAll([stopKeeping, connection.stop, ...tasks.map((start) => start(store))]);
-  if (erased) store.set(snackbarAtom, { text: i18n.t("profile:erase.done") });
+  if (erased) store.set(shownSnackbarAtom, { text: i18n.t("profile:erase.done") });
   return stop;
 }

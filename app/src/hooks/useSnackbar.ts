@@ -1,6 +1,6 @@
 import { useSetAtom } from "jotai";
 import { useMemo } from "react";
-import { snackbarAtom, type SnackbarMessage } from "@/atoms/snackbar-atom";
+import { shownSnackbarAtom, type SnackbarMessage } from "@/atoms/snackbar-atom";
 import { describeError } from "@/utils/describe-error";
 
 interface Snackbar {
@@ -9,7 +9,7 @@ interface Snackbar {
 }
 
 export function useSnackbar(): Snackbar {
-  const setMessage = useSetAtom(snackbarAtom);
+  const setMessage = useSetAtom(shownSnackbarAtom);
   return useMemo(
     () => ({
       show: (text, action) => setMessage({ text, action }),

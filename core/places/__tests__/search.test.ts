@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
-import { parseCoordinates } from "../search/coordinates";
+import { readCoordinates } from "../search/coordinates";
 import { matchKeys } from "../search/match-keys";
 import { buildNameIndex } from "../search/name-index";
 import { searchNames } from "../search/search-names";
@@ -97,16 +97,16 @@ describe("pasted coordinates", () => {
     "https://www.google.com/maps/place/X/@47.1,9.5,15z/data=!3d47.075!4d9.6125",
     "https://www.openstreetmap.org/#map=15/47.075/9.6125",
   ])("%s", (text) => {
-    expect(parseCoordinates(text)).toEqual({ lat: expect.closeTo(47.075, 6), lon: expect.closeTo(9.6125, 6) });
+    expect(readCoordinates(text)).toEqual({ lat: expect.closeTo(47.075, 6), lon: expect.closeTo(9.6125, 6) });
   });
 
   test("west and south are negative", () => {
-    expect(parseCoordinates("32.75, -16.9")).toEqual({ lat: 32.75, lon: -16.9 });
-    expect(parseCoordinates("0°30'S 16°54'W")).toEqual({ lat: -0.5, lon: -16.9 });
+    expect(readCoordinates("32.75, -16.9")).toEqual({ lat: 32.75, lon: -16.9 });
+    expect(readCoordinates("0°30'S 16°54'W")).toEqual({ lat: -0.5, lon: -16.9 });
   });
 
   test.each(["Malbun", "47,1", "47.075", "47.1 9", "91.5, 9.5", "47.1N 9.5N", "47°75' 9°10'", "2764000 1215000"])(
     "%s is none",
-    (text) => expect(parseCoordinates(text)).toBeNull(),
+    (text) => expect(readCoordinates(text)).toBeNull(),
   );
 });

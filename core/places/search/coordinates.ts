@@ -18,7 +18,7 @@ const SIDES_BEFORE = new RegExp(`^${SIDE} ?${ANGLE}()[ ,;/]*${SIDE} ?${ANGLE}()$
 const GROUPS_PER_ANGLE = 5;
 
 /** Reads pasted coordinates: decimal degrees, degrees with minutes and seconds, or a link to a map. */
-export function parseCoordinates(text: string): Point | null {
+export function readCoordinates(text: string): Point | null {
   const link = LINKS.map((pattern) => pattern.exec(text)).find(Boolean);
   if (link) return onEarth(Number(link[1]), Number(link[2]));
 

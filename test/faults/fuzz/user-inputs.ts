@@ -16,7 +16,7 @@ import { toTrack } from "@gratweg/core/activities/track";
 import { readGpxRoutes } from "@gratweg/core/gpx/gpx-routes";
 import { readLift } from "@gratweg/core/lifts/read-lift";
 import { paceOf } from "@gratweg/core/pace/pace";
-import { parseCoordinates } from "@gratweg/core/places/search/coordinates";
+import { readCoordinates } from "@gratweg/core/places/search/coordinates";
 import { readWayFacts } from "@gratweg/core/routing/tags/way-facts";
 import { writeFitActivity } from "@gratweg/dev/formats/fit-activity";
 import { madeGpx, madeLine, madeTrack, TRAILHEAD } from "../../support/made-activities";
@@ -128,5 +128,5 @@ export const USER_INPUTS = [
     text: LIFT_TAGS,
     read: (text) => readLift(1, tagsIn(text), madeLine([0, 0, 0], [0, 900, 300])),
   },
-  { name: "typed coordinates", text: `47°06'08.4"N 9°36'28.4"E`, read: (text) => parseCoordinates(String(text)) },
+  { name: "typed coordinates", text: `47°06'08.4"N 9°36'28.4"E`, read: (text) => readCoordinates(String(text)) },
 ];

@@ -6,7 +6,7 @@ import { tokenAtom } from "@/atoms/account/session-atom";
 import { adoptRoute, contentKey, syncedRoutesAtom } from "@/atoms/saved-routes/synced-routes";
 import { queryClientAtom, servicesAtom } from "@/atoms/services-atom";
 import type { Store } from "@/atoms/store";
-import { queryKeys } from "@/constants/query-keys";
+import { cacheKeys } from "@/constants/cache-keys";
 import { removeAll } from "@/services/storage/storage";
 
 /** Runs on linking, on reconnecting and whenever the app comes to the front. */
@@ -17,7 +17,7 @@ export function receiveRoutes(store: Store): () => void {
 /** Its data is only the number of routes: they go to the saved routes. */
 export function receiveRoutesQuery(store: Store): UseQueryOptions<number> {
   return {
-    queryKey: queryKeys.call(listWatchRoutes, {}),
+    queryKey: cacheKeys.call(listWatchRoutes, {}),
     queryFn: () => receive(store),
     meta: queryMeta(listWatchRoutes, false),
     enabled: () => store.get(tokenAtom) !== null,

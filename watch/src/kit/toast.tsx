@@ -1,7 +1,7 @@
 import { useAtom } from "jotai";
 import { useEffect, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import { snackbarAtom } from "@/atoms/snackbar-atom";
+import { shownSnackbarAtom } from "@/atoms/snackbar-atom";
 import { Tappable } from "@/components/buttons/tappable";
 import { Line } from "./line";
 import { BOX, COLORS } from "./look";
@@ -10,7 +10,7 @@ const SHOWN_MS = 3000;
 
 /** What the phone says in a snackbar fills the dial, until it is tapped or its time is up. */
 export function Toast(): ReactElement | null {
-  const [message, setMessage] = useAtom(snackbarAtom);
+  const [message, setMessage] = useAtom(shownSnackbarAtom);
   useEffect(() => {
     const timer = setTimeout(() => setMessage(null), SHOWN_MS);
     return () => clearTimeout(timer);

@@ -10,7 +10,7 @@ import { endpointEdit } from "../offline/edit-kind";
 import { inputsOf, outboxAtom, queueEdit } from "../offline/outbox-atom";
 import { DEFAULT_PREFERENCES, type Preferences, preferencesAtom } from "../preferences-atom";
 import { queryClientAtom, servicesAtom } from "../services-atom";
-import { snackbarAtom } from "../snackbar-atom";
+import { shownSnackbarAtom } from "../snackbar-atom";
 import type { Store } from "../store";
 import { accountAtom, tokenAtom } from "./session-atom";
 
@@ -24,7 +24,9 @@ export const changePreferencesAtom = atom(null, (get, set, change: Partial<Prefe
   set(preferencesAtom, (preferences) => changeSettings(preferences, change));
   const { theme, ...settings } = change;
   if (!get(accountAtom) || Object.keys(settings).length === 0) return;
-  queueEdit({ get, set }, settingsEdit, settings).catch(() => set(snackbarAtom, { text: i18n.t("errors.storage") }));
+  queueEdit({ get, set }, settingsEdit, settings).catch(() =>
+    set(shownSnackbarAtom, { text: i18n.t("errors.storage") }),
+  );
 });
 
 function differences(settings: UserSettings, defaults: UserSettings): Partial<UserSettings> {

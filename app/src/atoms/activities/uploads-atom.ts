@@ -1,7 +1,7 @@
 import { refusalFor } from "@gratweg/core/activities/refusals";
 import { listImports, startImport } from "@gratweg/core/contract/imports";
 import { atom } from "jotai";
-import { queryKeys } from "@/constants/query-keys";
+import { cacheKeys } from "@/constants/cache-keys";
 import type { PickedFile } from "@/services/files";
 import { tokenAtom } from "../account/session-atom";
 import { queryClientAtom, servicesAtom } from "../services-atom";
@@ -32,7 +32,7 @@ export const uploadsAtom = atom(
       try {
         if (file.size > startImport.maxUploadBytes!) throw refusalFor("archive_too_large");
         await get(servicesAtom).api.call(startImport, {}, { file });
-        await get(queryClientAtom).invalidateQueries({ queryKey: queryKeys.endpoint(listImports) });
+        await get(queryClientAtom).invalidateQueries({ queryKey: cacheKeys.endpoint(listImports) });
         replace([file], []);
       } catch (error) {
         replace([file], [{ file, token, error }]);

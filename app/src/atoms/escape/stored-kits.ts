@@ -4,7 +4,7 @@ import type { RouteSummary } from "@gratweg/core/contract/saved-routes";
 import type { Point } from "@gratweg/core/geo/point";
 import { ridesIn } from "@gratweg/core/lifts/rides";
 import { z } from "zod";
-import { queryKeys } from "@/constants/query-keys";
+import { cacheKeys } from "@/constants/cache-keys";
 import { KIT_PREFIX, kitKeyOf, plannedRouteOf, storedKit } from "@/services/guidance/tour-kit";
 import { ACCOUNT_PREFIX } from "@/services/storage/storage";
 import { writeValue } from "@/services/storage/stored-values";
@@ -61,7 +61,7 @@ export async function renewKit(store: Store, { key, loadPlan }: KitSubject, maxA
   const line = { profile, gradeLimit: options.gradeLimit, geometry, rides: ridesIn(stretches) };
   // As a query, so that a screen and the background share one download.
   const kit = await store.get(queryClientAtom).fetchQuery({
-    queryKey: [...queryKeys.endpoint(getEscapeKit), "download", key],
+    queryKey: [...cacheKeys.endpoint(getEscapeKit), "download", key],
     queryFn: () => api.call(getEscapeKit, { ...line, home: homeOf(store) }),
     gcTime: 0,
   });

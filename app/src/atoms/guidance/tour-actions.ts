@@ -8,7 +8,7 @@ import { newId } from "@/utils/new-id";
 import { queueEdit } from "../offline/outbox-atom";
 import { queueLabels } from "../saved-routes/route-edit";
 import { savedRoutesAtom } from "../saved-routes/saved-routes-atom";
-import { snackbarAtom } from "../snackbar-atom";
+import { shownSnackbarAtom } from "../snackbar-atom";
 import type { Store } from "../store";
 import { recordingEdit, recordingOf } from "./recording-edit";
 import { nextDaysAtom, tourSessionAtom } from "./tour-atom";
@@ -27,7 +27,7 @@ export async function beginTour(store: Store, sport: Sport, route: TourRoute | n
     await Promise.all([session.switchRoute(route), session.resume()]);
     await leaveRoute(store, before.head.route, before.state.guidance.status === "arrived");
   } else await session.start({ id: newId(), sport, route });
-  if (Platform.OS === "web") store.set(snackbarAtom, { text: i18n.t("guidance:controls.browser") });
+  if (Platform.OS === "web") store.set(shownSnackbarAtom, { text: i18n.t("guidance:controls.browser") });
   await markRoute(store, route, "navigating");
 }
 

@@ -1,6 +1,6 @@
 import type { ApiClient } from "@gratweg/core/contract/client";
 import type { Endpoint, InputOf } from "@gratweg/core/contract/endpoint";
-import { endpointName } from "@/constants/query-keys";
+import { endpointName } from "@/constants/cache-keys";
 import type { Store } from "../store";
 
 export interface SendContext {

@@ -1,12 +1,12 @@
 import { type ApiClient, Unreachable } from "@gratweg/core/contract/client";
 import { Refusal, signInNeeded } from "@gratweg/core/contract/refusal";
-import { queryKeys } from "@/constants/query-keys";
+import { cacheKeys } from "@/constants/cache-keys";
 import { i18n } from "@/i18n/i18n";
 import { describeError } from "@/utils/describe-error";
 import { tokenAtom } from "../account/session-atom";
 import { workOnChange } from "../background-work";
 import { queryClientAtom, servicesAtom } from "../services-atom";
-import { snackbarAtom } from "../snackbar-atom";
+import { shownSnackbarAtom } from "../snackbar-atom";
 import type { Store } from "../store";
 import { isOnlineAtom } from "./connection-atom";
 import type { EditKind } from "./edit-kind";
@@ -38,7 +38,7 @@ async function send(store: Store, edit: Edit, token: string): Promise<void> {
 
   const queryClient = store.get(queryClientAtom);
   await Promise.all(
-    (kind.invalidates ?? []).map((stale) => queryClient.invalidateQueries({ queryKey: queryKeys.endpoint(stale) })),
+    (kind.invalidates ?? []).map((stale) => queryClient.invalidateQueries({ queryKey: cacheKeys.endpoint(stale) })),
   );
 }
 
@@ -59,7 +59,7 @@ export function sendOutbox(store: Store): () => void {
       if (error instanceof Unreachable || PASSING_STATUSES.includes(status)) throw error;
       if (status >= 500 && ++faults < MAX_FAULTS) throw error;
       await store.set(markEditAtom, edit, describeError(error));
-      store.set(snackbarAtom, { text: i18n.t("profile:refused.snackbar", { reason: describeError(error) }) });
+      store.set(shownSnackbarAtom, { text: i18n.t("profile:refused.snackbar", { reason: describeError(error) }) });
     }
     faults = 0;
   });

@@ -27,7 +27,7 @@ interface RouteQuestion<E extends Endpoint> {
 
 interface Kept {
   contentVersion: RouteSummary["contentVersion"];
-  queryKeys: QueryKey[];
+  cacheKeys: QueryKey[];
   answer: unknown;
   updatedAt: number;
 }
@@ -76,18 +76,18 @@ async function download<E extends Endpoint>(
   try {
     const plan = await loadContent(store, route);
     const answer = await api.call(question.endpoint, question.inputOf(plan, clock.now()));
-    const queryKeys = question.keysOf(plan);
+    const cacheKeys = question.keysOf(plan);
     // React Query dates its answers by the device's own clock.
-    return { contentVersion: plan.contentVersion, queryKeys, answer, updatedAt: Date.now() };
+    return { contentVersion: plan.contentVersion, cacheKeys, answer, updatedAt: Date.now() };
   } catch (error) {
     if (error instanceof Refusal && error.status < 500) return null;
     throw error;
   }
 }
 
-function offerToScreens(store: Store, endpoint: Endpoint, { queryKeys, answer, updatedAt }: Kept): void {
+function offerToScreens(store: Store, endpoint: Endpoint, { cacheKeys, answer, updatedAt }: Kept): void {
   const queryClient = store.get(queryClientAtom);
-  for (const queryKey of queryKeys) {
+  for (const queryKey of cacheKeys) {
     // As a default, it is there again whenever the cache has let the query go.
     const meta = queryMeta(endpoint, false);
     queryClient.setQueryDefaults(queryKey, { initialData: answer, initialDataUpdatedAt: updatedAt, meta });

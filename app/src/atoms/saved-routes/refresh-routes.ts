@@ -4,7 +4,7 @@ import { getRouteRevisions, listRouteSummaries, type RouteSummary } from "@gratw
 import { clamp } from "@gratweg/core/math/interpolate";
 import type { UseQueryOptions } from "@tanstack/react-query";
 import { queryMeta } from "@/api/api-query";
-import { queryKeys } from "@/constants/query-keys";
+import { cacheKeys } from "@/constants/cache-keys";
 import { tokenAtom } from "../account/session-atom";
 import { servicesAtom } from "../services-atom";
 import type { Store } from "../store";
@@ -13,7 +13,7 @@ import { syncedRoutesAtom } from "./synced-routes";
 /** Brings in what changed on other devices. Its data is only the number of routes: they go to `syncedRoutesAtom`. */
 export function refreshRoutesQuery(store: Store): UseQueryOptions<number> {
   return {
-    queryKey: queryKeys.call(getRouteRevisions, {}),
+    queryKey: cacheKeys.call(getRouteRevisions, {}),
     queryFn: ({ signal }) => refreshRoutes(store, signal),
     meta: queryMeta(getRouteRevisions, true),
     enabled: () => store.get(tokenAtom) !== null,

@@ -20,7 +20,7 @@ import type { EditKind, SendContext } from "../offline/edit-kind";
 import { keepMapAtom } from "../offline/offline-maps-atom";
 import { queueEdit } from "../offline/outbox-atom";
 import { servicesAtom } from "../services-atom";
-import { snackbarAtom } from "../snackbar-atom";
+import { shownSnackbarAtom } from "../snackbar-atom";
 import type { Store } from "../store";
 import { adoptRoute, adoptSummary, syncedRoutesAtom } from "./synced-routes";
 
@@ -33,7 +33,7 @@ export const routeEdit: EditKind<RouteChange> = {
     const name = nameInChange(change);
     try {
       const holderId = await deliver(change, context);
-      if (holderId !== change.id) store.set(snackbarAtom, { text: i18n.t("routes:conflict.kept", { name }) });
+      if (holderId !== change.id) store.set(shownSnackbarAtom, { text: i18n.t("routes:conflict.kept", { name }) });
     } catch (error) {
       if (!(error instanceof Refusal && error.code === ROUTE_DELETED_CODE)) throw error;
       forget(store, change.id);

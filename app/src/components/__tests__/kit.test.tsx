@@ -7,7 +7,7 @@ import { Text } from "@/components/display/text";
 import { useApiQuery } from "@/hooks/api/useApiQuery";
 import { renderScreen } from "@/test/render-screen";
 import { answering, TEST_NOW } from "@/test/test-services";
-import { DateTimeField } from "../form/date-time-field";
+import { MomentField } from "../form/moment-field";
 import { OfflineLabel } from "../status/offline-label";
 import { QueryState } from "../status/query-state";
 
@@ -53,7 +53,7 @@ test("the offline label gives the time, and the date only when the update was no
 
 test("Android's time dialog opens on the Alps' clock", async () => {
   const onChange = jest.fn();
-  const field = () => <DateTimeField label="Start" mode="datetime" value={TEST_NOW} onChange={onChange} />;
+  const field = () => <MomentField label="Start" mode="datetime" value={TEST_NOW} onChange={onChange} />;
   await renderScreen(<Text>Loaded as on an iPhone</Text>);
   const platform = jest.replaceProperty(Platform, "OS", "android");
   screen.rerender(field());

@@ -3,7 +3,7 @@ import { DeviceEventEmitter, KeyboardAvoidingView, Modal, StyleSheet, Text } fro
 import { Snackbar } from "react-native-paper";
 import { initialWindowMetrics } from "react-native-safe-area-context";
 import { isOnlineAtom } from "@/atoms/offline/connection-atom";
-import { snackbarAtom } from "@/atoms/snackbar-atom";
+import { shownSnackbarAtom } from "@/atoms/snackbar-atom";
 import { renderScreen } from "@/test/render-screen";
 import { Screen } from "../layout/screen";
 import { WindowModal } from "../layout/window-modal";
@@ -61,7 +61,7 @@ test("a message shows above the keyboard", async () => {
   const { store } = await renderScreen(<></>);
   const bottom = () => StyleSheet.flatten(screen.UNSAFE_getByType(Snackbar).props.wrapperStyle).bottom;
   act(() => DeviceEventEmitter.emit("keyboardDidShow", { endCoordinates: { height: 336 } }));
-  await act(async () => store.set(snackbarAtom, { text: "Not saved" }));
+  await act(async () => store.set(shownSnackbarAtom, { text: "Not saved" }));
   const lifted = bottom();
   act(() => DeviceEventEmitter.emit("keyboardDidHide"));
   expect(lifted - bottom()).toBe(336);

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { useOpenSignIn } from "@/hooks/account/useOpenSignIn";
 import { useSession } from "@/hooks/account/useSession";
 import type { IconName } from "../display/icon";
-import { EmptyState } from "../status/empty-state";
+import { EmptyNotice } from "../status/empty-notice";
 
 interface Props {
   icon?: IconName;
@@ -18,6 +18,6 @@ export function SignInGate({ icon = "account-outline", reason, children }: Props
   const openSignIn = useOpenSignIn(reason);
   if (useSession()) return children;
   return (
-    <EmptyState icon={icon} title={reason} message={t("free")} action={{ label: t("signIn"), onPress: openSignIn }} />
+    <EmptyNotice icon={icon} title={reason} message={t("free")} action={{ label: t("signIn"), onPress: openSignIn }} />
   );
 }

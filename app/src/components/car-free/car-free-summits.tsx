@@ -2,7 +2,7 @@ import { findCarFree } from "@gratweg/core/contract/car-free";
 import type { FootProfile } from "@gratweg/core/pace/pace";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { EmptyState } from "@/components/status/empty-state";
+import { EmptyNotice } from "@/components/status/empty-notice";
 import { OfflineLabel } from "@/components/status/offline-label";
 import { QueryState } from "@/components/status/query-state";
 import { SkeletonRows } from "@/components/status/skeleton-rows";
@@ -44,7 +44,7 @@ export function CarFreeSummits({ hours, profile, leaveAt }: Props): ReactElement
       <QueryState query={query} skeleton={<SkeletonRows count={4} />}>
         {({ items, journeys, problem, coverage, timetables }) =>
           problem ? (
-            <EmptyState
+            <EmptyNotice
               icon="bus-alert"
               title={t(`transit:problem.${problem}.title`)}
               message={t(`transit:problem.${problem}.message`)}
@@ -54,7 +54,7 @@ export function CarFreeSummits({ hours, profile, leaveAt }: Props): ReactElement
               <TimetableNotices timetables={timetables} coverage={coverage} at={startAt ?? now} />
               {items.length > 0 && <OutingList home={home} profile={profile} items={items} journeys={journeys} />}
               {items.length === 0 && coverage === "covered" && (
-                <EmptyState icon="image-filter-hdr" title={t("empty")} message={t("emptyHint")} />
+                <EmptyNotice icon="image-filter-hdr" title={t("empty")} message={t("emptyHint")} />
               )}
             </>
           )

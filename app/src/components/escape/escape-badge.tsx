@@ -7,7 +7,7 @@ import { KIT_MAX_AGE_MS } from "@/atoms/escape/keep-kits";
 import { renewKit, storedKitsAtom } from "@/atoms/escape/stored-kits";
 import { Badge } from "@/components/display/badge";
 import type { RouteProps } from "@/components/saved-routes/route-props";
-import { queryKeys } from "@/constants/query-keys";
+import { cacheKeys } from "@/constants/cache-keys";
 
 /** Has the route's escape kit stored or renewed, and says whether it is there. */
 export function EscapeBadge({ route }: RouteProps): ReactElement | null {
@@ -16,7 +16,7 @@ export function EscapeBadge({ route }: RouteProps): ReactElement | null {
   const key = route.contentVersion;
   const isStored = key in useAtomValue(storedKitsAtom);
   const { isPending } = useQuery({
-    queryKey: [...queryKeys.endpoint(getEscapeKit), "renewal", key],
+    queryKey: [...cacheKeys.endpoint(getEscapeKit), "renewal", key],
     queryFn: () =>
       renewKit(store, { key, loadPlan: () => Promise.resolve(route) }, KIT_MAX_AGE_MS.inUse).then(() => null),
   });

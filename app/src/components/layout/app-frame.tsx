@@ -3,8 +3,8 @@ import { StyleSheet, View } from "react-native";
 import { Portal } from "react-native-paper";
 import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
 import { useSignInRequests } from "@/hooks/account/useSignInRequests";
-import { useIsOnline } from "@/hooks/offline/useIsOnline";
-import { OfflineBanner } from "../status/offline-banner";
+import { useIsConnected } from "@/hooks/offline/useIsConnected";
+import { ConnectionBanner } from "../status/connection-banner";
 import { SnackbarHost } from "../status/snackbar-host";
 import { BannerRoomContext, NO_BANNER } from "./banner-room";
 
@@ -15,7 +15,7 @@ interface Props {
 /** What surrounds every screen. Its portal host lies inside the navigator, so that menus can navigate. */
 export function AppFrame({ children }: Props): ReactElement {
   useSignInRequests();
-  const isOnline = useIsOnline();
+  const isOnline = useIsConnected();
   const insets = useSafeAreaInsets();
   // The banner takes the status bar's room, so the screens beneath it must not leave that room again.
   const screenInsets = useMemo(() => (isOnline ? insets : { ...insets, top: 0 }), [insets, isOnline]);
@@ -27,7 +27,7 @@ export function AppFrame({ children }: Props): ReactElement {
 
   return (
     <View role="main" style={styles.fill}>
-      {!isOnline && <OfflineBanner onHeight={setBannerHeight} />}
+      {!isOnline && <ConnectionBanner onHeight={setBannerHeight} />}
       <SafeAreaInsetsContext value={screenInsets}>
         <BannerRoomContext value={bannerRoom}>
           <Portal.Host>{children}</Portal.Host>

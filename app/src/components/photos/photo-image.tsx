@@ -5,7 +5,7 @@ import { useMemo, useState, type ReactElement } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { tokenAtom } from "@/atoms/account/session-atom";
 import { Icon } from "@/components/display/icon";
-import { useIsOnline } from "@/hooks/offline/useIsOnline";
+import { useIsConnected } from "@/hooks/offline/useIsConnected";
 import { useServices } from "@/hooks/useServices";
 
 export interface ShownPhoto {
@@ -32,7 +32,7 @@ export function PhotoImage({ photo: { photoId, name }, size, style }: Props): Re
     [baseUrl, photoId, size, token],
   );
   // A connection that comes back is a new attempt.
-  const attempt = `${source.uri} ${useIsOnline()}`;
+  const attempt = `${source.uri} ${useIsConnected()}`;
   const [failed, setFailed] = useState<string>();
 
   return (

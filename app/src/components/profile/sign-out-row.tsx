@@ -6,7 +6,7 @@ import { endAllSessions, endSession } from "@/atoms/account/sign-in";
 import { outboxAtom } from "@/atoms/offline/outbox-atom";
 import { Dialog } from "../dialog/dialog";
 import { ListRow } from "../display/list-row";
-import { SwitchRow } from "../form/switch-row";
+import { ToggleRow } from "../form/toggle-row";
 import { CallStatus } from "../status/call-status";
 import { Notice } from "../status/notice";
 
@@ -34,7 +34,7 @@ export function SignOutRow(): ReactElement {
         confirm={{ label: t("signOut.title"), busy: signOut.isPending, onPress: signOut.mutate }}
       >
         {count > 0 && <Notice tone="caution" message={t("signOut.unsent", { count })} />}
-        <SwitchRow
+        <ToggleRow
           label={t("signOut.everywhere")}
           hint={t("signOut.everywhereHint")}
           value={everywhere}

@@ -6,7 +6,7 @@ import { MAX_SNAP_M } from "@gratweg/core/routing/plan/snap";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Text } from "@/components/display/text";
-import { EmptyState } from "@/components/status/empty-state";
+import { EmptyNotice } from "@/components/status/empty-notice";
 import { Notice } from "@/components/status/notice";
 import { OfflineLabel } from "@/components/status/offline-label";
 import { QueryState } from "@/components/status/query-state";
@@ -61,7 +61,7 @@ export function ReachableSummits({ from, hours, profile, startAt, onUseTransit }
       <QueryState query={query} skeleton={<SkeletonRows count={4} />}>
         {({ items }) =>
           items.length === 0 ? (
-            <EmptyState
+            <EmptyNotice
               icon="image-filter-hdr"
               title={t("reach.empty")}
               message={t("reach.emptyHint")}

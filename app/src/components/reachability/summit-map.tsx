@@ -6,7 +6,7 @@ import { StyleSheet, View } from "react-native";
 import { Card } from "@/components/layout/card";
 import { MapMarker } from "@/components/map/map-marker";
 import { MapOverlay } from "@/components/map/map-overlay";
-import { TrailMap } from "@/components/map/trail-map";
+import { AlpineMap } from "@/components/map/alpine-map";
 import { clusterLayers, MARKER_CLUSTER, markerLayers, placeFeatures } from "@/components/places/layers/marker-layers";
 import { WaypointPin } from "@/components/routes/waypoint-pin";
 import { useFormat } from "@/hooks/useFormat";
@@ -51,12 +51,12 @@ export function SummitMap<Summit extends Shown>({ from, summits, onPress }: Prop
   return (
     <Card rows>
       <View style={styles.map}>
-        <TrailMap key={bounds.join()} openingView={{ bounds, padding: PADDING }}>
+        <AlpineMap key={bounds.join()} openingView={{ bounds, padding: PADDING }}>
           <MapOverlay id={ID} level="point" data={data} layers={layers} cluster={CLUSTER} onPress={open} />
           <MapMarker point={from}>
             <WaypointPin index={0} count={2} />
           </MapMarker>
-        </TrailMap>
+        </AlpineMap>
       </View>
     </Card>
   );

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { SwitchRow } from "@/components/form/switch-row";
+import { ToggleRow } from "@/components/form/toggle-row";
 import { SPACE } from "@/constants/layout";
 import { useIsPublicOnServer } from "@/hooks/saved-routes/useSavedRoutes";
 import { useRouteChanges } from "@/hooks/saved-routes/useRouteChanges";
@@ -13,7 +13,7 @@ export function VisibilitySwitch({ route }: RouteProps): ReactElement {
   const isPublic = route.visibility === "public";
   const privateHint = useIsPublicOnServer(route.id) ? "visibility.revoking" : "visibility.privateHint";
   return (
-    <SwitchRow
+    <ToggleRow
       icon={isPublic ? "lock-open-variant-outline" : "lock-outline"}
       label={t("visibility.public")}
       hint={t(isPublic ? "visibility.publicHint" : privateHint)}

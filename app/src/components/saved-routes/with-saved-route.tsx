@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { SignInGate } from "@/components/account/sign-in-gate";
 import { Screen } from "@/components/layout/screen";
-import { EmptyState } from "@/components/status/empty-state";
+import { EmptyNotice } from "@/components/status/empty-notice";
 import { Loading } from "@/components/status/loading";
 import { QueryState } from "@/components/status/query-state";
 import { useSavedRoute } from "@/hooks/saved-routes/useSavedRoute";
@@ -22,7 +22,7 @@ export function WithSavedRoute({ id, children }: Props): ReactElement {
   if (query.data) return children(query.data);
 
   const missing = (
-    <EmptyState icon="map-marker-question-outline" title={t("missing.title")} message={t("missing.message")} />
+    <EmptyNotice icon="map-marker-question-outline" title={t("missing.title")} message={t("missing.message")} />
   );
   return (
     <Screen title={t("route")}>

@@ -2,7 +2,7 @@ import type { Point } from "@gratweg/core/geo/point";
 import { useMemo, type ReactElement, type ReactNode } from "react";
 import type { StyleProp, ViewStyle } from "react-native";
 import { MapMarker } from "@/components/map/map-marker";
-import { TrailMap } from "@/components/map/trail-map";
+import { AlpineMap } from "@/components/map/alpine-map";
 import { RouteLine } from "@/components/routes/route-line";
 import { WaypointPin } from "@/components/routes/waypoint-pin";
 import { boundsAround } from "@/utils/map/camera";
@@ -17,7 +17,7 @@ interface Props {
 export function CourseMap({ line, children, ...map }: Props): ReactElement {
   const bounds = useMemo(() => boundsAround(line), [line]);
   return (
-    <TrailMap {...map} openingView={{ bounds }}>
+    <AlpineMap {...map} openingView={{ bounds }}>
       <RouteLine line={line} />
       <MapMarker point={line.at(-1)!}>
         <WaypointPin index={1} count={2} />
@@ -26,6 +26,6 @@ export function CourseMap({ line, children, ...map }: Props): ReactElement {
         <WaypointPin index={0} count={2} />
       </MapMarker>
       {children}
-    </TrailMap>
+    </AlpineMap>
   );
 }

@@ -5,7 +5,7 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/buttons/button";
 import { Text } from "@/components/display/text";
-import { DateTimeField } from "@/components/form/date-time-field";
+import { MomentField } from "@/components/form/moment-field";
 import { SegmentedChoice } from "@/components/form/segmented-choice";
 import { Stepper } from "@/components/form/stepper";
 import { Card } from "@/components/layout/card";
@@ -63,7 +63,7 @@ export function SplitForm({ plan, onSplit }: Props): ReactElement {
             onChange={setHoursPerDay}
           />
         )}
-        <DateTimeField
+        <MomentField
           label={t("stages.start")}
           mode="datetime"
           value={startAt}

@@ -6,7 +6,7 @@ import { Screen } from "@/components/layout/screen";
 import { NoRouteNotice } from "@/components/routes/planner/no-route-notice";
 import { PlanParts } from "@/components/routes/planner/plan-parts";
 import { SaveAction } from "@/components/saved-routes/save/save-action";
-import { EmptyState } from "@/components/status/empty-state";
+import { EmptyNotice } from "@/components/status/empty-notice";
 import { QueryState } from "@/components/status/query-state";
 import { useCurrentPlan } from "@/hooks/routes/useCurrentPlan";
 import { StagesEditor } from "./stages-editor";
@@ -27,7 +27,7 @@ export function StagesScreen(): ReactElement {
   return (
     <Screen title={t("stages.title")} footer={footer}>
       {draft.waypoints.length < 2 ? (
-        <EmptyState icon="bed-outline" title={t("stages.noTour")} message={t("stages.noTourHint")} action={openMap} />
+        <EmptyNotice icon="bed-outline" title={t("stages.noTour")} message={t("stages.noTourHint")} action={openMap} />
       ) : noRoute ? (
         <NoRouteNotice noRoute={noRoute} gradeLimit={gradeLimit} waypointCount={draft.waypoints.length} />
       ) : (

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Card } from "@/components/layout/card";
 import { MapMarker } from "@/components/map/map-marker";
-import { TrailMap } from "@/components/map/trail-map";
+import { AlpineMap } from "@/components/map/alpine-map";
 import type { PlanProps } from "@/components/routes/planner/plan-props";
 import { RouteFigures } from "@/components/routes/route-figures";
 import { RouteLine } from "@/components/routes/route-line";
@@ -19,14 +19,14 @@ export function TourOverview({ plan }: Pick<PlanProps, "plan">): ReactElement {
   return (
     <Card rows role="region" aria-label={t("stages.whole")}>
       <View style={styles.map}>
-        <TrailMap key={bounds.join()} interactive={false} openingView={{ bounds }}>
+        <AlpineMap key={bounds.join()} interactive={false} openingView={{ bounds }}>
           <RouteLine line={geometry} stretches={stretches} />
           {stops.map((geometryIdx, index) => (
             <MapMarker key={index} point={geometry[geometryIdx]!}>
               <WaypointPin index={index} count={stops.length} />
             </MapMarker>
           ))}
-        </TrailMap>
+        </AlpineMap>
       </View>
       <View style={styles.figures}>
         <RouteFigures figures={plan} size="small" />

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { ErrorState } from "./error-state";
+import { LoadFailure } from "./load-failure";
 import { SlowCall } from "./slow-call";
 
 interface Props {
@@ -10,5 +10,5 @@ interface Props {
 /** Stands beside a form's button: why its call failed, or a retry when it is slow. */
 export function CallStatus({ call, onRetry }: Props): ReactElement | null {
   if (call.isPending) return <SlowCall onRetry={onRetry} />;
-  return call.error ? <ErrorState compact error={call.error} /> : null;
+  return call.error ? <LoadFailure compact error={call.error} /> : null;
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { EmptyState } from "./empty-state";
+import { EmptyNotice } from "./empty-notice";
 
 interface Props {
   onRetry: () => void;
@@ -9,7 +9,7 @@ interface Props {
 export function CrashView({ onRetry }: Props): ReactElement {
   const { t } = useTranslation();
   return (
-    <EmptyState
+    <EmptyNotice
       icon="alert-circle-outline"
       title={t("errors.title")}
       message={t("errors.crash")}

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { useIsOnline } from "@/hooks/offline/useIsOnline";
+import { useIsConnected } from "@/hooks/offline/useIsConnected";
 import { useOfflineWords } from "@/hooks/offline/useOfflineWords";
 import { Icon } from "../display/icon";
 import { Text } from "../display/text";
@@ -12,7 +12,7 @@ interface Props {
 /** Stands beside live data, and shows only while that cannot be refreshed. */
 export function OfflineLabel({ query: { dataUpdatedAt, error } }: Props): ReactElement | null {
   const offlineWords = useOfflineWords();
-  const isOnline = useIsOnline();
+  const isOnline = useIsConnected();
   if (dataUpdatedAt === 0 || (isOnline && !error)) return null;
 
   const [label, date] = offlineWords(dataUpdatedAt);

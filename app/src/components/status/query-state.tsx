@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { ErrorState } from "./error-state";
+import { LoadFailure } from "./load-failure";
 import { Loading } from "./loading";
 
 interface Props<Data> {
@@ -13,5 +13,5 @@ interface Props<Data> {
 export function QueryState<Data>({ query, skeleton, compact, children }: Props<Data>): ReactNode {
   if (query.data !== undefined) return children(query.data);
   if (!query.error || query.isFetching) return <Loading skeleton={skeleton} />;
-  return <ErrorState error={query.error} compact={compact} onRetry={() => void query.refetch()} />;
+  return <LoadFailure error={query.error} compact={compact} onRetry={() => void query.refetch()} />;
 }

@@ -2,17 +2,17 @@ import { useAtom } from "jotai";
 import { type ReactElement, useEffect } from "react";
 import { StyleSheet } from "react-native";
 import { Snackbar } from "react-native-paper";
-import { snackbarAtom } from "@/atoms/snackbar-atom";
+import { shownSnackbarAtom } from "@/atoms/snackbar-atom";
 import { CONTENT_MAX_WIDTH, TOUCH_TARGET } from "@/constants/layout";
-import { useKeyboardHeight } from "@/hooks/useKeyboardHeight";
+import { useKeyboardInset } from "@/hooks/useKeyboardInset";
 
 const SHOWN_MS = { plain: 5000, withAction: 9000 };
 /** Clear of the tab bar and of a screen's main action. */
 const LIFT = 68;
 
 export function SnackbarHost(): ReactElement | null {
-  const [message, setMessage] = useAtom(snackbarAtom);
-  const keyboardHeight = useKeyboardHeight();
+  const [message, setMessage] = useAtom(shownSnackbarAtom);
+  const keyboardHeight = useKeyboardInset();
 
   // Paper's own timer would not start again when one message replaces another.
   useEffect(() => {

@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { lineKey } from "@/api/line-key";
 import { ownWayHomeAtom } from "@/atoms/tour-check/own-way-home-atom";
-import { SwitchRow } from "@/components/form/switch-row";
+import { ToggleRow } from "@/components/form/toggle-row";
 import { Card } from "@/components/layout/card";
 import { switchRowInList } from "@/components/saved-routes/visibility-switch";
 import { useOwnWayHome } from "@/hooks/tour-check/useOwnWayHome";
@@ -24,7 +24,7 @@ export function OwnWayHomeSwitch({ plan }: { plan: RouteContent }): ReactElement
 
   return (
     <Card rows>
-      <SwitchRow
+      <ToggleRow
         icon="car-outline"
         label={t("wayHome.own")}
         hint={t("wayHome.ownHint")}

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { EmptyState } from "@/components/status/empty-state";
+import { EmptyNotice } from "@/components/status/empty-notice";
 import { HomePicker } from "./home-picker";
 
 export function NoHome(): ReactElement {
@@ -8,7 +8,7 @@ export function NoHome(): ReactElement {
   const [isPicking, setPicking] = useState(false);
   return (
     <>
-      <EmptyState
+      <EmptyNotice
         icon="home-map-marker"
         title={t("home.question")}
         message={t("home.why")}

@@ -7,7 +7,7 @@ import { SignInGate } from "@/components/account/sign-in-gate";
 import { IconButton } from "@/components/buttons/icon-button";
 import { Screen } from "@/components/layout/screen";
 import { PlacePicker } from "@/components/places/search/place-picker";
-import { EmptyState } from "@/components/status/empty-state";
+import { EmptyNotice } from "@/components/status/empty-notice";
 import { OfflineLabel } from "@/components/status/offline-label";
 import { QueryState } from "@/components/status/query-state";
 import { SkeletonRows } from "@/components/status/skeleton-rows";
@@ -35,7 +35,7 @@ export function SummitLogScreen(): ReactElement {
             visits.length > 0 ? (
               <LogTotals visits={visits} />
             ) : (
-              <EmptyState
+              <EmptyNotice
                 icon="flag-variant-outline"
                 title={t("log.empty")}
                 message={t("log.emptyHint")}

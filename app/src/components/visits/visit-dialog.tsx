@@ -6,7 +6,7 @@ import { Controller, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/buttons/button";
 import { Dialog } from "@/components/dialog/dialog";
-import { DateTimeField } from "@/components/form/date-time-field";
+import { MomentField } from "@/components/form/moment-field";
 import { TextField } from "@/components/form/text-field";
 import { useNow } from "@/hooks/useNow";
 import { useVisitChanges, type Summit } from "@/hooks/visits/useVisitChanges";
@@ -52,7 +52,7 @@ export function VisitDialog({ subject, onDismiss }: Props): ReactElement {
         control={control}
         name="date"
         render={({ field, fieldState }) => (
-          <DateTimeField
+          <MomentField
             label={t("log.date")}
             mode="date"
             max={now}

@@ -5,7 +5,7 @@ import { Platform } from "react-native";
 import { widgetAtom } from "@/atoms/widget-atom";
 import { Button } from "@/components/buttons/button";
 import { Text } from "@/components/display/text";
-import { SwitchRow } from "@/components/form/switch-row";
+import { ToggleRow } from "@/components/form/toggle-row";
 import { Card } from "@/components/layout/card";
 import { Screen } from "@/components/layout/screen";
 import { Section } from "@/components/layout/section";
@@ -49,7 +49,7 @@ export function WidgetScreen(): ReactElement {
         <Card rows>
           <OriginRow origin={origin} subtitle={t("hint")} />
           {widget && (
-            <SwitchRow
+            <ToggleRow
               icon="widgets-outline"
               label={t("switch")}
               hint={t("switchHint")}

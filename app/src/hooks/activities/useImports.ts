@@ -3,7 +3,7 @@ import { PAGE_SIZE } from "@gratweg/core/contract/paging";
 import { useQueryClient } from "@tanstack/react-query";
 import { useEffect, useRef } from "react";
 import { ACTIVITY_CALLS } from "@/api/activities";
-import { queryKeys } from "@/constants/query-keys";
+import { cacheKeys } from "@/constants/cache-keys";
 import { useApiQuery } from "../api/useApiQuery";
 
 const POLL_MS = 1000;
@@ -28,7 +28,7 @@ export function useImports(): Import[] {
   const seen = useRef(stage);
   useEffect(() => {
     if (seen.current !== undefined && seen.current !== stage) {
-      for (const stale of ACTIVITY_CALLS) void queryClient.invalidateQueries({ queryKey: queryKeys.endpoint(stale) });
+      for (const stale of ACTIVITY_CALLS) void queryClient.invalidateQueries({ queryKey: cacheKeys.endpoint(stale) });
     }
     seen.current = stage;
   }, [stage, queryClient]);

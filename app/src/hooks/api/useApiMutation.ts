@@ -1,7 +1,7 @@
 import type { LocalFile } from "@gratweg/core/contract/client";
 import type { AnswerOf, Endpoint, InputOf } from "@gratweg/core/contract/endpoint";
 import { useMutation, type UseMutationResult, useQueryClient } from "@tanstack/react-query";
-import { queryKeys } from "@/constants/query-keys";
+import { cacheKeys } from "@/constants/cache-keys";
 import { useServices } from "../useServices";
 
 interface Options {
@@ -19,7 +19,7 @@ export function useApiMutation<E extends Endpoint>(
   return useMutation({
     mutationFn: ({ file, ...input }) => api.call(endpoint, input as InputOf<E>, { file }),
     onSuccess() {
-      for (const stale of invalidates) void queryClient.invalidateQueries({ queryKey: queryKeys.endpoint(stale) });
+      for (const stale of invalidates) void queryClient.invalidateQueries({ queryKey: cacheKeys.endpoint(stale) });
     },
   });
 }

@@ -2,7 +2,7 @@ import type { List } from "@gratweg/core/contract/common";
 import type { AnswerOf, Endpoint, InputOf } from "@gratweg/core/contract/endpoint";
 import { type InfiniteData, skipToken, useInfiniteQuery, type UseInfiniteQueryResult } from "@tanstack/react-query";
 import { type KeepOption, queryMeta } from "@/api/api-query";
-import { queryKeys } from "@/constants/query-keys";
+import { cacheKeys } from "@/constants/cache-keys";
 import { useServices } from "../useServices";
 
 type ItemOf<E extends Endpoint> = AnswerOf<E> extends List<infer Item> ? Item : never;
@@ -19,7 +19,7 @@ export function useApiPages<E extends Endpoint>(
 ): UseInfiniteQueryResult<ItemOf<E>[]> {
   const { api } = useServices();
   return useInfiniteQuery({
-    queryKey: queryKeys.pages(endpoint, input),
+    queryKey: cacheKeys.pages(endpoint, input),
     queryFn:
       input === null
         ? skipToken

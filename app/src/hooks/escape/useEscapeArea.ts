@@ -5,8 +5,8 @@ import { useQuery } from "@tanstack/react-query";
 import { useAtomValue, useStore } from "jotai";
 import { useMemo } from "react";
 import { homeOf, readKit, storedKitsAtom, tourSubject } from "@/atoms/escape/stored-kits";
-import { queryKeys } from "@/constants/query-keys";
-import { useIsOnline } from "../offline/useIsOnline";
+import { cacheKeys } from "@/constants/cache-keys";
+import { useIsConnected } from "../offline/useIsConnected";
 import { useServices } from "../useServices";
 
 const WHILE_SHOWN = { gcTime: 0, staleTime: Infinity, structuralSharing: false };
@@ -15,12 +15,12 @@ const WHILE_SHOWN = { gcTime: 0, staleTime: Infinity, structuralSharing: false }
 export function useEscapeArea(predicament: Predicament): { area: EscapeArea | null; isLoading: boolean } {
   const store = useStore();
   const { api } = useServices();
-  const isOnline = useIsOnline();
+  const isOnline = useIsConnected();
   const subject = tourSubject(store);
   const isStored = useAtomValue(storedKitsAtom)[subject?.key ?? ""] !== undefined;
   const stored = useQuery({
     ...WHILE_SHOWN,
-    queryKey: [...queryKeys.endpoint(getEscapeKit), "stored", subject?.key, isStored],
+    queryKey: [...cacheKeys.endpoint(getEscapeKit), "stored", subject?.key, isStored],
     async queryFn() {
       const kit = subject && (await readKit(store, subject));
       return kit && openKit(kit);
@@ -40,7 +40,7 @@ export function useEscapeArea(predicament: Predicament): { area: EscapeArea | nu
   };
   const fetched = useQuery({
     ...WHILE_SHOWN,
-    queryKey: [...queryKeys.endpoint(getEscapeKit), "here"],
+    queryKey: [...cacheKeys.endpoint(getEscapeKit), "here"],
     queryFn: async ({ signal }) => openKit(await api.call(getEscapeKit, around, { signal })),
     enabled: isOnline && !stored.isPending && !isUnderfoot,
   });

@@ -1,7 +1,7 @@
 import type { List } from "@gratweg/core/contract/common";
 import { listPlaces, MAX_QUERY_LENGTH, type Place, type PlaceType } from "@gratweg/core/contract/places";
 import type { Point } from "@gratweg/core/geo/point";
-import { parseCoordinates } from "@gratweg/core/places/search/coordinates";
+import { readCoordinates } from "@gratweg/core/places/search/coordinates";
 import { keepPreviousData, type UseQueryResult } from "@tanstack/react-query";
 import { useAtom, useAtomValue } from "jotai";
 import { viewportAtom } from "@/atoms/home-map-atom";
@@ -29,7 +29,7 @@ export interface PlaceSearch {
 export function usePlaceSearch(text: string, type: PlaceType | undefined, pickSpot: (spot: Spot) => void): PlaceSearch {
   const near = useAtomValue(viewportAtom)?.center;
   const [recent, setRecent] = useAtom(recentPlacesAtom);
-  const coordinates = type ? null : parseCoordinates(text);
+  const coordinates = type ? null : readCoordinates(text);
   const typed = coordinates ? "" : text.trim().slice(0, MAX_QUERY_LENGTH);
   const q = useDebounced(typed, TYPING_PAUSE_MS);
   const found = useApiQuery(listPlaces, q ? { q, type, ...near } : null, { placeholderData: keepPreviousData });

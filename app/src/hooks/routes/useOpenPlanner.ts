@@ -4,7 +4,7 @@ import { useQueryClient } from "@tanstack/react-query";
 import { useStore } from "jotai";
 import { changeDraftAtom, draftAtom, lastAnswerAtom } from "@/atoms/draft-atom";
 import { mapFocusAtom } from "@/atoms/home-map-atom";
-import { queryKeys } from "@/constants/query-keys";
+import { cacheKeys } from "@/constants/cache-keys";
 import { draftOfPlan, freshDraft, requestOf, withOptions, type Draft, type Waypoint } from "@/utils/routes/draft";
 
 interface OpenPlanner {
@@ -36,7 +36,7 @@ export function useOpenPlanner(): OpenPlanner {
     withPlan: (plan, source) => {
       const draft = draftOfPlan(plan, source);
       const request = requestOf(draft, plan.options.gradeLimit);
-      queryClient.setQueryData(queryKeys.call(planRoute, request), plan);
+      queryClient.setQueryData(cacheKeys.call(planRoute, request), plan);
       store.set(lastAnswerAtom, { request, plan });
       open(draft);
     },

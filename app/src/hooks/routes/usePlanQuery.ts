@@ -4,7 +4,7 @@ import { hashKey, useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { useAtom } from "jotai";
 import { useEffect } from "react";
 import { lastAnswerAtom } from "@/atoms/draft-atom";
-import { queryKeys } from "@/constants/query-keys";
+import { cacheKeys } from "@/constants/cache-keys";
 import { useServices } from "@/hooks/useServices";
 import type { Draft } from "@/utils/routes/draft";
 
@@ -24,7 +24,7 @@ export function usePlanQuery(request: PlanRequest, source: Draft["source"]): Use
   const keepsItsLine = source && (source.isTrack || !hasNewDate);
 
   const query = useQuery({
-    queryKey: queryKeys.call(planRoute, request),
+    queryKey: cacheKeys.call(planRoute, request),
     queryFn: ({ signal }) => replan(known ? null : last, request, (legs) => api.call(planRoute, legs, { signal })),
     enabled: request.waypoints.length > 1,
     initialData: known?.plan,

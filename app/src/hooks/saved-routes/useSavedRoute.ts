@@ -4,7 +4,7 @@ import { useStore } from "jotai";
 import { useMemo } from "react";
 import { queryMeta } from "@/api/api-query";
 import { loadContent } from "@/atoms/saved-routes/load-content";
-import { queryKeys } from "@/constants/query-keys";
+import { cacheKeys } from "@/constants/cache-keys";
 import { useSavedRoutes } from "./useSavedRoutes";
 
 export interface SavedRouteQuery {
@@ -28,7 +28,7 @@ export function useSavedRoute(id: string | undefined): SavedRouteQuery {
     isFetching,
     refetch,
   } = useQuery({
-    queryKey: [...queryKeys.endpoint(getRoute), id, version],
+    queryKey: [...cacheKeys.endpoint(getRoute), id, version],
     queryFn: summary ? () => loadContent(store, summary) : skipToken,
     meta: queryMeta(getRoute, false),
     staleTime: ({ state }) => (state.data?.contentVersion === version ? Infinity : 0),

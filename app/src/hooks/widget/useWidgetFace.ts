@@ -4,7 +4,7 @@ import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { useAtomValue } from "jotai";
 import { fetchNearestBoard } from "@/api/transit";
 import { languageAtom } from "@/atoms/preferences-atom";
-import { queryKeys } from "@/constants/query-keys";
+import { cacheKeys } from "@/constants/cache-keys";
 import { widgetFace, type WidgetFace } from "@/utils/widget/widget-face";
 import { BOARD_REFRESH_MS } from "../transit/useBoard";
 import { useNow } from "../useNow";
@@ -18,7 +18,7 @@ export function useWidgetFace({ lat, lon }: Point): UseQueryResult<WidgetFace> {
   const now = useNow();
   const point = { lat, lon };
   return useQuery({
-    queryKey: [...queryKeys.call(listNearbyStops, point), "board"],
+    queryKey: [...cacheKeys.call(listNearbyStops, point), "board"],
     queryFn: async () => ({ board: await fetchNearestBoard(api, point), fetchedAt: clock.now().getTime() }),
     refetchInterval: BOARD_REFRESH_MS,
     select: (fetched) => widgetFace({ point, language, units, fetched }, now),

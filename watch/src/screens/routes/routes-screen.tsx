@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { savedRoutesAtom } from "@/atoms/saved-routes/saved-routes-atom";
 import { PROFILE_ICONS } from "@/components/routes/route-icons";
-import { useIsOnline } from "@/hooks/offline/useIsOnline";
+import { useIsConnected } from "@/hooks/offline/useIsConnected";
 import { useFormat } from "@/hooks/useFormat";
 import { describeError } from "@/utils/describe-error";
 import { receiveRoutesQuery } from "../../atoms/receive-routes";
@@ -19,7 +19,7 @@ export function RoutesScreen(): ReactElement {
   const { t } = useTranslation("watch");
   const format = useFormat();
   const { open } = useScreens();
-  const isOnline = useIsOnline();
+  const isOnline = useIsConnected();
   const routes = useAtomValue(savedRoutesAtom);
   const { error } = useQuery({
     ...receiveRoutesQuery(useStore()),

@@ -7,7 +7,7 @@ import { useTranslation } from "react-i18next";
 import { finishTour, hasRecording } from "@/atoms/guidance/tour-actions";
 import { tourViewAtom } from "@/atoms/guidance/tour-atom";
 import type { TourProps } from "@/components/guidance/tour-props";
-import { useIsOnline } from "@/hooks/offline/useIsOnline";
+import { useIsConnected } from "@/hooks/offline/useIsConnected";
 import { useFormat } from "@/hooks/useFormat";
 import { useSnackbar } from "@/hooks/useSnackbar";
 import { isNearlyDone } from "@/services/guidance/live-tour";
@@ -27,7 +27,7 @@ function FinishChoice({ tour }: TourProps): ReactElement {
   const store = useStore();
   const format = useFormat();
   const snackbar = useSnackbar();
-  const isOnline = useIsOnline();
+  const isOnline = useIsConnected();
   const [isDiscarding, setDiscarding] = useState(false);
   const { mutate: finish, isPending } = useMutation({
     mutationFn: (saves: boolean) => finishTour(store, { saves, isDone: isNearlyDone(tour) }),

@@ -9,7 +9,7 @@ import { startTestStore } from "@/test/start-test-store";
 import { beginSession, endSession } from "../../account/sign-in";
 import { offlineMapsAtom } from "../../offline/offline-maps-atom";
 import { outboxAtom } from "../../offline/outbox-atom";
-import { snackbarAtom } from "../../snackbar-atom";
+import { shownSnackbarAtom } from "../../snackbar-atom";
 import { loadContent } from "../load-content";
 import { refreshRoutesQuery } from "../refresh-routes";
 import { queueSave, routeEdit } from "../route-edit";
@@ -102,7 +102,7 @@ test("after a conflict the phone holds both lines, each under its own route", as
     [4, null],
     [5, id],
   ]);
-  expect(phone.store.get(snackbarAtom).text).toMatch(/Both versions are kept/);
+  expect(phone.store.get(shownSnackbarAtom).text).toMatch(/Both versions are kept/);
 });
 
 test("a route deleted elsewhere stays deleted, and the edit to it can be kept as a new one after a restart", async () => {

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { MapButton } from "@/components/buttons/map-button";
 import { MapMarker } from "@/components/map/map-marker";
-import { TrailMap } from "@/components/map/trail-map";
+import { AlpineMap } from "@/components/map/alpine-map";
 import { WaypointPin } from "@/components/routes/waypoint-pin";
 import { SPACE } from "@/constants/layout";
 import { boundsAround } from "@/utils/map/camera";
@@ -24,7 +24,7 @@ export function ActivityMap({ activity, course, isLarge, onResize }: Props): Rea
   const bounds = useMemo(() => boundsAround(track), [track]);
   return (
     <>
-      <TrailMap openingView={{ bounds }} interactive={isLarge} covered={{ bottom: isLarge ? bottom : 0 }}>
+      <AlpineMap openingView={{ bounds }} interactive={isLarge} covered={{ bottom: isLarge ? bottom : 0 }}>
         <TrackLine track={track} greysEnds={isOwn(activity) && activity.visibility === "public"} />
         <CursorDot course={course} />
         {isOwn(activity) &&
@@ -33,7 +33,7 @@ export function ActivityMap({ activity, course, isLarge, onResize }: Props): Rea
               <WaypointPin index={end} count={2} />
             </MapMarker>
           ))}
-      </TrailMap>
+      </AlpineMap>
       <View style={styles.control}>
         <MapButton
           icon={isLarge ? "arrow-collapse" : "arrow-expand"}

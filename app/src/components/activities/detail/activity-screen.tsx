@@ -3,7 +3,7 @@ import type { StaticScreenProps } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Screen } from "@/components/layout/screen";
-import { EmptyState } from "@/components/status/empty-state";
+import { EmptyNotice } from "@/components/status/empty-notice";
 import { QueryState } from "@/components/status/query-state";
 import { useOpenSignIn } from "@/hooks/account/useOpenSignIn";
 import { useSession } from "@/hooks/account/useSession";
@@ -23,7 +23,7 @@ export function ActivityScreen({ route: { params } }: StaticScreenProps<{ id: st
   return (
     <Screen title={t("detail.title")} scroll={isGone || !query.data} actions={own && <EditButton activity={own} />}>
       {isGone ? (
-        <EmptyState
+        <EmptyNotice
           icon="lock-outline"
           title={t("detail.gone")}
           message={t(session ? "detail.goneHint" : "detail.goneSignIn")}

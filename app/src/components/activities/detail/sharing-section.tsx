@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { activityEdit } from "@/atoms/activities/activity-edit";
 import { ListRow } from "@/components/display/list-row";
-import { SwitchRow } from "@/components/form/switch-row";
+import { ToggleRow } from "@/components/form/toggle-row";
 import { Card } from "@/components/layout/card";
 import { Section } from "@/components/layout/section";
 import { switchRowInList } from "@/components/saved-routes/visibility-switch";
@@ -37,7 +37,7 @@ export function SharingSection({ activity }: Props): ReactElement {
   return (
     <Section title={t("sharing.title")}>
       <Card rows>
-        <SwitchRow
+        <ToggleRow
           icon={isPublic ? "lock-open-variant-outline" : "lock-outline"}
           label={t("sharing.public")}
           hint={t(isPublic ? "sharing.publicHint" : privateHint, { distance: format.distance(HIDDEN_END_M) })}

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Row } from "@/components/layout/row";
 import { PhotoImage } from "@/components/photos/photo-image";
-import { RouteThumbnail } from "@/components/saved-routes/list/route-thumbnail";
+import { RouteSketch } from "@/components/saved-routes/list/route-sketch";
 import { SPACE } from "@/constants/layout";
 import { ActivityBadges } from "../activity-badges";
 
@@ -20,7 +20,7 @@ export function CardPicture({ activity }: Props): ReactElement {
   return (
     <Row gap={SPACE.xs} style={styles.frame}>
       <View style={styles.track} onLayout={({ nativeEvent: { layout } }) => setWidth((known) => layout.width || known)}>
-        {width > 0 && <RouteThumbnail line={activity.outline} size={HEIGHT} width={width} />}
+        {width > 0 && <RouteSketch line={activity.outline} size={HEIGHT} width={width} />}
         <Row gap={SPACE.xs} style={styles.badges}>
           <ActivityBadges activity={activity} />
         </Row>

@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { ChipChoice } from "@/components/form/chip-choice";
-import { SearchField } from "@/components/form/search-field";
+import { SearchBox } from "@/components/form/search-box";
 import { SPACE } from "@/constants/layout";
 import { ACTIVITY_ICONS } from "../sport-icons";
 import { YearCard } from "./year-card";
@@ -21,7 +21,7 @@ export function FeedFilters({ sports, years, filter, onChange }: Props): ReactEl
   const choices = sports.map((sport) => ({ value: sport, label: t(`sport.${sport}`), icon: ACTIVITY_ICONS[sport] }));
   return (
     <>
-      <SearchField
+      <SearchBox
         label={t("feed.search")}
         value={filter.q ?? ""}
         maxLength={MAX_QUERY_LENGTH}

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { RecordButton } from "@/components/guidance/start/record-button";
-import { EmptyState } from "@/components/status/empty-state";
+import { EmptyNotice } from "@/components/status/empty-notice";
 
 interface Props {
   /** Given while a filter hides the activities. */
@@ -14,7 +14,7 @@ export function NoActivities({ onClearFilter }: Props): ReactElement {
   const navigation = useNavigation();
   if (onClearFilter) {
     return (
-      <EmptyState
+      <EmptyNotice
         icon="magnify"
         title={t("feed.noMatch")}
         message={t("feed.noMatchHint")}
@@ -23,13 +23,13 @@ export function NoActivities({ onClearFilter }: Props): ReactElement {
     );
   }
   return (
-    <EmptyState
+    <EmptyNotice
       icon="shoe-print"
       title={t("feed.empty")}
       message={t("feed.emptyHint")}
       action={{ label: t("import.title"), onPress: () => navigation.navigate("Import") }}
     >
       <RecordButton kind="secondary" />
-    </EmptyState>
+    </EmptyNotice>
   );
 }

@@ -6,7 +6,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Card } from "@/components/layout/card";
 import { Notice } from "@/components/status/notice";
-import { queryKeys } from "@/constants/query-keys";
+import { cacheKeys } from "@/constants/cache-keys";
 import { useConditionWords } from "@/hooks/conditions/useConditionWords";
 import { RegionRow } from "../avalanche/region-row";
 
@@ -25,7 +25,7 @@ export function RouteDangerDetails({ danger, updatedAt }: Props): ReactElement {
 
   function open({ region, bulletin }: RegionDanger): void {
     // The route's conditions hold the whole bulletin, so it opens offline too.
-    queryClient.setQueryData(queryKeys.call(getAvalancheRegion, { id: region.id }), region, { updatedAt });
+    queryClient.setQueryData(cacheKeys.call(getAvalancheRegion, { id: region.id }), region, { updatedAt });
     navigation.navigate("Bulletin", { id: region.id, issuedAt: bulletin?.issuedAt });
   }
 

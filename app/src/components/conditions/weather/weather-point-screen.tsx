@@ -6,7 +6,7 @@ import { Text } from "@/components/display/text";
 import { Screen } from "@/components/layout/screen";
 import { MapDot } from "@/components/map/map-dot";
 import { MapTarget } from "@/components/map/map-target";
-import { TrailMap } from "@/components/map/trail-map";
+import { AlpineMap } from "@/components/map/alpine-map";
 import { Loading } from "@/components/status/loading";
 import { useShowWeather } from "@/hooks/conditions/useShowWeather";
 import { useOpeningView } from "@/hooks/map/useOpeningView";
@@ -30,10 +30,10 @@ export function WeatherPointScreen(): ReactElement {
   return (
     <Screen title={t("place.onMap")} scroll={false} footer={footer}>
       {openingView ? (
-        <TrailMap openingView={openingView} onPress={setSpot}>
+        <AlpineMap openingView={openingView} onPress={setSpot}>
           <MapTarget layerIds={PLACE_LAYERS} level="point" onPress={(tap) => setSpot(spotOfTap(tap))} />
           <MapDot id="weather-point" point={spot} color={colors.route} />
-        </TrailMap>
+        </AlpineMap>
       ) : (
         <Loading />
       )}

@@ -6,7 +6,7 @@ import { weatherPlaceAtom } from "@/atoms/conditions-atom";
 import { IconButton } from "@/components/buttons/icon-button";
 import { Screen } from "@/components/layout/screen";
 import { PlacePicker } from "@/components/places/search/place-picker";
-import { EmptyState } from "@/components/status/empty-state";
+import { EmptyNotice } from "@/components/status/empty-notice";
 import { Loading } from "@/components/status/loading";
 import { useWeatherPlace } from "@/hooks/conditions/useWeatherPlace";
 import { useHere } from "@/hooks/map/useHere";
@@ -50,7 +50,7 @@ export function WeatherScreen({ route }: StaticScreenProps<{ date?: string } | u
       ) : place === undefined ? (
         <Loading skeleton={FORECAST_SKELETON} />
       ) : (
-        <EmptyState icon="weather-partly-cloudy" title={t("place.none")} action={search} />
+        <EmptyNotice icon="weather-partly-cloudy" title={t("place.none")} action={search} />
       )}
       {isSearching && (
         <PlacePicker

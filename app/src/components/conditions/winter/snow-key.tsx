@@ -7,7 +7,7 @@ import { Text } from "@/components/display/text";
 import { Row } from "@/components/layout/row";
 import { SPACE } from "@/constants/layout";
 import { useConditionSources } from "@/hooks/conditions/useConditionSources";
-import { useIsOnline } from "@/hooks/offline/useIsOnline";
+import { useIsConnected } from "@/hooks/offline/useIsConnected";
 import { useFormat } from "@/hooks/useFormat";
 import { useNow } from "@/hooks/useNow";
 import { SampleBadge } from "../sample-badge";
@@ -17,7 +17,7 @@ export function SnowKey(): ReactElement {
   const { t } = useTranslation("conditions");
   const format = useFormat();
   const now = useNow();
-  const isOnline = useIsOnline();
+  const isOnline = useIsConnected();
   const { data, isError } = useConditionSources();
   const source = data?.items.find(({ kind }) => kind === "snow");
 

@@ -7,7 +7,7 @@ import { Button } from "@/components/buttons/button";
 import { Card } from "@/components/layout/card";
 import { Row } from "@/components/layout/row";
 import { OriginRow } from "@/components/places/origin-row";
-import { EmptyState } from "@/components/status/empty-state";
+import { EmptyNotice } from "@/components/status/empty-notice";
 import { QueryState } from "@/components/status/query-state";
 import { SkeletonRows } from "@/components/status/skeleton-rows";
 import { useApiQuery } from "@/hooks/api/useApiQuery";
@@ -55,7 +55,7 @@ export function PhotoSpotList(): ReactElement {
           <QueryState query={query} skeleton={<SkeletonRows />}>
             {() =>
               spots.length === 0 ? (
-                <EmptyState icon="camera-outline" title={t("spots.empty")} message={t("spots.emptyMessage")} />
+                <EmptyNotice icon="camera-outline" title={t("spots.empty")} message={t("spots.emptyMessage")} />
               ) : (
                 <Row wrap spread gap={0} style={styles.grid}>
                   {spots.map((spot) => (

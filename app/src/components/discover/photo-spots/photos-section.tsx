@@ -10,7 +10,7 @@ import { QueryState } from "@/components/status/query-state";
 import { Skeleton } from "@/components/status/skeleton";
 import { useApiQuery } from "@/hooks/api/useApiQuery";
 import { useAddPhotoSpot } from "@/hooks/discover/useAddPhotoSpot";
-import { useIsOnline } from "@/hooks/offline/useIsOnline";
+import { useIsConnected } from "@/hooks/offline/useIsConnected";
 import { useGoBack } from "@/hooks/useGoBack";
 import { SpotViewer } from "./spot-viewer";
 
@@ -21,7 +21,7 @@ export function PhotosSection({ place }: PlaceProps): ReactElement | null {
   const add = useAddPhotoSpot();
   const goBack = useGoBack();
   const select = useSetAtom(selectedSpotAtom);
-  const isOnline = useIsOnline();
+  const isOnline = useIsConnected();
   const query = useApiQuery(listPhotoSpots, { lat: place.lat, lon: place.lon, radiusM: NEAR_PLACE_M });
   const [open, setOpen] = useState<PhotoSpot | null>(null);
   if (!isOnline && !query.data) return null;

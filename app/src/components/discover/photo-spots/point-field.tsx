@@ -6,7 +6,7 @@ import { ListRow } from "@/components/display/list-row";
 import { Field } from "@/components/form/field";
 import { Card } from "@/components/layout/card";
 import { MapDot } from "@/components/map/map-dot";
-import { TrailMap } from "@/components/map/trail-map";
+import { AlpineMap } from "@/components/map/alpine-map";
 import { PlacePicker } from "@/components/places/search/place-picker";
 import { useTheme } from "@/hooks/useTheme";
 import { TRAIL_ZOOM } from "@/utils/map/camera";
@@ -34,9 +34,9 @@ export function PointField({ near, value, onChange }: Props): ReactElement {
   return (
     <Field label={t("add.where")} hint={t("add.whereHint")}>
       <Card rows>
-        <TrailMap ref={camera} openingView={{ center: near, zoom: TRAIL_ZOOM }} onPress={onChange} style={styles.map}>
+        <AlpineMap ref={camera} openingView={{ center: near, zoom: TRAIL_ZOOM }} onPress={onChange} style={styles.map}>
           <MapDot id="photo-spot" point={value ?? null} color={colors.route} />
-        </TrailMap>
+        </AlpineMap>
         <ListRow
           icon="magnify"
           title={t("add.search")}

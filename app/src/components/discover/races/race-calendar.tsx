@@ -6,7 +6,7 @@ import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/buttons/button";
 import { Text } from "@/components/display/text";
 import { ChipChoice } from "@/components/form/chip-choice";
-import { EmptyState } from "@/components/status/empty-state";
+import { EmptyNotice } from "@/components/status/empty-notice";
 import { OfflineLabel } from "@/components/status/offline-label";
 import { QueryState } from "@/components/status/query-state";
 import { SkeletonRows } from "@/components/status/skeleton-rows";
@@ -48,7 +48,7 @@ export function RaceCalendar(): ReactElement {
           upcoming.length > 0 ? (
             <ShowLayerButton layer={RACE_LAYER} points={upcoming} />
           ) : (
-            <EmptyState
+            <EmptyNotice
               icon="flag-checkered"
               title={t("races.empty")}
               message={t(sport === "all" ? "races.emptyAll" : "races.emptySport")}

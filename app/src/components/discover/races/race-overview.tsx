@@ -7,7 +7,7 @@ import { Text } from "@/components/display/text";
 import { Card } from "@/components/layout/card";
 import { Row } from "@/components/layout/row";
 import { MapDot } from "@/components/map/map-dot";
-import { TrailMap } from "@/components/map/trail-map";
+import { AlpineMap } from "@/components/map/alpine-map";
 import { SPACE } from "@/constants/layout";
 import { useFormat } from "@/hooks/useFormat";
 import { useTheme } from "@/hooks/useTheme";
@@ -42,9 +42,9 @@ export function RaceOverview({ race }: Props): ReactElement {
         </Row>
       </Card>
       <Card rows>
-        <TrailMap interactive={false} openingView={{ center: race, zoom: VENUE_ZOOM }} style={styles.map}>
+        <AlpineMap interactive={false} openingView={{ center: race, zoom: VENUE_ZOOM }} style={styles.map}>
           <MapDot id="race" point={race} color={primary} />
-        </TrailMap>
+        </AlpineMap>
       </Card>
     </>
   );

@@ -4,7 +4,7 @@ import type { Point } from "@gratweg/core/geo/point";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Card } from "@/components/layout/card";
-import { EmptyState } from "@/components/status/empty-state";
+import { EmptyNotice } from "@/components/status/empty-notice";
 import { Notice } from "@/components/status/notice";
 import { useApiQuery } from "@/hooks/api/useApiQuery";
 import { useSunDay } from "@/hooks/discover/useSunDay";
@@ -27,7 +27,7 @@ export function FurtherSunSpots({ from, reason }: Props): ReactElement {
   const format = useFormat();
   const circle = { lat: from.lat, lon: from.lon, radiusM: WITHIN_M };
   const spots = useApiQuery(listSunnyPlaces, { ...circle, day: useSunDay().day }).data?.items.slice(0, SHOWN);
-  if (!spots?.length) return <EmptyState icon="weather-sunset" title={reason} message={t("sun.elsewhere")} />;
+  if (!spots?.length) return <EmptyNotice icon="weather-sunset" title={reason} message={t("sun.elsewhere")} />;
 
   return (
     <>

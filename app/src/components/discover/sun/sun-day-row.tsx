@@ -3,7 +3,7 @@ import { addDays } from "date-fns/addDays";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Dialog } from "@/components/dialog/dialog";
-import { DateTimeField } from "@/components/form/date-time-field";
+import { MomentField } from "@/components/form/moment-field";
 import { useSunDay } from "@/hooks/discover/useSunDay";
 import { useFormat } from "@/hooks/useFormat";
 import { useNow } from "@/hooks/useNow";
@@ -42,7 +42,7 @@ export function SunDayRow({ subtitle }: Props): ReactElement {
           confirm={{ label: t("common:done"), onPress: () => finish(draft) }}
           onDismiss={() => setDraft(null)}
         >
-          <DateTimeField label={t("sun.day")} mode="date" min={now} value={draft} onChange={setDraft} />
+          <MomentField label={t("sun.day")} mode="date" min={now} value={draft} onChange={setDraft} />
         </Dialog>
       )}
     </>

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { MapButton } from "@/components/buttons/map-button";
 import { EscapeButton } from "@/components/escape/escape-button";
 import { renderEach } from "@/components/layout/render-each";
-import { TrailMap } from "@/components/map/trail-map";
+import { AlpineMap } from "@/components/map/alpine-map";
 import { SPACE, TOUCH_TARGET } from "@/constants/layout";
 import { useTravelHeading } from "@/hooks/guidance/useTravelHeading";
 import { useOpeningView } from "@/hooks/map/useOpeningView";
@@ -60,7 +60,7 @@ export function TourMap({ tour, banners }: Props): ReactElement {
   return (
     <View style={styles.fill} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
       {openingView && (
-        <TrailMap
+        <AlpineMap
           ref={camera}
           openingView={openingView}
           onUserMove={() => setFollowing(false)}
@@ -77,7 +77,7 @@ export function TourMap({ tour, banners }: Props): ReactElement {
               isLive={tour.state.guidance.hasSignal && tour.state.phase === "running"}
             />
           )}
-        </TrailMap>
+        </AlpineMap>
       )}
       <View style={styles.chrome}>
         <MapButton icon="chevron-down" label={t("controls.leave")} onPress={goBack} />

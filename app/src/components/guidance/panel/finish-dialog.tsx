@@ -8,10 +8,10 @@ import { finishTour, hasRecording } from "@/atoms/guidance/tour-actions";
 import { tourSessionAtom } from "@/atoms/guidance/tour-atom";
 import { Button } from "@/components/buttons/button";
 import { Dialog } from "@/components/dialog/dialog";
-import { SwitchRow } from "@/components/form/switch-row";
+import { ToggleRow } from "@/components/form/toggle-row";
 import { Notice } from "@/components/status/notice";
 import { useRequireAccount } from "@/hooks/account/useRequireAccount";
-import { useIsOnline } from "@/hooks/offline/useIsOnline";
+import { useIsConnected } from "@/hooks/offline/useIsConnected";
 import { useGoBack } from "@/hooks/useGoBack";
 import { useSnackbar } from "@/hooks/useSnackbar";
 import { isNearlyDone } from "@/services/guidance/live-tour";
@@ -28,7 +28,7 @@ export function FinishDialog({ tour, onDismiss }: Props): ReactElement {
   const navigation = useNavigation();
   const goBack = useGoBack();
   const snackbar = useSnackbar();
-  const isOnline = useIsOnline();
+  const isOnline = useIsConnected();
   const requireAccount = useRequireAccount();
   const { head, state } = tour;
   const [isDone, setDone] = useState(isNearlyDone(tour));
@@ -73,7 +73,7 @@ export function FinishDialog({ tour, onDismiss }: Props): ReactElement {
     <Dialog {...frame} confirm={{ label: t("finish.save"), busy: isPending, onPress: save }}>
       <RecordedFigures state={state} compact />
       {saved && (
-        <SwitchRow
+        <ToggleRow
           label={t(saved.dayIndex + 1 < saved.dayCount ? "finish.dayDone" : "finish.completed")}
           value={isDone}
           onChange={setDone}

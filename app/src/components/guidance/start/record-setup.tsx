@@ -11,7 +11,7 @@ import { Text } from "@/components/display/text";
 import { ChipChoice } from "@/components/form/chip-choice";
 import { Screen } from "@/components/layout/screen";
 import { OwnPosition } from "@/components/map/own-position";
-import { TrailMap } from "@/components/map/trail-map";
+import { AlpineMap } from "@/components/map/alpine-map";
 import { useOpeningView } from "@/hooks/map/useOpeningView";
 import { usePosition } from "@/hooks/usePosition";
 import { useSnackbar } from "@/hooks/useSnackbar";
@@ -56,9 +56,9 @@ export function RecordSetup(): ReactElement {
       }
     >
       {openingView && (
-        <TrailMap ref={camera} openingView={openingView}>
+        <AlpineMap ref={camera} openingView={openingView}>
           <OwnPosition />
-        </TrailMap>
+        </AlpineMap>
       )}
     </Screen>
   );

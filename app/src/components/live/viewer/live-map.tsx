@@ -9,8 +9,8 @@ import { MapButton } from "@/components/buttons/map-button";
 import { screenContent } from "@/components/layout/screen";
 import { MapDot } from "@/components/map/map-dot";
 import { POSITION_BLUE } from "@/components/map/own-position";
-import { TrailMap } from "@/components/map/trail-map";
-import { EmptyState } from "@/components/status/empty-state";
+import { AlpineMap } from "@/components/map/alpine-map";
+import { EmptyNotice } from "@/components/status/empty-notice";
 import { SPACE } from "@/constants/layout";
 import { useApiQuery } from "@/hooks/api/useApiQuery";
 import { useFormat } from "@/hooks/useFormat";
@@ -40,7 +40,7 @@ export function LiveMap({ token, live: { state, position, routeRevision: revisio
     const cause = state === "locating" ? state : "hidden";
     return (
       <ScrollView tabIndex={0} style={styles.area} contentContainerStyle={screenContent}>
-        <EmptyState
+        <EmptyNotice
           icon="map-marker-off-outline"
           title={t("notYet")}
           message={t(cause, { distance: format.distance(HIDDEN_END_M) })}
@@ -51,11 +51,11 @@ export function LiveMap({ token, live: { state, position, routeRevision: revisio
   const bounds = boundsAround(points);
   return (
     <View style={styles.area} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
-      <TrailMap openingView={{ bounds }} interactive onUserMove={() => setFollows(false)}>
+      <AlpineMap openingView={{ bounds }} interactive onUserMove={() => setFollows(false)}>
         <TrackLine track={route} />
         <MapDot id="live-position" point={position} color={POSITION_BLUE} />
         {follows && <KeepInView key={height} bounds={bounds} />}
-      </TrailMap>
+      </AlpineMap>
       <View style={styles.control}>
         <MapButton icon="crosshairs-gps" label={t("centre")} active={follows} onPress={() => setFollows(!follows)} />
       </View>

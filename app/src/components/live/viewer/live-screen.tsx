@@ -4,7 +4,7 @@ import type { StaticScreenProps } from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Screen } from "@/components/layout/screen";
-import { EmptyState } from "@/components/status/empty-state";
+import { EmptyNotice } from "@/components/status/empty-notice";
 import { QueryState } from "@/components/status/query-state";
 import { useApiQuery } from "@/hooks/api/useApiQuery";
 import { LiveMap } from "./live-map";
@@ -30,7 +30,7 @@ export function LiveScreen({ route: { params } }: StaticScreenProps<{ token: str
   return (
     <Screen title={t("title")} scroll={endedToken === token || !query.data}>
       {endedToken === token ? (
-        <EmptyState icon="access-point-off" title={t("ended")} message={t("endedHint", { hours: LIVE_HOURS })} />
+        <EmptyNotice icon="access-point-off" title={t("ended")} message={t("endedHint", { hours: LIVE_HOURS })} />
       ) : (
         <QueryState query={query}>
           {(live) => (

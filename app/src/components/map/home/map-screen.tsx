@@ -13,7 +13,7 @@ import { useMapLink } from "@/hooks/map/useMapLink";
 import { useOpeningView } from "@/hooks/map/useOpeningView";
 import { useDraftEdits } from "@/hooks/routes/useDraftEdits";
 import type { MapLink } from "@/utils/map/map-link";
-import { TrailMap } from "../trail-map";
+import { AlpineMap } from "../alpine-map";
 import { MAP_OVERLAYS } from "../wiring/map-overlays";
 import { FocusFollower } from "./focus-follower";
 import { MapChrome } from "./map-chrome";
@@ -33,7 +33,7 @@ export function MapScreen({ route }: StaticScreenProps<MapLink | undefined>): Re
   return (
     <View style={styles.screen} onLayout={layout.onLayout}>
       {openingView ? (
-        <TrailMap
+        <AlpineMap
           openingView={openingView}
           look={look}
           covered={layout.covered}
@@ -43,7 +43,7 @@ export function MapScreen({ route }: StaticScreenProps<MapLink | undefined>): Re
         >
           <FocusFollower covered={layout.covered} />
           {overlays}
-        </TrailMap>
+        </AlpineMap>
       ) : (
         <Loading />
       )}

@@ -9,7 +9,7 @@ import { Text } from "@/components/display/text";
 import { Card } from "@/components/layout/card";
 import { Row } from "@/components/layout/row";
 import { MapDot } from "@/components/map/map-dot";
-import { TrailMap } from "@/components/map/trail-map";
+import { AlpineMap } from "@/components/map/alpine-map";
 import { SPACE } from "@/constants/layout";
 import { usePlaceWords } from "@/hooks/places/usePlaceWords";
 import { useFormat } from "@/hooks/useFormat";
@@ -29,14 +29,14 @@ export function PlaceOverview({ place }: PlaceProps): ReactElement {
 
   return (
     <Card rows>
-      <TrailMap
+      <AlpineMap
         key={place.id}
         interactive={false}
         openingView={{ center: place, zoom: SURROUNDINGS_ZOOM }}
         style={styles.map}
       >
         <MapDot id="place" point={place} color={colors.primary} />
-      </TrailMap>
+      </AlpineMap>
       <View style={styles.facts}>
         <View>
           <Text role="heading" aria-level={2} variant="headlineSmall">

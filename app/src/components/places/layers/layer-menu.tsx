@@ -8,7 +8,7 @@ import { IconButton } from "@/components/buttons/icon-button";
 import { MapButton } from "@/components/buttons/map-button";
 import { SeasonChoice } from "@/components/conditions/winter/season-choice";
 import { FontScaleLimit, Text } from "@/components/display/text";
-import { SwitchRow } from "@/components/form/switch-row";
+import { ToggleRow } from "@/components/form/toggle-row";
 import { BannerRoomContext } from "@/components/layout/banner-room";
 import { Row } from "@/components/layout/row";
 import { WindowModal } from "@/components/layout/window-modal";
@@ -51,7 +51,7 @@ export function LayerMenu(): ReactElement {
               <FontScaleLimit value={FONT_SCALE.tight}>
                 <SeasonChoice />
                 {MAP_LAYERS.map(({ id, icon, label }) => (
-                  <SwitchRow
+                  <ToggleRow
                     key={id}
                     icon={icon}
                     label={label()}

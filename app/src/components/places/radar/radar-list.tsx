@@ -4,7 +4,7 @@ import { Badge } from "@/components/display/badge";
 import { ChipChoice } from "@/components/form/chip-choice";
 import { Row } from "@/components/layout/row";
 import { HutRows } from "@/components/places/hut-rows";
-import { EmptyState } from "@/components/status/empty-state";
+import { EmptyNotice } from "@/components/status/empty-notice";
 import type { HutRowProps } from "../hut-row";
 
 const FILTERS = {
@@ -26,7 +26,7 @@ export function RadarList({ rows, whenEmpty }: Props): ReactElement {
   const { t } = useTranslation("places");
   const [filter, setFilter] = useState<Filter>("all");
   if (rows.length === 0)
-    return <EmptyState icon="home-search-outline" title={t("radar.emptyTitle")} message={whenEmpty} />;
+    return <EmptyNotice icon="home-search-outline" title={t("radar.emptyTitle")} message={whenEmpty} />;
 
   const choices = (Object.keys(FILTERS) as Filter[]).map((value) => ({ value, label: t(`radar.${value}`) }));
   const shown = rows.filter(FILTERS[filter]);
@@ -39,7 +39,7 @@ export function RadarList({ rows, whenEmpty }: Props): ReactElement {
         </Row>
       )}
       {shown.length === 0 ? (
-        <EmptyState icon="filter-outline" title={t("radar.emptyTitle")} message={t("radar.emptyFiltered")} />
+        <EmptyNotice icon="filter-outline" title={t("radar.emptyTitle")} message={t("radar.emptyFiltered")} />
       ) : (
         <HutRows rows={shown} />
       )}

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { SegmentedChoice } from "@/components/form/segmented-choice";
 import { Screen } from "@/components/layout/screen";
-import { EmptyState } from "@/components/status/empty-state";
+import { EmptyNotice } from "@/components/status/empty-notice";
 import { useCurrentPlan } from "@/hooks/routes/useCurrentPlan";
 import { RadarAlong } from "./radar-along";
 import { RadarNear } from "./radar-near";
@@ -27,7 +27,7 @@ export function RadarScreen(): ReactElement {
       ) : plan ? (
         <RadarAlong plan={plan} />
       ) : (
-        <EmptyState icon="map-marker-path" title={t("radar.noRouteTitle")} message={t("radar.noRouteMessage")} />
+        <EmptyNotice icon="map-marker-path" title={t("radar.noRouteTitle")} message={t("radar.noRouteMessage")} />
       )}
     </Screen>
   );

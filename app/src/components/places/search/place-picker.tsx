@@ -3,7 +3,7 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
 import { IconButton } from "@/components/buttons/icon-button";
-import { SearchField } from "@/components/form/search-field";
+import { SearchBox } from "@/components/form/search-box";
 import { useModalInsets } from "@/components/layout/banner-room";
 import { Row } from "@/components/layout/row";
 import { screenContent } from "@/components/layout/screen";
@@ -52,13 +52,7 @@ export function PlacePicker({ label, type, offersPosition = false, onPick, onUse
         <Row gap={SPACE.xs} style={styles.head}>
           <IconButton icon="arrow-left" label={t("back")} onPress={onClose} />
           <View style={styles.fill}>
-            <SearchField
-              autoFocus
-              label={label}
-              value={text}
-              onChangeText={setText}
-              onSubmitEditing={search.pickBest}
-            />
+            <SearchBox autoFocus label={label} value={text} onChangeText={setText} onSubmitEditing={search.pickBest} />
           </View>
         </Row>
         <ScrollView

@@ -8,7 +8,7 @@ import { ListRow } from "@/components/display/list-row";
 import { Card } from "@/components/layout/card";
 import { Screen } from "@/components/layout/screen";
 import { PROFILE_ICONS } from "@/components/routes/route-icons";
-import { EmptyState } from "@/components/status/empty-state";
+import { EmptyNotice } from "@/components/status/empty-notice";
 import { OfflineLabel } from "@/components/status/offline-label";
 import { QueryState } from "@/components/status/query-state";
 import { SkeletonRows } from "@/components/status/skeleton-rows";
@@ -31,7 +31,7 @@ export function PredictionsScreen(): ReactElement {
         <QueryState query={query} skeleton={<SkeletonRows count={5} />}>
           {({ items }) =>
             items.length === 0 ? (
-              <EmptyState
+              <EmptyNotice
                 icon="bullseye-arrow"
                 title={t("predictions.none")}
                 message={t("howToTeach", { gain: format.height(MIN_GAIN_M) })}

@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Field } from "@/components/form/field";
 import { SegmentedChoice } from "@/components/form/segmented-choice";
-import { SwitchRow } from "@/components/form/switch-row";
+import { ToggleRow } from "@/components/form/toggle-row";
 import type { CurrentPlan } from "@/hooks/routes/useCurrentPlan";
 import { useDraftEdits } from "@/hooks/routes/useDraftEdits";
 import { SheetSection } from "./sheet-section";
@@ -36,7 +36,7 @@ export function LimitsSection({ current: { draft, gradeLimit } }: Props): ReactE
         />
       </Field>
       {OPT_INS.map((option) => (
-        <SwitchRow
+        <ToggleRow
           key={option}
           label={t("fix.allow", { what: t(`fix.${option}`) })}
           hint={t(`limits.${option}`)}

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { Text } from "@/components/display/text";
-import { ErrorState } from "@/components/status/error-state";
+import { LoadFailure } from "@/components/status/load-failure";
 import { SlowCall } from "@/components/status/slow-call";
 import { SPACE } from "@/constants/layout";
 import type { CurrentPlan } from "@/hooks/routes/useCurrentPlan";
@@ -45,7 +45,7 @@ export function PlannerHead({ current }: Props): ReactElement {
           {waypoints.length === 1 && <NextStep waypoint={waypoints[0]!} />}
           {plan && <PlanParts parts={SUMMARY} plan={plan} />}
           {noRoute && <NoRouteNotice noRoute={noRoute} gradeLimit={gradeLimit} waypointCount={waypoints.length} />}
-          {error && <ErrorState compact error={error} onRetry={retry} />}
+          {error && <LoadFailure compact error={error} onRetry={retry} />}
         </View>
         {isWaiting && (
           <ActivityIndicator aria-label={t("routing")} color={colors.primary} style={StyleSheet.absoluteFill} />

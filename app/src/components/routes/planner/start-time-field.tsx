@@ -1,7 +1,7 @@
 import { nextMorning } from "@gratweg/core/pace/tour-days";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { DateTimeField } from "@/components/form/date-time-field";
+import { MomentField } from "@/components/form/moment-field";
 import { SegmentedChoice } from "@/components/form/segmented-choice";
 import { useNow } from "@/hooks/useNow";
 
@@ -27,7 +27,7 @@ export function StartTimeField({ label, value, onChange }: Props): ReactElement 
         onChange={(isLater) => onChange(isLater ? (value ?? nextMorning(now).toISOString()) : undefined)}
       />
       {value !== undefined && (
-        <DateTimeField
+        <MomentField
           label={label ?? t("timing.start")}
           mode="datetime"
           value={new Date(value)}

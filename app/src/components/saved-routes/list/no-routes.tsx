@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { EmptyState } from "@/components/status/empty-state";
+import { EmptyNotice } from "@/components/status/empty-notice";
 import { QueryState } from "@/components/status/query-state";
 import { SkeletonRows } from "@/components/status/skeleton-rows";
 import { useRouteRefresh } from "@/hooks/saved-routes/useSavedRoutes";
@@ -14,7 +14,7 @@ export function NoRoutes(): ReactElement {
   return (
     <QueryState query={useRouteRefresh()} skeleton={<SkeletonRows />}>
       {() => (
-        <EmptyState
+        <EmptyNotice
           icon="bookmark-outline"
           title={t("list.empty")}
           message={t("list.emptyHint")}

@@ -16,7 +16,7 @@ import { SPACE } from "@/constants/layout";
 import { usePace } from "@/hooks/routes/usePace";
 import { useFormat } from "@/hooks/useFormat";
 import { RouteBadges } from "../route-badges";
-import { RouteThumbnail } from "./route-thumbnail";
+import { RouteSketch } from "./route-sketch";
 
 const THUMBNAIL_SIZE = 88;
 
@@ -35,7 +35,7 @@ export const RouteCard = memo(function RouteCard({ route }: Props): ReactElement
   return (
     <Card rows>
       <Tappable onPress={() => navigation.navigate("SavedRoute", { id })} style={styles.card}>
-        <RouteThumbnail line={geometry} size={THUMBNAIL_SIZE} />
+        <RouteSketch line={geometry} size={THUMBNAIL_SIZE} />
         <View style={styles.texts}>
           <Text variant="titleMedium" numberOfLines={2}>
             {name}

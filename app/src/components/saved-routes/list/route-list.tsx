@@ -4,9 +4,9 @@ import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ChipChoice } from "@/components/form/chip-choice";
-import { SearchField } from "@/components/form/search-field";
+import { SearchBox } from "@/components/form/search-box";
 import { screenContent } from "@/components/layout/screen";
-import { EmptyState } from "@/components/status/empty-state";
+import { EmptyNotice } from "@/components/status/empty-notice";
 import { OfflineLabel } from "@/components/status/offline-label";
 import { SPACE } from "@/constants/layout";
 import { useRouteRefresh } from "@/hooks/saved-routes/useSavedRoutes";
@@ -40,10 +40,10 @@ export function RouteList({ routes }: Props): ReactElement {
       refreshing={isPulled}
       onRefresh={() => pull(async () => void (await refresh.refetch()))}
       contentContainerStyle={[screenContent, styles.stack, { paddingBottom: SPACE.lg + bottom }]}
-      ListEmptyComponent={<EmptyState icon="magnify" title={t("list.noMatch")} message={t("list.noMatchHint")} />}
+      ListEmptyComponent={<EmptyNotice icon="magnify" title={t("list.noMatch")} message={t("list.noMatchHint")} />}
       ListHeaderComponent={
         <View style={styles.stack}>
-          <SearchField label={t("list.search")} value={text} onChangeText={setText} />
+          <SearchBox label={t("list.search")} value={text} onChangeText={setText} />
           <ChipChoice
             label={t("list.filter")}
             choices={FILTERS.map((value) => ({ value, label: t(`state.${value}`) }))}

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Dialog } from "@/components/dialog/dialog";
 import { ListRow } from "@/components/display/list-row";
-import { SwitchRow } from "@/components/form/switch-row";
+import { ToggleRow } from "@/components/form/toggle-row";
 import { Card } from "@/components/layout/card";
 import { SendToWatchRow } from "@/components/watch/send-row";
 import { useRouteChanges } from "@/hooks/saved-routes/useRouteChanges";
@@ -43,7 +43,7 @@ export function ManageRows({ route }: RouteProps): ReactElement {
     <>
       <Card rows style={styles.rows}>
         <SendToWatchRow route={route} />
-        <SwitchRow
+        <ToggleRow
           icon="flag-checkered"
           label={t("state.completed")}
           value={route.state === "completed"}

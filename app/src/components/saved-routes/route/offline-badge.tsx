@@ -3,7 +3,7 @@ import { useEffect, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { keepMapAtom } from "@/atoms/offline/offline-maps-atom";
 import { Badge } from "@/components/display/badge";
-import { useIsOnline } from "@/hooks/offline/useIsOnline";
+import { useIsConnected } from "@/hooks/offline/useIsConnected";
 import { useOfflineMap } from "@/hooks/offline/useOfflineMap";
 import type { RouteProps } from "../route-props";
 
@@ -11,7 +11,7 @@ import type { RouteProps } from "../route-props";
 export function OfflineBadge({ route: { id, geometry } }: RouteProps): ReactElement {
   const { t } = useTranslation("routes");
   const keepMap = useSetAtom(keepMapAtom);
-  const isOnline = useIsOnline();
+  const isOnline = useIsConnected();
   useEffect(() => keepMap(id, geometry), [keepMap, id, geometry]);
 
   if (useOfflineMap(id) === "stored") return <Badge tone="good" icon="cellphone-check" label={t("offline.stored")} />;

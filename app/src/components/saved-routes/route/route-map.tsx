@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { MapButton } from "@/components/buttons/map-button";
 import { MapMarker } from "@/components/map/map-marker";
 import { OwnPosition } from "@/components/map/own-position";
-import { TrailMap } from "@/components/map/trail-map";
+import { AlpineMap } from "@/components/map/alpine-map";
 import { PlanLine } from "@/components/routes/planner/plan-line";
 import { PlanParts } from "@/components/routes/planner/plan-parts";
 import { PLAN_OVERLAYS } from "@/components/routes/planner/wiring/plan-overlays";
@@ -46,7 +46,7 @@ export function RouteMap({ plan, isLarge, onResize }: Props): ReactElement {
 
   return (
     <>
-      <TrailMap ref={camera} openingView={{ bounds, padding: PADDING }}>
+      <AlpineMap ref={camera} openingView={{ bounds, padding: PADDING }}>
         <RouteLine line={geometry} stretches={plan.stretches} />
         <PlanParts parts={OVERLAYS} plan={plan} />
         <OwnPosition />
@@ -55,7 +55,7 @@ export function RouteMap({ plan, isLarge, onResize }: Props): ReactElement {
             <WaypointPin index={index} count={waypoints.length} />
           </MapMarker>
         ))}
-      </TrailMap>
+      </AlpineMap>
       <View style={styles.controls}>
         <MapButton
           icon={isLarge ? "arrow-collapse" : "arrow-expand"}

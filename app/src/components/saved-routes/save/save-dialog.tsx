@@ -6,7 +6,7 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { draftSavedAtom } from "@/atoms/saved-routes/draft-source";
 import { Text } from "@/components/display/text";
-import { SwitchRow } from "@/components/form/switch-row";
+import { ToggleRow } from "@/components/form/toggle-row";
 import { useRouteChanges } from "@/hooks/saved-routes/useRouteChanges";
 import { useSuggestedName } from "@/hooks/saved-routes/useSuggestedName";
 import { useServices } from "@/hooks/useServices";
@@ -42,7 +42,7 @@ export function SaveDialog({ title, plan, edited, onSaved, onDismiss }: Props): 
   return (
     <NameDialog title={title} name={editedName ?? suggestedName} onSubmit={submit} onDismiss={onDismiss}>
       {edited ? (
-        <SwitchRow label={t("save.asNew")} hint={t("save.asNewHint")} value={asNew} onChange={setAsNew} />
+        <ToggleRow label={t("save.asNew")} hint={t("save.asNewHint")} value={asNew} onChange={setAsNew} />
       ) : (
         <Text variant="bodySmall" muted>
           {t("save.hint")}

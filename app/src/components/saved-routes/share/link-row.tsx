@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ListRow } from "@/components/display/list-row";
-import { useIsOnline } from "@/hooks/offline/useIsOnline";
+import { useIsConnected } from "@/hooks/offline/useIsConnected";
 import { useRouteChanges } from "@/hooks/saved-routes/useRouteChanges";
 import { useIsPublicOnServer } from "@/hooks/saved-routes/useSavedRoutes";
 import { useServices } from "@/hooks/useServices";
@@ -15,7 +15,7 @@ export function LinkRow({ route }: RouteProps): ReactElement {
   const { api, sharing } = useServices();
   const { label } = useRouteChanges();
   const snackbar = useSnackbar();
-  const isOnline = useIsOnline();
+  const isOnline = useIsConnected();
   const works = useIsPublicOnServer(route.id);
   const hasToken = route.shareToken !== NO_TOKEN_YET;
   const isPrivate = route.visibility === "private";

@@ -5,7 +5,7 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/buttons/button";
-import { ErrorState } from "@/components/status/error-state";
+import { LoadFailure } from "@/components/status/load-failure";
 import { Skeleton } from "@/components/status/skeleton";
 import { SlowCall } from "@/components/status/slow-call";
 import { RADIUS, SPACE } from "@/constants/layout";
@@ -33,7 +33,7 @@ export function PictureCard({ route }: RouteProps): ReactElement {
     sharing.shareFile({ name: fileNameFor(route.name, "jpg"), type: "image/jpeg", content }).catch(showError);
   }
 
-  if (error) return <ErrorState compact error={error} onRetry={() => setError(null)} />;
+  if (error) return <LoadFailure compact error={error} onRetry={() => setError(null)} />;
   return (
     <View style={styles.card}>
       {picture ? (

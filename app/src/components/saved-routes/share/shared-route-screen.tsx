@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 import { Linking, Platform } from "react-native";
 import { Button } from "@/components/buttons/button";
 import { Screen } from "@/components/layout/screen";
-import { EmptyState } from "@/components/status/empty-state";
+import { EmptyNotice } from "@/components/status/empty-notice";
 import { QueryState } from "@/components/status/query-state";
 import { useApiQuery } from "@/hooks/api/useApiQuery";
 import { APP_ORIGIN, shareLink } from "@/utils/saved-routes/share-link";
@@ -22,7 +22,7 @@ export function SharedRouteScreen({ route: { params } }: StaticScreenProps<{ tok
   if (query.error instanceof Refusal && query.error.status === 404) {
     return (
       <Screen title={t("shared.title")}>
-        <EmptyState icon="link-variant-off" title={t("shared.dead")} message={t("shared.deadHint")} />
+        <EmptyNotice icon="link-variant-off" title={t("shared.dead")} message={t("shared.deadHint")} />
       </Screen>
     );
   }

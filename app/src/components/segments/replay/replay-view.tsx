@@ -7,7 +7,7 @@ import { FontScaleLimit } from "@/components/display/text";
 import { screenContent } from "@/components/layout/screen";
 import { MapDot } from "@/components/map/map-dot";
 import { MapMarker } from "@/components/map/map-marker";
-import { TrailMap } from "@/components/map/trail-map";
+import { AlpineMap } from "@/components/map/alpine-map";
 import { Icon } from "@/components/display/icon";
 import { RouteLine } from "@/components/routes/route-line";
 import { SPACE } from "@/constants/layout";
@@ -35,7 +35,7 @@ export function ReplayView({ replay }: Props): ReactElement {
 
   return (
     <>
-      <TrailMap openingView={{ bounds }}>
+      <AlpineMap openingView={{ bounds }}>
         <RouteLine id="rival-way" line={rival.points} color={tones.info.text} />
         <RouteLine id="own-way" line={own.points} />
         <MapMarker point={own.points.at(-1)!} anchor="bottom">
@@ -43,7 +43,7 @@ export function ReplayView({ replay }: Props): ReactElement {
         </MapMarker>
         <MapDot id="rival" point={race.rival.at(seconds)} {...RACER_LOOKS.rival} />
         <MapDot id="own" point={race.own.at(seconds)} {...RACER_LOOKS.own} />
-      </TrailMap>
+      </AlpineMap>
       <ScrollView
         style={[styles.panel, { backgroundColor: colors.surface }]}
         contentContainerStyle={[screenContent, styles.content, { paddingBottom: SPACE.lg + insets.bottom }]}

@@ -8,7 +8,7 @@ import { SignInGate } from "@/components/account/sign-in-gate";
 import { Card } from "@/components/layout/card";
 import { Screen } from "@/components/layout/screen";
 import { Section } from "@/components/layout/section";
-import { EmptyState } from "@/components/status/empty-state";
+import { EmptyNotice } from "@/components/status/empty-notice";
 import { QueryState } from "@/components/status/query-state";
 import { SkeletonRows } from "@/components/status/skeleton-rows";
 import { useSession } from "@/hooks/account/useSession";
@@ -30,7 +30,7 @@ export function RivalsScreen({ route }: StaticScreenProps<{ id: string }>): Reac
             <QueryState query={query} skeleton={<SkeletonRows count={5} />}>
               {({ items }) =>
                 !own || items.length === 0 ? (
-                  <EmptyState icon="play-circle-outline" title={t("rivals.none")} message={t("rivals.noneHint")} />
+                  <EmptyNotice icon="play-circle-outline" title={t("rivals.none")} message={t("rivals.noneHint")} />
                 ) : (
                   groups(items, (rival) => isSameTour(own, rival))
                     .sort(([isSame]) => (isSame ? -1 : 1))

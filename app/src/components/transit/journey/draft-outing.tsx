@@ -2,7 +2,7 @@ import type { Direction } from "@gratweg/core/contract/journeys";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Screen } from "@/components/layout/screen";
-import { EmptyState } from "@/components/status/empty-state";
+import { EmptyNotice } from "@/components/status/empty-notice";
 import { QueryState } from "@/components/status/query-state";
 import { useCurrentPlan } from "@/hooks/routes/useCurrentPlan";
 import { useDraftEdits } from "@/hooks/routes/useDraftEdits";
@@ -25,7 +25,7 @@ export function DraftOuting({ opensWith, Chooser = RouteOuting }: Props): ReactE
   return (
     <Screen title={t("journey.title")}>
       <QueryState query={{ data: isPending || error ? undefined : null, error, isFetching: isPending, refetch: retry }}>
-        {() => <EmptyState icon="map-marker-path" title={t("journey.noRoute")} message={t("journey.planFirst")} />}
+        {() => <EmptyNotice icon="map-marker-path" title={t("journey.noRoute")} message={t("journey.planFirst")} />}
       </QueryState>
     </Screen>
   );

@@ -7,7 +7,7 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { MapButton } from "@/components/buttons/map-button";
 import { screenContent } from "@/components/layout/screen";
 import { OwnPosition } from "@/components/map/own-position";
-import { TrailMap } from "@/components/map/trail-map";
+import { AlpineMap } from "@/components/map/alpine-map";
 import { RouteLine } from "@/components/routes/route-line";
 import { SPACE } from "@/constants/layout";
 import { boundsAround } from "@/utils/map/camera";
@@ -42,11 +42,11 @@ export function JourneyMap({ journey, focus, plan, children }: Props): ReactElem
   return (
     <>
       <View style={styles.map} onLayout={whileShown((layout) => setHeight(layout.height))}>
-        <TrailMap ref={camera} openingView={{ bounds, padding: PADDING }}>
+        <AlpineMap ref={camera} openingView={{ bounds, padding: PADDING }}>
           {plan && <RouteLine line={plan.geometry} stretches={plan.stretches} />}
           {journey && <JourneyLines journey={journey} />}
           <OwnPosition />
-        </TrailMap>
+        </AlpineMap>
         <View style={styles.control}>
           <MapButton
             icon={isLarge ? "arrow-collapse" : "arrow-expand"}

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Dialog } from "@/components/dialog/dialog";
 import { ListRow } from "@/components/display/list-row";
-import { DateTimeField } from "@/components/form/date-time-field";
+import { MomentField } from "@/components/form/moment-field";
 import { SegmentedChoice } from "@/components/form/segmented-choice";
 import type { When } from "@/hooks/transit/useJourneys";
 import { useTransitWords } from "@/hooks/transit/useTransitWords";
@@ -48,7 +48,7 @@ export function WhenRow({ when, subtitle, onChange }: Props): ReactElement {
             value={edited.bound}
             onChange={(bound) => setEdited({ ...edited, bound })}
           />
-          <DateTimeField
+          <MomentField
             label={t("when.time")}
             mode="datetime"
             value={edited.time}

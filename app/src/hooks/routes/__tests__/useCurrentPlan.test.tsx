@@ -1,7 +1,7 @@
 import { MAX_WAYPOINTS, planRoute } from "@gratweg/core/contract/planning";
 import { at, network, way } from "@gratweg/core/routing/__tests__/tiny-network";
 import { act, waitFor } from "@testing-library/react-native";
-import { snackbarAtom } from "@/atoms/snackbar-atom";
+import { shownSnackbarAtom } from "@/atoms/snackbar-atom";
 import { renderScreen } from "@/test/render-screen";
 import { answering } from "@/test/test-services";
 import { useCurrentPlan } from "../useCurrentPlan";
@@ -89,5 +89,5 @@ test("a waypoint beyond the limit is refused, and says so", async () => {
   );
   await edit("add", km(8));
   expect(planner().draft.waypoints).toHaveLength(MAX_WAYPOINTS);
-  expect(store.get(snackbarAtom).text).toBe("A route takes at most 100 waypoints.");
+  expect(store.get(shownSnackbarAtom).text).toBe("A route takes at most 100 waypoints.");
 });

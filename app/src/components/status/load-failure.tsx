@@ -3,7 +3,7 @@ import { Refusal } from "@gratweg/core/contract/refusal";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { describeError } from "@/utils/describe-error";
-import { EmptyState } from "./empty-state";
+import { EmptyNotice } from "./empty-notice";
 import { Notice } from "./notice";
 
 interface Props {
@@ -13,7 +13,7 @@ interface Props {
   compact?: boolean;
 }
 
-export function ErrorState({ error, onRetry, compact = false }: Props): ReactElement {
+export function LoadFailure({ error, onRetry, compact = false }: Props): ReactElement {
   const { t } = useTranslation();
   const offline = error instanceof Unreachable;
   const isGone = error instanceof Refusal && error.status === 404;
@@ -25,6 +25,6 @@ export function ErrorState({ error, onRetry, compact = false }: Props): ReactEle
 
   if (compact) return <Notice tone={offline ? "neutral" : "danger"} {...content} />;
   return (
-    <EmptyState title={t(offline ? "offline.banner" : isGone ? "errors.notFound" : "errors.title")} {...content} />
+    <EmptyNotice title={t(offline ? "offline.banner" : isGone ? "errors.notFound" : "errors.title")} {...content} />
   );
 }

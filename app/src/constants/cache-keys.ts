@@ -5,7 +5,7 @@ export function endpointName({ method, path }: Pick<Endpoint, "method" | "path">
   return `${method} ${path}`;
 }
 
-export const queryKeys = {
+export const cacheKeys = {
   /** Matches every call of the endpoint, whatever its input. */
   endpoint: (endpoint: Endpoint): QueryKey => [endpointName(endpoint)],
   call: <E extends Endpoint>(endpoint: E, input: InputOf<E> | null): QueryKey => [endpointName(endpoint), input],

@@ -4,7 +4,7 @@ import type { DateTimeProps } from "./date-time-props";
 import { Field, type FieldProps } from "./field";
 
 /** The platform's own picker, on the Alps' clock. */
-export function DateTimeField({ hint, error, ...input }: DateTimeProps & FieldProps): ReactElement {
+export function MomentField({ hint, error, ...input }: DateTimeProps & FieldProps): ReactElement {
   return (
     <Field label={input.label} hint={hint} error={error}>
       <DateTimeInput {...input} />

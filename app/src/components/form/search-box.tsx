@@ -13,7 +13,7 @@ interface Props extends InputProps {
   onChangeText: (text: string) => void;
 }
 
-export function SearchField({ label, ...input }: Props): ReactElement {
+export function SearchBox({ label, ...input }: Props): ReactElement {
   const { t } = useTranslation();
   return (
     <InputBox

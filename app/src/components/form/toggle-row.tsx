@@ -17,7 +17,7 @@ interface Props {
 }
 
 /** The whole row is the switch, since the platform's own is too small for a cold thumb. */
-export function SwitchRow({ label, hint, icon, value, onChange, style }: Props): ReactElement {
+export function ToggleRow({ label, hint, icon, value, onChange, style }: Props): ReactElement {
   const { colors } = useTheme();
   const isTextLarge = useIsTextLarge();
   return (

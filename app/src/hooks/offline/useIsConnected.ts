@@ -1,6 +1,6 @@
 import { useAtomValue } from "jotai";
 import { isOnlineAtom } from "@/atoms/offline/connection-atom";
 
-export function useIsOnline(): boolean {
+export function useIsConnected(): boolean {
   return useAtomValue(isOnlineAtom);
 }

@@ -2,7 +2,7 @@ import { useEffect, useState } from "react";
 import { Keyboard } from "react-native";
 
 /** Zero while the keyboard is closed, and in a browser. */
-export function useKeyboardHeight(): number {
+export function useKeyboardInset(): number {
   const [height, setHeight] = useState(0);
 
   useEffect(() => {

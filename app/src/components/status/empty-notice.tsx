@@ -15,7 +15,7 @@ interface Props {
   children?: ReactNode;
 }
 
-export function EmptyState({ icon, title, message, action, children }: Props): ReactElement {
+export function EmptyNotice({ icon, title, message, action, children }: Props): ReactElement {
   const { colors } = useTheme();
   return (
     <View style={styles.state}>

@@ -9,7 +9,7 @@ function retriesWhenBusy(failures: number, error: Error): boolean {
   return error instanceof Refusal && error.code === "busy" && failures < BUSY_RETRIES && focusManager.isFocused();
 }
 
-export function createQueryClient(): QueryClient {
+export function createAnswerCache(): QueryClient {
   return new QueryClient({
     defaultOptions: {
       // Without a connection a call fails at once and says so, where React Query would wait in silence.

@@ -22,7 +22,7 @@ interface Props extends Omit<MapViewProps, "mapStyle" | "accessibilityLabel" | "
 }
 
 /** What screens use: a `MapView` with our own map, its credits, and the label on sample data. */
-export function TrailMap({ covered, look, style, onViewportChange, children, ...view }: Props): ReactElement {
+export function AlpineMap({ covered, look, style, onViewportChange, children, ...view }: Props): ReactElement {
   const { t } = useTranslation("planner");
   const mapStyle = useMapStyle(look);
   const { onSourceError } = useGoogleBase();

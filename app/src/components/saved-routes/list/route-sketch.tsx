@@ -18,7 +18,7 @@ interface Props {
 }
 
 /** A line on relief; without a connection, on plain ground. */
-export const RouteThumbnail = memo(function RouteThumbnail({ line, size, width = size }: Props): ReactElement {
+export const RouteSketch = memo(function RouteSketch({ line, size, width = size }: Props): ReactElement {
   const { colors } = useTheme();
   const { baseUrl } = useServices().api;
   const { pixels, tiles } = thumbnailOf(line, size, width);

@@ -16,7 +16,7 @@ interface Props {
   onHeight: (height: number) => void;
 }
 
-export function OfflineBanner({ onHeight }: Props): ReactElement {
+export function ConnectionBanner({ onHeight }: Props): ReactElement {
   const { t } = useTranslation();
   const { fill, text } = useTheme().tones.caution;
   const { top } = useSafeAreaInsets();
