@@ -70,3 +70,12 @@ test("a 401 shows sign-in, and the edit that met it arrives afterwards", async (
   const { http } = await signIn(server, email);
   await expect.poll(async () => (await http.get("/me")).body.gradeLimit).toBe("T5");
 });
+
+test("a link that is cut off says so, and leads on to the map", async ({ app, page }) => {
+  await app.open("panorama");
+  await expect(page.getByText("This link is broken")).toBeVisible();
+  await app.open("shared/");
+  await expectAccessible(page, "BrokenLink");
+  await press(page, "Go to the map");
+  await expect(page.getByTestId("Map screen")).toBeVisible();
+});

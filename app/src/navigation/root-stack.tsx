@@ -5,14 +5,16 @@ import { StyleSheet, View } from "react-native";
 import { TourBar } from "@/components/guidance/tour-bar";
 import { AppFrame } from "@/components/layout/app-frame";
 import { TabBar } from "@/components/layout/tab-bar";
+import { BrokenLinkScreen } from "@/components/status/broken-link-screen";
 import { CrashBoundary } from "@/components/status/crash-boundary";
 import { CrashScreen } from "@/components/status/crash-screen";
+import { hasUsableParams, type OpenedScreen } from "./link-params";
 import { SCREENS, TABS } from "./screens";
 
-function screenLayout({ route, children }: { route: { name: string }; children: ReactElement }): ReactElement {
+function screenLayout({ route, children }: { route: OpenedScreen; children: ReactElement }): ReactElement {
   return (
     <View testID={`${route.name} screen`} style={styles.screen}>
-      <CrashBoundary fallback={CrashScreen}>{children}</CrashBoundary>
+      <CrashBoundary fallback={CrashScreen}>{hasUsableParams(route) ? children : <BrokenLinkScreen />}</CrashBoundary>
     </View>
   );
 }

@@ -34,6 +34,7 @@ import { WIDGET_PATH } from "@/utils/widget/widget-face";
 import { SHARED_ROUTE_PATH } from "@/utils/saved-routes/share-link";
 import { ReachabilityScreen } from "@/components/reachability/reachability-screen";
 import { StagesScreen } from "@/components/stages/stages-screen";
+import { BrokenLinkScreen } from "@/components/status/broken-link-screen";
 import { SummitLogScreen } from "@/components/visits/summit-log-screen";
 import { StopScreen } from "@/components/transit/board/stop-screen";
 import { TransitScreen } from "@/components/transit/board/transit-screen";
@@ -86,4 +87,5 @@ export const SCREENS = {
   SavedRoute: { screen: SavedRouteScreen, linking: "routes/:id" },
   ShareRoute: { screen: ShareRouteScreen, linking: "routes/:id/share" },
   SharedRoute: { screen: SharedRouteScreen, linking: SHARED_ROUTE_PATH },
+  BrokenLink: { screen: BrokenLinkScreen, linking: "*" },
 };
