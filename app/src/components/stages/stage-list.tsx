@@ -3,6 +3,8 @@ import { useMemo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Text } from "@/components/display/text";
 import type { PlanProps } from "@/components/routes/planner/plan-props";
+import { OfflineLabel } from "@/components/status/offline-label";
+import { usePlacesAlong } from "@/hooks/places/usePlacesAlong";
 import { useNights } from "@/hooks/stages/useNights";
 import { StageCard } from "./stage-card";
 
@@ -16,6 +18,7 @@ export function StageList({ plan, timeline, onChangeHut }: Props): ReactElement 
   const nights = useNights(plan, timeline);
   return (
     <>
+      <OfflineLabel query={usePlacesAlong(plan)} />
       {days.map((day, dayIndex) => (
         <StageCard
           key={dayIndex}

@@ -7,8 +7,6 @@ import { Text } from "@/components/display/text";
 import { Row } from "@/components/layout/row";
 import { PlanWarnings } from "@/components/routes/planner/plan-warnings";
 import { Loading } from "@/components/status/loading";
-import { OfflineLabel } from "@/components/status/offline-label";
-import { usePlacesAlong } from "@/hooks/places/usePlacesAlong";
 import { useDraftEdits } from "@/hooks/routes/useDraftEdits";
 import { useTimeline } from "@/hooks/routes/useTimeline";
 import { HutDialog } from "./hut-dialog";
@@ -25,7 +23,6 @@ interface Props {
 export function StagesEditor({ plan, isPending }: Props): ReactElement {
   const { t } = useTranslation(["tours", "common"]);
   const timeline = useTimeline(plan);
-  const huts = usePlacesAlong(plan);
   const { changeWaypoints } = useDraftEdits();
   const [isSplitting, setSplitting] = useState(false);
   const [changedDay, setChangedDay] = useState<number | null>(null);
@@ -50,7 +47,6 @@ export function StagesEditor({ plan, isPending }: Props): ReactElement {
         !isPending && (
           <>
             <PlanWarnings plan={plan} timeline={timeline} />
-            <OfflineLabel query={huts} />
             <StageList plan={plan} timeline={timeline} onChangeHut={setChangedDay} />
           </>
         )

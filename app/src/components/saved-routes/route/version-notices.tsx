@@ -2,7 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Notice } from "@/components/status/notice";
-import { useSavedRoutes } from "@/hooks/saved-routes/useSavedRoutes";
+import { OfflineLabel } from "@/components/status/offline-label";
+import { useRouteRefresh, useSavedRoutes } from "@/hooks/saved-routes/useSavedRoutes";
 import type { RouteProps } from "../route-props";
 
 /** Says how this route stands to what the user's other devices hold. */
@@ -17,6 +18,7 @@ export function VersionNotices({ route }: RouteProps): ReactElement {
 
   return (
     <>
+      <OfflineLabel query={useRouteRefresh()} />
       {isOutdated && <Notice tone="caution" message={t("outdated")} />}
       {other && (
         <Notice
