@@ -1,6 +1,7 @@
 import type { PublicActivity, Sport } from "../contract/activities";
 import type { Gpx } from "../gpx/read-gpx";
 import { GPX_TYPES, writeGpxTrack } from "../gpx/write-gpx";
+import { hasEstimatedTimes } from "./estimated-times";
 import { sportNamed } from "./sports";
 import { partsBetweenPauses, withoutTimes, type Outing } from "./track";
 
@@ -21,7 +22,7 @@ export function outingsOfGpx(gpx: Gpx): Outing[] {
     name: name ?? gpx.name,
     sport: sportNamed(type),
     device: gpx.creator,
-    parts: kind === "track" ? segments : withoutTimes(segments),
+    parts: kind === "track" && !hasEstimatedTimes(gpx.creator, segments) ? segments : withoutTimes(segments),
     rides,
   }));
 }

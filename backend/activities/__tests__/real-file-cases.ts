@@ -23,7 +23,6 @@ const IMPORTED = {
     ["road", true, 13_518, 107],
     ["swim", true, 513, 0],
   ],
-  "komoot-andorra-planned.gpx": [["run", false]],
   "mytrails-oisans.gpx": [["run", false]],
   "polar-v800.tcx.gz": [["run", true]],
   "strava-android-run.gpx": [["run", true]],
@@ -38,6 +37,7 @@ const SKIPPED = {
   "course-garmin-connect.fit": "no_times",
   "gaia-route-only.gpx": "no_times",
   "garmin-chained-swim.fit": "no_positions",
+  "komoot-andorra-planned.gpx": "no_times",
   "treadmill-no-gps.fit": "no_positions",
 };
 
