@@ -78,6 +78,15 @@ describe("junctions", () => {
     ]);
   });
 
+  it("leads towards the summit just ahead, and not to what the way back passes", () => {
+    const places = [
+      ["hut", "Hütte", "10,250"],
+      ["summit", "Spitz", "-70,500"],
+    ];
+    const { manoeuvres } = courseOn(CROSSING, "0,1500 -70,500 0,0", { places });
+    expect(manoeuvres.map(({ towards, place }) => towards ?? place)).toEqual(["Spitz", "Spitz", "Hütte", null]);
+  });
+
   it("counts a turn from the one before it while that is still to come", () => {
     const course = courseOn(
       [...CROSSING.slice(0, 1), way("0,500 20,500 500,500"), way("20,500 20,1400")],

@@ -35,7 +35,10 @@ export function headingAt(route: MeasuredRoute, atM: number): number {
 export function wayOnAt(route: MeasuredRoute, atM: number): WayOn {
   const stretch = stretchAt(route, atM);
   const next = signposted(route).find((landmark) => landmark.atM > atM + AT_PLACE_M);
-  return { name: stretch?.name ?? null, wayType: stretch?.wayType ?? "unknown", towards: next?.name ?? null };
+  // What the route reaches after turning round lies behind whoever is still on the way out.
+  const [farEndM] = turningPoints(route, atM, next?.atM);
+  const towards = farEndM === undefined ? (next?.name ?? null) : placeAt(route, farEndM);
+  return { name: stretch?.name ?? null, wayType: stretch?.wayType ?? "unknown", towards };
 }
 
 export function destinationOf(route: MeasuredRoute): string | null {
@@ -59,16 +62,19 @@ function turns(route: MeasuredRoute): Manoeuvre[] {
   });
 }
 
-/** Only at a waypoint does a route go back the way it came. A switchback, however tight, covers new ground. */
 function turnArounds(route: MeasuredRoute): Manoeuvre[] {
+  return turningPoints(route).map((atM) => ({ kind: "turnAround", atM, place: placeAt(route, atM) }));
+}
+
+/** Only at a waypoint does a route go back the way it came. A switchback, however tight, covers new ground. */
+function turningPoints(route: MeasuredRoute, fromM = 0, toM = route.lengthM): number[] {
   const reachM = IDLE_SPUR_M / 2;
-  return [...new Set(route.plan.waypointIdx)].flatMap((idx): Manoeuvre[] => {
-    const atM = route.timeline.distancesM[idx]!;
-    if (atM < reachM || atM > route.lengthM - reachM) return [];
+  const waypointsM = [...new Set(route.plan.waypointIdx)].map((idx) => route.timeline.distancesM[idx]!);
+  return waypointsM.filter((atM) => {
+    if (atM <= fromM || atM > toM || atM < reachM || atM > route.lengthM - reachM) return false;
     const [before, here, after] = [pointAt(route, atM - reachM), pointAt(route, atM), pointAt(route, atM + reachM)];
     const reverses = Math.abs(turnDegrees(bearingDeg(before, here), bearingDeg(here, after))) > REVERSAL_DEG;
-    if (!reverses || planeDistanceM(before, after) > SAME_GROUND_M) return [];
-    return [{ kind: "turnAround", atM, place: placeAt(route, atM) }];
+    return reverses && planeDistanceM(before, after) <= SAME_GROUND_M;
   });
 }
 
