@@ -6,6 +6,7 @@ import type { Wording } from "./wording";
 const TRAIL_NUMBER = /^[A-Z]{0,3} ?\d+[a-z]?$/i;
 /** "Malbun - Täli - Steg": a route named after its stops, in either direction. */
 const LIST_OF_STOPS = / [-–—] /;
+const ORDINALS = ["first", "second", "third", "fourth"] as const;
 
 export function directionWord({ t }: Wording, headingDeg: number): string {
   return t(`compass.${compassPoint(headingDeg)}`);
@@ -15,9 +16,13 @@ export function directionWord({ t }: Wording, headingDeg: number): string {
 export function actionWords({ t }: Wording, manoeuvre: Manoeuvre): string {
   switch (manoeuvre.kind) {
     case "turn": {
-      const { turn, fork } = manoeuvre;
+      const { turn, fork, angleDeg, branchesDeg } = manoeuvre;
       if (!fork) return t(`turn.${turn}`);
-      return turn === "straight" ? t(`fork.${fork}`) : t(`turnAtFork.${fork}`, { turn: t(`turn.${turn}`) });
+      if (turn === "straight") return t(`fork.${fork}`);
+      // "Turn right and take the left fork" would name both sides. Of the ways to one side, the sharpest comes first.
+      const ordinal = ORDINALS[branchesDeg.filter((otherDeg) => otherDeg / angleDeg > 1).length];
+      if (!ordinal) return t(`turn.${turn}`);
+      return t(`nthWay.${angleDeg < 0 ? "left" : "right"}`, { nth: t(`nth.${ordinal}`) });
     }
     case "turnAround":
       return manoeuvre.place ? t("action.turnAroundAt", { place: manoeuvre.place }) : t("action.turnAround");
