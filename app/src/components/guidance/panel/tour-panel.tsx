@@ -11,7 +11,7 @@ import { ElevationProfile } from "@/components/routes/elevation/elevation-profil
 import { CONTENT_MAX_WIDTH, SPACE } from "@/constants/layout";
 import { useTheme } from "@/hooks/useTheme";
 import type { TourProps } from "../tour-props";
-import { TOUR_NOTICES } from "../wiring/tour-parts";
+import { TOUR_FAULTS, TOUR_NOTICES } from "../wiring/tour-parts";
 import { FinishDialog } from "./finish-dialog";
 import { RecordedFigures } from "./recorded-figures";
 import { RemainingFigures } from "./remaining-figures";
@@ -27,6 +27,7 @@ export function TourPanel({ tour }: TourProps): ReactElement {
   const [isFinishing, setFinishing] = useState(false);
   const { course, state } = tour;
   const isRunning = state.phase === "running";
+  const isGuided = course !== null && state.guidance.status !== "arrived";
   const look = {
     backgroundColor: colors.surface,
     borderColor: colors.outlineVariant,
@@ -36,19 +37,16 @@ export function TourPanel({ tour }: TourProps): ReactElement {
   return (
     <View style={[styles.panel, look]}>
       <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+        {renderEach(TOUR_FAULTS, { tour })}
+        {isGuided ? <RemainingFigures course={course} state={state} /> : <RecordedFigures state={state} />}
         {renderEach(TOUR_NOTICES, { tour })}
-        {course && state.guidance.status !== "arrived" ? (
-          <>
-            <RemainingFigures course={course} state={state} />
-            <ElevationProfile
-              line={course.plan.geometry}
-              rides={course.timeline.rides}
-              height={Math.round(height * PROFILE_SHARE)}
-              cursorM={state.guidance.alongM}
-            />
-          </>
-        ) : (
-          <RecordedFigures state={state} />
+        {isGuided && (
+          <ElevationProfile
+            line={course.plan.geometry}
+            rides={course.timeline.rides}
+            height={Math.round(height * PROFILE_SHARE)}
+            cursorM={state.guidance.alongM}
+          />
         )}
       </ScrollView>
       <Row style={styles.content}>

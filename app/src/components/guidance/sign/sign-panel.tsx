@@ -2,16 +2,19 @@ import { useIsFocused } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Text } from "@/components/display/text";
 import { Row } from "@/components/layout/row";
 import { CONTENT_MAX_WIDTH, SPACE } from "@/constants/layout";
 import type { Sign } from "@/hooks/guidance/useSign";
+import { useIsTextLarge } from "@/hooks/useFontScale";
 import { SIGN_COLORS } from "./sign-colors";
 import { SignSymbol } from "./sign-symbol";
 
 const SYMBOL_SIZE = 84;
+/** With large text on less, the turn after the next would push the figures out of view. It is still spoken. */
+const HEIGHT_FOR_THEN = 700;
 
 interface Props {
   sign: Sign;
@@ -21,6 +24,8 @@ export function SignPanel({ sign: { tone, symbol, distance, title, detail, then 
   const { t } = useTranslation("guidance");
   const { top, left, right } = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  const { height } = useWindowDimensions();
+  const hasRoomForThen = !useIsTextLarge() || height >= HEIGHT_FOR_THEN;
   const colors = SIGN_COLORS[tone];
   const ink = { color: colors.text };
   const ground = { backgroundColor: colors.fill, paddingTop: top, paddingLeft: left, paddingRight: right };
@@ -46,7 +51,7 @@ export function SignPanel({ sign: { tone, symbol, distance, title, detail, then 
           ) : null}
         </View>
       </Row>
-      {then ? (
+      {then && hasRoomForThen ? (
         <View style={styles.then}>
           <Text {...ink} variant="titleMedium" style={styles.content}>
             {then}

@@ -14,14 +14,11 @@ import { LiveNotice } from "@/components/live/share/live-notice";
 
 // Each part renders at every fix, and renders null when it has nothing to show.
 
-/** Above the figures. Each costs map. */
-export const TOUR_NOTICES: ComponentType<TourProps>[] = [
-  LocationNotice,
-  StorageNotice,
-  JunctionsNotice,
-  MarginNotice,
-  LiveNotice,
-];
+/** Above the figures, which a small screen has no room to push further down. */
+export const TOUR_FAULTS: ComponentType<TourProps>[] = [LocationNotice, StorageNotice];
+
+/** Under the figures. Each costs map. */
+export const TOUR_NOTICES: ComponentType<TourProps>[] = [MarginNotice, JunctionsNotice, LiveNotice];
 
 /** `MapButton`s under the compass. */
 export const TOUR_CONTROLS: ComponentType<TourProps>[] = [MuteButton, AwakeButton, LiveButton];
