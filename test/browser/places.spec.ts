@@ -117,6 +117,6 @@ test.describe("with the app stored on the device", () => {
     await button(page, /Huts and inns.*1 open · 1 closed/).click();
     await expect(page.getByText("Tight")).toBeVisible();
     await app.setClock("2027-07-19T09:00:00+02:00");
-    await expect(button(page, "Huts and inns")).toContainText("1 unknown · 1 closed");
+    await expect(button(page, "Huts and inns")).toContainText("1 with unknown hours · 1 closed");
   });
 });

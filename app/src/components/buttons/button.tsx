@@ -13,7 +13,7 @@ export interface Action {
 }
 
 export interface Props extends Action {
-  kind?: "primary" | "secondary" | "text" | "danger";
+  kind?: "primary" | "secondary" | "text" | "danger" | "dangerText";
   busy?: boolean;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -35,6 +35,7 @@ export function Button({
     secondary: { fill: colors.primaryContainer, text: colors.onPrimaryContainer },
     text: { fill: "transparent", text: colors.primary },
     danger: { fill: colors.error, text: colors.onError },
+    dangerText: { fill: "transparent", text: colors.error },
   }[kind];
 
   return (

@@ -39,7 +39,7 @@ export function SharingSection({ activity }: Props): ReactElement {
       <Card rows>
         <ToggleRow
           icon={isPublic ? "lock-open-variant-outline" : "lock-outline"}
-          label={t("sharing.public")}
+          label={t("sharing.makePublic")}
           hint={t(isPublic ? "sharing.publicHint" : privateHint, { distance: format.distance(HIDDEN_END_M) })}
           value={isPublic}
           onChange={(on) => void change({ visibility: on ? "public" : "private" })}

@@ -8,6 +8,7 @@ import { Card } from "@/components/layout/card";
 import { Row } from "@/components/layout/row";
 import { OriginRow } from "@/components/places/origin-row";
 import { EmptyNotice } from "@/components/status/empty-notice";
+import { OfflineLabel } from "@/components/status/offline-label";
 import { QueryState } from "@/components/status/query-state";
 import { SkeletonRows } from "@/components/status/skeleton-rows";
 import { useApiQuery } from "@/hooks/api/useApiQuery";
@@ -52,6 +53,7 @@ export function PhotoSpotList(): ReactElement {
             />
             <ShowLayerButton layer={PHOTO_SPOT_LAYER} points={spots} style={styles.button} />
           </Row>
+          <OfflineLabel query={query} />
           <QueryState query={query} skeleton={<SkeletonRows />}>
             {() =>
               spots.length === 0 ? (

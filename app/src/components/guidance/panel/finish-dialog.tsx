@@ -82,7 +82,7 @@ export function FinishDialog({ tour, onDismiss }: Props): ReactElement {
       )}
       {isError && <Notice tone="danger" message={t("common:errors.storage")} />}
       <Button
-        kind="text"
+        kind="dangerText"
         icon="trash-can-outline"
         label={t("finish.discard")}
         onPress={() => setDiscarding(true)}

@@ -52,7 +52,8 @@ export function Scoreboard({ replay, race, seconds }: Props): ReactElement {
             <Icon name={RACER_LOOKS[who].icon} size={16} color={who === "own" ? colors.primary : tones.info.text} />
             <Text variant="labelLarge">{dates[index]}</Text>
             <Text variant="bodySmall" muted style={[styles.digits, styles.readings]}>
-              {format.height(ele) + (hr === null ? "" : ` · ${t("activities:bpm", { rate: Math.round(hr) })}`)}
+              {t("replay.atHeight", { height: format.height(ele) }) +
+                (hr === null ? "" : ` · ${t("activities:bpm", { rate: Math.round(hr) })}`)}
             </Text>
             <Text variant="labelLarge" style={styles.digits}>
               {stopwatch(race[who].seconds)}
