@@ -148,6 +148,8 @@ test("the winter map opens runs, lifts, trails and the bulletin, and none of the
   for (const text of ["below 1,800 m", "Wind slab", "slopes facing N, NE", "Warndienst"])
     await expect(page.getByText(text)).toBeVisible();
   await expectAccessible(page, "Bulletin");
+  await app.open("places/n1");
+  await expect(button(page, /^Testtal Avalanche level 3/)).toBeVisible();
 
   await app.setClock("2026-02-20T09:00:00+01:00");
   await app.open(mapLink(at(2000, -500), 11.5));

@@ -6,7 +6,7 @@ import type { CameraTarget } from "@/utils/map/map-types";
 import type { Draft } from "@/utils/routes/draft";
 import { persistedAtom } from "./persisted-atom";
 
-/** A draft is kept in view while its route arrives and the sheet grows, until the user edits it or moves the map. */
+/** A draft is kept in view while its route arrives and the sheet grows, until a waypoint or the map is moved. */
 export type MapFocus = CameraTarget | { bounds: Bounds } | { draft: Draft };
 
 const viewportSchema = z.object({

@@ -5,6 +5,7 @@ import { returnTimer } from "@gratweg/core/places/return-time";
 import { MAX_SNAP_M } from "@gratweg/core/routing/plan/snap";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { DangerHere } from "@/components/conditions/avalanche/danger-here";
 import { Text } from "@/components/display/text";
 import { EmptyNotice } from "@/components/status/empty-notice";
 import { Notice } from "@/components/status/notice";
@@ -69,6 +70,7 @@ export function ReachableSummits({ from, hours, profile, startAt, onUseTransit }
             />
           ) : (
             <>
+              <DangerHere place={from} at={startAt} />
               <SummitMap from={from} summits={items} onPress={open} />
               <SummitList
                 summits={items}

@@ -42,7 +42,7 @@ export function StageCard({ dayIndex, day, night, onChangeHut }: Props): ReactEl
   return (
     <Card rows role="region" aria-label={title}>
       <View style={styles.day}>
-        <Row>
+        <Row wrap>
           <Text role="heading" aria-level={2} variant="titleMedium">
             {title}
           </Text>
@@ -76,4 +76,4 @@ export function StageCard({ dayIndex, day, night, onChangeHut }: Props): ReactEl
   );
 }
 
-const styles = StyleSheet.create({ day: { gap: SPACE.md, padding: SPACE.lg }, date: { flex: 1 } });
+const styles = StyleSheet.create({ day: { gap: SPACE.md, padding: SPACE.lg }, date: { flexGrow: 1 } });

@@ -26,7 +26,7 @@ export function FocusFollower({ covered: { top, right, bottom, left } }: Props):
     const covered = { top, right, bottom, left };
     const edge = (side: keyof Padding): number => covered[side] + CLEARANCE[side];
     const padding = { top: edge("top"), right: edge("right"), bottom: edge("bottom"), left: edge("left") };
-    if ("draft" in focus && focus.draft === draft) {
+    if ("draft" in focus && focus.draft.waypoints === draft.waypoints) {
       camera.fit(boundsAround(line ?? draft.waypoints), { padding });
       return;
     }

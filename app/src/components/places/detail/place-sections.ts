@@ -1,4 +1,5 @@
 import type { ComponentType } from "react";
+import { DangerHere } from "@/components/conditions/avalanche/danger-here";
 import { PhotosSection } from "@/components/discover/photo-spots/photos-section";
 import { SunSection } from "@/components/discover/sun/sun-section";
 import { ContactSection } from "./contact-section";
@@ -13,6 +14,7 @@ import { PlaceWeatherSection } from "@/components/conditions/weather/place-weath
 /** Place Detail from top to bottom. A section renders null when it has nothing to say. */
 export const PLACE_SECTIONS: ComponentType<PlaceProps>[] = [
   PlaceOverview,
+  DangerHere,
   ReachSection,
   VisitsSection,
   PlaceTransit,
