@@ -10,6 +10,7 @@ import type { Label } from "./numbering";
 
 /** Nearly every path costs less than this, given the straight line, so the hierarchy beyond is left alone at first. */
 const LIKELY_COST = { times: 4, plusM: 3000 };
+const TRIED_FACTORS = [1, 2];
 /** A steered search needs the one from its goal only to learn that the goal is cut off. */
 const STEERED = { headStart: 2, share: 1 / 32 };
 const UNSTEERED = { headStart: 0, share: 1 };
@@ -22,9 +23,13 @@ export function findPath(
   to: Position,
   allowance?: Allowance,
 ): Path | null {
-  const search = (reach?: Reach): Path | null => new Goal(graph, costs, to, INWARD, reach).pathFor(from, allowance);
   const likelyM = LIKELY_COST.times * planeDistanceM(from.point, to.point) + LIKELY_COST.plusM;
-  return (costs.bounds && search({ start: from.point, ceiling: likelyM * COST_PER_M })) ?? search();
+  for (const factor of costs.bounds ? TRIED_FACTORS : []) {
+    const goal = new Goal(graph, costs, to, INWARD, { start: from.point, ceiling: factor * likelyM * COST_PER_M });
+    const path = goal.pathFor(from, allowance);
+    if (path || goal.isCutOff) return path;
+  }
+  return new Goal(graph, costs, to, INWARD).pathFor(from, allowance);
 }
 
 /**
@@ -56,6 +61,7 @@ class Goal {
   /** Of the best path so far. */
   private meeting: Junction = -1;
   private cost = Infinity;
+  private hasAnyPath = false;
 
   /** The sense is that of the search from the goal: outward, the paths are travelled away from it. */
   constructor(
@@ -80,6 +86,7 @@ class Goal {
     const ceiling = this.reach?.ceiling ?? Infinity;
     this.cost = Math.min(ceiling, direct?.cost ?? Infinity);
     this.meeting = -1;
+    this.hasAnyPath = direct !== null;
     far.startAt(other, costs, bounds?.forNewStart());
     for (let label = 0; label < far.labelCount; label++) this.meetAt(label, far, near);
     const nearBefore = near.labelCount;
@@ -91,6 +98,15 @@ class Goal {
     const { cost, meeting } = this;
     if (cost === ceiling) return null;
     return meeting < 0 ? direct : { from, to, arcs: outward.arcsTo(meeting).concat(inward.arcsTo(meeting)), cost };
+  }
+
+  /** Whether the last search ran out of junctions, so that no higher ceiling would find a path. */
+  get isCutOff(): boolean {
+    const { near, far } = this;
+    const { hubs } = this.graph.data.hierarchy!;
+    let isShutIn = far.nextKey === Infinity;
+    for (let label = 0; isShutIn && label < far.labelCount; label++) isShutIn = hubs[far.junctionOf(label)]! < 0;
+    return !this.hasAnyPath && (isShutIn || near.nextKey === Infinity);
   }
 
   /** Keeps the last search's path, and tightens the bounds by it (Koenig and Likhachev's Adaptive A*). */
@@ -113,6 +129,7 @@ class Goal {
   private meetAt(label: Label, own: Frontier, other: Frontier): void {
     const junction = own.junctionOf(label);
     const through = own.costOf(label) + other.costOf(other.labelOf(junction));
+    this.hasAnyPath ||= through < Infinity;
     if (through >= this.cost) return;
     this.cost = through;
     this.meeting = junction;
