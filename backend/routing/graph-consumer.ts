@@ -6,8 +6,9 @@ import type { OsmConsumer, OsmImport } from "../importers/osm/osm-consumer";
 import { graphPack } from "./graph-pack";
 
 export async function graphConsumer({ run, terrain, nodeCount }: OsmImport): Promise<OsmConsumer> {
-  const { iso1A2Code } = await import("@rapideditor/country-coder");
-  const store = new WayStore(nodeCount, ({ lat, lon }) => iso1A2Code([lon, lat]) === "AT");
+  // Austria is a time zone of its own, and these zones follow the mapped borders. Simplified outlines miss whole valleys.
+  const { find: zonesAt } = await import("geo-tz/all");
+  const store = new WayStore(nodeCount, ({ lat, lon }) => zonesAt(lat, lon).includes("Europe/Vienna"));
   const glaciers: Outline[] = [];
   return {
     node: ({ id, tags }) => store.addNode(id, tags),

@@ -108,6 +108,14 @@ describe.runIf(hasRealData).each(["liechtenstein", "andorra"])("%s", (region) =>
 
   if (region !== "liechtenstein") return;
 
+  it("lets a mountain bike up Liechtenstein's track to the Pfälzerhütte, which stands at the Austrian border", () => {
+    const waypoints = [
+      { lat: 47.1136, lon: 9.5775 },
+      { lat: 47.071336, lon: 9.613267 },
+    ];
+    expect(planOnGraph(graph, { profile: "mtb", waypoints }, { now }).geometry.at(-1).ele).toBeGreaterThan(2050);
+  });
+
   it.each(["hike", "road"])("routes every %s of the peers, and much as they do", (profile) => {
     const peerRoutes = readPeerRoutes(realData(PEER_ROUTES_FILE), profile);
     const [misses, ascentRatios] = [[], []];
