@@ -1,5 +1,6 @@
 import { mean, range, sum } from "d3-array";
 import { addHours } from "date-fns/addHours";
+import { subDays } from "date-fns/subDays";
 import { dangerAt } from "../conditions/avalanche";
 import { hasHazard } from "../conditions/condition";
 import { oldestFreshDay } from "../conditions/snow";
@@ -12,11 +13,12 @@ import type { Graph } from "../routing/graph/graph";
 import type { Arc, Edge } from "../routing/graph/graph-data";
 import { measureStep, type Measure, type Path } from "../routing/graph/position";
 import { ArcCosts, type CostRules } from "../routing/search/arc-costs";
+import { alpineDayOf } from "../time/day";
 import { pointsOfEdge, type Ground, type GroundPoint } from "./kit/ground";
 import { shareOfEdge } from "./path-conditions";
 
 // Each adds so many times a way's own cost.
-const SNOW = { onT1: 1, elsewhere: 3 };
+const SNOW = { onT1: 1, elsewhere: 3, believedForDays: 30 };
 const AVALANCHE: Record<DangerLevel, number> = { 1: 0, 2: 0.5, 3: 2, 4: 5, 5: 5 };
 const STORM = { aboveM: 1_600, oncePerM: 300, withinHours: 3 };
 
@@ -37,14 +39,17 @@ export function exposureAt(graph: Graph, ground: Ground, here: Point3, now: Date
     return weather && (hasHazard(weather, "thunder") || hasHazard(weather, "gusts"));
   });
   const freshFrom = oldestFreshDay(now);
+  const believedFrom = alpineDayOf(subDays(now, SNOW.believedForDays));
+  const isSnowy = ({ cell }: GroundPoint): boolean => Boolean(cell?.snowCover && cell.date >= believedFrom);
   const dangerOf = onceForEach(({ bulletins }: AvalancheRegion) => dangerAt(bulletins, now));
 
-  function avalancheAt({ cell, region }: GroundPoint): number {
+  function avalancheAt(point: GroundPoint): number {
+    const { cell, region } = point;
     const danger = region && dangerOf(region);
     const level = danger?.bulletin?.level;
     if (!level) return 0;
     // Without a signal a bulletin runs out within a day. Where snow was seen, its level is still the best guess.
-    const counts = cell?.snowCover || (danger.status === "rated" && (!cell || cell.date < freshFrom));
+    const counts = isSnowy(point) || (danger.status === "rated" && (!cell || cell.date < freshFrom));
     return counts ? AVALANCHE[level] : 0;
   }
 
@@ -55,7 +60,7 @@ export function exposureAt(graph: Graph, ground: Ground, here: Point3, now: Date
     const points = ground.along(edge);
     const inStorm = isStormy ? pointsOfEdge(graph, edge) : [];
     return points.map((point, at) => {
-      const underfoot = isRoad(way) ? 0 : (point.cell?.snowCover ? snow : 0) + avalancheAt(point);
+      const underfoot = isRoad(way) ? 0 : (isSnowy(point) ? snow : 0) + avalancheAt(point);
       const overhead = Math.max(0, (inStorm[at]?.ele ?? 0) - STORM.aboveM) / STORM.oncePerM;
       return 1 + underfoot + overhead;
     });

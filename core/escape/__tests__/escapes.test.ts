@@ -126,8 +126,13 @@ describe("the day's conditions", () => {
       way("0,0 0,-300 1000,-300 1000,0", { ...T1, name: "Sun" }),
     ];
     const tour = { route: "0,0 1000,0", huts: [hut("Hut", [1000, 0])] };
-    const wayUnder = (snowAt) => namesOf(escapesOn(ways, { ...tour, day: { snowAt } }).confirmed[0].plan);
+    const wayUnder = (snowAt, seenOn) =>
+      namesOf(escapesOn(ways, { ...tour, day: { snowAt, seenOn } }).confirmed[0].plan);
     expect([wayUnder(() => false), wayUnder((_, northM) => northM > -20)]).toEqual([["Shade"], ["Sun"]]);
+    expect(
+      wayUnder((_, northM) => northM > -20, "2027-02-01"),
+      "last winter's snow",
+    ).toEqual(["Shade"]);
 
     const day = { snowAt: (eastM) => eastM < -2050 };
     const [west, east] = escapesOn(TRAIL, { ...between, from: [-1500, 0], day }).confirmed;
