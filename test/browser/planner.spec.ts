@@ -94,12 +94,16 @@ test("acceptance 3: a road bike gets no route over a gravel-only connection", as
 
 test("acceptance 4: 8 km and 800 m up take 4 h 00 min at 4 km/h and 400 m/h", async ({ app, page }) => {
   await app.setClock("2027-07-31T08:00:00+02:00");
-  await app.open("settings");
+  await app.open(WHOLE_SLOPE);
+  await page.getByRole("tab", { name: "Profile" }).click();
+  await press(page, /^Settings/);
   await page.getByRole("textbox", { name: "Flat speed" }).fill("4");
   await page.getByRole("textbox", { name: "Climb rate" }).fill("400");
   await page.keyboard.press("Tab");
   await expect(page.getByRole("radio", { name: "Manual" })).toBeChecked();
-  await app.open(WHOLE_SLOPE);
+  await press(page, "Back");
+  await page.getByRole("tab", { name: "Map" }).click();
+  await mapIsIdle(page);
 
   // Taps just beyond the ends of the way snap to exactly those ends.
   await planThrough(page, [at(-40, 0), at(8040, 0)]);

@@ -1,6 +1,7 @@
 import which from "which";
 
-const NAMES = ["chromium", "chromium-browser", "google-chrome", "chrome"];
+// The shell is the same engine without the window around it, and opens a page sooner.
+const NAMES = ["chromium-headless-shell", "chromium", "chromium-browser", "google-chrome", "chrome"];
 
 export function findChromium() {
   const path = process.env.CHROMIUM_PATH ?? NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);

@@ -14,7 +14,8 @@ export const [WEST, SUMMIT] = [at(0, 0), at(3000, 0)];
  */
 export async function writeTwoValleys() {
   const folder = await writeTinyRegion({
-    height: (eastM) => 1600 - 0.2 * Math.abs(eastM - 3000),
+    // Below the sample's snow line in every season, since snow steers an escape.
+    height: (eastM) => 1000 - 0.2 * Math.abs(eastM - 3000),
     arcSeconds: 1,
     nodes: {
       west: [0, 0],
