@@ -1,5 +1,5 @@
 import { finished } from "node:stream";
-import { Refusal } from "@gratweg/core/contract/refusal";
+import { notFound, Refusal } from "@gratweg/core/contract/refusal";
 import type { ErrorRequestHandler } from "express";
 import type { Logger } from "pino";
 import { isDatabaseUnavailable } from "../db/database-faults";
@@ -37,6 +37,7 @@ function toRefusal(error: unknown): Refusal {
   }
   // Express and its body reader mark the caller's faults with a status.
   const status = error instanceof Error && "status" in error ? Number(error.status) : 500;
+  if (status === 404) return notFound("address");
   if (status === 413) return new Refusal(413, "too_large", "The request is too large.");
   if (status >= 400 && status < 500) {
     const message = error instanceof SyntaxError ? "The request is not valid JSON." : "The request cannot be read.";

@@ -20,7 +20,9 @@ export interface LoadedPack extends PackRecord {
 
 export function otherFormat({ name, format }: LoadedPack, kind: PackKind<unknown, unknown>): Refusal {
   const cause =
-    format < kind.format ? "an outdated format. Import its files again" : "a newer format. Update the server";
+    format < kind.format
+      ? `an outdated format. The operator must import the ${kind.title} again`
+      : "a newer format. Update the server";
   return new Refusal(503, "pack_format", `The ${name} pack has ${cause}.`);
 }
 

@@ -191,7 +191,7 @@ it("a pack of an outdated format is named as such, until it is imported again", 
     await loader.refresh();
     assertServable(loader.packs, await listPackRecords(server.db));
   };
-  const message = "The terrain pack has an outdated format. Import its files again.";
+  const message = "The terrain pack has an outdated format. The operator must import the terrain again.";
   await expect(checkReadiness()).rejects.toMatchObject({ status: 503, code: "pack_format", message });
   expect(() => loader.packs.require(terrainPack)).toThrow(message);
 
