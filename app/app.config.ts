@@ -52,7 +52,7 @@ export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
     name: "Gratweg",
     slug: "gratweg",
     scheme: "gratweg",
-    version: "1.0.0",
+    version: "1.1.0",
     description: "A free outdoor planner for the Alps",
     icon: image("icon.png"),
     locales: { de: { ios: GERMAN_REASONS } },

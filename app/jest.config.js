@@ -27,6 +27,7 @@ const UNCOMPILED = [
 module.exports = {
   preset: "jest-expo",
   roots: ["<rootDir>/src"],
+  maxWorkers: "100%",
   testMatch: ["**/*.test.ts?(x)"],
   resolver: "react-native-worklets/jest/resolver",
   moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1" },

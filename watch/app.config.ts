@@ -34,7 +34,7 @@ export default function watchConfig({ projectRoot }: ConfigContext): ExpoConfig 
   const config: ExpoConfig = {
     name: "Gratweg",
     slug: "gratweg-watch",
-    version: "1.0.0",
+    version: "1.1.0",
     platforms: ["android"],
     icon: image("icon.png"),
     backgroundColor: "#000000",
