@@ -10,7 +10,7 @@ export const CODE_VALID_MIN = 10;
 export const MAX_CODE_TRIES = 5;
 const MAX_EMAIL_LENGTH = 254;
 
-export const emailSchema = z
+const emailSchema = z
   .string()
   .trim()
   .toLowerCase()

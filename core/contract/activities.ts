@@ -25,7 +25,7 @@ export const MAX_ACTIVITY_PHOTOS = 30;
 const idSchema = z.guid("Expected a UUID").toLowerCase();
 const byId = z.object({ id: idSchema });
 
-export const activityNameSchema = textSchema(MAX_ACTIVITY_NAME_LENGTH).min(1, "An activity needs a name");
+const activityNameSchema = textSchema(MAX_ACTIVITY_NAME_LENGTH).min(1, "An activity needs a name");
 
 /** The planner's profiles, and what can be recorded but not planned. */
 export const sportSchema = z.enum([...profileSchema.options, "skitour", "ski", "xc", "snowshoe", "swim", "other"]);

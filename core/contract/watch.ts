@@ -12,7 +12,7 @@ export const MAX_WATCH_NAME_LENGTH = 60;
 
 const byId = z.object({ id: z.guid("Expected a UUID").toLowerCase() });
 
-export const linkCodeSchema = z
+const linkCodeSchema = z
   .string()
   .overwrite((text) => text.replace(/[\s-]/g, "").toUpperCase())
   .regex(

@@ -10,7 +10,7 @@ const ARCHIVE = { files: 12, storedBeforeStall: 5 };
 
 const dayNumber = (day) => new Date(Date.UTC(2020, 0, 1 + day, 6)).toISOString();
 
-export async function listAll({ http }, path, cursor?) {
+async function listAll({ http }, path, cursor?) {
   const { items, nextCursor } = (await http.get(path).query({ limit: 200, cursor }).expect(200)).body;
   return nextCursor ? [...items, ...(await listAll({ http }, path, nextCursor))] : items;
 }

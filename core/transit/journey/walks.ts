@@ -18,7 +18,7 @@ const AT_STATION_M = 30;
 const ON_MAP_M = 100;
 const MAX_ESTIMATE_M = 1_000;
 const FIRST_BUDGET_MIN = 40;
-export const MAX_WALK_MIN = 300;
+const MAX_WALK_MIN = 300;
 const MAX_STATIONS = 60;
 
 export interface Network {

@@ -3,6 +3,7 @@ import type { Home, Journey } from "@gratweg/core/contract/journeys";
 import type { FootProfile } from "@gratweg/core/pace/pace";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { DangerHere } from "@/components/conditions/avalanche/danger-here";
 import { Text } from "@/components/display/text";
 import { SummitList } from "@/components/reachability/summit-list";
 import { SummitMap } from "@/components/reachability/summit-map";
@@ -37,6 +38,7 @@ export function OutingList({ home, profile, items, journeys }: Props): ReactElem
 
   return (
     <>
+      <DangerHere place={home} goals={items} at={items[0]?.startAt} />
       <SummitMap from={home} summits={items} onPress={open} />
       <SummitList
         summits={items}

@@ -70,7 +70,7 @@ export function ReachableSummits({ from, hours, profile, startAt, onUseTransit }
             />
           ) : (
             <>
-              <DangerHere place={from} at={startAt} />
+              <DangerHere place={from} goals={items} at={startAt} />
               <SummitMap from={from} summits={items} onPress={open} />
               <SummitList
                 summits={items}

@@ -12,13 +12,7 @@ import { SnowSection } from "@/components/conditions/route/snow-section";
 import { DraftWeatherSection, WeatherSection } from "@/components/conditions/route/weather-section";
 
 /** The rows above the route's settings, one line each: a `SheetSection` that unfolds, or a `SheetRow` that leads on. */
-export const PLAN_SECTIONS: ComponentType<PlanProps>[] = [
-  SnowSection,
-  JourneyRow,
-  MakeupSection,
-  HutsSection,
-  WaterSection,
-];
+const PLAN_SECTIONS: ComponentType<PlanProps>[] = [SnowSection, JourneyRow, MakeupSection, HutsSection, WaterSection];
 
 /** With the rows that edit the planner's draft. */
 export const DRAFT_SECTIONS = [DraftWeatherSection, ...PLAN_SECTIONS, LiftsSection, StagesRow];
