@@ -2,12 +2,12 @@ import { program } from "commander";
 import { runCommand } from "./command";
 import { readSettings, storageSettings } from "./config";
 import { listFeeds, removeFeeds } from "./importers/gtfs/stored-feeds";
-import { withImportRun } from "./importers/import-run";
+import { withImportRun, type ImportOptions } from "./importers/import-run";
 import type { ImportRun } from "./importers/importer";
 import { printProgress } from "./importers/progress";
 
 async function report(body: (run: ImportRun) => string[] | Promise<string[]>): Promise<void> {
-  const options = { now: new Date(), progress: printProgress() };
+  const options: ImportOptions = { now: new Date(), progress: printProgress(), lanes: ["map"] };
   const lines = await withImportRun(readSettings(storageSettings, process.env), options, async (run) => body(run));
   console.log(lines.join("\n"));
 }

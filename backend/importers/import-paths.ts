@@ -6,7 +6,8 @@ import { sortInputFiles } from "./input-files";
 /** Imports files and folders, all or nothing, and returns the lines of the summary. */
 export async function importPaths(config: StorageConfig, paths: string[], options: ImportOptions): Promise<string[]> {
   const { byImporter, passedOver } = await sortInputFiles(paths, importers);
-  return withImportRun(config, options, async (run) => {
+  const lanes = [...new Set([...byImporter.keys()].map(({ lane = "map" }) => lane))];
+  return withImportRun(config, { ...options, lanes }, async (run) => {
     const summary: string[] = [];
     for (const [importer, files] of byImporter) summary.push(...(await importer.run(files, run)));
     for (const importer of byImporter.keys()) summary.push(...(importer.closingRemarks?.(run) ?? []));

@@ -7,9 +7,9 @@ import { PackFolder } from "../packs/pack-folder";
 import { listPackRecords, savePackRecord } from "../packs/pack-repository";
 import { PacksOnDemand } from "../packs/packs-on-demand";
 import { copyRows } from "./copy-rows";
+import { IMPORT_LANES, ImportTurns, type ImportLane } from "./import-turns";
 import type { ImportRun } from "./importer";
 
-const IMPORT_LOCK = "hashtext('gratweg import')";
 // The transaction of a large map lies idle for half an hour, which neither a firewall nor a role's limits may end.
 const KEEP_ALIVE_MS = 60_000;
 const NO_TIME_LIMITS = "set idle_in_transaction_session_timeout = 0; set statement_timeout = 0; set lock_timeout = 0";
@@ -17,6 +17,8 @@ const NO_TIME_LIMITS = "set idle_in_transaction_session_timeout = 0; set stateme
 export interface ImportOptions {
   now: Date;
   progress?: ImportRun["progress"];
+  /** What the run may write. By default everything. */
+  lanes?: readonly ImportLane[];
 }
 
 /** Migrates, then switches every table and pack that `body` writes in one transaction. */
@@ -31,8 +33,6 @@ export async function withImportRun<Result>(
     await migrate(createDb(pool));
     client = await pool.connect();
     await client.query(NO_TIME_LIMITS);
-    await waitForOtherImports(client, options);
-    await client.query("begin");
     const folder = new PackFolder(config.DATA_DIR, await databaseName(client));
     const result = await body(await startRun(client, folder, options))
       .catch(async (error: unknown) => {
@@ -45,17 +45,10 @@ export async function withImportRun<Result>(
     await client.query("commit");
     return result;
   } finally {
-    // Closing the connection rolls back a failed run, and frees the lock.
+    // Closing the connection rolls back a failed run, and frees the locks.
     client?.release(true);
     await pool.end();
   }
-}
-
-async function waitForOtherImports(client: pg.PoolClient, { progress }: ImportOptions): Promise<void> {
-  const { rows } = await client.query<{ locked: boolean }>(`select pg_try_advisory_lock(${IMPORT_LOCK}) as locked`);
-  if (rows[0]?.locked) return;
-  progress?.("Waiting for another import to finish");
-  await client.query(`select pg_advisory_lock(${IMPORT_LOCK})`);
 }
 
 async function databaseName(client: pg.PoolClient): Promise<string> {
@@ -63,11 +56,17 @@ async function databaseName(client: pg.PoolClient): Promise<string> {
 }
 
 async function startRun(client: pg.PoolClient, folder: PackFolder, options: ImportOptions): Promise<ImportRun> {
-  const { now, progress = () => undefined } = options;
+  const { now, progress = () => undefined, lanes = IMPORT_LANES } = options;
   const db = dbOnConnection(client);
-  const inForce = await listPackRecords(db);
-  await folder.prepare(inForce);
-  const packs = new PacksOnDemand(inForce, folder.dataDir, progress);
+  const turns = new ImportTurns(client, () => progress("Waiting for another import to finish"));
+  const packs = await turns.take(lanes, async (isAlone) => {
+    const inForce = await listPackRecords(db);
+    await folder.prepare(inForce);
+    // What another import is writing looks like a leftover.
+    if (isAlone) await folder.removeLeftovers();
+    return new PacksOnDemand(inForce, folder.dataDir, progress);
+  });
+  await client.query("begin");
 
   return {
     db,

@@ -2,6 +2,7 @@ import { OperatorError } from "../command";
 import type { Db } from "../db/database";
 import type { PackKind, Packs } from "../packs/packs";
 import type { CopyValue } from "./copy-rows";
+import type { ImportLane } from "./import-turns";
 
 export interface InputFile {
   path: string;
@@ -14,6 +15,8 @@ export interface InputFile {
 export interface Importer {
   /** As it reads in the list of supported kinds, such as "OpenStreetMap (.osm.pbf)". */
   title: string;
+  /** The map's, unless it names another. It must write nothing that an importer of another lane writes. */
+  lane?: ImportLane;
   /** Should also claim a damaged file of its kind, so that `run` can name the cause. */
   recognises(file: InputFile): boolean | Promise<boolean>;
   /** Takes all of the command's files of its kind, and returns the lines of the summary. */

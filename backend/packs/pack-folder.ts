@@ -29,15 +29,17 @@ export class PackFolder {
     this.scratchDirectory = join(packsDirectory(dataDir), `scratch-${this.newVersion()}`);
   }
 
-  /** Runs before an import and not after it, since servers read a replaced pack until they have loaded the new one. */
   async prepare(inForce: PackRecord[]): Promise<void> {
     this.inForce = inForce;
+    await mkdir(this.scratchDirectory, { recursive: true });
+  }
+
+  /** Runs before an import and not after it, since servers read a replaced pack until they have loaded the new one. */
+  async removeLeftovers(): Promise<void> {
     const root = packsDirectory(this.dataDir);
-    await mkdir(root, { recursive: true });
-    const kept = new Set(inForce.map((record) => packDirectory(this.dataDir, record)));
+    const kept = new Set([this.scratchDirectory, ...this.inForce.map((record) => packDirectory(this.dataDir, record))]);
     const paths = (await readdir(root)).map((name) => join(root, name));
     await removeAll(paths.filter((path) => path.endsWith(`-${this.mark}`) && !kept.has(path) && !isInHandover(path)));
-    await mkdir(this.scratchDirectory);
   }
 
   async makePack(name: string, importedAt: Date): Promise<{ record: PackRecord; directory: string }> {

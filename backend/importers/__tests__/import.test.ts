@@ -2,6 +2,7 @@ import { execFile } from "node:child_process";
 import { existsSync, readdirSync, readFileSync, symlinkSync, utimesSync, writeFileSync } from "node:fs";
 import { dirname, join } from "node:path";
 import { promisify } from "node:util";
+import { regionsFile } from "@gratweg/test/support/condition-files";
 import { scratchFile, scratchFolder } from "@gratweg/test/support/scratch-folder";
 import { startTestServer } from "@gratweg/test/support/test-server";
 import { TINY_ORIGIN, writeTinyRegion } from "@gratweg/test/support/tiny-region";
@@ -116,6 +117,30 @@ describe("an import run", () => {
     await Promise.all([inRun(countUp), inRun(countUp), inRun(countUp)]);
     expect(packFolders("probe")).toHaveLength(2);
     expect(await inRun(async (run) => run.packs.require(probePack))).toEqual({ runs: 3 });
+  });
+
+  it("takes conditions while a map is being imported, and leaves its unfinished packs alone", async () => {
+    const regions = regionsFile([{ id: "LI-1", fromM: 0, toM: 500 }]);
+    await withImportRun(server.config, { ...options, lanes: ["map"] }, async (run) => {
+      await run.writePack(probePack, () => ({ beside: "conditions" }));
+      await importPaths(server.config, [regions], options);
+      expect(await server.db.selectFrom("avalancheRegions").select("id").execute()).toEqual([{ id: "LI-1" }]);
+      expect(existsSync(run.scratchDirectory)).toBe(true);
+    });
+    expect(await inRun(async (run) => run.packs.require(probePack))).toEqual({ beside: "conditions" });
+  });
+
+  it.each([[["map"]], [["conditions"]], [["map", "conditions"]]])("of %s waits for conditions", async (lanes) => {
+    const steps = [];
+    let second;
+    await withImportRun(server.config, { ...options, lanes: ["conditions"] }, async () => {
+      const progress = (step) => steps.push(step);
+      second = withImportRun(server.config, { ...options, lanes, progress }, async () => steps.push("second"));
+      await expect.poll(() => steps, { timeout: 30_000 }).not.toEqual([]);
+      steps.push("first");
+    });
+    await second;
+    expect(steps).toEqual(["Waiting for another import to finish", "first", "second"]);
   });
 
   it("outlasts the database's limit for idle transactions", async () => {

@@ -9,6 +9,7 @@ import { saveRegionNames } from "./region-importer";
 
 export const bulletinImporter: Importer = {
   title: "avalanche bulletins (CAAML v6 .json)",
+  lane: "conditions",
   recognises: (file) => isJsonLike(file, /"bulletins"\s*:/),
 
   async run(files, { db, now, progress }) {

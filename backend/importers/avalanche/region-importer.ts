@@ -27,6 +27,7 @@ const outlinesSchema = z.object({
 
 export const avalancheRegionImporter: Importer = {
   title: "avalanche regions (EAWS outlines and names, .json)",
+  lane: "conditions",
   recognises: async (file) => (await isJsonLike(file, OUTLINES_START)) || isJsonLike(file, NAMES_START),
 
   async run(files, { db, progress }) {

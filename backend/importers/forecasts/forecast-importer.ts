@@ -15,6 +15,7 @@ const OPEN_METEO_START = /"(generationtime_ms|utc_offset_seconds|hourly(_units)?
 
 export const forecastImporter: Importer = {
   title: "forecasts (DWD MOSMIX .kmz or .kml, Open-Meteo .json)",
+  lane: "conditions",
 
   async recognises(file) {
     if (KML.test(file.name)) return /mosmix|dwd/i.test(file.name + (await startOf(file)));

@@ -14,6 +14,7 @@ const unmistakableHutSheet = defineSheet(hutSheet.columns, (has) => has("beds") 
 
 export const liftStatusImporter: Importer = {
   title: "lift status (.csv with lift or osm_id, status and updated)",
+  lane: "conditions",
   recognises: async (file) => (await isSheetOf(file, statusSheet)) && !(await isSheetOf(file, unmistakableHutSheet)),
 
   async run(files, run) {

@@ -10,6 +10,7 @@ import { scenesOf, withSightings } from "./snow-scenes";
 
 export const snowImporter: Importer = {
   title: "snow cover (MODIS or Copernicus GFSC GeoTIFF, under its published name)",
+  lane: "conditions",
   recognises: ({ name }) => productOf(name) !== undefined,
 
   async run(files, run) {
