@@ -4,13 +4,12 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { tourViewAtom } from "@/atoms/guidance/tour-atom";
-import { FontScaleLimit } from "@/components/display/text";
 import { SPACE } from "@/constants/layout";
 import { FONT_SCALE } from "@/constants/typography";
 import { useSign } from "@/hooks/guidance/useSign";
 import { Tappable } from "../buttons/tappable";
 import { Icon } from "../display/icon";
-import { Text } from "../display/text";
+import { FontScaleLimit, Text } from "../display/text";
 import { SIGN_COLORS } from "./sign/sign-colors";
 import { SignSymbol } from "./sign/sign-symbol";
 
