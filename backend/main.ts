@@ -7,12 +7,11 @@ import { createRealServices } from "./services";
 // Seen from backend/dist, where the build puts this file.
 const WEB_APP_DIRECTORY = fileURLToPath(new URL("../../app/dist", import.meta.url));
 // Only Linux gives each thread a priority of its own.
-const THREAD_NICENESS = process.platform === "linux" ? 6 : 0;
+const THREADS = { niceness: process.platform === "linux" ? 6 : 0, isWarmedUp: true };
 
 await runCommand(async () => {
   const config = readSettings(serverSettings, process.env);
-  const server = await startServer(config, createRealServices(config), WEB_APP_DIRECTORY, THREAD_NICENESS);
-  server.context.workers.warmUp();
+  const server = await startServer(config, createRealServices(config), WEB_APP_DIRECTORY, THREADS);
   server.context.log.info(`Gratweg is listening on ${config.HOST}:${server.port}`);
   stopOnSignal(() => server.close());
 });

@@ -26,12 +26,18 @@ export interface RunningServer {
   close(): Promise<void>;
 }
 
-/** `threadNiceness` ranks worker threads below the one that every call passes through, and jobs as far below those. */
+interface ThreadOptions {
+  /** Ranks worker threads below the one that every call passes through, and jobs as far below those. */
+  niceness?: number;
+  /** Loads them before the first call is taken, instead of when each is first needed. */
+  isWarmedUp?: boolean;
+}
+
 export async function startServer(
   config: ServerConfig,
   services: ServerServices,
   webAppDirectory?: string,
-  threadNiceness = 0,
+  { niceness = 0, isWarmedUp = false }: ThreadOptions = {},
 ): Promise<RunningServer> {
   // The opening_hours library reads the process's zone.
   process.env.TZ = ALPINE_TIME_ZONE;
@@ -48,12 +54,10 @@ export async function startServer(
   const stopping = new AbortController();
   const following = loader.follow(stopping.signal);
 
-  const workers = createRequestWorkers(loader.packs, log, threadNiceness);
+  const workers = createRequestWorkers(loader.packs, log, niceness);
+  if (isWarmedUp) await workers.warmUp();
   const context: ServerContext = { config, services, db, keys, log, workers, packs: loader.packs };
-  const stopJobs = await startJobs(
-    { ...context, workers: createJobWorkers(loader.packs, log, 2 * threadNiceness) },
-    pool,
-  );
+  const stopJobs = await startJobs({ ...context, workers: createJobWorkers(loader.packs, log, 2 * niceness) }, pool);
 
   const counts = new CallCounts(context);
   const sharing = repeat(() => counts.share().catch(() => undefined), SHARE_COUNTS_MS, stopping.signal);

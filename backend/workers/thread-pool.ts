@@ -10,6 +10,8 @@ const RENEWAL_CHECK_MS = 60_000;
 // A thread that runs out of memory fails its task alone.
 const HEAP_LIMIT = { maxOldGenerationSizeMb: 768 };
 
+type Pool = Piscina<TaskOrder, TaskOutcome>;
+
 interface PoolOptions {
   maxThreads: number;
   /** After so long without work, a thread gives its memory back. */
@@ -21,10 +23,11 @@ interface PoolOptions {
 
 /** Threads that run tasks on the packs in force. */
 export class ThreadPool {
-  private pool: Piscina<TaskOrder, TaskOutcome>;
+  private pool: Pool;
   private readonly versionsSent = new Set<string>();
-  private readonly renewing = setInterval(() => this.renewIfOutdated(), RENEWAL_CHECK_MS).unref();
+  private readonly renewing = setInterval(() => void this.renewIfOutdated(), RENEWAL_CHECK_MS).unref();
   private isKeptWarm = false;
+  private isClosed = false;
 
   constructor(
     private readonly packs: Packs,
@@ -60,21 +63,18 @@ export class ThreadPool {
   }
 
   /** Starts all threads now, so that no call waits for one to load. */
-  warmUp(): void {
+  warmUp(): Promise<void> {
     this.isKeptWarm = true;
-    const packs = this.packsToSend(this.packs.list().map(({ name }) => name));
-    for (let thread = 0; thread < this.options.maxThreads; thread++) {
-      // A thread that cannot start shows with the first task.
-      this.pool.run({ packs }).catch(() => undefined);
-    }
+    return this.startThreads(this.pool);
   }
 
   close(): Promise<void> {
+    this.isClosed = true;
     clearInterval(this.renewing);
     return this.pool.destroy();
   }
 
-  private createPool(): Piscina<TaskOrder, TaskOutcome> {
+  private createPool(): Pool {
     const { taskTimeoutMs, ...threads } = this.options;
     return new Piscina<TaskOrder, TaskOutcome>({
       filename: new URL("./thread.js", import.meta.url).href,
@@ -94,13 +94,21 @@ export class ThreadPool {
     });
   }
 
+  private async startThreads(pool: Pool): Promise<void> {
+    const packs = this.packsToSend(this.packs.list().map(({ name }) => name));
+    // A thread that cannot start shows with the first task.
+    await Promise.allSettled(Array.from({ length: this.options.maxThreads }, () => pool.run({ packs })));
+  }
+
   /** A replaced pack stays in memory until each thread has collected its garbage, which an idle one never does. */
-  private renewIfOutdated(): void {
+  private async renewIfOutdated(): Promise<void> {
     const inForce = this.packs.list().map(({ version }) => version);
     if ([...this.versionsSent].every((version) => inForce.includes(version))) return;
-    void this.pool.close();
-    this.pool = this.createPool();
     this.versionsSent.clear();
-    if (this.isKeptWarm) this.warmUp();
+    const [outdated, renewed] = [this.pool, this.createPool()];
+    if (this.isKeptWarm) await this.startThreads(renewed);
+    if (this.isClosed) return renewed.destroy();
+    this.pool = renewed;
+    await outdated.close();
   }
 }

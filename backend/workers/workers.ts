@@ -18,7 +18,7 @@ interface RunOptions {
 
 export interface Workers {
   run<Input, Result>(task: Task<Input, Result>, input: Input, options?: RunOptions): Promise<Result>;
-  warmUp(): void;
+  warmUp(): Promise<void>;
   close(): Promise<void>;
 }
 
