@@ -16,7 +16,10 @@ test("threads that hold a replaced pack go on working until their successors hav
   const packs = new Packs();
   packs.put({ name: "probe", version: "1", data: {} });
   const pool = new ThreadPool(packs, console, { maxThreads: 1, idleTimeout: Infinity, taskTimeoutMs: 60_000 });
-  onTestFinished(() => pool.close());
+  onTestFinished(() => {
+    vi.useRealTimers().restoreAllMocks();
+    return pool.close();
+  });
   const answeringPool = async () => {
     await expect(pool.run(heightsTask, [])).rejects.toMatchObject({ code: "not_imported" });
     return run.mock.contexts.at(-1);
