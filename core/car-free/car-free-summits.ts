@@ -13,7 +13,7 @@ import { outingPlanner, type Outing } from "./outings";
 import { findTrailheads, type Region } from "./trailheads";
 
 /** Many are too hard, too long or without a way home. */
-const SUMMITS = { roundStations: 1.5 * MAX_CAR_FREE_SUMMITS, tried: 2 * MAX_CAR_FREE_SUMMITS };
+const SUMMITS_ROUND_STATIONS = 1.5 * MAX_CAR_FREE_SUMMITS;
 
 export type CarFreeTrips = Omit<CarFreeDay, "items"> & {
   items: (Omit<CarFreeSummit, "place"> & { placeId: string })[];
@@ -42,10 +42,10 @@ export function carFreeSummits(
   const homeStops = links.stopsAtHome.map(({ stop }) => stop);
   if (homeStops.length === 0) return { ...NO_TIMETABLE, problem: "noStopAtStart" };
 
-  const { arrivals, departures } = links.stationTimes(places, SUMMITS.roundStations);
+  const times = links.stationTimes(places, SUMMITS_ROUND_STATIONS);
   const planOuting = outingPlanner(region, links, query);
   const outings: Outing[] = [];
-  for (const found of findTrailheads(region, arrivals, departures, query, SUMMITS.tried)) {
+  for (const found of findTrailheads(region, times, query)) {
     const outing = planOuting(found);
     if (outing && outings.push(outing) === MAX_CAR_FREE_SUMMITS) break;
   }

@@ -69,8 +69,12 @@ export function outingPlanner(
     const beatsBest = (rank: Rank): boolean => !best || compareRanks(rank, best.rank) < 0;
 
     for (const crossing of crossingsOf(trailheads).sort((a, b) => compareRanks(atBest(a), atBest(b)))) {
-      if (!beatsBest(atBest(crossing))) break;
-      const back = links.back(crossing.end, secondsOf(returnTimeOf(crossing.endAt)));
+      const hope = atBest(crossing);
+      if (!beatsBest(hope)) break;
+      // A way home that is too late to win is not looked for.
+      const leadSeconds = best?.rank.flaws === hope.flaws ? best.rank.effort - hope.effort : Infinity;
+      const homeBy = Math.floor(secondsOf(crossing.endAt) + leadSeconds);
+      const back = links.back(crossing.end, secondsOf(returnTimeOf(crossing.endAt)), homeBy);
       if (!back || !beatsBest(rankOf(crossing, back.arrive, Infinity))) continue;
       const last = links.last(crossing.end);
       const verdict = judgeReturn({ last, coverage: "covered", problem: null }, crossing.endAt);

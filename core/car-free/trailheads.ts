@@ -1,4 +1,5 @@
 import { secondsInMinute } from "date-fns/constants";
+import FlatQueue from "flatqueue";
 import { onceForEach } from "../functions/once-for-each";
 import { boundsOf, growBounds } from "../geo/bounds";
 import type { Surroundings } from "../places/radar";
@@ -6,11 +7,12 @@ import { farthestM } from "../places/reachability";
 import { positionAtPlace } from "../routing/plan/snap";
 import type { TripQuery } from "../routing/plan/trips";
 import { travellerOf } from "../routing/plan/wishes";
-import { INWARD, OUTWARD, type Sense } from "../routing/search/frontier";
+import { INWARD, OUTWARD } from "../routing/search/frontier";
 import type { Timetable } from "../transit/timetable";
 import type { Station } from "../transit/timetable-data";
 import type { Seconds } from "../transit/transit-day";
-import { nearestSources, walkingMinutesByArc, type Reached } from "./nearest-sources";
+import type { StationTimes } from "./home-links";
+import { NearestSources, totalOf, walkingMinutesOn, type Reached, type Source } from "./nearest-sources";
 
 export type Region = Surroundings & { timetable: Timetable };
 
@@ -23,44 +25,65 @@ export interface Trailheads {
 }
 
 /**
- * Searches from all stations at once, four times: for the earliest and the shortest way up, and for the shortest way
- * down and the one that can be begun latest. Soonest on top first.
+ * Searches from each summit four times: for the shortest and the earliest way up, and for the shortest way down and the
+ * one that can be begun latest. Soonest on top first, and those outside the catchment after all others.
  */
-export function findTrailheads(
+export function* findTrailheads(
   { graph, places, timetable }: Region,
-  arrivals: Map<Station, Seconds>,
-  departures: Map<Station, Seconds>,
+  { arrivals, departures, catchment }: StationTimes,
   query: TripQuery,
-  maxTargets: number,
-): Trailheads[] {
+): Generator<Trailheads> {
   const traveller = travellerOf(query, query.now);
   const positionOf = onceForEach((station: Station) =>
     positionAtPlace(graph, timetable.stations.pointAt(station), traveller),
   );
-  const starts = [...arrivals.keys()].flatMap((station) => positionOf(station)?.point ?? []);
-  if (starts.length === 0) return [];
-  const summits = places.indexesWithin(growBounds(boundsOf(starts), 2 * farthestM(query)), ["summit"]);
-  const tops = summits.map((summit) => positionAtPlace(graph, places.pointAt(summit), traveller));
-
-  const minutesOn = walkingMinutesByArc(graph, query);
-  const search = (sense: Sense, times: Map<Station, Seconds>, weight: number): (Reached | undefined)[] => {
-    const sources = [...times].flatMap(([station, time]) => {
+  const sourcesOf = (times: Map<Station, Seconds>, weight: number): Source[] =>
+    [...times].flatMap(([station, time]) => {
       const position = positionOf(station);
       return position ? { station, position, handicapMin: (weight * time) / secondsInMinute } : [];
     });
-    return nearestSources(graph, sources, tops, { sense, minutesOn, budgetMin: query.budgetMin, maxTargets });
-  };
-  const [earliest, shortestUp] = [search(OUTWARD, arrivals, 1), search(OUTWARD, arrivals, 0)];
-  const [latest, shortestDown] = [search(INWARD, departures, -1), search(INWARD, departures, 0)];
+  const [starts, ends] = [sourcesOf(arrivals, 0), sourcesOf(departures, 0)];
+  if (starts.length === 0 || ends.length === 0) return;
 
-  return summits
-    .map((summit, at) => {
-      const stationsOf = (...searches: (Reached | undefined)[][]): Station[] => [
-        ...new Set(searches.flatMap((reached) => reached[at]?.source.station ?? [])),
-      ];
-      const ends = stationsOf(shortestDown, shortestUp, earliest, latest).filter((end) => departures.has(end));
-      return { summit, starts: stationsOf(shortestUp, earliest), ends, onTop: earliest[at]?.minutes ?? Infinity };
-    })
-    .filter((found) => found.starts.length > 0 && found.ends.length > 0)
-    .sort((a, b) => a.onTop - b.onTop);
+  const walking = walkingMinutesOn(graph, query);
+  const shortestUp = new NearestSources(graph, starts, INWARD, walking);
+  const earliestUp = new NearestSources(graph, sourcesOf(arrivals, 1), INWARD, walking);
+  const shortestDown = new NearestSources(graph, ends, OUTWARD, walking);
+  const latestDown = new NearestSources(graph, sourcesOf(departures, -1), OUTWARD, walking);
+
+  function search(summit: number): { trailheads: Trailheads; onTopMin: number } | undefined {
+    const point = places.pointAt(summit);
+    const leastUpMin = shortestUp.atLeastFor(point);
+    if (leastUpMin + shortestDown.atLeastFor(point) > query.budgetMin) return undefined;
+    const top = positionAtPlace(graph, point, traveller);
+    const down = top && shortestDown.bestFor(top, query.budgetMin - leastUpMin);
+    const up = down && shortestUp.bestFor(top, query.budgetMin - down.minutes);
+    if (!up) return undefined;
+    const [earliest, latest] = [earliestUp.bestFor(top)!, latestDown.bestFor(top)!];
+    const stationsOf = (...ways: Reached[]): Station[] => [...new Set(ways.map(({ source }) => source.station))];
+    const ends = stationsOf(down, up, earliest, latest).filter((end) => departures.has(end));
+    return { trailheads: { summit, starts: stationsOf(up, earliest), ends }, onTopMin: totalOf(earliest) };
+  }
+
+  /** A summit queues by the soonest that it could be reached, and once it has been searched, by the true time. */
+  function* soonestFirst(summits: number[]): Generator<Trailheads> {
+    const queue = new FlatQueue<number | Trailheads>();
+    for (const summit of summits) queue.push(summit, earliestUp.atLeastFor(places.pointAt(summit)));
+    for (let next = queue.pop(); next !== undefined; next = queue.pop()) {
+      if (typeof next === "object") yield next;
+      else {
+        const found = search(next);
+        if (found) queue.push(found.trailheads, found.onTopMin);
+      }
+    }
+  }
+
+  function isNear(summit: number): boolean {
+    const { lat, lon } = places.pointAt(summit);
+    return catchment.contains(lat, lon);
+  }
+  const inReach = growBounds(boundsOf(starts.map(({ position }) => position.point)), 2 * farthestM(query));
+  const summits = places.indexesWithin(inReach, ["summit"]);
+  yield* soonestFirst(summits.filter(isNear));
+  yield* soonestFirst(summits.filter((summit) => !isNear(summit)));
 }

@@ -1,6 +1,7 @@
-import { connectionsFrom } from "@gratweg/core/transit/search/ranges";
+import { anyLastConnection, connectionsFrom } from "@gratweg/core/transit/search/ranges";
 import { earliestArrivals, latestDepartures } from "@gratweg/core/transit/search/reach";
 import { BACKWARD, FORWARD } from "@gratweg/core/transit/search/sense";
+import { fromSharedStart, toSharedEnd } from "@gratweg/core/transit/search/shared-searches";
 import { gtfsTime } from "@gratweg/dev/formats/gtfs";
 import { service } from "@gratweg/test/support/tiny-feed";
 import fc from "fast-check";
@@ -161,6 +162,20 @@ test("ranges forwards and backwards, and the searches to and from all stops, agr
       expect(latestDepartures(timetable, ends, late, early).get(starts[0].stop)).toBe(
         best[0] && seconds(best.at(-1).depart),
       );
+      const arrivals = earliestArrivals(timetable, starts, early, seconds(25 * 60));
+      for (const sharedSearch of [
+        fromSharedStart(arrivals, early, seconds(25 * 60)),
+        toSharedEnd(timetable, ends, 20 * 60),
+      ]) {
+        expect([...connectionsFrom({ ...relation, sharedSearch }, FORWARD, early, late)].map(got)).toEqual(
+          best.map(expected),
+        );
+      }
+      for (const { depart } of best) {
+        expect(anyLastConnection({ ...relation }, [early, late], seconds(depart)).depart).toBe(
+          seconds(best.at(-1).depart),
+        );
+      }
       withChanges += best.filter(({ rides }) => rides > 1).length;
     }
   });

@@ -1,7 +1,9 @@
 import { bestConnection } from "@gratweg/core/transit/search/connection";
 import { quickestConnection } from "@gratweg/core/transit/search/quickest";
+import { simplerConnection } from "@gratweg/core/transit/search/ranges";
 import { Searcher } from "@gratweg/core/transit/search/searcher";
 import { BACKWARD, FORWARD } from "@gratweg/core/transit/search/sense";
+import { toSharedEnd } from "@gratweg/core/transit/search/shared-searches";
 import { Timetable } from "@gratweg/core/transit/timetable";
 import { calendarDayOf, secondsOf, travelDayStart } from "@gratweg/core/transit/transit-day";
 import { gtfsTime } from "@gratweg/dev/formats/gtfs";
@@ -45,6 +47,7 @@ function compareWithPlainSearch(timetable, date, pairs) {
 describe("a timetable large enough for every saving", () => {
   const SIDE = 144;
   let timetable;
+  const stopsAt = (id) => platformsOf(timetable, timetable.findStation(`talbus:${id}`));
 
   // Buses of 12 stops along each row and column, some only twice a day, and trains along every 24th.
   beforeAll(async () => {
@@ -81,7 +84,17 @@ describe("a timetable large enough for every saving", () => {
       }
     }
     trips.push(`0 21:30, ${120 * SIDE + 120} 29:30`);
-    ({ timetable } = await timetableOf({ stops, trips, frequencies }));
+    // The island's quick boat leaves from one corner at noon, and its night boat from the other.
+    trips.push(
+      `hamlet 18:00, ${72 * SIDE + 72} 18:10`,
+      `${120 * SIDE + 120} 12:00, island 12:10`,
+      "0 21:40, island 29:00",
+    );
+    ({ timetable } = await timetableOf({
+      stops: { ...stops, hamlet: [36_000, 73_000], island: [73_000, 73_000] },
+      trips,
+      frequencies,
+    }));
   }, 60_000);
 
   test("gives the journeys of a plain search, with or without its guides", () => {
@@ -91,12 +104,55 @@ describe("a timetable large enough for every saving", () => {
   }, 60_000);
 
   test("finds the night train across it, with the rides at both ends", () => {
-    const [starts, ends] = [24, 120 * SIDE + 132].map((id) =>
-      platformsOf(timetable, timetable.findStation(`talbus:${id}`)),
-    );
+    const [starts, ends] = [24, 120 * SIDE + 132].map(stopsAt);
     const time = secondsOf("2027-07-05T20:00:00+02:00");
     const found = bestConnection({ timetable, starts, ends }, BACKWARD, time + 11.5 * HOUR, time);
     expect(found.rides.map(({ depart }) => depart)).toEqual([found.depart, time + 1.5 * HOUR, expect.any(Number)]);
+  });
+
+  test("finds a night journey whose first rides lead away from its goal", () => {
+    const relation = { timetable, starts: stopsAt("hamlet"), ends: stopsAt("island") };
+    const time = secondsOf("2027-07-05T18:00:00+02:00");
+    const found = bestConnection(relation, FORWARD, time, time + 12 * HOUR);
+    expect([found?.depart, found?.arrive]).toEqual([time, time + 11 * HOUR]);
+  });
+
+  function seededJourneys(count) {
+    const random = seededRandom(11);
+    const ends = stopsAt(72 * SIDE + 72);
+    return range(count).flatMap(() => {
+      const relation = { timetable, starts: stopsAt(Math.floor(random(0, SIDE ** 2))), ends };
+      const time = secondsOf("2027-07-05T06:00:00+02:00") + Math.round(random(0, 6) * HOUR);
+      const found = quickestConnection(new Searcher(relation), FORWARD, time, time + 10 * HOUR);
+      return found ? { relation, time, found } : [];
+    });
+  }
+
+  test("finds the journeys with fewer changes that a search with no savings finds", () => {
+    const unguided = new Timetable({ ...timetable.data, guides: undefined });
+    const simpler = seededJourneys(20).filter(({ relation, found }) => {
+      const [from, limit] = [found.depart - HOUR / 4, found.arrive + HOUR / 4];
+      const plain = new Searcher({ ...relation, timetable: unguided });
+      const expected = plain.connectionOf(
+        plain.search(FORWARD, from, { limit, maxRides: found.rides.length - 1 }).rides(),
+      );
+      const arrival = simplerConnection(relation, found, [from, limit])?.arrive;
+      expect(arrival).toBe(expected?.arrive);
+      return arrival;
+    });
+    expect(simpler.length).toBeGreaterThan(0);
+  });
+
+  test("gives the same journeys when the search from their end is shared", () => {
+    const journeys = seededJourneys(20);
+    const sharedSearch = toSharedEnd(timetable, journeys[0].relation.ends, 3 * HOUR);
+    const timesOf = ({ depart, arrive, rides }) => [depart, arrive, rides.length];
+    const helped = journeys.filter(({ relation, time, found }) => {
+      const shared = sharedSearch(new Searcher(relation), time, time + 10 * HOUR);
+      if (shared !== undefined) expect(timesOf(shared)).toEqual(timesOf(found));
+      return shared;
+    });
+    expect(helped.length).toBeGreaterThan(5);
   });
 });
 

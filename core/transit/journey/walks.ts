@@ -57,7 +57,9 @@ export class Walks {
 
   /** To the nearest stop, and to all that take up to so much longer. Shortest first. */
   within(extraMin: number): Walk[] {
-    const nearest = this.upTo(FIRST_BUDGET_MIN)[0] ?? this.upTo(MAX_WALK_MIN)[0];
+    const isAtStation = this.network.timetable.stations.indexesNear(this.point, AT_STATION_M).length > 0;
+    const firstBudgetMin = isAtStation ? Math.max(1, extraMin) : FIRST_BUDGET_MIN;
+    const nearest = this.upTo(firstBudgetMin)[0] ?? this.upTo(MAX_WALK_MIN)[0];
     return nearest ? this.upTo(Math.min(MAX_WALK_MIN, nearest.seconds / 60 + extraMin)) : [];
   }
 

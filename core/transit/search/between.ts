@@ -5,30 +5,41 @@ import { nearEnd, type Connection, type Searcher } from "./searcher";
 import { FORWARD, opposite, type Sense } from "./sense";
 
 /** Past so many stops, a search from one end alone costs more than two that meet. */
-const ALONE_UP_TO_STOPS = { near: 1_200, far: 400 };
+function aloneUpToStops({ isLarge }: Searcher): { near: number; far: number } {
+  // In a large timetable, one that has left its valley seldom ends soon.
+  return isLarge ? { near: 200, far: 100 } : { near: 1_200, far: 400 };
+}
+
 /** Over half, since the far search must also go all the way. */
 const NEAR_SHARE_OF_LOSS = 0.58;
 
 /** The best connection between two times that lie not much further apart than it takes. It may wait too long. */
-export function bestBetween(searcher: Searcher, sense: Sense, time: Seconds, limit: Seconds): Connection | null {
-  const alone = searcher.search(sense, time, { limit, maxStops: ALONE_UP_TO_STOPS.near });
-  if (!alone.hasGivenUp) return tightened(searcher, alone);
-  const fence = fenceFor(searcher, sense, time, limit);
-  return tightened(searcher, searcher.search(sense, time, { limit, fence }));
+export function bestBetween(
+  searcher: Searcher,
+  sense: Sense,
+  time: Seconds,
+  limit: Seconds,
+  maxRides?: number,
+): Connection | null {
+  const alone = searcher.search(sense, time, { limit, maxRides, maxStops: aloneUpToStops(searcher).near });
+  if (!alone.hasGivenUp) return tightened(searcher, alone, maxRides);
+  const fence = fenceFor(searcher, sense, time, limit, maxRides);
+  return tightened(searcher, searcher.search(sense, time, { limit, maxRides, fence }), maxRides);
 }
 
 /**
  * A search from the far end that reaches every stop on any journey between two times. It has to allow for only a part
  * of the time that a journey may lose, since one from the near end has found all that loses less than the rest.
  */
-function fenceFor(searcher: Searcher, sense: Sense, time: Seconds, limit: Seconds): Raptor {
-  const back = opposite(sense);
-  const alone = searcher.search(back, limit, { limit: time, targets: [], maxStops: ALONE_UP_TO_STOPS.far });
+function fenceFor(searcher: Searcher, sense: Sense, time: Seconds, limit: Seconds, maxRides?: number): Raptor {
+  const [back, everywhere] = [opposite(sense), { targets: [], maxRides }];
+  const alone = searcher.search(back, limit, { ...everywhere, limit: time, maxStops: aloneUpToStops(searcher).far });
   if (!alone.hasGivenUp) return alone;
   const atBest = searcher.firstSettingOut(sense, time, limit) + sense * searcher.leastSeconds;
   const nearLimit = Math.round(lerp(atBest, searcher.firstSettingOut(back, limit, time), NEAR_SHARE_OF_LOSS));
-  const near = searcher.search(sense, time, { limit: nearLimit, targets: [] });
-  return searcher.search(back, limit, { limit: time, targets: [], fence: searcher.prospectsOf(near, time, nearLimit) });
+  const near = searcher.search(sense, time, { ...everywhere, limit: nearLimit });
+  const fence = searcher.prospectsOf(near, time, nearLimit);
+  return searcher.search(back, limit, { ...everywhere, limit: time, fence });
 }
 
 /** The way back, fenced in by the way there, takes the slack out of the near end. */

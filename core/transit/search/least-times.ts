@@ -19,8 +19,13 @@ export class LeastTimes {
     this.upwards = new Float32Array(shortcuts.firstLinks.length).fill(Infinity);
   }
 
+  isAimedAt(end: readonly Access[]): boolean {
+    const isAlike = ({ stop, seconds }: Access, at: number): boolean =>
+      stop === end[at]!.stop && seconds === end[at]!.seconds;
+    return end === this.end || (end.length === this.end.length && this.end.every(isAlike));
+  }
+
   aimAt(end: readonly Access[]): this {
-    if (end === this.end) return this;
     this.end = end;
     const { times, upwards, touched, queue } = this;
     const { stopNodes, firstLinks, nodes, seconds } = this.shortcuts;

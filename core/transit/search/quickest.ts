@@ -2,7 +2,7 @@ import { secondsInMinute } from "date-fns/constants";
 import type { Seconds } from "../transit-day";
 import { bestBetween, tightened } from "./between";
 import { nearEnd, type Connection, type Searcher } from "./searcher";
-import { opposite, type Sense } from "./sense";
+import { FORWARD, opposite, type Sense } from "./sense";
 
 /** What a journey is expected to lose against its least time, until one has been found. */
 function firstLossOf({ isLarge, leastSeconds }: Searcher): number {
@@ -28,6 +28,9 @@ export function quickestConnection(searcher: Searcher, sense: Sense, time: Secon
     if (found) searcher.lostSeconds = sense * (nearEnd(found, opposite(sense)) - atBest);
     return found;
   }
+
+  const shared = sense === FORWARD ? searcher.relation.sharedSearch?.(searcher, time, limit) : undefined;
+  if (shared !== undefined) return noted(shared);
 
   let tried = atBest - sense;
   for (const factor of GUESSES.factors) {

@@ -1,16 +1,16 @@
 import { secondsInDay } from "date-fns/constants";
 import { isSameService } from "../twins";
 import { LOOK_AHEAD_DAYS, travelDayOf, travelDayStart, type Day, type Seconds } from "../transit-day";
-import { tightened } from "./between";
+import { bestBetween } from "./between";
 import { bestConnection, limitToBeat, MAX_OVERNIGHT_SECONDS, overNight, zoneOf } from "./connection";
 import { nearEnd, Searcher, type Connection, type Relation } from "./searcher";
 import { BACKWARD, FORWARD, type Sense } from "./sense";
-import { waitsTooLong } from "./short-waits";
+import { waitsTooLong, type Span } from "./short-waits";
 
 const MAX_JOURNEY_SECONDS = secondsInDay;
 /** What one change less is worth, at either end. */
 const SIMPLER_WITHIN_SECONDS = 15 * 60;
-const SIMPLER_BREADTH = 400;
+const SKETCH_BREADTH = 20;
 
 /** Every connection that no other beats at both ends, setting out (backwards: arriving) from `time` to `until`. */
 export function* connectionsFrom(
@@ -45,6 +45,16 @@ export function lastConnection(
   return overNight(relation, BACKWARD, latest, nightEnd, limitToBeat(sameDay, BACKWARD, start)) ?? sameDay;
 }
 
+/** One that sets out last between two times, though another may arrive sooner. A good guess at when spares most work. */
+export function anyLastConnection(relation: Relation, [since, until]: Span, guess: Seconds): Connection | null {
+  const searcher = new Searcher(relation);
+  const sketch = searcher.byEveryFeed(() =>
+    searcher.connectionOf(searcher.search(FORWARD, guess, { limit: until, breadth: SKETCH_BREADTH }).rides()),
+  );
+  const isLast = sketch && !waitsTooLong(sketch) && !bestConnection(relation, FORWARD, sketch.depart + 1, until);
+  return isLast ? sketch : bestConnection(relation, BACKWARD, until, since);
+}
+
 /** One with fewer changes that takes little longer, and stays between two times. */
 export function simplerConnection(
   relation: Relation,
@@ -55,8 +65,7 @@ export function simplerConnection(
   const searcher = new Searcher(relation);
   const from = Math.max(earliest, depart - SIMPLER_WITHIN_SECONDS);
   const limit = Math.min(latest, arrive + SIMPLER_WITHIN_SECONDS);
-  const order = { limit, maxRides: rides.length - 1, breadth: SIMPLER_BREADTH };
-  const found = searcher.byEveryFeed(() => tightened(searcher, searcher.search(FORWARD, from, order), order.maxRides));
+  const found = searcher.byEveryFeed(() => bestBetween(searcher, FORWARD, from, limit, rides.length - 1));
   if (!found) return null;
   const isOvernight = found.arrive > dayStart(relation, travelDayOf(found.depart, zoneOf(relation)) + 1);
   return waitsTooLong(found, isOvernight ? "inAll" : "eachTime") ? null : found;

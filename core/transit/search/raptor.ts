@@ -98,8 +98,11 @@ export class Raptor implements LowerBounds {
 
   private isWorthWaiting(stop: Stop, time: number): boolean {
     if (time >= this.labels.ready[stop]!) return false;
+    // The fence is only looked up, while a least time may have to be worked out.
+    const { ahead, fence } = this.sweep;
+    if (fence && time > -fence.at(stop)) return false;
     this.labels.touch(stop);
-    return time <= this.latestAt(stop);
+    return time + ahead.at(stop) <= this.limit;
   }
 
   /** Goes along a pattern on the earliest run that can be caught so far. */

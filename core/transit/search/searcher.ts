@@ -6,11 +6,11 @@ import { withEasiestChanges } from "./easiest-changes";
 import type { Raptor } from "./raptor";
 import { FORWARD, opposite, type Sense } from "./sense";
 import { firstSettingOut } from "./setting-out";
-import { NO_BOUNDS, type Access, type LowerBounds, type Sweep } from "./sweep";
+import { type Access, type LowerBounds, type Sweep } from "./sweep";
 import { toolsOf, type Tools } from "./tools";
 import { TwinTimes } from "./twin-times";
 
-/** In a smaller timetable, no search is narrowed. */
+/** In a smaller timetable, even a search of all stops is quick. */
 const LARGE_FROM_STOPS = 20_000;
 
 /** Between which stops to search. Neither list is empty, or holds a stop twice. */
@@ -18,7 +18,13 @@ export interface Relation {
   timetable: Timetable;
   starts: readonly Access[];
   ends: readonly Access[];
+  sharedSearch?: SharedSearch;
+  /** Misses no journey with long waits, however far apart the ends lie. That can take seconds. */
+  isThorough?: boolean;
 }
+
+/** The quickest connection forwards, with the help of what was found for other relations. Undefined if that is no help. */
+export type SharedSearch = (searcher: Searcher, time: Seconds, limit: Seconds) => Connection | null | undefined;
 
 /** Its times include the walks at both ends. */
 export interface Connection {
@@ -43,8 +49,8 @@ export class Searcher {
   /** Whether it has had to search a whole day of the corridor. */
   hasFlooded = false;
   readonly isLarge: boolean;
+  readonly corridor: Corridor;
   private readonly tools: Tools;
-  private readonly corridor: Corridor;
   private readonly twins = new TwinTimes();
 
   constructor(readonly relation: Relation) {
@@ -83,7 +89,7 @@ export class Searcher {
       stop,
       seconds: Math.max(0, sense * (limit - time) - ahead.at(stop)),
     }));
-    const beyond = this.tools.leastTimesFor("prospects")?.aimAt(cutOff) ?? NO_BOUNDS;
+    const beyond = this.tools.leastTimesToCut(cutOff);
     return { at: (stop) => Math.min(raptor.at(stop), sense * time + beyond.at(stop)) };
   }
 
@@ -122,6 +128,6 @@ export class Searcher {
   }
 
   private aheadOf(sense: Sense): LowerBounds {
-    return this.tools.leastTimesFor(sense)?.aimAt(this.targetsOf(sense)) ?? NO_BOUNDS;
+    return this.tools.leastTimesToEnd(this.targetsOf(sense));
   }
 }

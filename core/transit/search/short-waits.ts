@@ -5,8 +5,8 @@ import { BACKWARD, FORWARD, opposite } from "./sense";
 import { everySettingOut } from "./setting-out";
 import { MAX_WAIT_SECONDS, type Patience } from "./sweep";
 
-/** Bounds spare these searches little, since their journeys lose hours. */
-const BREADTH = 150;
+/** Bounds spare these searches little, since their journeys lose hours. So those between far ends are narrowed. */
+const NARROWED = { fromM: 100_000, breadth: 150 };
 
 /** Both included. */
 export type Span = [earliest: Seconds, latest: Seconds];
@@ -36,7 +36,8 @@ export function withShortWaits(searcher: Searcher, departing: Span, arriving: Sp
   const [sense, tries, limit] =
     departures.length <= arrivals.length ? [FORWARD, departures, arriving[1]] : [BACKWARD, arrivals, departing[0]];
 
-  const order = { patience, breadth: BREADTH };
+  const isNarrowed = searcher.corridor.lengthM > NARROWED.fromM && !searcher.relation.isThorough;
+  const order = { patience, breadth: isNarrowed ? NARROWED.breadth : undefined };
   const raptor = searcher.begin(sense, { ...order, limit });
   let found: Connection[] = [];
   for (const { access, time } of tries) {
