@@ -11,6 +11,7 @@ import { followLanguage } from "./preferences-atom";
 import type { Store } from "./store";
 import { keepRoutes } from "./saved-routes/keep-routes";
 import { keepTimetables } from "./transit/keep-timetables";
+import { discountRides } from "./guidance/discount-rides";
 import { followTour } from "./guidance/follow-tour";
 import { keepGuides } from "./guidance/route-guides";
 import { keepConditions } from "./keep-conditions";
@@ -33,6 +34,7 @@ export const BACKGROUND_TASKS: BackgroundTask[] = [
   keepGuides,
   keepEscapeKits,
   followTour,
+  discountRides,
   timeSegments,
   keepWidget,
   keepDeadlines,

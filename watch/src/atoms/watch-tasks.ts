@@ -2,6 +2,7 @@ import { farewellsAtom, sendFarewells } from "@/atoms/account/farewells";
 import { followSettings } from "@/atoms/account/settings-sync";
 import type { BackgroundTask } from "@/atoms/background-tasks";
 import { workOnChange } from "@/atoms/background-work";
+import { discountRides } from "@/atoms/guidance/discount-rides";
 import { followTour } from "@/atoms/guidance/follow-tour";
 import { keepGuides } from "@/atoms/guidance/route-guides";
 import { keepConditions } from "@/atoms/keep-conditions";
@@ -32,6 +33,7 @@ export const WATCH_TASKS: BackgroundTask[] = [
   keepLiftHours,
   keepTimetables,
   followTour,
+  discountRides,
   keepDeadlines,
   timeSegments,
 ];

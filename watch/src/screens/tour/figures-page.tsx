@@ -1,6 +1,5 @@
 import { knowsJunctions } from "@gratweg/core/guidance/course/course";
 import { remainingOf } from "@gratweg/core/guidance/engine/progress";
-import { recordedM } from "@gratweg/core/guidance/recording/recorder";
 import { minutesAfter } from "@gratweg/core/pace/tour-days";
 import { millisecondsInMinute } from "date-fns/constants";
 import type { ReactElement } from "react";
@@ -9,6 +8,7 @@ import type { TourProps } from "@/components/guidance/tour-props";
 import { useMarginLines } from "@/hooks/tour-check/useMarginLines";
 import { useFormat } from "@/hooks/useFormat";
 import { useNow } from "@/hooks/useNow";
+import { coveredM } from "@/services/guidance/covered-distance";
 import { Line } from "../../kit/line";
 import { Page } from "../../kit/page";
 import { Plate } from "../../kit/plate";
@@ -52,7 +52,7 @@ export function FiguresPage({ tour: { course, state } }: TourProps): ReactElemen
       )}
       <Stats
         values={{
-          [t("figures.distance")]: format.distance(recordedM(state.recorder)),
+          [t("figures.distance")]: format.distance(coveredM(state)),
           [t("figures.time")]: format.duration(state.runningMs / millisecondsInMinute),
           [t("watch:tour.heartRate")]: rate ? t("activities:bpm", { rate }) : null,
         }}

@@ -1,4 +1,3 @@
-import { recordedM } from "@gratweg/core/guidance/recording/recorder";
 import { useMutation } from "@tanstack/react-query";
 import { millisecondsInMinute } from "date-fns/constants";
 import { useAtomValue, useStore } from "jotai";
@@ -10,6 +9,7 @@ import type { TourProps } from "@/components/guidance/tour-props";
 import { useIsConnected } from "@/hooks/offline/useIsConnected";
 import { useFormat } from "@/hooks/useFormat";
 import { useSnackbar } from "@/hooks/useSnackbar";
+import { coveredM } from "@/services/guidance/covered-distance";
 import { isNearlyDone } from "@/services/guidance/live-tour";
 import { Line } from "../../kit/line";
 import { Page } from "../../kit/page";
@@ -54,10 +54,10 @@ function FinishChoice({ tour }: TourProps): ReactElement {
       </>
     );
   }
-  const { recorder, runningMs } = tour.state;
+  const { state } = tour;
   return (
     <>
-      <Line variant="titleSmall">{`${format.distance(recordedM(recorder))} · ${format.duration(runningMs / millisecondsInMinute)}`}</Line>
+      <Line variant="titleSmall">{`${format.distance(coveredM(state))} · ${format.duration(state.runningMs / millisecondsInMinute)}`}</Line>
       <Pill icon="check" kind="primary" label={t("finish.save")} busy={isPending} onPress={() => finish(true)} />
       <Pill icon="trash-can-outline" label={t("common:discard.confirm")} onPress={() => setDiscarding(true)} />
     </>

@@ -1,5 +1,4 @@
 import { remainingOf } from "@gratweg/core/guidance/engine/progress";
-import { recordedM } from "@gratweg/core/guidance/recording/recorder";
 import { useAtomValue } from "jotai";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
@@ -8,6 +7,7 @@ import type { TourProps } from "@/components/guidance/tour-props";
 import { useCheckWording } from "@/hooks/tour-check/useCheckWording";
 import { URGENCY_TONES } from "@/hooks/tour-check/useMarginLines";
 import { useFormat } from "@/hooks/useFormat";
+import { coveredM } from "@/services/guidance/covered-distance";
 import { marginWords } from "@/utils/tour-check/turn-back-words";
 import { Plate } from "../../kit/plate";
 
@@ -24,7 +24,7 @@ export function TourGist({ tour: { course, state } }: TourProps): ReactElement {
   const left = course && state.guidance.status !== "arrived" && remainingOf(course, state.guidance);
   const title = left
     ? `${format.distance(left.distanceM)} · ${format.duration(left.minutes)}`
-    : format.distance(recordedM(state.recorder));
+    : format.distance(coveredM(state));
   return <Plate tone="neutral" title={title} style={styles.gist} />;
 }
 

@@ -1,10 +1,10 @@
-import { recordedM } from "@gratweg/core/guidance/recording/recorder";
 import { millisecondsInHour, millisecondsInMinute } from "date-fns/constants";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Figure } from "@/components/display/figure";
 import { Row } from "@/components/layout/row";
 import { useFormat } from "@/hooks/useFormat";
+import { coveredM } from "@/services/guidance/covered-distance";
 import type { TourState } from "@/services/guidance/live-tour";
 import { TourFigure } from "./tour-figure";
 
@@ -13,10 +13,11 @@ interface Props {
   compact?: boolean;
 }
 
-export function RecordedFigures({ state: { recorder, runningMs }, compact }: Props): ReactElement {
+export function RecordedFigures({ state, compact }: Props): ReactElement {
   const { t } = useTranslation("guidance", { keyPrefix: "figures" });
   const format = useFormat();
-  const distanceM = recordedM(recorder);
+  const { runningMs } = state;
+  const distanceM = coveredM(state);
   const kmh = runningMs && distanceM / 1000 / (runningMs / millisecondsInHour);
   const Shown = compact ? Figure : TourFigure;
   return (

@@ -1,7 +1,6 @@
 import type { Course } from "@gratweg/core/guidance/course/course";
 import { pointAt } from "@gratweg/core/guidance/course/manoeuvres";
 import { remainingOf } from "@gratweg/core/guidance/engine/progress";
-import { recordedM } from "@gratweg/core/guidance/recording/recorder";
 import { minutesAfter } from "@gratweg/core/pace/tour-days";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -11,6 +10,7 @@ import { Row } from "@/components/layout/row";
 import { FONT_SCALE } from "@/constants/typography";
 import { useFormat } from "@/hooks/useFormat";
 import { useNow } from "@/hooks/useNow";
+import { coveredM } from "@/services/guidance/covered-distance";
 import type { TourState } from "@/services/guidance/live-tour";
 import { TourFigure } from "./tour-figure";
 
@@ -21,7 +21,8 @@ interface Props {
   state: TourState;
 }
 
-export function RemainingFigures({ course, state: { guidance, recorder, time } }: Props): ReactElement {
+export function RemainingFigures({ course, state }: Props): ReactElement {
+  const { guidance, time } = state;
   const { t } = useTranslation("guidance", { keyPrefix: "figures" });
   const format = useFormat();
   const now = new Date(Math.max(useNow().getTime(), time));
@@ -35,7 +36,7 @@ export function RemainingFigures({ course, state: { guidance, recorder, time } }
         <TourFigure
           label={t("distanceLeft")}
           value={format.distance(distanceM)}
-          note={t("done", { distance: format.distance(recordedM(recorder)) })}
+          note={t("done", { distance: format.distance(coveredM(state)) })}
         />
         <TourFigure
           label={t("timeLeft")}
