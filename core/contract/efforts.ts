@@ -20,6 +20,8 @@ export const segmentSchema = z.object({
   /** The places at its ends. */
   fromName: z.string().nullable(),
   toName: z.string().nullable(),
+  /** The place nearest to its middle, where neither end has one. Efforts from before version 1.1.0 lack it. */
+  nearName: z.string().nullish(),
 });
 export type Segment = z.infer<typeof segmentSchema>;
 

@@ -17,7 +17,9 @@ export const liveStatusSchema = z.object({
   position: pointSchema.extend({ accuracyM: z.number().min(0) }).nullable(),
   /** To the last point of the route that is shown, at today's pace and without breaks. */
   remaining: z.object({ distanceM: z.number().min(0), arriveAt: instantSchema }).nullable(),
-  segment: segmentSchema.extend({ wayName: nameSchema, fromName: nameSchema, toName: nameSchema }).nullable(),
+  segment: segmentSchema
+    .extend({ wayName: nameSchema, fromName: nameSchema, toName: nameSchema, nearName: nameSchema.optional() })
+    .nullable(),
   climbEfficiency: z.number().nullable(),
 });
 export type LiveStatus = z.infer<typeof liveStatusSchema>;

@@ -11,6 +11,7 @@ import { wayTypeOf } from "../routing/plan/describe";
 import { chainId, type Chain } from "./chains";
 
 const NAMED_WITHIN_M = 150;
+const NEAR_WITHIN_M = 2000;
 const NAME_GIVERS: PlaceType[] = ["summit", "hut", "pass", "inn", "viewpoint", "village"];
 
 export function describeSegment(graph: Graph, chain: Chain, places?: PlaceIndex): Segment {
@@ -22,6 +23,7 @@ export function describeSegment(graph: Graph, chain: Chain, places?: PlaceIndex)
     return { lat, lon };
   };
   const [fromJunction, toJunction] = [startOf(chain[0]!), startOf(chain[chain.length - 1]! ^ 1)];
+  const [fromName, toName] = [nameAt(places, fromJunction, toJunction), nameAt(places, toJunction, fromJunction)];
 
   return {
     id: chainId(graph, chain),
@@ -36,9 +38,15 @@ export function describeSegment(graph: Graph, chain: Chain, places?: PlaceIndex)
         names,
         mostly((arc) => edges.names[arc & ~1]!),
       ) || null,
-    fromName: nameAt(places, fromJunction, toJunction),
-    toName: nameAt(places, toJunction, fromJunction),
+    fromName,
+    toName,
+    nearName: (fromName ?? toName) ? null : nameBetween(places, fromJunction, toJunction),
   };
+}
+
+function nameBetween(places: PlaceIndex | undefined, from: Point, to: Point): string | null {
+  const middle = { lat: (from.lat + to.lat) / 2, lon: (from.lon + to.lon) / 2 };
+  return places?.near(middle, NEAR_WITHIN_M, { types: NAME_GIVERS }).find(({ name }) => name)?.name ?? null;
 }
 
 /** A place names only the end that is nearer to it. */

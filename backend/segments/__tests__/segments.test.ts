@@ -71,6 +71,7 @@ describe("efforts", () => {
       [CLIMB, null, null],
       ["4_5", null, "Probekopf"],
     ]);
+    expect(efforts.map(({ segment }) => segment.nearName)).toEqual([null, "Talau", null]);
     const { seconds, avgHr, climbEfficiency, segment } = efforts[1];
     expect(seconds / 3600).toBeCloseTo(1.3 / 4.5 + 195 / 350, 2);
     expect(climbEfficiency).toBeCloseTo(segment.gainM / (seconds / 3600) / avgHr, 2);

@@ -5,7 +5,7 @@ import { Row } from "@/components/layout/row";
 import { SPACE } from "@/constants/layout";
 
 interface Props {
-  entries: { icon: IconName; color: string; label: string }[];
+  entries: readonly { icon: IconName; color: string; label: string }[];
 }
 
 export function PlotKey({ entries }: Props): ReactElement {

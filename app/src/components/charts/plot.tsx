@@ -7,7 +7,7 @@ import { useTheme } from "@/hooks/useTheme";
 import type { Axis, PlotScales } from "@/utils/charts/plot-scales";
 
 const HEIGHT = 168;
-const MARGIN = { top: 10, right: 4, bottom: 26, left: 50 };
+const MARGIN = { top: 10, right: 10, bottom: 26, left: 50 };
 const LABEL_SIZE = 11;
 
 interface Props {

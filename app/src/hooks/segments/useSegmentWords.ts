@@ -18,12 +18,14 @@ export function useSegmentWords(): SegmentWords {
   const { t } = useTranslation(["segments", "activities"]);
   const format = useFormat();
   return {
-    name({ fromName: from, toName: to, wayName, wayType }) {
+    name({ fromName: from, toName: to, nearName, wayName, wayType }) {
       if (from && to && from !== to) return `${from} – ${to}`;
       if (to) return t("name.to", { to });
       if (from) return t("name.from", { from });
       // A signed route often has only a number.
-      return wayName && /\p{L}{3}/u.test(wayName) ? wayName : `${t(`way.${wayType}`)} ${wayName ?? ""}`.trim();
+      if (wayName && /\p{L}{3}/u.test(wayName)) return wayName;
+      const way = `${t(`way.${wayType}`)} ${wayName ?? ""}`.trim();
+      return nearName ? t("name.near", { way, place: nearName }) : way;
     },
     extent({ lengthM, gainM, lossM }) {
       const height = format.height(Math.max(gainM, lossM));

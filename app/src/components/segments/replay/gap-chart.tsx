@@ -1,11 +1,18 @@
 import type { RacePoint } from "@gratweg/core/contract/segments";
 import type { Race } from "@gratweg/core/segments/race";
+import { extent } from "d3-array";
 import { useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Svg, { Circle } from "react-native-svg";
+import { PlotKey } from "@/components/charts/plot-key";
+import { Text } from "@/components/display/text";
 import { Scrubber } from "@/components/form/scrubber";
+import { Row } from "@/components/layout/row";
+import { SPACE } from "@/constants/layout";
 import { useSegmentWords } from "@/hooks/segments/useSegmentWords";
+import { useFormat } from "@/hooks/useFormat";
+import { useTheme } from "@/hooks/useTheme";
 import { stopwatch } from "@/utils/format/stopwatch";
 import { profileShape } from "@/utils/routes/profile-shape";
 import { GapDrawing, LEAD_HEIGHT } from "./gap-drawing";
@@ -26,6 +33,9 @@ interface Props {
 export function GapChart({ race, course, seconds, onSeek }: Props): ReactElement {
   const { t } = useTranslation("segments");
   const words = useSegmentWords();
+  const format = useFormat();
+  const { colors, tones } = useTheme();
+  const [lowestM = 0, highestM = 0] = useMemo(() => extent(course, ({ ele }) => ele), [course]);
   const [width, setWidth] = useState(0);
   const shape = useMemo(() => {
     const [distancesM, heightsM] = [course.map(({ alongM }) => alongM), course.map(({ ele }) => ele)];
@@ -38,38 +48,59 @@ export function GapChart({ race, course, seconds, onSeek }: Props): ReactElement
     if (alongM !== null) onSeek(alongM && Math.max(race.own.secondsAt(alongM), race.rival.secondsAt(alongM)));
   }
 
+  const key = [
+    {
+      icon: "square",
+      color: colors.outline,
+      label: t("replay.heights", { from: format.height(lowestM), to: format.height(highestM) }),
+    },
+    { icon: "square", color: tones.good.text, label: t("replay.whereAhead") },
+    { icon: "square", color: tones.danger.text, label: t("replay.whereBehind") },
+  ] as const;
+
   return (
-    <View style={styles.chart} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
-      {width > 0 && (
-        <Svg {...canvas} viewBox={`${-EDGE} ${-EDGE} ${canvas.width} ${canvas.height}`} style={styles.canvas}>
-          <GapDrawing race={race} shape={shape} />
-          {(["rival", "own"] as const).map((who) => (
-            <Circle
-              key={who}
-              cx={shape.x(atM[who])}
-              cy={shape.yAt(atM[who])}
-              r={DOT_RADIUS}
-              fill={RACER_LOOKS[who].color}
-              stroke={RACER_LOOKS[who].rim}
-              strokeWidth={2}
-            />
-          ))}
-        </Svg>
-      )}
-      <Scrubber
-        label={t("replay.position")}
-        width={width}
-        length={race.lengthM}
-        followsHover={false}
-        value={Math.min(atM.own, atM.rival)}
-        reading={`${stopwatch(seconds)} · ${words.lead(race.leadAfter(seconds))}`}
-        onScrub={scrubTo}
-      />
+    <View style={styles.labelled}>
+      <View style={styles.chart} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+        {width > 0 && (
+          <Svg {...canvas} viewBox={`${-EDGE} ${-EDGE} ${canvas.width} ${canvas.height}`} style={styles.canvas}>
+            <GapDrawing race={race} shape={shape} />
+            {(["rival", "own"] as const).map((who) => (
+              <Circle
+                key={who}
+                cx={shape.x(atM[who])}
+                cy={shape.yAt(atM[who])}
+                r={DOT_RADIUS}
+                fill={RACER_LOOKS[who].color}
+                stroke={RACER_LOOKS[who].rim}
+                strokeWidth={2}
+              />
+            ))}
+          </Svg>
+        )}
+        <Scrubber
+          label={t("replay.position")}
+          width={width}
+          length={race.lengthM}
+          followsHover={false}
+          value={Math.min(atM.own, atM.rival)}
+          reading={`${stopwatch(seconds)} · ${words.lead(race.leadAfter(seconds))}`}
+          onScrub={scrubTo}
+        />
+      </View>
+      <Row aria-hidden spread>
+        {[0, race.lengthM / 2, race.lengthM].map((alongM, index) => (
+          <Text key={index} variant="labelSmall" muted>
+            {format.distance(alongM)}
+          </Text>
+        ))}
+      </Row>
+      <PlotKey entries={key} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  labelled: { gap: SPACE.xs },
   chart: { height: PROFILE_HEIGHT + LEAD_HEIGHT },
   canvas: { position: "absolute", top: -EDGE, left: -EDGE },
 });

@@ -51,7 +51,7 @@ export function Scoreboard({ replay, race, seconds }: Props): ReactElement {
           <Row key={who}>
             <Icon name={RACER_LOOKS[who].icon} size={16} color={who === "own" ? colors.primary : tones.info.text} />
             <Text variant="labelLarge">{dates[index]}</Text>
-            <Text variant="bodySmall" muted style={[styles.digits, styles.readings]}>
+            <Text variant="bodySmall" muted numberOfLines={1} style={[styles.digits, styles.readings]}>
               {t("replay.atHeight", { height: format.height(ele) }) +
                 (hr === null ? "" : ` · ${t("activities:bpm", { rate: Math.round(hr) })}`)}
             </Text>
