@@ -1,4 +1,5 @@
 import { readFile } from "node:fs/promises";
+import { listWatchRoutes } from "@gratweg/core/contract/watch";
 import { writeGpx } from "@gratweg/core/gpx/write-gpx";
 import sharp from "sharp";
 import { madeRoute } from "../support/made-routes";
@@ -16,6 +17,25 @@ async function download(page, name) {
   const [file] = await Promise.all([page.waitForEvent("download"), button(page, name).click()]);
   return { name: file.suggestedFilename(), bytes: await readFile(await file.path()) };
 }
+
+test("a visitor exports a plan without an account, and signs in only to send it to a watch", async ({
+  app,
+  page,
+  server,
+}) => {
+  await app.open(mapLink(SUMMIT_HIKE[0], 11.5));
+  await planThrough(page, SUMMIT_HIKE);
+  await button(page, "Show or hide the details").click();
+  await button(page, /^Export GPX, watch/).click();
+
+  expect((await download(page, /^Export GPX For/)).bytes.toString()).toContain("<type>hiking</type>");
+  expect((await download(page, /^Send to a bike computer/)).bytes.toString("ascii", 8, 12)).toBe(".FIT");
+
+  await button(page, /^Send to watch/).click();
+  const { http } = await signIn(server, await completeSignIn(page, server));
+  await giveName(page, "Sunday");
+  await expect.poll(async () => (await http.get(listWatchRoutes.path)).body.items).toHaveLength(1);
+});
 
 test("a visitor plans, signs in to save, comes back to the plan, and edits it later", async ({ app, page, server }) => {
   await app.open(mapLink(SUMMIT_HIKE[0], 11.5));

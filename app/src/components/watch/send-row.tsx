@@ -1,5 +1,4 @@
-import { listWatches, listWatchRoutes } from "@gratweg/core/contract/watch";
-import { useNavigation } from "@react-navigation/native";
+import { listWatchRoutes } from "@gratweg/core/contract/watch";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { watchRouteEdit } from "@/atoms/watch-route-edit";
@@ -8,26 +7,24 @@ import { ListRow } from "@/components/display/list-row";
 import type { RouteProps } from "@/components/saved-routes/route-props";
 import { useApiQuery } from "@/hooks/api/useApiQuery";
 import { usePendingEdits } from "@/hooks/offline/useOutbox";
-import { useQueueOrTell } from "@/hooks/offline/useQueueOrTell";
+import { useSendToWatch } from "@/hooks/saved-routes/useSendToWatch";
+
+export function SendOffer({ onPress }: { onPress: () => void }): ReactElement {
+  const { t } = useTranslation("watch", { keyPrefix: "send" });
+  return <ListRow icon="watch-export" title={t("title")} subtitle={t("hint")} chevron={false} onPress={onPress} />;
+}
 
 export function SendToWatchRow({ route: { id } }: RouteProps): ReactElement {
   const { t } = useTranslation("watch", { keyPrefix: "send" });
-  const navigation = useNavigation();
-  const queue = useQueueOrTell(watchRouteEdit);
-  const lacksWatch = useApiQuery(listWatches, {}, { keep: true }).data?.items.length === 0;
+  const { send, takeBack, link } = useSendToWatch();
+  const lacksWatch = link !== undefined;
   const sent = useApiQuery(listWatchRoutes, {}, { keep: true }).data?.items;
   const pending = usePendingEdits(watchRouteEdit)
     .filter((edit) => edit.id === id)
     .at(-1);
-  const link = lacksWatch ? () => navigation.navigate("WatchLink") : undefined;
-
-  function send(): void {
-    void queue({ id, isSent: true });
-    link?.();
-  }
 
   if (!(pending?.isSent ?? sent?.some((route) => route.id === id))) {
-    return <ListRow icon="watch-export" title={t("title")} subtitle={t("hint")} chevron={false} onPress={send} />;
+    return <SendOffer onPress={() => send(id)} />;
   }
   return (
     <ListRow
@@ -35,7 +32,7 @@ export function SendToWatchRow({ route: { id } }: RouteProps): ReactElement {
       title={t(pending || lacksWatch ? "waiting" : "sent")}
       subtitle={t(lacksWatch ? "linkFirst" : pending ? "waitingHint" : "sentHint")}
       onPress={link}
-      action={<IconButton icon="close" label={t("remove")} onPress={() => void queue({ id, isSent: false })} />}
+      action={<IconButton icon="close" label={t("remove")} onPress={() => takeBack(id)} />}
     />
   );
 }

@@ -3,15 +3,15 @@ import type { ReactElement } from "react";
 import { loadGuide } from "@/atoms/guidance/route-guides";
 import type { IconName } from "@/components/display/icon";
 import { ListRow } from "@/components/display/list-row";
-import type { RouteProps } from "@/components/saved-routes/route-props";
+import type { NamedPlanProps } from "@/components/saved-routes/route-props";
 import { useWording } from "@/hooks/guidance/useWording";
 import { useOwnTiming } from "@/hooks/saved-routes/useOwnTiming";
 import { useServices } from "@/hooks/useServices";
 import { useSnackbar } from "@/hooks/useSnackbar";
 import { courseFile, type CourseFormat } from "@/utils/guidance/course-file";
 
-function courseRow(format: CourseFormat, icon: IconName): (props: RouteProps) => ReactElement {
-  return function CourseRow({ route }: RouteProps): ReactElement {
+function courseRow(format: CourseFormat, icon: IconName): (props: NamedPlanProps) => ReactElement {
+  return function CourseRow({ route }: NamedPlanProps): ReactElement {
     const wording = useWording();
     const store = useStore();
     const { clock, sharing } = useServices();
