@@ -44,9 +44,16 @@ test.describe("with the app stored on the device", () => {
 
     await expect(distance).toHaveText(online);
     await expect(button(page, /^Huts and inns/)).toContainText(/\d (open|closed)/);
-    await expect(page.getByText(/^offline – last update \d\d:\d\d$/).first()).toBeVisible();
+    await expect(page.getByText(/^offline – last update \d\d:\d\d$/)).toHaveCount(1);
     await mapIsIdle(page);
     expect([...tileKinds]).toEqual(expect.arrayContaining(["features", "relief", "contours"]));
+
+    await button(page, /^Huts and inns/).click();
+    await button(page, /Arrive \d\d:\d\d · /)
+      .first()
+      .click();
+    await expect(button(page, "Plan a route here")).toBeVisible();
+    await expect(page.getByRole("status").filter({ hasText: /offline – last update \d\d:\d\d/ })).toBeVisible();
   });
 
   test("edits made offline arrive exactly once, through a restart and a cut in mid-sync", async ({

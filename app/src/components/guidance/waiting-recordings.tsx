@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { recordingEdit } from "@/atoms/guidance/recording-edit";
+import { useIsConnected } from "@/hooks/offline/useIsConnected";
 import { usePendingEdits } from "@/hooks/offline/useOutbox";
 import { Notice } from "../status/notice";
 
@@ -8,5 +9,6 @@ import { Notice } from "../status/notice";
 export function WaitingRecordings(): ReactElement | null {
   const { t } = useTranslation("guidance");
   const count = usePendingEdits(recordingEdit).length;
-  return count > 0 ? <Notice icon="cloud-upload-outline" message={t("finish.waiting", { count })} /> : null;
+  const message = t(useIsConnected() ? "finish.sending" : "finish.waiting", { count });
+  return count > 0 ? <Notice icon="cloud-upload-outline" message={message} /> : null;
 }

@@ -11,15 +11,17 @@ interface Props {
   onRetry?: () => void;
   /** A notice among other content, where it would fill the screen. */
   compact?: boolean;
+  /** What can be done without a connection, in place of the general advice. */
+  offlineHint?: string;
 }
 
-export function LoadFailure({ error, onRetry, compact = false }: Props): ReactElement {
+export function LoadFailure({ error, onRetry, compact = false, offlineHint }: Props): ReactElement {
   const { t } = useTranslation();
   const offline = error instanceof Unreachable;
   const isGone = error instanceof Refusal && error.status === 404;
   const content = {
     icon: offline ? "cloud-off-outline" : "alert-circle-outline",
-    message: describeError(error),
+    message: (offline && offlineHint) || describeError(error),
     action: onRetry && !isGone ? { label: t("retry"), onPress: onRetry } : undefined,
   } as const;
 

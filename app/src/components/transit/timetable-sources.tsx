@@ -9,7 +9,8 @@ import { useFormat } from "@/hooks/useFormat";
 export function TimetableSources(): ReactElement | ReactElement[] {
   const { t } = useTranslation("transit");
   const format = useFormat();
-  const timetables = useApiQuery(listTimetables, {}, { keep: true }).data?.items ?? [];
+  const timetables = useApiQuery(listTimetables, {}, { keep: true }).data?.items;
+  if (!timetables) return <DataSource icon="bus-clock" title={t("kind.published")} credit="" dataAt={null} />;
   if (timetables.length === 0)
     return <DataSource icon="bus-clock" title={t("kind.published")} credit={t("noSource")} />;
   return timetables.map(({ id, name, kind, validFrom, validUntil, importedAt }, index) => (

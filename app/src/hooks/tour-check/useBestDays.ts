@@ -8,7 +8,7 @@ import type { RoutePlan } from "@gratweg/core/contract/planning";
 import { comingDays, rankDays, startsOn, type RatedStart } from "@gratweg/core/tour-check/best-day";
 import { instantOf, secondsOf, travelDayStart, type Day } from "@gratweg/core/transit/transit-day";
 import { wayHomeRequest } from "@gratweg/core/transit/way-home";
-import { useQueries } from "@tanstack/react-query";
+import { useQueries, useQueryClient } from "@tanstack/react-query";
 import { useAtomValue } from "jotai";
 import { useMemo, useState } from "react";
 import { apiQuery } from "@/api/api-query";
@@ -25,9 +25,12 @@ interface BestDays extends Pick<KnownFacts, "query"> {
   days: Day[];
   /** Undefined while calls are under way. */
   ranked: RatedStart[] | undefined;
+  /** Given when the ranking lacks the forecast because it could not be loaded. */
+  failure?: { error: unknown; onRetry: () => void };
 }
 
 export function useBestDays(route: RoutePlan): BestDays {
+  const queryClient = useQueryClient();
   const now = useNow();
   const [openedAt] = useState(now);
   const preferences = usePreferences();
@@ -64,7 +67,15 @@ export function useBestDays(route: RoutePlan): BestDays {
       now,
     );
   }, [isPending, days, out.data, back.data, plan, known.facts, nights, hasOwnWay, now]);
-  return { days, ranked, query: known.query };
+  const { query, facts } = known;
+  const onRetry = (): void =>
+    void queryClient.refetchQueries({ type: "active", predicate: ({ state }) => state.status === "error" });
+  return {
+    days,
+    ranked,
+    query,
+    failure: query.error && !facts.conditions ? { error: query.error, onRetry } : undefined,
+  };
 }
 
 function useSearches(requests: JourneyRequest[]): ReturnType<typeof answersOf<JourneyOptions>> {

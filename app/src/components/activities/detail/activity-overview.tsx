@@ -45,6 +45,11 @@ export function ActivityOverview({ activity }: Pick<ActivityProps, "activity">):
         </Row>
       )}
       {activity.track.length > 1 && <MainFigures figures={activity} more={more} />}
+      {!weather && isOwn(activity) && (
+        <Text variant="bodySmall" muted>
+          {t("detail.noWeather")}
+        </Text>
+      )}
       {!isOwn(activity) && (
         <Notice
           tone="neutral"

@@ -30,7 +30,7 @@ export function ActivityScreen({ route: { params } }: StaticScreenProps<{ id: st
           action={session ? undefined : signIn}
         />
       ) : (
-        <QueryState query={query}>
+        <QueryState query={query} offlineHint={t("detail.notKept")}>
           {(activity) => activity && <ActivityView key={activity.id} activity={activity} />}
         </QueryState>
       )}

@@ -1,5 +1,6 @@
 import type { ActivityFilter, ActivitySummary } from "@gratweg/core/contract/activities";
 import { useState, useTransition, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View } from "react-native";
 import { renderEach } from "@/components/layout/render-each";
 import { screenContent } from "@/components/layout/screen";
@@ -21,6 +22,7 @@ const CARD_SKELETON = <Skeleton height={300} />;
 const renderCard = ({ item }: { item: ActivitySummary }): ReactElement => <ActivityCard activity={item} />;
 
 export function FeedList(): ReactElement {
+  const { t } = useTranslation("activities");
   const [filter, setFilter] = useState<ActivityFilter>({});
   const q = useDebounced(filter.q?.trim() || undefined, TYPING_MS);
   // A search covers all years.
@@ -50,7 +52,11 @@ export function FeedList(): ReactElement {
         </View>
       }
       ListEmptyComponent={
-        <QueryState query={pages} skeleton={CARD_SKELETON}>
+        <QueryState
+          query={pages}
+          skeleton={CARD_SKELETON}
+          offlineHint={isFiltered ? t(q ? "feed.searchOffline" : "feed.filterOffline") : undefined}
+        >
           {() => <NoActivities onClearFilter={isFiltered ? () => setFilter({}) : undefined} />}
         </QueryState>
       }

@@ -11,6 +11,7 @@ import { IconButton } from "@/components/buttons/icon-button";
 import { ListRow } from "@/components/display/list-row";
 import { Card } from "@/components/layout/card";
 import { Section } from "@/components/layout/section";
+import { LoadFailure } from "@/components/status/load-failure";
 import { useApiMutation } from "@/hooks/api/useApiMutation";
 import { useApiQuery } from "@/hooks/api/useApiQuery";
 import { useSnackbar } from "@/hooks/useSnackbar";
@@ -19,9 +20,12 @@ import { useSnackbar } from "@/hooks/useSnackbar";
 export function SourcesSection(): ReactElement | null {
   const { t } = useTranslation("activities");
   const onError = useSnackbar().showError;
-  const sources = useApiQuery(listImportSources, {}).data?.items ?? [];
+  const query = useApiQuery(listImportSources, {});
+  const sources = query.data?.items ?? [];
   const connect = useApiMutation(connectImportSources, { invalidates: [listImportSources, listImports] });
   const disconnect = useApiMutation(disconnectImportSource, { invalidates: [listImportSources] });
+  if (query.error && !query.data)
+    return <LoadFailure compact error={query.error} onRetry={() => void query.refetch()} />;
   if (sources.length === 0) return null;
 
   const connected = sources.flatMap(({ provider, isConnected }) => (isConnected ? provider : []));

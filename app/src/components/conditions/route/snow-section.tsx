@@ -14,14 +14,15 @@ export function SnowSection({ plan, timeline }: PlanProps): ReactElement {
   const { t } = useTranslation("conditions");
   const words = useConditionWords();
   const query = useRouteOutlook(plan, timeline);
-  const unknown = query.error ? t("unknown") : undefined;
+
+  function summary(): string | undefined {
+    if (!query.data) return query.error ? t("unknown") : undefined;
+    const { snow } = query.data;
+    return snow.isSample ? `${words.snow(snow)} (${t("sample")})` : words.snow(snow);
+  }
 
   return (
-    <SheetSection
-      icon="snowflake"
-      title={t("snow.section")}
-      summary={query.data ? words.snow(query.data.snow) : unknown}
-    >
+    <SheetSection icon="snowflake" title={t("snow.section")} summary={summary()}>
       <OfflineLabel query={query} />
       <QueryState query={query} compact skeleton={<SkeletonRows count={2} />}>
         {({ snow, avalanche }) => (

@@ -30,8 +30,11 @@ export function SearchResults({
         <ListRow
           icon={<IconPlate icon="map-marker" />}
           title={coordinatesText(coordinates)}
-          subtitle={t("search.coordinates")}
-          value={near && format.distance(planeDistanceM(near, coordinates))}
+          subtitle={
+            near
+              ? t("search.fromCentre", { distance: format.distance(planeDistanceM(near, coordinates)) })
+              : t("search.coordinates")
+          }
           chevron={false}
           onPress={() => pickSpot(coordinates)}
         />
@@ -44,16 +47,23 @@ export function SearchResults({
         items.length === 0 ? (
           <Text muted>{t("search.nothing", { text })}</Text>
         ) : (
-          <Card rows role="group" aria-label={t("search.results")}>
-            {items.map((place) => (
-              <PlaceRow
-                key={place.id}
-                place={place}
-                value={near && format.distance(planeDistanceM(near, place))}
-                onPress={() => pickPlace(place)}
-              />
-            ))}
-          </Card>
+          <>
+            {near && (
+              <Text variant="bodySmall" muted>
+                {t("search.distances")}
+              </Text>
+            )}
+            <Card rows role="group" aria-label={t("search.results")}>
+              {items.map((place) => (
+                <PlaceRow
+                  key={place.id}
+                  place={place}
+                  value={near && format.distance(planeDistanceM(near, place))}
+                  onPress={() => pickPlace(place)}
+                />
+              ))}
+            </Card>
+          </>
         )
       }
     </QueryState>

@@ -16,7 +16,9 @@ export function MapSources(): ReactElement {
   const { t } = useTranslation("profile");
   const info = useMapInfo().data;
   const isSample = info?.region?.isSample;
-  const publishers = info?.terrainCredit ? [info.terrainCredit] : [t("about.usualTerrain"), ...USUAL_TERRAIN_CREDITS];
+  const publishers = info?.terrainCredit
+    ? [info.terrainCredit]
+    : [t("about.usualTerrain"), ...USUAL_TERRAIN_CREDITS.map((credit) => `• ${credit}`)];
   const terrainCredit = [t("about.terrainCredit"), ...(isSample ? [] : publishers)].join("\n");
 
   return (

@@ -45,7 +45,7 @@ export function PlannerHead({ current }: Props): ReactElement {
           {waypoints.length === 1 && <NextStep waypoint={waypoints[0]!} />}
           {plan && <PlanParts parts={SUMMARY} plan={plan} />}
           {noRoute && <NoRouteNotice noRoute={noRoute} gradeLimit={gradeLimit} waypointCount={waypoints.length} />}
-          {error && <LoadFailure compact error={error} onRetry={retry} />}
+          {error && <LoadFailure compact error={error} onRetry={retry} offlineHint={t("needsSignal")} />}
         </View>
         {isWaiting && (
           <ActivityIndicator aria-label={t("routing")} color={colors.primary} style={StyleSheet.absoluteFill} />

@@ -2,7 +2,6 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Notice } from "@/components/status/notice";
-import { OfflineLabel } from "@/components/status/offline-label";
 import { useRouteRefresh, useSavedRoutes } from "@/hooks/saved-routes/useSavedRoutes";
 import type { RouteProps } from "../route-props";
 
@@ -10,6 +9,7 @@ import type { RouteProps } from "../route-props";
 export function VersionNotices({ route }: RouteProps): ReactElement {
   const { t } = useTranslation("routes");
   const navigation = useNavigation();
+  useRouteRefresh();
   const routes = useSavedRoutes();
   const other = routes.find(({ id }) => id === route.conflictOf);
   const isOutdated = routes.some(
@@ -18,7 +18,6 @@ export function VersionNotices({ route }: RouteProps): ReactElement {
 
   return (
     <>
-      <OfflineLabel query={useRouteRefresh()} />
       {isOutdated && <Notice tone="caution" message={t("outdated")} />}
       {other && (
         <Notice

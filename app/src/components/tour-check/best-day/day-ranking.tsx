@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { Text } from "@/components/display/text";
 import { Card } from "@/components/layout/card";
 import { Screen } from "@/components/layout/screen";
+import { LoadFailure } from "@/components/status/load-failure";
 import { Loading } from "@/components/status/loading";
 import { Notice } from "@/components/status/notice";
 import { OfflineLabel } from "@/components/status/offline-label";
@@ -34,7 +35,7 @@ export function DayRanking({ plan, onChoose }: Props): ReactElement {
   const { home } = usePreferences();
   const hasOwnWay = useOwnWayHome(plan);
   const wordsOf = useFindingLines(plan);
-  const { days, ranked, query } = useBestDays(plan);
+  const { days, ranked, query, failure } = useBestDays(plan);
   const hasBest = ranked?.[0]?.level === "ok" || ranked?.[0]?.level === "caution";
   const unserved = days.filter((day) => ranked?.every((start) => start.day !== day));
 
@@ -57,8 +58,11 @@ export function DayRanking({ plan, onChoose }: Props): ReactElement {
       )}
       <OwnWayHomeSwitch plan={plan} />
       <OfflineLabel query={query} />
+      {failure && <LoadFailure compact {...failure} />}
       {!ranked && <Loading />}
-      {ranked && !hasBest && <Notice tone="caution" title={t("bestDay.noneGood")} message={t("bestDay.noneGoodWhy")} />}
+      {ranked && !hasBest && !failure && (
+        <Notice tone="caution" title={t("bestDay.noneGood")} message={t("bestDay.noneGoodWhy")} />
+      )}
       {ranked?.map((start, index) => (
         <DayCard
           key={start.day}

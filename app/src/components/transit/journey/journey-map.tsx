@@ -25,9 +25,11 @@ interface Props {
   plan?: RoutePlan;
   /** Scrolls beneath the map. */
   children: ReactNode;
+  /** When it changes, they are shown from the top again. */
+  contentKey?: string;
 }
 
-export function JourneyMap({ journey, focus, plan, children }: Props): ReactElement {
+export function JourneyMap({ journey, focus, plan, contentKey, children }: Props): ReactElement {
   const { t } = useTranslation("routes");
   const camera = useRef<MapCamera>(null);
   const [isLarge, setLarge] = useState(false);
@@ -56,7 +58,11 @@ export function JourneyMap({ journey, focus, plan, children }: Props): ReactElem
         </View>
       </View>
       <View style={isLarge ? styles.hidden : styles.below}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[screenContent, styles.content]}>
+        <ScrollView
+          key={contentKey}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[screenContent, styles.content]}
+        >
           {children}
         </ScrollView>
       </View>

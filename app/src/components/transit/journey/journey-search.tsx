@@ -71,7 +71,7 @@ export function JourneySearch({
   }
 
   return (
-    <JourneyMap journey={shown} plan={plan} focus={legs?.flatMap(pointsOf) ?? [from, to]}>
+    <JourneyMap contentKey={direction} journey={shown} plan={plan} focus={legs?.flatMap(pointsOf) ?? [from, to]}>
       {children}
       {wayHome?.data && !wayHome.data.problem && (
         <WayHomeCard options={wayHome.data} readyAt={when.time} onPress={pin} />
