@@ -15,9 +15,10 @@ export function Loading({ skeleton, onRetry }: Props): ReactElement {
   const { colors } = useTheme();
   return (
     <View style={[styles.loading, !skeleton && styles.alone]}>
+      {/* Under a skeleton it would be out of sight on a small phone. */}
+      <SlowCall onRetry={onRetry} />
       {skeleton}
       <ActivityIndicator aria-label={t("loading")} color={colors.primary} size={skeleton ? "small" : "large"} />
-      <SlowCall onRetry={onRetry} />
     </View>
   );
 }
