@@ -42,9 +42,10 @@ test.describe("with the app stored on the device", () => {
     page.on("requestfinished", (request) => tileKinds.add(request.url().match(/\/map\/(\w+)\//)?.[1]));
     await app.restart();
 
+    const offlineLabel = page.getByRole("status").getByText(/^offline – last update \d\d:\d\d$/);
     await expect(distance).toHaveText(online);
     await expect(button(page, /^Huts and inns/)).toContainText(/\d (open|closed)/);
-    await expect(page.getByText(/^offline – last update \d\d:\d\d$/)).toHaveCount(1);
+    await expect(offlineLabel, "one for the tour check, and one for the huts").toHaveCount(2);
     await mapIsIdle(page);
     expect([...tileKinds]).toEqual(expect.arrayContaining(["features", "relief", "contours"]));
 
@@ -53,7 +54,7 @@ test.describe("with the app stored on the device", () => {
       .first()
       .click();
     await expect(button(page, "Plan a route here")).toBeVisible();
-    await expect(page.getByRole("status").filter({ hasText: /offline – last update \d\d:\d\d/ })).toBeVisible();
+    await expect(offlineLabel.first()).toBeVisible();
   });
 
   test("edits made offline arrive exactly once, through a restart and a cut in mid-sync", async ({

@@ -2,14 +2,20 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Notice } from "@/components/status/notice";
+import { OfflineLabel } from "@/components/status/offline-label";
+import { useTimeline } from "@/hooks/routes/useTimeline";
+import { useOwnTiming } from "@/hooks/saved-routes/useOwnTiming";
 import { useRouteRefresh, useSavedRoutes } from "@/hooks/saved-routes/useSavedRoutes";
+import { useTourFacts } from "@/hooks/tour-check/useTourFacts";
 import type { RouteProps } from "../route-props";
 
 /** Says how this route stands to what the user's other devices hold. */
 export function VersionNotices({ route }: RouteProps): ReactElement {
   const { t } = useTranslation("routes");
   const navigation = useNavigation();
-  useRouteRefresh();
+  const refresh = useRouteRefresh();
+  const plan = useOwnTiming(route);
+  const checkHasOwnLabel = useTourFacts(plan, useTimeline(plan)).query.dataUpdatedAt > 0;
   const routes = useSavedRoutes();
   const other = routes.find(({ id }) => id === route.conflictOf);
   const isOutdated = routes.some(
@@ -18,6 +24,7 @@ export function VersionNotices({ route }: RouteProps): ReactElement {
 
   return (
     <>
+      {!checkHasOwnLabel && <OfflineLabel query={refresh} />}
       {isOutdated && <Notice tone="caution" message={t("outdated")} />}
       {other && (
         <Notice
