@@ -6,7 +6,7 @@ import { everySettingOut } from "./setting-out";
 import { MAX_WAIT_SECONDS, type Patience } from "./sweep";
 
 /** Bounds spare these searches little, since their journeys lose hours. So those between far ends are narrowed. */
-const NARROWED = { fromM: 100_000, breadth: 150 };
+const NARROWED = { fromM: 200_000, breadth: 1_000 };
 
 /** Both included. */
 export type Span = [earliest: Seconds, latest: Seconds];
