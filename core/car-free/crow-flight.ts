@@ -7,7 +7,7 @@ const CELLS = { mostAcross: 400, leastM: 150 };
 /** Steps from cell to cell are up to 8 % longer than the straight line. */
 const STRAIGHTENING = 0.92;
 
-export interface Perch {
+interface Perch {
   point: Point;
   minutes: number;
 }

@@ -14,6 +14,9 @@ import type { Seconds } from "../transit/transit-day";
 import type { StationTimes } from "./home-links";
 import { NearestSources, totalOf, walkingMinutesOn, type Reached, type Source } from "./nearest-sources";
 
+/** These searches spread a way's climb evenly along it, so the planner's time can be a little shorter. */
+const LEEWAY_MIN = 10;
+
 export type Region = Surroundings & { timetable: Timetable };
 
 /** The few stations that are worth trying for a summit. */
@@ -45,6 +48,7 @@ export function* findTrailheads(
   const [starts, ends] = [sourcesOf(arrivals, 0), sourcesOf(departures, 0)];
   if (starts.length === 0 || ends.length === 0) return;
 
+  const mostMin = query.budgetMin + LEEWAY_MIN;
   const walking = walkingMinutesOn(graph, query);
   const shortestUp = new NearestSources(graph, starts, INWARD, walking);
   const earliestUp = new NearestSources(graph, sourcesOf(arrivals, 1), INWARD, walking);
@@ -54,10 +58,10 @@ export function* findTrailheads(
   function search(summit: number): { trailheads: Trailheads; onTopMin: number } | undefined {
     const point = places.pointAt(summit);
     const leastUpMin = shortestUp.atLeastFor(point);
-    if (leastUpMin + shortestDown.atLeastFor(point) > query.budgetMin) return undefined;
+    if (leastUpMin + shortestDown.atLeastFor(point) > mostMin) return undefined;
     const top = positionAtPlace(graph, point, traveller);
-    const down = top && shortestDown.bestFor(top, query.budgetMin - leastUpMin);
-    const up = down && shortestUp.bestFor(top, query.budgetMin - down.minutes);
+    const down = top && shortestDown.bestFor(top, mostMin - leastUpMin);
+    const up = down && shortestUp.bestFor(top, mostMin - down.minutes);
     if (!up) return undefined;
     const [earliest, latest] = [earliestUp.bestFor(top)!, latestDown.bestFor(top)!];
     const stationsOf = (...ways: Reached[]): Station[] => [...new Set(ways.map(({ source }) => source.station))];
