@@ -7,7 +7,6 @@ const DETOUR_SHARE = 0.5;
 
 /** The ellipse in which a journey may change vehicles. It keeps a regional search from flooding the whole timetable. */
 export class Corridor {
-  readonly lengthM: number;
   private readonly scale: Point;
   private readonly longestM: number;
   /** Degrees round the start that surely lie inside. Most stops that a search meets are that near. */
@@ -18,8 +17,7 @@ export class Corridor {
     private readonly to: Point,
   ) {
     this.scale = metresPerDegree((from.lat + to.lat) / 2);
-    this.lengthM = this.distanceM(from, to.lat, to.lon);
-    this.longestM = this.lengthM * (1 + DETOUR_SHARE) + DETOUR_M;
+    this.longestM = this.distanceM(from, to.lat, to.lon) * (1 + DETOUR_SHARE) + DETOUR_M;
     this.nearDegrees = DETOUR_M / 2 / Math.hypot(this.scale.lat, this.scale.lon);
   }
 

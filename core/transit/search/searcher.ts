@@ -19,8 +19,6 @@ export interface Relation {
   starts: readonly Access[];
   ends: readonly Access[];
   sharedSearch?: SharedSearch;
-  /** Misses no journey with long waits, however far apart the ends lie. That can take seconds. */
-  isThorough?: boolean;
 }
 
 /** The quickest connection forwards, with the help of what was found for other relations. Undefined if that is no help. */

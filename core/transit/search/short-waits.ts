@@ -5,9 +5,6 @@ import { BACKWARD, FORWARD, opposite } from "./sense";
 import { everySettingOut } from "./setting-out";
 import { MAX_WAIT_SECONDS, type Patience } from "./sweep";
 
-/** Bounds spare these searches little, since their journeys lose hours. So those between far ends are narrowed. */
-const NARROWED = { fromM: 200_000, breadth: 1_000 };
-
 /** Both included. */
 export type Span = [earliest: Seconds, latest: Seconds];
 
@@ -36,9 +33,7 @@ export function withShortWaits(searcher: Searcher, departing: Span, arriving: Sp
   const [sense, tries, limit] =
     departures.length <= arrivals.length ? [FORWARD, departures, arriving[1]] : [BACKWARD, arrivals, departing[0]];
 
-  const isNarrowed = searcher.corridor.lengthM > NARROWED.fromM && !searcher.relation.isThorough;
-  const order = { patience, breadth: isNarrowed ? NARROWED.breadth : undefined };
-  const raptor = searcher.begin(sense, { ...order, limit });
+  const raptor = searcher.begin(sense, { patience, limit });
   let found: Connection[] = [];
   for (const { access, time } of tries) {
     if (!raptor.search([access], time)) continue;
@@ -48,7 +43,7 @@ export function withShortWaits(searcher: Searcher, departing: Span, arriving: Sp
 
   function polished(connection: Connection): Connection {
     // What was kept from other departures can hide a way with fewer rides.
-    const fewer = { ...order, limit: nearEnd(connection, opposite(sense)), maxRides: connection.rides.length - 1 };
+    const fewer = { patience, limit: nearEnd(connection, opposite(sense)), maxRides: connection.rides.length - 1 };
     const simplest =
       searcher.connectionOf(searcher.search(sense, nearEnd(connection, sense), fewer).rides()) ?? connection;
     const eased = searcher.eased(simplest);
